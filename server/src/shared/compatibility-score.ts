@@ -1,0 +1,119 @@
+import { hasPetConflict } from './conflicts';
+import type { VisibleProfileFields } from './profile-fields';
+
+export const SCORE_WEIGHTS = {
+  sleep: 15,
+  cleanliness: 20,
+  social: 10,
+  guests: 10,
+  noise: 10,
+  smoking: 10,
+  budget: 15,
+  pets: 5,
+  moveIn: 5,
+} as const;
+
+export type ScoreCategory = keyof typeof SCORE_WEIGHTS;
+export const SCORE_CATEGORIES = Object.keys(SCORE_WEIGHTS) as ScoreCategory[];
+
+export type CategoryScore = {
+  category: ScoreCategory;
+  weight: number;
+  points: number;
+  isPrivate: boolean;
+};
+
+type Profile = VisibleProfileFields;
+/** Undefined when either value is hidden, or when the budgets have different currencies. */
+type Points = number | undefined;
+
+const SCALE_SPAN = 4;
+
+function scoreScale(weight: number, first?: number, second?: number): Points {
+  if (first === undefined || second === undefined) return undefined;
+  return weight * (1 - Math.abs(first - second) / SCALE_SPAN);
+}
+
+/** Scores a three-step enum: full weight when equal, half when one step apart. */
+function scoreSteps<Step>(weight: number, middleStep: Step, first?: Step, second?: Step): Points {
+  if (first === undefined || second === undefined) return undefined;
+  if (first === second) return weight;
+  return first === middleStep || second === middleStep ? weight / 2 : 0;
+}
+
+function scoreBudget(first: Profile, second: Profile): Points {
+  if (first.budgetMin === undefined || first.budgetMax === undefined) return undefined;
+  if (second.budgetMin === undefined || second.budgetMax === undefined) return undefined;
+  if (first.currency !== second.currency) return undefined;
+
+  const overlapLength =
+    Math.min(first.budgetMax, second.budgetMax) - Math.max(first.budgetMin, second.budgetMin);
+  const smallerLength = Math.min(
+    first.budgetMax - first.budgetMin,
+    second.budgetMax - second.budgetMin,
+  );
+  if (overlapLength < 0) return 0;
+  if (smallerLength === 0) return SCORE_WEIGHTS.budget;
+  // Every other category yields an exact multiple of 0.5. Multiplying before dividing keeps this
+  // one exact whenever the total ends in .5, so the total never rounds the wrong way.
+  return (SCORE_WEIGHTS.budget * overlapLength) / smallerLength;
+}
+
+function scorePets(first: Profile, second: Profile): Points {
+  if (first.hasPet === undefined || second.hasPet === undefined) return undefined;
+  return hasPetConflict(first, second) ? 0 : SCORE_WEIGHTS.pets;
+}
+
+function scoreMoveIn(first: Profile, second: Profile): Points {
+  if (first.moveInFrom === undefined || first.moveInTo === undefined) return undefined;
+  if (second.moveInFrom === undefined || second.moveInTo === undefined) return undefined;
+  const hasOverlap = first.moveInFrom <= second.moveInTo && second.moveInFrom <= first.moveInTo;
+  return hasOverlap ? SCORE_WEIGHTS.moveIn : 0;
+}
+
+function scoreCategories(first: Profile, second: Profile): Record<ScoreCategory, Points> {
+  return {
+    sleep: scoreSteps(SCORE_WEIGHTS.sleep, 'normal', first.sleep, second.sleep),
+    cleanliness: scoreScale(SCORE_WEIGHTS.cleanliness, first.cleanliness, second.cleanliness),
+    social: scoreScale(SCORE_WEIGHTS.social, first.social, second.social),
+    guests: scoreScale(SCORE_WEIGHTS.guests, first.guests, second.guests),
+    noise: scoreScale(SCORE_WEIGHTS.noise, first.noise, second.noise),
+    smoking: scoreSteps(SCORE_WEIGHTS.smoking, 'outside', first.smoking, second.smoking),
+    budget: scoreBudget(first, second),
+    pets: scorePets(first, second),
+    moveIn: scoreMoveIn(first, second),
+  };
+}
+
+function getPrivatePoints(category: ScoreCategory): number {
+  return SCORE_WEIGHTS[category] / 2;
+}
+
+export function calculateScoreBreakdown(first: Profile, second: Profile): CategoryScore[] {
+  const points = scoreCategories(first, second);
+  return SCORE_CATEGORIES.map((category) => ({
+    category,
+    weight: SCORE_WEIGHTS[category],
+    points: points[category] ?? getPrivatePoints(category),
+    isPrivate: points[category] === undefined,
+  }));
+}
+
+/** Returns an integer from 0 to 100. */
+export function calculateCompatibilityScore(first: Profile, second: Profile): number {
+  const points = scoreCategories(first, second);
+  let total = 0;
+  for (const category of SCORE_CATEGORIES) {
+    total += points[category] ?? getPrivatePoints(category);
+  }
+  return Math.round(total);
+}
+
+/** True when both budgets are visible, in one currency, and share at least one amount. */
+export function hasBudgetOverlap(first: Profile, second: Profile): boolean {
+  return (
+    first.currency === second.currency &&
+    (first.budgetMin ?? Infinity) <= (second.budgetMax ?? -Infinity) &&
+    (second.budgetMin ?? Infinity) <= (first.budgetMax ?? -Infinity)
+  );
+}

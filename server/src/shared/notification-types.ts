@@ -1,0 +1,11 @@
+export const NOTIFICATION_TYPES = [
+  'newEvent',
+  'promoted',
+  'newFollower',
+  'mutual',
+  'eventCancelled',
+  'eventChanged',
+  'eventReminder',
+] as const;
+
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

@@ -1,0 +1,12 @@
+import { calculateCompatibilityScore } from './compatibility-score';
+import { findConflicts } from './conflicts';
+import type { VisibleProfileFields } from './profile-fields';
+
+const MIN_STRONG_MATCH_SCORE = 80;
+
+export function isStrongMatch(first: VisibleProfileFields, second: VisibleProfileFields): boolean {
+  return (
+    calculateCompatibilityScore(first, second) >= MIN_STRONG_MATCH_SCORE &&
+    findConflicts(first, second).length === 0
+  );
+}
