@@ -1,0 +1,53 @@
+import path from 'node:path';
+
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+
+import type { Config } from './config';
+import type { Database } from './database/connection';
+import { TransactionRunner } from './database/transaction-runner';
+import type { AppContext } from './features/app-context';
+import { CandidateIndex } from './features/discover/candidate-index';
+import type { Clock } from './lib/clock';
+import type { Mailer } from './lib/mailer';
+import { SocketRegistry } from './lib/socket-registry';
+import { handleError, handleUnknownRoute } from './middleware/errors';
+import { createRequestLogger } from './middleware/request-logger';
+import { API_ROUTES } from './routes/api-routes';
+import { createRouter } from './routes/create-router';
+
+export type AppDependencies = {
+  config: Config;
+  database: Database;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+};
+
+export type App = { expressApp: Express; context: AppContext };
+
+export function createApp({ config, database, mailer, clock, logger }: AppDependencies): App {
+  const context: AppContext = {
+    database,
+    mailer,
+    clock,
+    logger,
+    transactions: new TransactionRunner(database),
+    sockets: new SocketRegistry(),
+    candidateIndex: new CandidateIndex(database),
+    hmacSecret: config.hmacSecret,
+    supportEmail: config.supportEmail,
+    photoDirectory: path.join(config.dataDirectory, 'photos'),
+  };
+
+  const expressApp = express();
+  expressApp.set('trust proxy', config.trustedProxyCount);
+  // Every response has Cache-Control: no-store, so no client would send an ETag back.
+  expressApp.set('etag', false);
+  expressApp.use(createRequestLogger(logger), helmet(), compression());
+  expressApp.use(createRouter(API_ROUTES, context, config.rateLimits));
+  expressApp.use(handleUnknownRoute, handleError);
+  return { expressApp, context };
+}

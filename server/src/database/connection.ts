@@ -1,0 +1,34 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+
+export const DATABASE_FILE_NAME = 'housewarm.db';
+
+const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
+// The driver is synchronous, so waiting for another process's write lock blocks every request.
+const BUSY_TIMEOUT_MS = 200;
+
+export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
+
+/** Opens or creates the database in dataDirectory and applies pending migrations. */
+export function openDatabase(dataDirectory: string): Database {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  const client = new Sqlite(path.join(dataDirectory, DATABASE_FILE_NAME), {
+    timeout: BUSY_TIMEOUT_MS,
+  });
+  client.pragma('journal_mode = WAL');
+  // The driver's default under WAL, NORMAL, can lose commits on power failure.
+  client.pragma('synchronous = FULL');
+  client.pragma('secure_delete = ON');
+
+  const database = drizzle({ client, casing: 'snake_case' });
+  // A migration that rebuilds a table drops the old one, which would cascade to its child rows.
+  // The pragma has no effect inside the migration's own transaction, so it is set around it.
+  client.pragma('foreign_keys = OFF');
+  migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  client.pragma('foreign_keys = ON');
+  return database;
+}

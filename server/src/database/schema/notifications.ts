@@ -1,0 +1,43 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { NOTIFICATION_TYPES } from '../../shared/notification-types';
+import { createBooleanColumn, createUserIdColumn, users } from './accounts';
+
+export const notifications = sqliteTable(
+  'notifications',
+  {
+    userId: createUserIdColumn(),
+    /** Counts up per user. A global counter would reveal other users' activity in cursors. */
+    sequence: integer().notNull(),
+    id: text().notNull(),
+    type: text({ enum: NOTIFICATION_TYPES }).notNull(),
+    refId: text().notNull(),
+    /** Equals refId when that is a user id, and is null when refId is an event id. */
+    actorId: text().references(() => users.id, { onDelete: 'cascade' }),
+    read: createBooleanColumn(false),
+    createdAt: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.sequence] }),
+    index('notifications_actor')
+      .on(table.actorId)
+      .where(sql`actor_id IS NOT NULL`),
+  ],
+);
+
+export const mailOutbox = sqliteTable(
+  'mail_outbox',
+  {
+    id: integer().primaryKey({ autoIncrement: true }),
+    /** Null for mail to the support address. */
+    userId: text().references(() => users.id, { onDelete: 'cascade' }),
+    subject: text().notNull(),
+    text: text().notNull(),
+    html: text().notNull(),
+    attemptCount: integer().notNull().default(0),
+    nextAttemptAt: integer().notNull(),
+    expiresAt: integer().notNull(),
+  },
+  (table) => [index('mail_outbox_next_attempt').on(table.nextAttemptAt)],
+);

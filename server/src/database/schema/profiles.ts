@@ -1,0 +1,57 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { PROFILE_ROLES, SLEEP_SCHEDULES, SMOKING_HABITS } from '../../shared/profile-fields';
+import type { FieldVisibility } from '../../shared/redaction';
+import { createBooleanColumn, createUserIdColumn } from './accounts';
+
+export const profiles = sqliteTable('profiles', {
+  userId: createUserIdColumn().primaryKey(),
+  firstName: text().notNull(),
+  birthYear: integer().notNull(),
+  role: text({ enum: PROFILE_ROLES }).notNull(),
+  bio: text().notNull(),
+  sleep: text({ enum: SLEEP_SCHEDULES }).notNull(),
+  cleanliness: integer().notNull(),
+  social: integer().notNull(),
+  smoking: text({ enum: SMOKING_HABITS }).notNull(),
+  guests: integer().notNull(),
+  noise: integer().notNull(),
+  budgetMin: integer().notNull(),
+  budgetMax: integer().notNull(),
+  currency: text().notNull(),
+  moveInFrom: text().notNull(),
+  moveInTo: text().notNull(),
+  hasPet: createBooleanColumn(false),
+  acceptsPets: createBooleanColumn(false),
+  roomRent: integer(),
+  roomAvailable: text(),
+  termsAcceptedAt: integer().notNull(),
+});
+
+export const searchAreas = sqliteTable('search_areas', {
+  userId: createUserIdColumn().primaryKey(),
+  lat: real().notNull(),
+  lng: real().notNull(),
+  geohash5: text().notNull(),
+  geohash6: text().notNull(),
+  radiusKm: integer().notNull(),
+});
+
+export const privacySettings = sqliteTable('privacy_settings', {
+  userId: createUserIdColumn().primaryKey(),
+  showOnMap: createBooleanColumn(false),
+  isPaused: createBooleanColumn(false),
+  fieldVisibility: text({ mode: 'json' }).$type<FieldVisibility>().notNull().default({}),
+  contactText: text().notNull().default(''),
+});
+
+export const neighborhoodLabels = sqliteTable('neighborhood_labels', {
+  geohash5: text().primaryKey(),
+  label: text().notNull(),
+});
+
+/** Written by triggers, so that the candidate index also follows edits made in the console. */
+export const profileChanges = sqliteTable('profile_changes', {
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  userId: text().notNull(),
+});

@@ -1,0 +1,27 @@
+import type { ProfileRole } from '../../shared/profile-fields';
+import type { AppContext } from '../app-context';
+import { findProfileRecord, getPhotoUrl } from '../profiles/profile-records';
+import { getUser } from './users';
+
+type AccountView = {
+  id: string;
+  email: string;
+  roles: (ProfileRole | 'host')[];
+  hasProfile: boolean;
+  photoUrl: string | null;
+};
+
+export function getAccountView(context: AppContext, userId: string): AccountView {
+  const user = getUser(context, userId);
+  const profileRecord = findProfileRecord(context, userId);
+  const roles: AccountView['roles'] = [];
+  if (profileRecord) roles.push(profileRecord.fields.role);
+  if (user.isHost) roles.push('host');
+  return {
+    id: user.id,
+    email: user.email ?? '',
+    roles,
+    hasProfile: profileRecord !== undefined,
+    photoUrl: getPhotoUrl(user.photoId),
+  };
+}

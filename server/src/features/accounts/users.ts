@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+import { eq, sql } from 'drizzle-orm';
+
+import { definePreparedQuery } from '../../database/prepared-query';
+import { bannedEmails, users } from '../../database/schema/accounts';
+import { calculateHmac } from '../../lib/hashing';
+import type { AppContext } from '../app-context';
+
+export type User = typeof users.$inferSelect;
+
+// SQLite uses a partial index only for a condition with a literal value.
+export const IS_ACTIVE_USER = sql`(${users.deleted} = 0 AND ${users.isBanned} = 0)`;
+export const IS_BANNED_USER = sql`${users.isBanned} = 1`;
+export const IS_DELETED_USER = sql`${users.deleted} = 1`;
+
+const selectUser = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
+export function findUser({ database }: AppContext, userId: string): User | undefined {
+  return selectUser(database).get({ userId });
+}
+
+export function getUser(context: AppContext, userId: string): User {
+  const user = findUser(context, userId);
+  if (!user) throw new Error(`users has no row with id ${userId}`);
+  return user;
+}
+
+function findUserByEmail({ database }: AppContext, email: string): User | undefined {
+  return database.select().from(users).where(eq(users.email, email)).get();
+}
+
+export function findOrCreateUser(context: AppContext, email: string): User {
+  const { database, clock, hmacSecret } = context;
+  return (
+    findUserByEmail(context, email) ??
+    database
+      .insert(users)
+      .values({
+        id: randomUUID(),
+        email,
+        emailHmac: calculateHmac(hmacSecret, email),
+        createdAt: clock.now(),
+      })
+      .returning()
+      .get()
+  );
+}
+
+export function isEmailBanned(context: AppContext, email: string): boolean {
+  const bannedEmail = context.database
+    .select()
+    .from(bannedEmails)
+    .where(eq(bannedEmails.emailHmac, calculateHmac(context.hmacSecret, email)))
+    .get();
+  return bannedEmail !== undefined || findUserByEmail(context, email)?.isBanned === true;
+}

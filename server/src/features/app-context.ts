@@ -1,0 +1,32 @@
+import type { Logger } from 'pino';
+
+import type { Database } from '../database/connection';
+import type { TransactionRunner } from '../database/transaction-runner';
+import type { Clock } from '../lib/clock';
+import type { Mailer } from '../lib/mailer';
+import type { SocketRegistry } from '../lib/socket-registry';
+import type { CandidateIndex } from './discover/candidate-index';
+import type { NotificationView } from './notifications/notification-view';
+
+export type StreamMessage =
+  | { type: 'ready' }
+  | { type: 'heartbeat' }
+  | { type: 'notification'; notification: NotificationView }
+  | { type: 'eventUpdated'; eventId: string };
+
+/**
+ * The dependencies of every feature. A function that writes expects its caller, a route or a job,
+ * to have opened the transaction.
+ */
+export type AppContext = {
+  database: Database;
+  transactions: TransactionRunner;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+  sockets: SocketRegistry<StreamMessage>;
+  candidateIndex: CandidateIndex;
+  hmacSecret: string;
+  supportEmail: string;
+  photoDirectory: string;
+};

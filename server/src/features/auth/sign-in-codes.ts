@@ -1,0 +1,102 @@
+import { randomInt } from 'node:crypto';
+
+import { and, eq, gt, lt, lte } from 'drizzle-orm';
+
+import { signInCodes } from '../../database/schema/accounts';
+import { ApiError } from '../../lib/api-error';
+import { calculateHmac } from '../../lib/hashing';
+import { describeMailError } from '../../lib/mailer';
+import { MINUTE_MS, SECOND_MS } from '../../shared/durations';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+  SIGN_IN_CODE_RESEND_SECONDS,
+} from '../../shared/limits';
+import type { AppContext } from '../app-context';
+import { renderSignInCodeMail } from '../mail/mail-templates';
+
+const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
+const RESEND_INTERVAL_MS = SIGN_IN_CODE_RESEND_SECONDS * SECOND_MS;
+const MAX_ATTEMPTS_PER_CODE = 5;
+
+export type CodeCheckResult = 'valid' | 'incorrect' | 'expired';
+
+function calculateCodeHmac({ hmacSecret }: AppContext, email: string, code: string): string {
+  return calculateHmac(hmacSecret, `${email} ${code}`);
+}
+
+function findUsableCode({ database, clock, hmacSecret }: AppContext, email: string) {
+  return database
+    .select()
+    .from(signInCodes)
+    .where(
+      and(
+        eq(signInCodes.emailHmac, calculateHmac(hmacSecret, email)),
+        gt(signInCodes.createdAt, clock.now() - CODE_LIFETIME_MS),
+        lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
+      ),
+    )
+    .get();
+}
+
+export async function sendSignInCode(context: AppContext, email: string): Promise<void> {
+  const { database, clock, mailer, logger } = context;
+  const previousCode = findUsableCode(context, email);
+  if (previousCode && clock.now() - previousCode.createdAt < RESEND_INTERVAL_MS) return;
+
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const row = {
+    emailHmac: calculateHmac(context.hmacSecret, email),
+    codeHmac: calculateCodeHmac(context, email, code),
+    attemptCount: 0,
+    createdAt: clock.now(),
+  };
+  database
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: signInCodes.emailHmac, set: row })
+    .run();
+
+  try {
+    await mailer.sendMail({ to: email, ...renderSignInCodeMail(code) });
+  } catch (error) {
+    logger.error(describeMailError(error), 'sign-in code mail failed');
+    // Reverting the row lets the user retry at once, and keeps previousCode valid.
+    const isUnsentCode = and(
+      eq(signInCodes.emailHmac, row.emailHmac),
+      eq(signInCodes.codeHmac, row.codeHmac),
+    );
+    if (previousCode) database.update(signInCodes).set(previousCode).where(isUnsentCode).run();
+    else database.delete(signInCodes).where(isUnsentCode).run();
+    throw new ApiError(503, 'MAIL_UNAVAILABLE', 'We couldn’t send your code. Try again.');
+  }
+}
+
+/** Deletes the stored code when it matches, and counts an attempt when it does not. */
+export function consumeSignInCode(
+  context: AppContext,
+  email: string,
+  code: string,
+): CodeCheckResult {
+  const storedCode = findUsableCode(context, email);
+  if (!storedCode) return 'expired';
+
+  const isStoredCode = eq(signInCodes.emailHmac, storedCode.emailHmac);
+  if (storedCode.codeHmac === calculateCodeHmac(context, email, code)) {
+    context.database.delete(signInCodes).where(isStoredCode).run();
+    return 'valid';
+  }
+  context.database
+    .update(signInCodes)
+    .set({ attemptCount: storedCode.attemptCount + 1 })
+    .where(isStoredCode)
+    .run();
+  return 'incorrect';
+}
+
+export function deleteExpiredSignInCodes({ database, clock }: AppContext): void {
+  database
+    .delete(signInCodes)
+    .where(lte(signInCodes.createdAt, clock.now() - CODE_LIFETIME_MS))
+    .run();
+}

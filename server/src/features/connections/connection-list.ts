@@ -1,0 +1,41 @@
+import { mapPage, selectPage, type Page, type PageRequest } from '../../lib/pagination';
+import type { AppContext } from '../app-context';
+import { findEventSummary, type EventSummary } from '../events/event-summary';
+import { getProfileView, type ProfileView } from '../profiles/profile-view';
+import type { Viewer } from '../profiles/viewer';
+
+export const RELATIONSHIP_TYPES = ['following', 'followers', 'mutual'] as const;
+
+type RelationshipType = (typeof RELATIONSHIP_TYPES)[number];
+type Connection = ProfileView & { sourceEvent?: EventSummary };
+
+export function listConnections(
+  context: AppContext,
+  viewer: Viewer,
+  query: PageRequest & { relationshipType: RelationshipType },
+): Page<Connection> & { counts: Record<RelationshipType, number> } {
+  const { following, followers, mutualIds } = viewer;
+  const userIds = [...{ following, followers, mutual: mutualIds }[query.relationshipType].keys()];
+
+  const page = selectPage(userIds, query, (userId) => {
+    const latestFollowAt = Math.max(
+      following.get(userId)?.createdAt ?? 0,
+      followers.get(userId)?.createdAt ?? 0,
+    );
+    return { sortValue: -latestFollowAt, id: userId };
+  });
+
+  function createConnection(userId: string): Connection {
+    const sourceEventId =
+      following.get(userId)?.sourceEventId ?? followers.get(userId)?.sourceEventId;
+    return {
+      ...getProfileView(context, viewer, userId),
+      sourceEvent: sourceEventId ? findEventSummary(context, sourceEventId) : undefined,
+    };
+  }
+
+  return {
+    ...mapPage(page, createConnection),
+    counts: { following: following.size, followers: followers.size, mutual: mutualIds.size },
+  };
+}

@@ -1,0 +1,31 @@
+import type { AppContext } from '../app-context';
+import { createMailedNotification } from '../notifications/notification-delivery';
+import { listActiveRsvps } from '../rsvps/rsvp-records';
+import type { EventRecord } from './event-records';
+
+/** Notifies every admitted and waitlisted user. */
+export function notifyAttendees(
+  context: AppContext,
+  event: EventRecord,
+  type: 'eventChanged' | 'eventCancelled',
+): void {
+  for (const { userId } of listActiveRsvps(context, event.id)) {
+    createMailedNotification(context, userId, type, event);
+  }
+}
+
+/** Tells the open apps of userIds to refetch the event, its attendees and its round. */
+export function sendEventUpdate(
+  { transactions, sockets }: AppContext,
+  eventId: string,
+  userIds: string[],
+): void {
+  transactions.runAfterCommit(() => {
+    for (const userId of userIds) sockets.sendToUser(userId, { type: 'eventUpdated', eventId });
+  });
+}
+
+export function broadcastEventUpdate(context: AppContext, event: EventRecord): void {
+  const attendeeIds = listActiveRsvps(context, event.id).map((rsvp) => rsvp.userId);
+  sendEventUpdate(context, event.id, [event.hostId, ...attendeeIds]);
+}

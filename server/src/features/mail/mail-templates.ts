@@ -1,0 +1,70 @@
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../shared/limits';
+import type { EventRecord } from '../events/event-records';
+import { renderMail, type RenderedMail } from './mail-layout';
+
+const EVENT_MAIL_TEXTS = {
+  promoted: {
+    subjectPrefix: 'You’re in',
+    heading: 'A seat opened up',
+    introduction: 'You’ve moved off the waitlist, and the seat is yours.',
+    closing: 'Can’t make it? Cancel in the app so the next person can come.',
+  },
+  eventChanged: {
+    subjectPrefix: 'New time or venue',
+    heading: 'Your event has changed',
+    introduction: 'The host changed the time or the venue. Here are the new details.',
+    closing: 'Your RSVP still stands. If this no longer suits you, cancel in the app.',
+  },
+  eventCancelled: {
+    subjectPrefix: 'Cancelled',
+    heading: 'Your event was cancelled',
+    introduction: 'Sorry, this evening is no longer happening.',
+    closing: 'Open Housewarm to find another event near you.',
+  },
+};
+
+export type MailedNotificationType = keyof typeof EVENT_MAIL_TEXTS;
+
+export function renderSignInCodeMail(code: string): RenderedMail {
+  return renderMail({
+    subject: `${code} is your Housewarm code`,
+    heading: 'Your sign-in code',
+    introduction: 'Enter this code in the Housewarm app.',
+    highlightLines: [code],
+    closing: `It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you didn’t ask for it, ignore this email.`,
+  });
+}
+
+export function renderEventMail(type: MailedNotificationType, event: EventRecord): RenderedMail {
+  const { subjectPrefix, ...texts } = EVENT_MAIL_TEXTS[type];
+  const timeFormat = new Intl.DateTimeFormat('en-US', {
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: event.timeZone,
+    timeZoneName: 'short',
+  });
+  return renderMail({
+    ...texts,
+    subject: `${subjectPrefix}: ${event.title}`,
+    highlightLines: [
+      event.title,
+      `Starts ${timeFormat.format(event.startsAt)}`,
+      `Ends ${timeFormat.format(event.endsAt)}`,
+      `${event.venueName}, ${event.venueAddress}`,
+    ],
+  });
+}
+
+/** Holds no personal data, so the support inbox needs no purge. */
+export function renderReportMail(reportId: string): RenderedMail {
+  return renderMail({
+    subject: 'New profile report',
+    heading: 'A profile was reported',
+    introduction: 'A report is waiting for review.',
+    highlightLines: ['Report id', reportId],
+    closing: 'To read it, run SELECT * FROM open_reports in the database console.',
+  });
+}

@@ -1,0 +1,43 @@
+import { and, eq, gt, isNull, lte } from 'drizzle-orm';
+
+import { events, rsvps, sentReminders } from '../../database/schema/events';
+import { REMINDER_LEAD_MS } from '../../shared/event-status';
+import type { AppContext } from '../app-context';
+import { createEventNotification } from './notification-delivery';
+
+const BATCH_SIZE = 200;
+
+type Reminder = typeof sentReminders.$inferSelect;
+
+export function listDueReminders({ database, clock }: AppContext): Reminder[] {
+  const now = clock.now();
+  return database
+    .select({ userId: rsvps.userId, eventId: events.id, startsAt: events.startsAt })
+    .from(events)
+    .innerJoin(rsvps, and(eq(rsvps.eventId, events.id), eq(rsvps.state, 'confirmed')))
+    .leftJoin(
+      sentReminders,
+      and(
+        eq(sentReminders.userId, rsvps.userId),
+        eq(sentReminders.eventId, events.id),
+        eq(sentReminders.startsAt, events.startsAt),
+      ),
+    )
+    .where(
+      and(
+        eq(events.publicationState, 'published'),
+        // The endsAt condition lets the events_ends index skip past events.
+        gt(events.endsAt, now),
+        gt(events.startsAt, now),
+        lte(events.startsAt, now + REMINDER_LEAD_MS),
+        isNull(sentReminders.userId),
+      ),
+    )
+    .limit(BATCH_SIZE)
+    .all();
+}
+
+export function sendReminder(context: AppContext, reminder: Reminder): void {
+  context.database.insert(sentReminders).values(reminder).run();
+  createEventNotification(context, reminder.userId, 'eventReminder', reminder.eventId);
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { and, eq, sql } from 'drizzle-orm';
+
+import { definePreparedQuery } from '../../database/prepared-query';
+import { notifications } from '../../database/schema/notifications';
+import type { AppContext } from '../app-context';
+import type { EventRecord } from '../events/event-records';
+import { enqueueMail } from '../mail/mail-outbox';
+import { renderEventMail, type MailedNotificationType } from '../mail/mail-templates';
+import { createNotificationMapper, type NotificationRow } from './notification-view';
+
+const insertNotification = definePreparedQuery((database) =>
+  database.insert(notifications).values({
+    userId: sql.placeholder('userId'),
+    sequence: sql`(SELECT coalesce(max(sequence), 0) + 1 FROM notifications WHERE user_id = ${sql.placeholder('userId')})`,
+    id: sql.placeholder('id'),
+    type: sql.placeholder('type'),
+    refId: sql.placeholder('refId'),
+    actorId: sql.placeholder('actorId'),
+    createdAt: sql.placeholder('createdAt'),
+  }),
+);
+
+/** Stores the record, and sends it to the recipient's open sockets after the commit. */
+function createNotification(
+  context: AppContext,
+  fields: Pick<NotificationRow, 'userId' | 'type' | 'refId' | 'actorId'>,
+): void {
+  const { database, clock, sockets, transactions } = context;
+  const row = { ...fields, id: randomUUID(), read: false, createdAt: clock.now() };
+  insertNotification(database).run(row);
+
+  if (!sockets.isConnected(row.userId)) return;
+  transactions.runAfterCommit(() => {
+    const mapNotification = createNotificationMapper(context, row.userId);
+    sockets.sendToUser(row.userId, { type: 'notification', notification: mapNotification(row) });
+  });
+}
+
+export function createFollowNotification(
+  context: AppContext,
+  userId: string,
+  type: 'newFollower' | 'mutual',
+  actorId: string,
+): void {
+  createNotification(context, { userId, type, refId: actorId, actorId });
+}
+
+export function createEventNotification(
+  context: AppContext,
+  userId: string,
+  type: 'newEvent' | 'eventReminder',
+  eventId: string,
+): void {
+  createNotification(context, { userId, type, refId: eventId, actorId: null });
+}
+
+/** Also queues an email, because a closed app cannot be woken at once. */
+export function createMailedNotification(
+  context: AppContext,
+  userId: string,
+  type: MailedNotificationType,
+  event: EventRecord,
+): void {
+  createNotification(context, { userId, type, refId: event.id, actorId: null });
+  enqueueMail(context, { userId, ...renderEventMail(type, event), expiresAt: event.endsAt });
+}
+
+export function deleteFollowNotifications(
+  { database }: AppContext,
+  userId: string,
+  actorId: string,
+): void {
+  database
+    .delete(notifications)
+    .where(and(eq(notifications.userId, userId), eq(notifications.actorId, actorId)))
+    .run();
+}

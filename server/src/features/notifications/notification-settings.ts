@@ -1,0 +1,49 @@
+import { eq } from 'drizzle-orm';
+
+import { users } from '../../database/schema/accounts';
+import type { NotificationType } from '../../shared/notification-types';
+import { getUser } from '../accounts/users';
+import type { AppContext } from '../app-context';
+
+export type NotificationSettings = {
+  newEvent: boolean;
+  eventReminder: boolean;
+  newFollower: boolean;
+};
+
+export function getNotificationSettings(context: AppContext, userId: string): NotificationSettings {
+  const user = getUser(context, userId);
+  return {
+    newEvent: user.notifyNewEvent,
+    eventReminder: user.notifyEventReminder,
+    newFollower: user.notifyNewFollower,
+  };
+}
+
+export function updateNotificationSettings(
+  context: AppContext,
+  userId: string,
+  changes: Partial<NotificationSettings>,
+): void {
+  const settings = { ...getNotificationSettings(context, userId), ...changes };
+  context.database
+    .update(users)
+    .set({
+      notifyNewEvent: settings.newEvent,
+      notifyEventReminder: settings.eventReminder,
+      notifyNewFollower: settings.newFollower,
+    })
+    .where(eq(users.id, userId))
+    .run();
+}
+
+export function isAlertEnabled(settings: NotificationSettings, type: NotificationType): boolean {
+  const enabledByType: Record<NotificationType, boolean> = {
+    ...settings,
+    mutual: settings.newFollower,
+    promoted: true,
+    eventChanged: true,
+    eventCancelled: true,
+  };
+  return enabledByType[type];
+}

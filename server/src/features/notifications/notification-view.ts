@@ -1,0 +1,55 @@
+import type { notifications } from '../../database/schema/notifications';
+import { formatTimestamp } from '../../lib/clock';
+import type { NotificationType } from '../../shared/notification-types';
+import type { AppContext } from '../app-context';
+import { getFollowState, loadRelationships, type FollowState } from '../connections/relationships';
+import { findEventSummary, type EventSummary } from '../events/event-summary';
+import { findProfileRecord } from '../profiles/profile-records';
+import { createProfileSummary, type ProfileSummary } from '../profiles/profile-view';
+import { getNotificationSettings, isAlertEnabled } from './notification-settings';
+
+export type NotificationRow = Omit<typeof notifications.$inferSelect, 'sequence'>;
+
+export type NotificationView = {
+  id: string;
+  userId: string;
+  type: NotificationType;
+  refId: string;
+  createdAt: string;
+  read: boolean;
+  shouldAlert: boolean;
+  event?: EventSummary;
+  profile?: ProfileSummary & FollowState;
+};
+
+/** Returns the function that converts the rows of the recipient userId. */
+export function createNotificationMapper(
+  context: AppContext,
+  userId: string,
+): (row: NotificationRow) => NotificationView {
+  const settings = getNotificationSettings(context, userId);
+  const relationships = loadRelationships(context, userId);
+
+  function findActorProfile(actorId: string): NotificationView['profile'] {
+    const record = findProfileRecord(context, actorId);
+    return (
+      record && {
+        ...createProfileSummary(relationships, record),
+        ...getFollowState(relationships, actorId),
+      }
+    );
+  }
+
+  return ({ id, type, refId, actorId, createdAt, read }) => ({
+    id,
+    userId,
+    type,
+    refId,
+    createdAt: formatTimestamp(createdAt),
+    read,
+    shouldAlert: isAlertEnabled(settings, type),
+    ...(actorId
+      ? { profile: findActorProfile(actorId) }
+      : { event: findEventSummary(context, refId) }),
+  });
+}

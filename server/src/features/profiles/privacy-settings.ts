@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+
+import { privacySettings } from '../../database/schema/profiles';
+import { VISIBILITY_KEYS, type FieldVisibility } from '../../shared/redaction';
+import type { AppContext } from '../app-context';
+import { getProfileRecord, type Privacy } from './profile-records';
+
+const DEFAULT_FIELD_VISIBILITY = Object.fromEntries(
+  VISIBILITY_KEYS.map((key) => [key, 'everyone']),
+) as Required<FieldVisibility>;
+
+export function getPrivacy(context: AppContext, userId: string) {
+  const { privacy } = getProfileRecord(context, userId);
+  return {
+    ...privacy,
+    fieldVisibility: { ...DEFAULT_FIELD_VISIBILITY, ...privacy.fieldVisibility },
+  };
+}
+
+/** An omitted setting keeps its value, so a partial update never reveals a hidden field. */
+export function updatePrivacy(
+  context: AppContext,
+  userId: string,
+  changes: Partial<Privacy>,
+): void {
+  const { privacy } = getProfileRecord(context, userId);
+  context.database
+    .update(privacySettings)
+    .set({
+      ...changes,
+      fieldVisibility: { ...privacy.fieldVisibility, ...changes.fieldVisibility },
+    })
+    .where(eq(privacySettings.userId, userId))
+    .run();
+}

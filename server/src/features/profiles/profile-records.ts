@@ -1,0 +1,119 @@
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+
+import type { Database } from '../../database/connection';
+import { definePreparedQuery } from '../../database/prepared-query';
+import { users } from '../../database/schema/accounts';
+import {
+  neighborhoodLabels,
+  privacySettings,
+  profiles,
+  searchAreas,
+} from '../../database/schema/profiles';
+import { ApiError } from '../../lib/api-error';
+import type { Coordinates } from '../../shared/distance';
+import type { ProfileFields } from '../../shared/profile-fields';
+import type { FieldVisibility } from '../../shared/redaction';
+import { IS_ACTIVE_USER } from '../accounts/users';
+
+type DatabaseContext = { database: Database };
+
+export type SearchArea = Coordinates & {
+  radiusKm: number;
+  geohash5: string;
+  geohash6: string;
+  neighborhoodLabel: string;
+};
+
+export type Privacy = {
+  showOnMap: boolean;
+  isPaused: boolean;
+  fieldVisibility: FieldVisibility;
+  contactText: string;
+};
+
+/** Unredacted. Another user may receive it only through createProfileView. */
+export type ProfileRecord = {
+  userId: string;
+  fields: ProfileFields;
+  searchArea: SearchArea;
+  privacy: Privacy;
+};
+
+function buildRecordQuery(database: Database) {
+  return database
+    .select({
+      userId: users.id,
+      photoId: users.photoId,
+      profile: profiles,
+      searchArea: { ...getTableColumns(searchAreas), neighborhoodLabel: neighborhoodLabels.label },
+      privacy: privacySettings,
+    })
+    .from(users)
+    .innerJoin(profiles, eq(profiles.userId, users.id))
+    .innerJoin(searchAreas, eq(searchAreas.userId, users.id))
+    .innerJoin(privacySettings, eq(privacySettings.userId, users.id))
+    .innerJoin(neighborhoodLabels, eq(neighborhoodLabels.geohash5, searchAreas.geohash5));
+}
+
+type RecordRow = ReturnType<ReturnType<typeof buildRecordQuery>['all']>[number];
+
+const selectRecord = definePreparedQuery((database) =>
+  buildRecordQuery(database).where(and(eq(users.id, sql.placeholder('userId')), IS_ACTIVE_USER)),
+);
+
+const selectRecordBatch = definePreparedQuery((database) =>
+  buildRecordQuery(database)
+    .where(and(gt(users.id, sql.placeholder('afterUserId')), IS_ACTIVE_USER))
+    .orderBy(users.id)
+    .limit(sql.placeholder('limit')),
+);
+
+const selectProfileId = definePreparedQuery((database) =>
+  database
+    .select({ userId: profiles.userId })
+    .from(profiles)
+    .where(eq(profiles.userId, sql.placeholder('userId'))),
+);
+
+export function getPhotoUrl(photoId: string | null): string | null {
+  return photoId === null ? null : `/photos/${photoId}`;
+}
+
+function createRecord({ userId, photoId, profile, searchArea, privacy }: RecordRow): ProfileRecord {
+  return { userId, fields: { ...profile, photoUrl: getPhotoUrl(photoId) }, searchArea, privacy };
+}
+
+/** Returns undefined for a user who is unknown, deleted, banned or has no profile yet. */
+export function findProfileRecord(
+  { database }: DatabaseContext,
+  userId: string,
+): ProfileRecord | undefined {
+  const row = selectRecord(database).get({ userId });
+  return row && createRecord(row);
+}
+
+/** Lists the records of active users in ascending userId order. */
+export function listProfileRecords(
+  { database }: DatabaseContext,
+  batch: { afterUserId: string; limit: number },
+): ProfileRecord[] {
+  return selectRecordBatch(database).all(batch).map(createRecord);
+}
+
+export function hasProfile({ database }: DatabaseContext, userId: string): boolean {
+  return selectProfileId(database).get({ userId }) !== undefined;
+}
+
+function createProfileRequiredError(): ApiError {
+  return new ApiError(404, 'PROFILE_REQUIRED', 'Finish your profile first.');
+}
+
+export function assertHasProfile(context: DatabaseContext, userId: string): void {
+  if (!hasProfile(context, userId)) throw createProfileRequiredError();
+}
+
+export function getProfileRecord(context: DatabaseContext, userId: string): ProfileRecord {
+  const record = findProfileRecord(context, userId);
+  if (!record) throw createProfileRequiredError();
+  return record;
+}

@@ -1,0 +1,87 @@
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+
+import { definePreparedQuery } from '../../database/prepared-query';
+import { users } from '../../database/schema/accounts';
+import { rsvps } from '../../database/schema/events';
+import { ApiError } from '../../lib/api-error';
+import { countDuePromotions, getStateAfterRsvp } from '../../shared/rsvp-transitions';
+import { IS_BANNED_USER } from '../accounts/users';
+import type { AppContext } from '../app-context';
+import { assertNotCancelled, type EventRecord } from '../events/event-records';
+import { sendEventUpdate } from '../events/event-updates';
+import { createMailedNotification } from '../notifications/notification-delivery';
+import { assertHasProfile } from '../profiles/profile-records';
+import { findRsvp, getOccupancy, listWaitlistedRsvps, setRsvpState } from './rsvp-records';
+
+const selectNewlyBannedAttendees = definePreparedQuery((database) => {
+  const newlyBannedIds = database
+    .select({ id: users.id })
+    .from(users)
+    .where(and(IS_BANNED_USER, isNull(users.bannedAt)));
+  return database
+    .select({ userId: rsvps.userId })
+    .from(rsvps)
+    .where(
+      and(inArray(rsvps.userId, newlyBannedIds), eq(rsvps.eventId, sql.placeholder('eventId'))),
+    );
+});
+
+function assertRsvpsOpen({ clock }: AppContext, event: EventRecord): void {
+  assertNotCancelled(event);
+  if (clock.now() >= event.startsAt) {
+    throw new ApiError(409, 'RSVP_CLOSED', 'RSVPs closed when this event started.');
+  }
+}
+
+/** Frees the seats of banned users, then fills free seats from the head of the waitlist. */
+export function promoteWaitlistedRsvps(context: AppContext, event: EventRecord): void {
+  for (const { userId } of selectNewlyBannedAttendees(context.database).all({
+    eventId: event.id,
+  })) {
+    setRsvpState(context, event.id, userId, 'cancelled');
+  }
+
+  const promotionCount = countDuePromotions(getOccupancy(context, event), context.clock.now());
+  if (promotionCount <= 0) return;
+  for (const { userId } of listWaitlistedRsvps(context, event.id).slice(0, promotionCount)) {
+    setRsvpState(context, event.id, userId, 'confirmed');
+    createMailedNotification(context, userId, 'promoted', event);
+  }
+}
+
+export function createRsvp(context: AppContext, event: EventRecord, userId: string): void {
+  assertHasProfile(context, userId);
+  if (event.hostId === userId) {
+    throw new ApiError(
+      409,
+      'HOST_CANNOT_RSVP',
+      'You’re hosting this event, so you don’t need a seat.',
+    );
+  }
+  assertRsvpsOpen(context, event);
+
+  promoteWaitlistedRsvps(context, event);
+  const currentState = findRsvp(context, event.id, userId)?.state ?? 'cancelled';
+  const nextState = getStateAfterRsvp(
+    currentState,
+    getOccupancy(context, event),
+    context.clock.now(),
+  );
+  setRsvpState(context, event.id, userId, nextState);
+  sendEventUpdate(context, event.id, [event.hostId]);
+}
+
+/** Cancels the RSVP whatever the time, and passes the seat on. */
+export function releaseRsvp(context: AppContext, event: EventRecord, userId: string): void {
+  setRsvpState(context, event.id, userId, 'cancelled');
+  promoteWaitlistedRsvps(context, event);
+  const waitlistedIds = listWaitlistedRsvps(context, event.id).map((rsvp) => rsvp.userId);
+  sendEventUpdate(context, event.id, [event.hostId, ...waitlistedIds]);
+}
+
+export function cancelRsvp(context: AppContext, event: EventRecord, userId: string): void {
+  const currentState = findRsvp(context, event.id, userId)?.state ?? 'cancelled';
+  if (currentState === 'cancelled') return;
+  assertRsvpsOpen(context, event);
+  releaseRsvp(context, event, userId);
+}

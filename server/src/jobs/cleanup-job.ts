@@ -1,0 +1,16 @@
+import type { AppContext } from '../features/app-context';
+import { deleteExpiredIdempotencyKeys } from '../features/auth/idempotency-keys';
+import { deleteExpiredSessions } from '../features/auth/sessions';
+import { deleteExpiredSignInCodes } from '../features/auth/sign-in-codes';
+import { deleteExpiredSignInFailures } from '../features/auth/sign-in-failures';
+
+export function deleteExpiredRows(context: AppContext): void {
+  context.candidateIndex.applyChanges();
+  context.transactions.run(() => {
+    context.candidateIndex.deleteAppliedChanges();
+    deleteExpiredSessions(context);
+    deleteExpiredSignInCodes(context);
+    deleteExpiredSignInFailures(context);
+    deleteExpiredIdempotencyKeys(context);
+  });
+}

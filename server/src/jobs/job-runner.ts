@@ -1,0 +1,49 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { AppContext } from '../features/app-context';
+import { MINUTE_MS, SECOND_MS } from '../shared/durations';
+import { enforceBans, purgeAccounts } from './account-jobs';
+import { deleteExpiredRows } from './cleanup-job';
+import { announceEvents, deliverQueuedMail, sendDueReminders } from './notification-jobs';
+
+type Job = {
+  run(context: AppContext, signal?: AbortSignal): void | Promise<void>;
+  intervalMs: number;
+};
+
+// Every job reads its work from the database, so a restart or a failed run loses nothing.
+const JOBS: Job[] = [
+  { run: enforceBans, intervalMs: 15 * SECOND_MS },
+  { run: announceEvents, intervalMs: SECOND_MS },
+  { run: sendDueReminders, intervalMs: 15 * SECOND_MS },
+  { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },
+  { run: deleteExpiredRows, intervalMs: MINUTE_MS },
+  { run: purgeAccounts, intervalMs: MINUTE_MS },
+];
+
+export async function runJobsOnce(context: AppContext): Promise<void> {
+  for (const job of JOBS) await job.run(context);
+}
+
+async function repeatJob(context: AppContext, job: Job, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await job.run(context, signal);
+    } catch (error) {
+      context.logger.error({ err: error, job: job.run.name }, 'job failed');
+    }
+    // sleep rejects only when signal aborts, which also ends the loop.
+    await sleep(job.intervalMs, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+export function startJobs(context: AppContext): { stop(): Promise<void> } {
+  const controller = new AbortController();
+  const loops = JOBS.map((job) => repeatJob(context, job, controller.signal));
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(loops);
+    },
+  };
+}

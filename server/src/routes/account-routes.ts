@@ -1,0 +1,101 @@
+import { z } from 'zod';
+
+import { exportAccount } from '../features/accounts/account-export';
+import { deleteAccount } from '../features/accounts/account-removal';
+import { getAccountView } from '../features/accounts/account-view';
+import { getOwnProfile, saveProfile } from '../features/profiles/own-profile';
+import { getPrivacy, updatePrivacy } from '../features/profiles/privacy-settings';
+import { PROFILE_ROLES } from '../shared/profile-fields';
+import { defineRoute } from './define-route';
+import { timestampSchema } from './schemas/common';
+import {
+  ownProfileSchema,
+  privacyInputSchema,
+  privacySchema,
+  profileInputSchema,
+} from './schemas/profiles';
+
+const accountSchema = z
+  .object({
+    id: z.string(),
+    email: z.string(),
+    roles: z.array(z.enum([...PROFILE_ROLES, 'host'])),
+    hasProfile: z.boolean(),
+    photoUrl: z.string().nullable(),
+  })
+  .meta({ id: 'Account' });
+
+export const accountRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/me',
+    operationId: 'getAccount',
+    summary: 'Read my account',
+    access: 'user',
+    response: accountSchema,
+    handle: ({ context, session }) => getAccountView(context, session.userId),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    operationId: 'deleteAccount',
+    summary: 'Delete my account',
+    access: 'user',
+    handle({ context, session, writeOnce }) {
+      writeOnce(() => deleteAccount(context, session.userId));
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/export',
+    operationId: 'exportAccount',
+    summary: 'Download all my data',
+    access: 'user',
+    response: z.looseObject({ exportedAt: timestampSchema }).meta({ id: 'AccountExport' }),
+    handle: ({ context, session }) => exportAccount(context, session.userId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/profile',
+    operationId: 'getOwnProfile',
+    summary: 'Read my profile and search area',
+    access: 'user',
+    response: ownProfileSchema,
+    handle: ({ context, session }) => getOwnProfile(context, session.userId),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/me/profile',
+    operationId: 'saveProfile',
+    summary: 'Create or replace my profile and search area',
+    access: 'user',
+    body: profileInputSchema,
+    response: ownProfileSchema,
+    handle({ context, session, body, writeOnce }) {
+      writeOnce(() => saveProfile(context, session.userId, body));
+      return getOwnProfile(context, session.userId);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/privacy',
+    operationId: 'getPrivacy',
+    summary: 'Read my privacy settings',
+    access: 'user',
+    response: privacySchema,
+    handle: ({ context, session }) => getPrivacy(context, session.userId),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/me/privacy',
+    operationId: 'updatePrivacy',
+    summary: 'Update my privacy settings',
+    access: 'user',
+    body: privacyInputSchema,
+    response: privacySchema,
+    handle({ context, session, body, writeOnce }) {
+      writeOnce(() => updatePrivacy(context, session.userId, body));
+      return getPrivacy(context, session.userId);
+    },
+  }),
+];

@@ -1,0 +1,28 @@
+import { accountRoutes } from './account-routes';
+import { attendeeRoutes } from './attendee-routes';
+import { authRoutes } from './auth-routes';
+import { connectionRoutes } from './connection-routes';
+import type { Route } from './define-route';
+import { discoverRoutes } from './discover-routes';
+import { eventRoutes } from './event-routes';
+import { hostingRoutes } from './hosting-routes';
+import { moderationRoutes } from './moderation-routes';
+import { notificationRoutes } from './notification-routes';
+import { photoRoutes } from './photo-routes';
+import { roundRoutes } from './round-routes';
+import { siteRoutes } from './site-routes';
+
+export const API_ROUTES: Route[] = [
+  ...siteRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...photoRoutes,
+  ...discoverRoutes,
+  ...connectionRoutes,
+  ...moderationRoutes,
+  ...eventRoutes,
+  ...hostingRoutes,
+  ...attendeeRoutes,
+  ...roundRoutes,
+  ...notificationRoutes,
+];

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { getHostedEvent, getVisibleEvent, isEventHost } from '../features/events/event-records';
+import { ATTENDANCE_VALUES, setAttendance } from '../features/live-events/attendance';
+import { listAttendees, listMetProfiles } from '../features/live-events/attendee-lists';
+import { getHostSummary } from '../features/live-events/host-summary';
+import { defineRoute } from './define-route';
+import { idParams, pageQuery, userIdParams } from './schemas/common';
+import { attendeePageSchema, hostSummarySchema, metProfilePageSchema } from './schemas/live-events';
+
+export const attendeeRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/events/{id}/attendees',
+    operationId: 'listAttendees',
+    summary: 'List the RSVPs for the host, or the met profiles for an attendee',
+    access: 'user',
+    params: idParams,
+    query: pageQuery,
+    response: z.union([attendeePageSchema, metProfilePageSchema]),
+    handle({ context, session, getViewer, params, query }) {
+      const event = getVisibleEvent(context, session.userId, params.id);
+      return isEventHost(event, session)
+        ? listAttendees(context, getViewer(), event, query)
+        : listMetProfiles(context, getViewer(), event, query);
+    },
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/events/{id}/attendees/{userId}',
+    operationId: 'setAttendance',
+    summary: 'Check an attendee in or out, or admit one from the waitlist',
+    access: 'host',
+    params: idParams.extend(userIdParams.shape),
+    body: z.object({ attendance: z.enum(ATTENDANCE_VALUES) }),
+    handle({ context, session, params, body, writeOnce }) {
+      const event = getHostedEvent(context, session.userId, params.id);
+      writeOnce(() => setAttendance(context, event, params.userId, body.attendance));
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/events/{id}/met-profiles',
+    operationId: 'listMetProfiles',
+    summary: 'List my partners, then the other attendees, once the rounds are finished',
+    access: 'user',
+    params: idParams,
+    query: pageQuery,
+    response: metProfilePageSchema,
+    handle: ({ context, session, getViewer, params, query }) =>
+      listMetProfiles(
+        context,
+        getViewer(),
+        getVisibleEvent(context, session.userId, params.id),
+        query,
+      ),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/events/{id}/summary',
+    operationId: 'getHostSummary',
+    summary: 'Read the totals of my event',
+    access: 'host',
+    params: idParams,
+    response: hostSummarySchema,
+    handle: ({ context, session, params }) =>
+      getHostSummary(context, getHostedEvent(context, session.userId, params.id)),
+  }),
+];

@@ -1,0 +1,74 @@
+import { Router, type Request, type RequestHandler } from 'express';
+import type { z } from 'zod';
+
+import type { AppContext } from '../features/app-context';
+import type { Session } from '../features/auth/sessions';
+import { loadViewer } from '../features/profiles/viewer';
+import { createValidationError } from '../lib/api-error';
+import { parseJsonBody, parsePhotoBody } from '../middleware/body-parsers';
+import { createWriteOnce } from '../middleware/idempotency';
+import { createRateLimiter, getClientAddress, type RateLimits } from '../middleware/rate-limit';
+import { createSessionGuard, requireHostRole } from '../middleware/session';
+import type { FieldErrors } from '../shared/field-errors';
+import type { Route, SignedInInput } from './define-route';
+
+function parseInput<Output>(schema: z.ZodType<Output> | undefined, input: unknown): Output {
+  if (!schema) return {} as Output;
+  const result = schema.safeParse(input ?? {});
+  if (result.success) return result.data;
+
+  const fieldErrors: FieldErrors = {};
+  for (const issue of result.error.issues)
+    fieldErrors[issue.path.join('.') || 'body'] ??= issue.message;
+  throw createValidationError(fieldErrors);
+}
+
+function createSignedInInput(
+  context: AppContext,
+  session: Session,
+  request: Request,
+): SignedInInput {
+  return {
+    session,
+    getViewer: () => loadViewer(context, session.userId),
+    writeOnce: createWriteOnce(context, session.userId, request),
+  };
+}
+
+function createRouteHandler(route: Route, context: AppContext): RequestHandler {
+  return async (request, response) => {
+    const { session } = response.locals;
+    const result = await route.handle({
+      context,
+      clientAddress: getClientAddress(request),
+      params: parseInput(route.params, request.params),
+      query: parseInput(route.query, request.query),
+      body: parseInput(route.body, request.body),
+      ...(session && createSignedInInput(context, session, request)),
+    });
+
+    response.set('Cache-Control', 'no-store');
+    if (!route.response) response.status(204).end();
+    else if (route.responseType) response.type(route.responseType).send(result);
+    else response.json(route.response.parse(result));
+  };
+}
+
+export function createRouter(routes: Route[], context: AppContext, rateLimits: RateLimits): Router {
+  const router = Router();
+  const requireSession = createSessionGuard(context);
+  const limitRequests = createRateLimiter(rateLimits.request);
+
+  for (const route of routes) {
+    const middleware: RequestHandler[] = [];
+    if (route.access !== 'public') middleware.push(requireSession);
+    middleware.push(limitRequests);
+    if (route.rateLimit) middleware.push(createRateLimiter(rateLimits[route.rateLimit]));
+    if (route.access === 'host') middleware.push(requireHostRole);
+    if (route.body) middleware.push(route.bodyType ? parsePhotoBody : parseJsonBody);
+
+    const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
+    router[route.method](expressPath, ...middleware, createRouteHandler(route, context));
+  }
+  return router;
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { getNeighborhood, listMapCells } from '../features/discover/map-cells';
+import { listRankedProfiles } from '../features/discover/ranked-profiles';
+import { locateVenue } from '../features/events/event-editing';
+import { listNearbyEvents } from '../features/events/event-lists';
+import { getProfileView } from '../features/profiles/profile-view';
+import { MAX_PAGE_SIZE, TEXT_LENGTHS } from '../shared/limits';
+import { defineRoute } from './define-route';
+import {
+  coordinatesSchema,
+  createPageSchema,
+  createSingleLineSchema,
+  nearSchema,
+  pageQuery,
+  userIdParams,
+} from './schemas/common';
+import { eventSchema } from './schemas/events';
+import { profileSchema, roleSchema } from './schemas/profiles';
+
+const cellFields = {
+  geohash5: z.string(),
+  ...coordinatesSchema.shape,
+  neighborhoodLabel: z.string(),
+};
+const mapCellSchema = z.object({ ...cellFields, profileCount: z.int() }).meta({ id: 'MapCell' });
+
+export const discoverRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/profiles',
+    operationId: 'listProfiles',
+    summary: 'List nearby profiles by descending score',
+    access: 'user',
+    query: pageQuery.extend({
+      near: nearSchema.optional(),
+      role: roleSchema.optional(),
+      hasBudgetOverlap: z.stringbool().meta({ type: 'boolean' }).optional(),
+      isPetCompatible: z.stringbool().meta({ type: 'boolean' }).optional(),
+      searchText: createSingleLineSchema(TEXT_LENGTHS.searchText).optional(),
+      geohash5: z
+        .string()
+        .regex(/^[0-9b-hjkmnp-z]{5}$/)
+        .optional(),
+    }),
+    response: createPageSchema(profileSchema).meta({ id: 'ProfilePage' }),
+    handle: ({ context, getViewer, query }) => listRankedProfiles(context, getViewer(), query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/profiles/{userId}',
+    operationId: 'getProfile',
+    summary: 'Read one profile',
+    access: 'user',
+    params: userIdParams,
+    response: profileSchema,
+    handle: ({ context, getViewer, params }) => getProfileView(context, getViewer(), params.userId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/map',
+    operationId: 'getMap',
+    summary: 'Count nearby profiles by geohash5 cell, and list the next 100 nearby events',
+    access: 'user',
+    response: z
+      .object({ cells: z.array(mapCellSchema), events: z.array(eventSchema) })
+      .meta({ id: 'MapContent' }),
+    handle({ context, getViewer }) {
+      const viewer = getViewer();
+      const nearbyEvents = listNearbyEvents(context, viewer, { limit: MAX_PAGE_SIZE }).items;
+      return {
+        cells: listMapCells(context, viewer),
+        events: nearbyEvents.filter((event) => event.status !== 'cancelled'),
+      };
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/neighborhood',
+    operationId: 'getNeighborhood',
+    summary: 'Look up the geohash5 cell center, label and time zone of a point',
+    access: 'user',
+    query: z.object({ near: nearSchema }),
+    response: z.object({ ...cellFields, timeZone: z.string() }).meta({ id: 'Neighborhood' }),
+    handle({ context, query }) {
+      const { geohash5, timeZone } = locateVenue(query.near);
+      return { ...getNeighborhood(context, geohash5), timeZone };
+    },
+  }),
+];

@@ -1,0 +1,74 @@
+import type { AppContext } from '../features/app-context';
+import { listNearbyEvents, listOwnEvents } from '../features/events/event-lists';
+import { getVisibleEvent, type EventRecord } from '../features/events/event-records';
+import { getEventView } from '../features/events/event-view';
+import { cancelRsvp, createRsvp } from '../features/rsvps/rsvp-changes';
+import { findRsvpView, type RsvpView } from '../features/rsvps/rsvp-records';
+import { defineRoute } from './define-route';
+import { idParams, pageQuery } from './schemas/common';
+import { eventPageSchema, eventSchema, rsvpSchema } from './schemas/events';
+
+function getRsvpResponse(context: AppContext, event: EventRecord, userId: string): RsvpView {
+  return findRsvpView(context, event, userId) ?? { state: 'cancelled', waitlistPos: null };
+}
+
+export const eventRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/events',
+    operationId: 'listEvents',
+    summary: 'List upcoming events within my radius by start time',
+    access: 'user',
+    query: pageQuery,
+    response: eventPageSchema,
+    handle: ({ context, getViewer, query }) => listNearbyEvents(context, getViewer(), query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/events',
+    operationId: 'listOwnEvents',
+    summary: 'List the events I joined or host: future ones first, then past ones',
+    access: 'user',
+    query: pageQuery,
+    response: eventPageSchema,
+    handle: ({ context, getViewer, query }) => listOwnEvents(context, getViewer(), query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/events/{id}',
+    operationId: 'getEvent',
+    summary: 'Read one event',
+    access: 'user',
+    params: idParams,
+    response: eventSchema,
+    handle: ({ context, getViewer, params }) => getEventView(context, getViewer(), params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/{id}/rsvp',
+    operationId: 'createRsvp',
+    summary: 'Take a seat, or join the waitlist',
+    access: 'user',
+    params: idParams,
+    response: rsvpSchema,
+    handle({ context, session, params, writeOnce }) {
+      const event = getVisibleEvent(context, session.userId, params.id);
+      writeOnce(() => createRsvp(context, event, session.userId));
+      return getRsvpResponse(context, event, session.userId);
+    },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/events/{id}/rsvp',
+    operationId: 'cancelRsvp',
+    summary: 'Give up my seat, or leave the waitlist',
+    access: 'user',
+    params: idParams,
+    response: rsvpSchema,
+    handle({ context, session, params, writeOnce }) {
+      const event = getVisibleEvent(context, session.userId, params.id);
+      writeOnce(() => cancelRsvp(context, event, session.userId));
+      return getRsvpResponse(context, event, session.userId);
+    },
+  }),
+];

@@ -1,0 +1,78 @@
+import { createEvent, deleteDraft, updateEvent } from '../features/events/event-editing';
+import { cancelEvent, publishEvent } from '../features/events/event-lifecycle';
+import { getHostedEvent } from '../features/events/event-records';
+import { getEventView } from '../features/events/event-view';
+import { defineRoute } from './define-route';
+import { idParams } from './schemas/common';
+import { eventChangesSchema, eventInputSchema, eventSchema } from './schemas/events';
+
+export const hostingRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/events',
+    operationId: 'createEvent',
+    summary: 'Create a draft',
+    access: 'host',
+    body: eventInputSchema,
+    response: eventSchema,
+    handle({ context, session, getViewer, body, writeOnce }) {
+      const eventId = writeOnce((id) =>
+        createEvent(context, { ...body, id, hostId: session.userId }),
+      );
+      return getEventView(context, getViewer(), eventId);
+    },
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/events/{id}',
+    operationId: 'updateEvent',
+    summary: 'Edit my event',
+    access: 'host',
+    params: idParams,
+    body: eventChangesSchema,
+    response: eventSchema,
+    handle({ context, session, getViewer, params, body, writeOnce }) {
+      writeOnce(() =>
+        updateEvent(context, getHostedEvent(context, session.userId, params.id), body),
+      );
+      return getEventView(context, getViewer(), params.id);
+    },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/events/{id}',
+    operationId: 'deleteDraft',
+    summary: 'Delete my draft',
+    access: 'host',
+    params: idParams,
+    handle({ context, session, params, writeOnce }) {
+      writeOnce(() => deleteDraft(context, getHostedEvent(context, session.userId, params.id)));
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/{id}/publish',
+    operationId: 'publishEvent',
+    summary: 'Publish my draft and notify nearby users',
+    access: 'host',
+    params: idParams,
+    response: eventSchema,
+    handle({ context, session, getViewer, params, writeOnce }) {
+      writeOnce(() => publishEvent(context, getHostedEvent(context, session.userId, params.id)));
+      return getEventView(context, getViewer(), params.id);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/{id}/cancel',
+    operationId: 'cancelEvent',
+    summary: 'Cancel my event and notify its RSVPs',
+    access: 'host',
+    params: idParams,
+    response: eventSchema,
+    handle({ context, session, getViewer, params, writeOnce }) {
+      writeOnce(() => cancelEvent(context, getHostedEvent(context, session.userId, params.id)));
+      return getEventView(context, getViewer(), params.id);
+    },
+  }),
+];

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { blockUser, listBlockedProfiles, unblockUser } from '../features/connections/blocks';
+import { createReport } from '../features/reports/reports';
+import { TEXT_LENGTHS } from '../shared/limits';
+import { defineRoute } from './define-route';
+import {
+  createMultilineSchema,
+  createPageSchema,
+  idSchema,
+  pageQuery,
+  profileSummarySchema,
+  userIdParams,
+} from './schemas/common';
+
+export const moderationRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/blocks',
+    operationId: 'listBlockedProfiles',
+    summary: 'List the users I have blocked',
+    access: 'user',
+    query: pageQuery,
+    response: createPageSchema(profileSummarySchema),
+    handle: ({ context, session, query }) => listBlockedProfiles(context, session.userId, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/blocks',
+    operationId: 'blockUser',
+    summary: 'Block a user',
+    access: 'user',
+    body: z.object({ targetId: idSchema }),
+    handle({ context, session, body, writeOnce }) {
+      writeOnce(() => blockUser(context, session.userId, body.targetId));
+    },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/blocks/{userId}',
+    operationId: 'unblockUser',
+    summary: 'Unblock a user',
+    access: 'user',
+    params: userIdParams,
+    handle({ context, session, params, writeOnce }) {
+      writeOnce(() => unblockUser(context, session.userId, params.userId));
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/reports',
+    operationId: 'createReport',
+    summary: 'Report a profile',
+    access: 'user',
+    rateLimit: 'report',
+    body: z.object({ targetId: idSchema, reason: createMultilineSchema(TEXT_LENGTHS.reason) }),
+    handle({ context, session, body, writeOnce }) {
+      writeOnce((id) => createReport(context, { ...body, id, reporterId: session.userId }));
+    },
+  }),
+];

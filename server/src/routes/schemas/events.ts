@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import { EVENT_STATUSES } from '../../shared/event-status';
+import { DEFAULT_ROUND_COUNT, NUMBER_RANGES, TEXT_LENGTHS } from '../../shared/limits';
+import { RSVP_STATES } from '../../shared/rsvp-transitions';
+import {
+  coordinatesSchema,
+  createIntegerSchema,
+  createMultilineSchema,
+  createPageSchema,
+  createSingleLineSchema,
+  distanceBandSchema,
+  eventSummarySchema,
+  profileSummarySchema,
+  timestampSchema,
+} from './common';
+
+const timestampInputSchema = z.iso
+  .datetime({ offset: true, error: 'Choose a date and time.' })
+  .transform((timestamp) => Date.parse(timestamp));
+
+const eventFieldsSchema = z.object({
+  title: createSingleLineSchema(TEXT_LENGTHS.title),
+  description: createMultilineSchema(TEXT_LENGTHS.description),
+  venueName: createSingleLineSchema(TEXT_LENGTHS.venueName),
+  venueAddress: createSingleLineSchema(TEXT_LENGTHS.venueAddress),
+  ...coordinatesSchema.shape,
+  startsAt: timestampInputSchema,
+  endsAt: timestampInputSchema,
+  capacity: createIntegerSchema(NUMBER_RANGES.capacity),
+  roundMinutes: createIntegerSchema(NUMBER_RANGES.roundMinutes),
+  roundCount: createIntegerSchema(NUMBER_RANGES.roundCount),
+});
+
+export const eventInputSchema = eventFieldsSchema
+  .extend({
+    description: eventFieldsSchema.shape.description.default(''),
+    roundCount: eventFieldsSchema.shape.roundCount.default(DEFAULT_ROUND_COUNT),
+  })
+  .meta({ id: 'EventInput' });
+
+export const eventChangesSchema = eventFieldsSchema.partial().meta({ id: 'EventChanges' });
+
+export const rsvpSchema = z
+  .object({ state: z.enum(RSVP_STATES), waitlistPos: z.int().nullable() })
+  .meta({ id: 'Rsvp' });
+
+export const eventSchema = z
+  .object({
+    ...eventSummarySchema.shape,
+    hostId: z.string(),
+    description: z.string(),
+    venueAddress: z.string(),
+    ...coordinatesSchema.shape,
+    geohash5: z.string(),
+    distanceBand: distanceBandSchema,
+    endsAt: timestampSchema,
+    capacity: z.int(),
+    roundMinutes: z.int(),
+    roundCount: z.int(),
+    status: z.enum(EVENT_STATUSES),
+    confirmedCount: z.int(),
+    waitlistCount: z.int(),
+    createdAt: timestampSchema,
+    strongMatchCount: z.int().nullable().describe('Null below 3.'),
+    mutualAttendees: z.array(profileSummarySchema),
+    rsvp: z.union([rsvpSchema, z.null()]),
+  })
+  .meta({ id: 'Event' });
+
+export const eventPageSchema = createPageSchema(eventSchema).meta({ id: 'EventPage' });

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import type { StreamMessage } from '../../features/app-context';
+import { NOTIFICATION_TYPES } from '../../shared/notification-types';
+import { eventSummarySchema, profileSummarySchema, timestampSchema } from './common';
+import { followStateSchema } from './profiles';
+
+export const notificationSchema = z
+  .object({
+    id: z.string(),
+    userId: z.string(),
+    type: z.enum(NOTIFICATION_TYPES),
+    refId: z.string().describe('A user id for newFollower and mutual, and otherwise an event id.'),
+    createdAt: timestampSchema,
+    read: z.boolean(),
+    shouldAlert: z.boolean().describe('False when the user turned off alerts of this type.'),
+    event: eventSummarySchema.optional(),
+    profile: z.object({ ...profileSummarySchema.shape, ...followStateSchema.shape }).optional(),
+  })
+  .meta({ id: 'NotificationRecord' });
+
+export const notificationSettingsSchema = z
+  .object({ newEvent: z.boolean(), eventReminder: z.boolean(), newFollower: z.boolean() })
+  .meta({ id: 'NotificationSettings' });
+
+export const streamMessageSchema = z
+  .union([
+    z.object({ type: z.literal('ready') }),
+    z.object({ type: z.literal('heartbeat') }),
+    z.object({ type: z.literal('notification'), notification: notificationSchema }),
+    z.object({ type: z.literal('eventUpdated'), eventId: z.string() }),
+  ])
+  .meta({ id: 'StreamMessage' }) satisfies z.ZodType<StreamMessage>;

@@ -1,0 +1,42 @@
+import { DAY_MS, HOUR_MS } from '../../src/shared/durations';
+import { BROOKLYN_CENTER, createTestUser, createTestUsers } from './test-users';
+
+/** Options other than startsInMs are event fields. The event lasts two hours. */
+export function createEventInput({ clock }, { startsInMs = 3 * DAY_MS, ...eventFields } = {}) {
+  const startsAt = clock.now() + startsInMs;
+  return {
+    title: 'Roommate Night',
+    description: 'Swap tables and leave with a shortlist.',
+    venueName: 'The Parlor Room',
+    venueAddress: '412 Tompkins Ave',
+    ...BROOKLYN_CENTER,
+    startsAt: new Date(startsAt).toISOString(),
+    endsAt: new Date(startsAt + 2 * HOUR_MS).toISOString(),
+    capacity: 4,
+    roundMinutes: 5,
+    ...eventFields,
+  };
+}
+
+/** Returns the event's fields, plus its host and its request path. */
+export async function createDraftEvent(server, options = {}) {
+  const { host = createTestUser(server, { isHost: true }), ...eventOptions } = options;
+  const { body } = await host.api
+    .post('/events')
+    .send(createEventInput(server, eventOptions))
+    .expect(200);
+  return { ...body, host, path: `/events/${body.id}` };
+}
+
+export async function createPublishedEvent(server, options = {}) {
+  const draft = await createDraftEvent(server, options);
+  const { body } = await draft.host.api.post(`${draft.path}/publish`).expect(200);
+  return { ...draft, ...body };
+}
+
+/** Creates userCount users who RSVP to the event in order. */
+export async function createAttendees(server, event, userCount, userOptions = {}) {
+  const attendees = createTestUsers(server, userCount, userOptions);
+  for (const attendee of attendees) await attendee.api.post(`${event.path}/rsvp`).expect(200);
+  return attendees;
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import supertest from 'supertest';
+
+import { findOrCreateUser } from '../../src/features/accounts/users';
+import { createSession } from '../../src/features/auth/sessions';
+import { saveProfile } from '../../src/features/profiles/own-profile';
+
+export const BROOKLYN_CENTER = { lat: 40.6872, lng: -73.9418 };
+
+export function createProfileInput(overrides = {}) {
+  return {
+    firstName: 'Maya',
+    birthYear: 1998,
+    role: 'seeker',
+    bio: '',
+    sleep: 'normal',
+    cleanliness: 3,
+    social: 3,
+    smoking: 'no',
+    guests: 3,
+    noise: 3,
+    budgetMin: 800,
+    budgetMax: 1200,
+    currency: 'USD',
+    moveInFrom: '2099-02-01',
+    moveInTo: '2099-03-15',
+    hasPet: false,
+    acceptsPets: true,
+    roomRent: null,
+    roomAvailable: null,
+    searchArea: { ...BROOKLYN_CENTER, radiusKm: 5 },
+    acceptsTerms: true,
+    showOnMap: true,
+    ...overrides,
+  };
+}
+
+/** Creates a signed-in user. Options other than email, isHost and hasProfile are profile fields. */
+export function createTestUser({ context, url }, options = {}) {
+  const {
+    email = `${randomUUID()}@example.com`,
+    isHost = false,
+    hasProfile = true,
+    ...profileFields
+  } = options;
+  return context.transactions.run(() => {
+    const userId = findOrCreateUser(context, email).id;
+    if (hasProfile) saveProfile(context, userId, createProfileInput(profileFields));
+    if (isHost)
+      context.database.$client.prepare('UPDATE users SET is_host = 1 WHERE id = ?').run(userId);
+    const token = createSession(context, userId);
+    return { userId, email, token, api: supertest.agent(url).auth(token, { type: 'bearer' }) };
+  });
+}
+
+export function createTestUsers(server, userCount, options = {}) {
+  return server.context.transactions.run(() =>
+    Array.from({ length: userCount }, () => createTestUser(server, options)),
+  );
+}
+
+export async function createMutualFollow(firstUser, secondUser) {
+  await firstUser.api.post('/follows').send({ followeeId: secondUser.userId }).expect(200);
+  await secondUser.api.post('/follows').send({ followeeId: firstUser.userId }).expect(200);
+}
+
+/** Returns the response body, and fails unless the status is 200. */
+export async function fetchJson(user, requestPath) {
+  const response = await user.api.get(requestPath).expect(200);
+  return response.body;
+}
+
+/** Returns the types of the user's notifications, latest first. */
+export async function fetchNotificationTypes(user) {
+  const { items } = await fetchJson(user, '/notifications?limit=100');
+  return items.map((notification) => notification.type);
+}
