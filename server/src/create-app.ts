@@ -1,11 +1,9 @@
-import path from 'node:path';
-
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
-import type { Config } from './config';
+import { getPhotoDirectory, type Config } from './config';
 import type { Database } from './database/connection';
 import { TransactionRunner } from './database/transaction-runner';
 import type { AppContext } from './features/app-context';
@@ -34,12 +32,12 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
     mailer,
     clock,
     logger,
-    transactions: new TransactionRunner(database),
+    transactions: new TransactionRunner(database, logger),
     sockets: new SocketRegistry(),
     candidateIndex: new CandidateIndex(database),
     hmacSecret: config.hmacSecret,
     supportEmail: config.supportEmail,
-    photoDirectory: path.join(config.dataDirectory, 'photos'),
+    photoDirectory: getPhotoDirectory(config.dataDirectory),
   };
 
   const expressApp = express();

@@ -1,3 +1,6 @@
+import type { Transaction } from 'better-sqlite3';
+import type { Logger } from 'pino';
+
 import type { Database } from './connection';
 
 /**
@@ -5,9 +8,15 @@ import type { Database } from './connection';
  * the callback belongs to the transaction.
  */
 export class TransactionRunner {
+  private readonly transaction: Transaction<(callback: () => unknown) => unknown>;
   private commitCallbacks: (() => void)[] | null = null;
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    database: Database,
+    private readonly logger: Logger,
+  ) {
+    this.transaction = database.$client.transaction((callback: () => unknown) => callback());
+  }
 
   /** A nested call joins the open transaction. */
   run<Result>(callback: () => Result): Result {
@@ -18,11 +27,11 @@ export class TransactionRunner {
     let result: Result;
     try {
       // BEGIN IMMEDIATE acquires the write lock before the first read.
-      result = this.database.$client.transaction(callback).immediate();
+      result = this.transaction.immediate(callback) as Result;
     } finally {
       this.commitCallbacks = null;
     }
-    for (const commitCallback of commitCallbacks) commitCallback();
+    for (const commitCallback of commitCallbacks) this.runCommitCallback(commitCallback);
     return result;
   }
 
@@ -30,5 +39,14 @@ export class TransactionRunner {
   runAfterCommit(callback: () => void): void {
     if (!this.commitCallbacks) throw new Error('runAfterCommit requires an open transaction');
     this.commitCallbacks.push(callback);
+  }
+
+  /** The write is already committed, so an error in callback must not fail the request. */
+  private runCommitCallback(callback: () => void): void {
+    try {
+      callback();
+    } catch (error) {
+      this.logger.error({ err: error }, 'post-commit callback failed');
+    }
   }
 }
