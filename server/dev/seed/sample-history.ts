@@ -1,0 +1,128 @@
+import { notifications } from '../../src/database/schema/notifications';
+import type { AppContext } from '../../src/features/app-context';
+import { followUser } from '../../src/features/connections/follows';
+import { updateEvent } from '../../src/features/events/event-editing';
+import { cancelEvent } from '../../src/features/events/event-lifecycle';
+import type { EventRecord } from '../../src/features/events/event-records';
+import { saveNote } from '../../src/features/notes/notes';
+import { listDueReminders, sendReminder } from '../../src/features/notifications/event-reminders';
+import { loadViewer } from '../../src/features/profiles/viewer';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/shared/durations';
+import { REMINDER_LEAD_MS } from '../../src/shared/event-status';
+import {
+  CANCELLED_TEMPLATE,
+  DRAFT_TEMPLATE,
+  PAST_TEMPLATE,
+  UPCOMING_TEMPLATES,
+  type ScheduledTemplate,
+} from './event-templates';
+import type { ProfileName } from './named-profiles';
+import {
+  checkInAttendees,
+  createSampleDraft,
+  fixClock,
+  getNextOccurrence,
+  publishSampleEvent,
+  startRounds,
+} from './sample-events';
+import { getNamedUserId } from './sample-users';
+
+const NO_SHOW_COUNT = 2;
+
+const SEEKER_NOTES: [ProfileName, string][] = [
+  ['holder', 'Sunny room, cat is Miso. Ask about laundry.'],
+  ['amara', 'So easy to talk to. Could search together.'],
+  ['theo', 'Night owl, but lives in headphones.'],
+];
+
+type FollowPair = [follower: ProfileName, followee: ProfileName];
+
+const PAST_EVENT_FOLLOWS: FollowPair[] = [
+  ['seeker', 'sofia'],
+  ['sofia', 'seeker'],
+  ['holder', 'seeker'],
+  ['holder', 'amara'],
+  ['amara', 'holder'],
+  ['theo', 'luis'],
+  ['luis', 'theo'],
+  ['sofia', 'host'],
+];
+
+const DISCOVER_FOLLOWS: FollowPair[] = [
+  ['noah', 'seeker'],
+  ['seeker', 'noah'],
+  ['seeker', 'longestText'],
+  ['seeker', 'host'],
+  ['allPrivate', 'seeker'],
+];
+
+function createFollows(context: AppContext, pairs: FollowPair[], sourceEventId?: string): void {
+  for (const [follower, followee] of pairs) {
+    const viewer = loadViewer(context, getNamedUserId(context, follower));
+    followUser(context, viewer, { followeeId: getNamedUserId(context, followee), sourceEventId });
+  }
+}
+
+function rewindClock(context: AppContext, durationMs: number): AppContext {
+  return fixClock(context, context.clock.now() - durationMs);
+}
+
+function publishBackdatedEvent(
+  context: AppContext,
+  template: ScheduledTemplate,
+  ageMs: number,
+): EventRecord {
+  return publishSampleEvent(rewindClock(context, ageMs), getNextOccurrence(context, template));
+}
+
+function createPastEvent(context: AppContext): EventRecord {
+  const event = publishBackdatedEvent(context, PAST_TEMPLATE, 14 * DAY_MS);
+  const reminderContext = fixClock(context, event.startsAt - REMINDER_LEAD_MS);
+  for (const reminder of listDueReminders(reminderContext)) sendReminder(reminderContext, reminder);
+
+  checkInAttendees(context, event, NO_SHOW_COUNT);
+  startRounds(fixClock(context, event.startsAt), event, event.roundCount);
+
+  const endContext = fixClock(context, event.endsAt);
+  const seeker = loadViewer(context, getNamedUserId(context, 'seeker'));
+  for (const [name, text] of SEEKER_NOTES) {
+    saveNote(endContext, seeker, getNamedUserId(context, name), text);
+  }
+  createFollows(endContext, PAST_EVENT_FOLLOWS, event.id);
+  return event;
+}
+
+/**
+ * Replays two weeks of activity in chronological order. It leaves the Seeker with notifications of
+ * every type, of which the latest three are unread.
+ */
+export function createSampleHistory(context: AppContext): void {
+  const { confirmed, waitlisted, open, nearlyFull, full } = UPCOMING_TEMPLATES;
+  const pastEvent = createPastEvent(context);
+  publishBackdatedEvent(context, full, 6 * DAY_MS);
+
+  // The Seeker RSVPs last and misses this capacity by one, so raising it promotes the Seeker.
+  const initialCapacity = confirmed.generatedRsvpCount + confirmed.attendeeNames.length - 1;
+  const initialTemplate = {
+    ...confirmed,
+    fields: { ...confirmed.fields, capacity: initialCapacity },
+  };
+  const confirmedEvent = publishBackdatedEvent(context, initialTemplate, 6 * DAY_MS);
+  const waitlistedEvent = publishBackdatedEvent(context, waitlisted, 5 * DAY_MS);
+  const cancelledEvent = publishBackdatedEvent(context, CANCELLED_TEMPLATE, 5 * DAY_MS);
+  publishBackdatedEvent(context, nearlyFull, 4 * DAY_MS);
+  createFollows(rewindClock(context, 4 * DAY_MS), DISCOVER_FOLLOWS);
+  publishBackdatedEvent(context, open, 3 * DAY_MS);
+  cancelEvent(rewindClock(context, 2 * DAY_MS), cancelledEvent);
+  updateEvent(rewindClock(context, DAY_MS), waitlistedEvent, {
+    endsAt: waitlistedEvent.endsAt + 30 * MINUTE_MS,
+  });
+  context.database.update(notifications).set({ read: true }).run();
+
+  createFollows(rewindClock(context, 3 * HOUR_MS), [['luis', 'seeker']], pastEvent.id);
+  updateEvent(rewindClock(context, HOUR_MS), confirmedEvent, {
+    capacity: confirmed.fields.capacity,
+  });
+  createFollows(rewindClock(context, 12 * MINUTE_MS), [['seeker', 'holder']], pastEvent.id);
+  createSampleDraft(context, getNextOccurrence(context, DRAFT_TEMPLATE));
+}

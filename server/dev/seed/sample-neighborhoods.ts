@@ -1,0 +1,28 @@
+import { neighborhoodLabels } from '../../src/database/schema/profiles';
+import type { AppContext } from '../../src/features/app-context';
+import { encodeGeohash } from '../../src/lib/geohash';
+
+/** One per geohash5 cell. weight is the relative number of sample users. */
+export const SAMPLE_NEIGHBORHOODS = [
+  { label: 'Bed-Stuy', lat: 40.681, lng: -73.942, weight: 10 },
+  { label: 'Park Slope', lat: 40.676, lng: -73.977, weight: 8 },
+  { label: 'Williamsburg', lat: 40.712, lng: -73.948, weight: 8 },
+  { label: 'Bushwick', lat: 40.685, lng: -73.908, weight: 5 },
+  { label: 'Ridgewood', lat: 40.705, lng: -73.903, weight: 3 },
+  { label: 'Brooklyn Heights', lat: 40.701, lng: -73.988, weight: 3 },
+  { label: 'Flatbush', lat: 40.64, lng: -73.951, weight: 3 },
+  { label: 'Kensington', lat: 40.64, lng: -73.974, weight: 2 },
+  { label: 'Sunset Park', lat: 40.642, lng: -74.013, weight: 1 },
+  { label: 'Astoria', lat: 40.764, lng: -73.924, weight: 1 },
+];
+
+/** Replaces the gazetteer's labels with the names that residents use, as an admin would. */
+export function storeSampleLabels({ database }: AppContext): void {
+  for (const { label, ...center } of SAMPLE_NEIGHBORHOODS) {
+    database
+      .insert(neighborhoodLabels)
+      .values({ geohash5: encodeGeohash(center, 5), label })
+      .onConflictDoUpdate({ target: neighborhoodLabels.geohash5, set: { label } })
+      .run();
+  }
+}
