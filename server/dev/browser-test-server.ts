@@ -7,11 +7,12 @@ import { z } from 'zod';
 import { findOrCreateUser } from '../src/features/accounts/users';
 import { createSession } from '../src/features/auth/sessions';
 import { runJobsOnce } from '../src/jobs/job-runner';
+import { runCommand } from '../src/lib/run-command';
 import { MovableClock } from './movable-clock';
 import { resetLiveEvent } from './seed/live-event';
 import { grantHostRole } from './seed/sample-users';
 import { prepareSeedData } from './seed/seed-data';
-import { startDevServer, type DevServer } from './start-dev-server';
+import { type DevServer, startDevServer } from './start-dev-server';
 
 const sessionInputSchema = z.object({ email: z.email(), isHost: z.boolean().optional() });
 const clockInputSchema = z.object({ epochMs: z.int() });
@@ -39,7 +40,7 @@ function addControlRoutes(
   router.get('/test/mails', (_request, response) => void response.json(receivedMails));
 }
 
-async function main(): Promise<void> {
+runCommand(async () => {
   process.once('disconnect', () => process.exit());
   const { values } = parseArgs({
     options: {
@@ -62,9 +63,4 @@ async function main(): Promise<void> {
     server.context.transactions.run(() => resetLiveEvent(server.context));
   }
   process.send?.({ port: server.port });
-}
-
-main().catch((error: unknown) => {
-  console.error(error);
-  process.exit(1);
 });

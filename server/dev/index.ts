@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { runCommand } from '../src/lib/run-command';
 import type { ReceivedMail } from './dev-smtp-server';
 import { prepareSeedData, startSeedDataRefresh } from './seed/seed-data';
 import { startDevServer } from './start-dev-server';
@@ -12,7 +13,7 @@ function printMail({ to, subject, signInCode }: ReceivedMail): void {
   console.log(signInCode ? `Sign-in code for ${to}: ${signInCode}` : `Mail to ${to}: ${subject}`);
 }
 
-async function main(): Promise<void> {
+runCommand(async () => {
   // The default, every interface, lets a phone on the same network connect.
   const listenAddress = process.env.HOUSEWARM_LISTEN_ADDRESS ?? '0.0.0.0';
   const server = await startDevServer({
@@ -22,20 +23,8 @@ async function main(): Promise<void> {
     onMail: printMail,
   });
   await prepareSeedData(server.context);
-  const refreshTimer = startSeedDataRefresh(server.context);
+  startSeedDataRefresh(server.context);
 
   console.log(`Listening on ${listenAddress}:${server.port} with sample data. Test logins:`);
   for (const { label, email } of TEST_LOGINS) console.log(`  ${label.padEnd(12)} ${email}`);
-
-  function stopProcess(): void {
-    clearInterval(refreshTimer);
-    void server.stop();
-  }
-  process.once('SIGTERM', stopProcess);
-  process.once('SIGINT', stopProcess);
-}
-
-main().catch((error: unknown) => {
-  console.error(error);
-  process.exit(1);
 });

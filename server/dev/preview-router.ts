@@ -1,5 +1,5 @@
 import cors from 'cors';
-import { Router, type Request } from 'express';
+import { type Request, Router } from 'express';
 
 import { normalizeEmail } from '../src/shared/text';
 import type { ReceivedMail } from './dev-smtp-server';

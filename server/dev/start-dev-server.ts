@@ -7,10 +7,10 @@ import { openDatabase } from '../src/database/connection';
 import { signInCodes } from '../src/database/schema/accounts';
 import type { AppContext } from '../src/features/app-context';
 import { startJobs } from '../src/jobs/job-runner';
-import { systemClock, type Clock } from '../src/lib/clock';
+import { type Clock, systemClock } from '../src/lib/clock';
 import { createSmtpMailer } from '../src/lib/mailer';
 import { startServer } from '../src/start-server';
-import { startDevSmtpServer, type ReceivedMail } from './dev-smtp-server';
+import { type ReceivedMail, startDevSmtpServer } from './dev-smtp-server';
 import { createPreviewRouter } from './preview-router';
 
 type DevServerOptions = {

@@ -2,16 +2,16 @@ import type { AppContext } from '../../src/features/app-context';
 import { createEvent } from '../../src/features/events/event-editing';
 import { publishEvent } from '../../src/features/events/event-lifecycle';
 import {
+  type EventRecord,
   findEvent,
   getHostedEvent,
-  type EventRecord,
 } from '../../src/features/events/event-records';
 import { setAttendance } from '../../src/features/live-events/attendance';
 import { startRound } from '../../src/features/live-events/round-control';
 import { createRsvp } from '../../src/features/rsvps/rsvp-changes';
 import { listAdmittedRsvps } from '../../src/features/rsvps/rsvp-records';
 import { HOUR_MS, MINUTE_MS } from '../../src/shared/durations';
-import { UPCOMING_TEMPLATES, type EventTemplate, type ScheduledTemplate } from './event-templates';
+import { type EventTemplate, type ScheduledTemplate, UPCOMING_TEMPLATES } from './event-templates';
 import { getNewYorkTime } from './new-york-time';
 import { createSampleId } from './sample-ids';
 import { findNamedUserId, getNamedUserId, listGeneratedUserIds } from './sample-users';
@@ -28,16 +28,17 @@ export function fixClock(context: AppContext, epochMs: number): AppContext {
   return { ...context, clock: { now: () => epochMs } };
 }
 
-/** Returns the first occurrence of the template that has not started. It may not be stored yet. */
+/** Returns the Host's first occurrence of the template that has not started. It may be unsaved. */
 export function getNextOccurrence(
   context: AppContext,
   template: ScheduledTemplate,
 ): EventOccurrence {
   const now = context.clock.now();
+  const hostId = getNamedUserId(context, 'host');
   for (let occurrenceIndex = 0; ; occurrenceIndex += 1) {
     const id = createSampleId(`${template.fields.title} ${occurrenceIndex}`);
     const event = findEvent(context, id);
-    if (!event || event.startsAt > now) {
+    if (!event || (event.startsAt > now && event.hostId === hostId)) {
       return { ...template, id, startsAt: getNewYorkTime(now, template.dayOffset, template.hour) };
     }
   }

@@ -13,8 +13,8 @@ import {
   CANCELLED_TEMPLATE,
   DRAFT_TEMPLATE,
   PAST_TEMPLATE,
-  UPCOMING_TEMPLATES,
   type ScheduledTemplate,
+  UPCOMING_TEMPLATES,
 } from './event-templates';
 import type { ProfileName } from './named-profiles';
 import {

@@ -54,8 +54,8 @@ export async function prepareSeedData(context: AppContext): Promise<void> {
   refreshSampleEvents(context, 0);
 }
 
-export function startSeedDataRefresh(context: AppContext): NodeJS.Timeout {
-  return setInterval(() => {
+export function startSeedDataRefresh(context: AppContext): void {
+  setInterval(() => {
     try {
       refreshSampleEvents(context);
     } catch (error) {

@@ -4,11 +4,11 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromiumPath(): string {
-  const { HOUSEWARM_CHROMIUM_PATH, PATH = '' } = process.env;
+  const searchDirectories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const chromiumPath =
-    HOUSEWARM_CHROMIUM_PATH ??
+    process.env.HOUSEWARM_CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) =>
-      PATH.split(path.delimiter).map((directory: string) => path.join(directory, name)),
+      searchDirectories.map((directory) => path.join(directory, name)),
     ).find(existsSync);
   if (!chromiumPath) {
     throw new Error('Chromium is not on PATH. Install it, or set HOUSEWARM_CHROMIUM_PATH.');
