@@ -13,7 +13,7 @@ const BACKGROUND_COLORS = [
   '#D5DFA9',
 ];
 const SKIN_COLORS = ['#8A5636', '#F0C4A0', '#C58A5C', '#66402A', '#E2A981'];
-const HAIR_COLORS = ['#24160F', '#5A3420', '#15121A'];
+const HAIR_COLORS = ['#24160F', '#3B2013', '#15121A'];
 const SHIRT_COLORS = ['#3D1A4B', '#1F6B57', '#B9400F', '#2F4E8F', '#FFF6EE', '#7A2E4D'];
 
 /** Drawn behind the head. */

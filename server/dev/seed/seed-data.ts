@@ -13,7 +13,7 @@ import { findNamedUserId, insertGeneratedUsers, insertMissingNamedUsers } from '
 import { getCyclicItem } from './seeded-random';
 
 const PHOTO_COUNT = 14;
-const USERS_PER_PHOTO = 10;
+const USERS_PER_PHOTO = 7;
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 const HOST_IDLE_TIMEOUT_MS = MINUTE_MS;
 
