@@ -15,8 +15,8 @@ import { storeNeighborhoodLabel } from '../profiles/neighborhood-labels';
 import { assertHasProfile } from '../profiles/profile-records';
 import { promoteWaitlistedRsvps } from '../rsvps/rsvp-changes';
 import { getOccupancy } from '../rsvps/rsvp-records';
-import { broadcastEventUpdate, notifyAttendees } from './event-updates';
 import { assertNotCancelled, assertNotEnded, type EventRecord } from './event-records';
+import { broadcastEventUpdate, notifyAttendees } from './event-updates';
 
 /** A change to one of these fields sends eventChanged. */
 const TIME_AND_VENUE_FIELDS = [

@@ -2,7 +2,7 @@ import { and, between, gt, isNotNull, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
 import { events } from '../../database/schema/events';
-import { mapPage, selectPage, type Page, type PageRequest } from '../../lib/pagination';
+import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
 import { calculateDistanceKm, KM_PER_LATITUDE_DEGREE } from '../../shared/distance';
 import type { AppContext } from '../app-context';
 import type { Viewer } from '../profiles/viewer';

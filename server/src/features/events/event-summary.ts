@@ -7,7 +7,7 @@ import { formatTimestamp } from '../../lib/clock';
 import { ADMITTED_RSVP_STATES } from '../../shared/rsvp-transitions';
 import type { AppContext } from '../app-context';
 import { getNeighborhoodLabel } from '../profiles/neighborhood-labels';
-import { findEvent, type EventRecord } from './event-records';
+import { type EventRecord, findEvent } from './event-records';
 
 export type EventSummary = {
   id: string;

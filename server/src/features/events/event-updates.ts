@@ -1,6 +1,6 @@
 import type { AppContext } from '../app-context';
 import { createMailedNotification } from '../notifications/notification-delivery';
-import { listActiveRsvps } from '../rsvps/rsvp-records';
+import { listActiveRsvps, listWaitlistedRsvps } from '../rsvps/rsvp-records';
 import type { EventRecord } from './event-records';
 
 /** Notifies every admitted and waitlisted user. */
@@ -23,6 +23,11 @@ export function sendEventUpdate(
   transactions.runAfterCommit(() => {
     for (const userId of userIds) sockets.sendToUser(userId, { type: 'eventUpdated', eventId });
   });
+}
+
+export function sendWaitlistUpdate(context: AppContext, eventId: string): void {
+  const waitlistedIds = listWaitlistedRsvps(context, eventId).map((rsvp) => rsvp.userId);
+  sendEventUpdate(context, eventId, waitlistedIds);
 }
 
 export function broadcastEventUpdate(context: AppContext, event: EventRecord): void {

@@ -7,15 +7,16 @@ import { findProfileRecord } from '../profiles/profile-records';
 import { createProfileSummary, getVisibleFields } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
 import { findRsvpView, getOccupancy, listAdmittedRsvps } from '../rsvps/rsvp-records';
-import { getVisibleEvent, type EventRecord } from './event-records';
+import { type EventRecord, getVisibleEvent } from './event-records';
 import { createEventSummary } from './event-summary';
 
 // A smaller count could identify an attendee.
 const MIN_VISIBLE_STRONG_MATCH_COUNT = 3;
 
+/** Blocks do not apply: a count that changed with a block would reveal who is attending. */
 function summarizeAttendees(context: AppContext, viewer: Viewer, eventId: string) {
   const records = listAdmittedRsvps(context, eventId)
-    .filter(({ userId }) => userId !== viewer.userId && !viewer.blockedIds.has(userId))
+    .filter(({ userId }) => userId !== viewer.userId)
     .flatMap(({ userId }) => findProfileRecord(context, userId) ?? []);
   const strongMatchCount = records.filter((record) =>
     isStrongMatch(viewer.fields, getVisibleFields(viewer, record)),

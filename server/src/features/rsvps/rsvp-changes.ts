@@ -7,8 +7,13 @@ import { ApiError } from '../../lib/api-error';
 import { countDuePromotions, getStateAfterRsvp } from '../../shared/rsvp-transitions';
 import { IS_BANNED_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
-import { assertNotCancelled, type EventRecord } from '../events/event-records';
-import { sendEventUpdate } from '../events/event-updates';
+import {
+  assertNotCancelled,
+  type EventRecord,
+  isEventActive,
+  listJoinedEvents,
+} from '../events/event-records';
+import { sendEventUpdate, sendWaitlistUpdate } from '../events/event-updates';
 import { createMailedNotification } from '../notifications/notification-delivery';
 import { assertHasProfile } from '../profiles/profile-records';
 import { findRsvp, getOccupancy, listWaitlistedRsvps, setRsvpState } from './rsvp-records';
@@ -67,16 +72,32 @@ export function createRsvp(context: AppContext, event: EventRecord, userId: stri
     getOccupancy(context, event),
     context.clock.now(),
   );
+  if (nextState === currentState) return;
   setRsvpState(context, event.id, userId, nextState);
   sendEventUpdate(context, event.id, [event.hostId]);
+  if (nextState === 'confirmed') sendWaitlistUpdate(context, event.id);
 }
 
 /** Cancels the RSVP whatever the time, and passes the seat on. */
 export function releaseRsvp(context: AppContext, event: EventRecord, userId: string): void {
   setRsvpState(context, event.id, userId, 'cancelled');
   promoteWaitlistedRsvps(context, event);
-  const waitlistedIds = listWaitlistedRsvps(context, event.id).map((rsvp) => rsvp.userId);
-  sendEventUpdate(context, event.id, [event.hostId, ...waitlistedIds]);
+  sendEventUpdate(context, event.id, [event.hostId]);
+  sendWaitlistUpdate(context, event.id);
+}
+
+/**
+ * Cancels the user's RSVPs to active events. The user also leaves the waitlists of ended and
+ * cancelled events, where purging the row would leave a gap in waitlistPos.
+ */
+export function releaseUserRsvps(context: AppContext, userId: string): void {
+  for (const event of listJoinedEvents(context, userId)) {
+    if (isEventActive(context, event)) {
+      releaseRsvp(context, event, userId);
+    } else if (findRsvp(context, event.id, userId)?.state === 'waitlisted') {
+      setRsvpState(context, event.id, userId, 'cancelled');
+    }
+  }
 }
 
 export function cancelRsvp(context: AppContext, event: EventRecord, userId: string): void {

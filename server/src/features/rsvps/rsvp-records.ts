@@ -5,8 +5,8 @@ import { rsvps } from '../../database/schema/events';
 import { getEventStatus } from '../../shared/event-status';
 import {
   ADMITTED_RSVP_STATES,
-  getRsvpState,
   type EventOccupancy,
+  getRsvpState,
   type RsvpState,
   type StoredRsvpState,
 } from '../../shared/rsvp-transitions';
