@@ -1,6 +1,6 @@
 import { ApiError } from '../../lib/api-error';
 import { formatTimestamp } from '../../lib/clock';
-import { mapPage, selectPage, type Page, type PageRequest } from '../../lib/pagination';
+import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
 import { NUMBER_RANGES } from '../../shared/limits';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';

@@ -26,16 +26,17 @@ export function listPairingAttendees(context: AppContext, eventId: string): Pair
   return listAdmittedRsvps(context, eventId)
     .filter((rsvp) => rsvp.state === 'checkedIn')
     .flatMap((rsvp) => findProfileRecord(context, rsvp.userId) ?? [])
-    .map((record) => ({
-      userId: record.userId,
-      fields: getPublicFields(record),
-      excludedUserIds: new Set([
-        ...getRoundNumbersByPartnerId(tables, record.userId).keys(),
-        ...loadBlockedIds(context, record.userId),
-      ]),
-      unpairedRoundCount: unpairedGroups.filter((group) => group.userIds.includes(record.userId))
-        .length,
-    }));
+    .map((record) => {
+      const { userId } = record;
+      const partnerIds = [...getRoundNumbersByPartnerId(tables, userId).keys()];
+      return {
+        userId,
+        fields: getPublicFields(record),
+        excludedUserIds: new Set([...partnerIds, ...loadBlockedIds(context, userId)]),
+        pairedRoundCount: partnerIds.length,
+        unpairedRoundCount: unpairedGroups.filter((group) => group.userIds.includes(userId)).length,
+      };
+    });
 }
 
 function assertRoundsOpen(context: AppContext, event: EventRecord): void {

@@ -11,17 +11,18 @@ export type PairingAttendee = {
   fields: VisibleProfileFields;
   /** Earlier partners, and the other user of each block in either direction. */
   excludedUserIds: Set<string>;
+  pairedRoundCount: number;
   unpairedRoundCount: number;
 };
 
 export type RoundPairs = { pairs: [string, string][]; unpairedUserIds: string[] };
 
 // Each weight exceeds the largest possible total of the weights below it, so the matching
-// optimizes them in strict order: unpaired rounds, then conflicts, then score.
+// optimizes them in strict order: priority, then conflicts, then score.
 const MAX_PAIR_COUNT = NUMBER_RANGES.capacity.max / 2;
 const MAX_SCORE = 100;
 const CONFLICT_FREE_WEIGHT = MAX_PAIR_COUNT * MAX_SCORE + 1;
-const UNPAIRED_ROUND_WEIGHT = MAX_PAIR_COUNT * (CONFLICT_FREE_WEIGHT + MAX_SCORE) + 1;
+const PRIORITY_WEIGHT = MAX_PAIR_COUNT * (CONFLICT_FREE_WEIGHT + MAX_SCORE) + 1;
 
 function canPair(first: PairingAttendee, second: PairingAttendee): boolean {
   return (
@@ -31,10 +32,15 @@ function canPair(first: PairingAttendee, second: PairingAttendee): boolean {
   );
 }
 
+/** Orders attendees by unpairedRoundCount. A late arrival, who has had no partner, wins a tie. */
+function getPairingPriority({ pairedRoundCount, unpairedRoundCount }: PairingAttendee): number {
+  return 2 * unpairedRoundCount + (pairedRoundCount === 0 ? 1 : 0);
+}
+
 function calculatePairWeight(first: PairingAttendee, second: PairingAttendee): number {
   const isConflictFree = findConflicts(first.fields, second.fields).length === 0;
   return (
-    (first.unpairedRoundCount + second.unpairedRoundCount) * UNPAIRED_ROUND_WEIGHT +
+    (getPairingPriority(first) + getPairingPriority(second)) * PRIORITY_WEIGHT +
     (isConflictFree ? CONFLICT_FREE_WEIGHT : 0) +
     calculateCompatibilityScore(first.fields, second.fields)
   );

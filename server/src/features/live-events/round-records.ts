@@ -2,6 +2,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
 import { rounds, tableAssignments } from '../../database/schema/events';
+import { getEventStatus } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 
@@ -56,11 +57,12 @@ export function getRoundNumbersByPartnerId(
   return roundNumbers;
 }
 
-/** True once the event has ended, the host has finished the rounds, or the last round is over. */
+/** True after the last round, after finishRounds, and once the event has ended or is cancelled. */
 export function areRoundsFinished(context: AppContext, event: EventRecord): boolean {
   const now = context.clock.now();
   const round = findCurrentRound(context, event.id);
-  if (now >= event.endsAt || round?.isFinished) return true;
+  const status = getEventStatus(event, now);
+  if (status === 'ended' || status === 'cancelled' || round?.isFinished) return true;
   return round?.roundNumber === event.roundCount && round.pausedAt === null && now >= round.endsAt;
 }
 

@@ -6,21 +6,34 @@ import type { EventRecord } from '../events/event-records';
 import { findProfileRecord } from '../profiles/profile-records';
 import { createProfileView } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
-import { findRsvp } from '../rsvps/rsvp-records';
+import { findRsvp, listAdmittedRsvps } from '../rsvps/rsvp-records';
 import { listPairingAttendees } from './round-control';
 import { hasPossiblePair } from './round-pairing';
 import { areRoundsFinished, findCurrentRound, listRoundTables } from './round-records';
+
+/** An attendee counts as unpaired once the partner's RSVP is cancelled or purged. */
+function createPairsView(context: AppContext, eventId: string, roundNumber: number) {
+  const admittedIds = new Set(listAdmittedRsvps(context, eventId).map((rsvp) => rsvp.userId));
+  const pairs: { tableNumber: number; userIds: string[] }[] = [];
+  const unpairedUserIds: string[] = [];
+  for (const table of listRoundTables(context, eventId)) {
+    if (table.roundNumber !== roundNumber) continue;
+    const { tableNumber } = table;
+    const userIds = table.userIds.filter((userId) => admittedIds.has(userId));
+    if (tableNumber !== null && userIds.length === 2) pairs.push({ tableNumber, userIds });
+    else unpairedUserIds.push(...userIds);
+  }
+  return { pairs, unpairedUserIds };
+}
 
 /** Before the first round, roundNumber is 0 and endsAt is null. */
 function createRoundView(context: AppContext, event: EventRecord) {
   const now = context.clock.now();
   const round = findCurrentRound(context, event.id);
-  const tables = listRoundTables(context, event.id).filter(
-    (table) => table.roundNumber === round?.roundNumber,
-  );
+  const roundNumber = round?.roundNumber ?? 0;
   const durationMs = round?.durationMs ?? event.roundMinutes * MINUTE_MS;
   return {
-    roundNumber: round?.roundNumber ?? 0,
+    roundNumber,
     roundCount: event.roundCount,
     serverTime: formatTimestamp(now),
     endsAt: round ? formatTimestamp(round.endsAt) : null,
@@ -28,10 +41,7 @@ function createRoundView(context: AppContext, event: EventRecord) {
     remainingMs: round ? Math.max(0, round.endsAt - (round.pausedAt ?? now)) : durationMs,
     isPaused: typeof round?.pausedAt === 'number',
     isFinished: areRoundsFinished(context, event),
-    pairs: tables.flatMap(({ tableNumber, userIds }) =>
-      tableNumber === null ? [] : [{ tableNumber, userIds }],
-    ),
-    unpairedUserIds: tables.find((table) => table.tableNumber === null)?.userIds ?? [],
+    ...createPairsView(context, event.id, roundNumber),
   };
 }
 

@@ -34,6 +34,6 @@ export function saveNote(
   const authorId = viewer.userId;
   getAccessibleRecord(context, viewer, subjectId);
   deleteNote(database).run({ authorId, subjectId });
-  if (text !== '')
-    database.insert(notes).values({ authorId, subjectId, text, updatedAt: clock.now() }).run();
+  if (text === '') return;
+  database.insert(notes).values({ authorId, subjectId, text, updatedAt: clock.now() }).run();
 }
