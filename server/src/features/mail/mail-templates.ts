@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../shared/limits';
 import type { EventRecord } from '../events/event-records';
-import { renderMail, type RenderedMail } from './mail-layout';
+import { type RenderedMail, renderMail } from './mail-layout';
 
 const EVENT_MAIL_TEXTS = {
   promoted: {

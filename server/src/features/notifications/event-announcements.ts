@@ -9,7 +9,7 @@ import { getEventStatus } from '../../shared/event-status';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { loadBlockedIds } from '../connections/relationships';
-import { findEvent, type EventRecord } from '../events/event-records';
+import { type EventRecord, findEvent } from '../events/event-records';
 import { createEventNotification } from './notification-delivery';
 
 // One batch blocks the event loop, so its size bounds the delay of other requests.
@@ -67,9 +67,11 @@ export function continueAnnouncement(context: AppContext, announcement: Announce
     : undefined;
 
   const isAnnouncement = eq(pendingAnnouncements.eventId, announcement.eventId);
-  if (lastUserId)
+  if (lastUserId) {
     database.update(pendingAnnouncements).set({ lastUserId }).where(isAnnouncement).run();
-  else database.delete(pendingAnnouncements).where(isAnnouncement).run();
+  } else {
+    database.delete(pendingAnnouncements).where(isAnnouncement).run();
+  }
 }
 
 /** Writes the first batch of newEvent notifications. A job writes the remaining batches. */

@@ -3,7 +3,7 @@ import { and, count, desc, eq, getTableColumns, inArray, isNull, lt, or, sql } f
 import { definePreparedQuery } from '../../database/prepared-query';
 import { users } from '../../database/schema/accounts';
 import { notifications } from '../../database/schema/notifications';
-import { mapPage, selectPage, type Page, type PageRequest } from '../../lib/pagination';
+import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { createNotificationMapper, type NotificationView } from './notification-view';
