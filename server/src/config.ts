@@ -1,27 +1,36 @@
+import path from 'node:path';
+
 import { z } from 'zod';
 
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './middleware/rate-limit';
 
 const MIN_HMAC_SECRET_LENGTH = 32;
+const MAX_PORT = 65535;
+const MAX_TRUSTED_PROXY_COUNT = 10;
 
 const requiredString = z.string('is required').trim().min(1, { error: 'is required', abort: true });
+
+function createIntegerVariable(max: number) {
+  const error = `must be an integer from 0 to ${max}`;
+  return z.string().trim().regex(/^\d+$/, error).transform(Number).pipe(z.number().max(max, error));
+}
 
 const environmentSchema = z.object({
   HOUSEWARM_LISTEN_ADDRESS: z
     .union([z.ipv4(), z.ipv6()], 'must be an IP address')
     .default('127.0.0.1'),
-  HOUSEWARM_PORT: z.coerce.number('must be a number').int().min(1).max(65535).default(4000),
+  HOUSEWARM_PORT: createIntegerVariable(MAX_PORT).default(4000),
   HOUSEWARM_DATA_DIRECTORY: requiredString,
   HOUSEWARM_HMAC_SECRET: requiredString.min(MIN_HMAC_SECRET_LENGTH, {
     error: ({ input }) =>
-      `must be at least ${MIN_HMAC_SECRET_LENGTH} characters, received ${String(input).length}`,
+      `must be at least ${MIN_HMAC_SECRET_LENGTH} characters, received ${(input as string).length}`,
   }),
   HOUSEWARM_SMTP_URL: requiredString.pipe(
     z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   ),
   HOUSEWARM_MAIL_FROM: requiredString.includes('@', 'must contain an email address'),
   HOUSEWARM_SUPPORT_EMAIL: requiredString.pipe(z.email('must be an email address')),
-  HOUSEWARM_TRUSTED_PROXY_COUNT: z.coerce.number('must be a number').int().min(0).default(0),
+  HOUSEWARM_TRUSTED_PROXY_COUNT: createIntegerVariable(MAX_TRUSTED_PROXY_COUNT).default(0),
 });
 
 export type Config = {
@@ -37,13 +46,18 @@ export type Config = {
 };
 
 /** Throws an error that names every missing or invalid variable. */
+function parseEnvironment<Variables>(
+  schema: z.ZodType<Variables>,
+  environment: NodeJS.ProcessEnv,
+): Variables {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  throw new Error(lines.join('\n'));
+}
+
 export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config {
-  const result = environmentSchema.safeParse(environment);
-  if (!result.success) {
-    const lines = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
-    throw new Error(lines.join('\n'));
-  }
-  const variables = result.data;
+  const variables = parseEnvironment(environmentSchema, environment);
   return {
     listenAddress: variables.HOUSEWARM_LISTEN_ADDRESS,
     port: variables.HOUSEWARM_PORT,
@@ -55,4 +69,14 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
     trustedProxyCount: variables.HOUSEWARM_TRUSTED_PROXY_COUNT,
     rateLimits: DEFAULT_RATE_LIMITS,
   };
+}
+
+/** For the backup command, which needs no secret. */
+export function loadDataDirectory(): string {
+  const schema = environmentSchema.pick({ HOUSEWARM_DATA_DIRECTORY: true });
+  return parseEnvironment(schema, process.env).HOUSEWARM_DATA_DIRECTORY;
+}
+
+export function getPhotoDirectory(dataDirectory: string): string {
+  return path.join(dataDirectory, 'photos');
 }

@@ -6,9 +6,16 @@ import { openDatabase } from './database/connection';
 import { startJobs } from './jobs/job-runner';
 import { systemClock } from './lib/clock';
 import { createSmtpMailer } from './lib/mailer';
+import { runCommand } from './lib/run-command';
 import { startServer } from './start-server';
 
-async function main(): Promise<void> {
+/** The listeners stay, because a process under npm gets a signal twice: directly and forwarded. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
+runCommand(async () => {
+  const stopSignal = waitForStopSignal();
   const config = loadConfig();
   const logger = pino();
   const database = openDatabase(config.dataDirectory);
@@ -18,16 +25,8 @@ async function main(): Promise<void> {
   const jobs = startJobs(app.context);
   logger.info({ address: config.listenAddress, port: server.port }, 'server listening');
 
-  async function stopProcess(): Promise<void> {
-    await Promise.all([server.stop(), jobs.stop()]);
-    database.$client.close();
-    logger.info('server stopped');
-  }
-  process.once('SIGTERM', () => void stopProcess());
-  process.once('SIGINT', () => void stopProcess());
-}
-
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
+  logger.info({ signal: await stopSignal }, 'server stopping');
+  await Promise.all([server.stop(), jobs.stop()]);
+  database.$client.close();
+  logger.info('server stopped');
 });

@@ -8,6 +8,8 @@ import { startStream } from './routes/stream';
 import { SECOND_MS } from './shared/durations';
 
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
+// Longer than a reverse proxy's usual 60 s, so the proxy never reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 
 export type RunningServer = {
   port: number;
@@ -19,14 +21,25 @@ export async function startServer(
   { expressApp, context }: App,
   { listenAddress, port }: Pick<Config, 'listenAddress' | 'port'>,
 ): Promise<RunningServer> {
-  const httpServer = createServer(expressApp).listen(port, listenAddress);
-  await once(httpServer, 'listening');
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, expressApp);
+  // close() ends only the keep-alive connections that are idle at that moment.
+  httpServer.on('request', ({ socket }, response) => {
+    response.on('finish', () => {
+      if (!httpServer.listening) socket.destroySoon();
+    });
+  });
+  await once(httpServer.listen(port, listenAddress), 'listening');
   const stream = startStream(httpServer, context);
+
+  function abortRequests(): void {
+    context.logger.warn({ timeoutMs: DRAIN_TIMEOUT_MS }, 'drain timed out');
+    httpServer.closeAllConnections();
+  }
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+      const drainTimer = setTimeout(abortRequests, DRAIN_TIMEOUT_MS);
       stream.stop();
       await once(httpServer.close(), 'close');
       clearTimeout(drainTimer);

@@ -4,25 +4,82 @@ import multer from 'multer';
 import { ApiError, createValidationError } from '../lib/api-error';
 import { MAX_PHOTO_MEGABYTES } from '../shared/limits';
 
-export const parseJsonBody = express.json({ limit: '64kb' });
+const MAX_JSON_BYTES = 64 * 1024;
+const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
-const readPhotoField = multer({
-  limits: { fileSize: MAX_PHOTO_MEGABYTES * 1024 * 1024, files: 1, fields: 0 },
-}).single('photo');
-
-function createUploadError(error: unknown): ApiError {
-  if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    const message = `Choose a photo of ${MAX_PHOTO_MEGABYTES} MB or less.`;
-    return new ApiError(413, 'PHOTO_TOO_LARGE', message, { fieldErrors: { photo: message } });
+declare module 'http' {
+  interface IncomingMessage {
+    /** The bytes of the JSON body or of the uploaded photo. */
+    rawBody?: Buffer;
   }
-  return createValidationError({ photo: 'The photo didn’t upload properly. Try again.' });
 }
 
-/** Reads the multipart field "photo" into request.body.photo as a Buffer. */
-export const parsePhotoBody: RequestHandler = (request, response, next) => {
-  void readPhotoField(request, response, (error?: unknown) => {
+export function createBodyTooLargeError(): ApiError {
+  return new ApiError(413, 'BODY_TOO_LARGE', 'That’s too much to send at once.');
+}
+
+function createPhotoTooLargeError(): ApiError {
+  const message = `Choose a photo of ${MAX_PHOTO_MEGABYTES} MB or less.`;
+  return new ApiError(413, 'PHOTO_TOO_LARGE', message, { fieldErrors: { photo: message } });
+}
+
+function createUploadError(error: unknown): ApiError {
+  return error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE'
+    ? createPhotoTooLargeError()
+    : createValidationError({ photo: 'The photo didn’t upload properly. Try again.' });
+}
+
+/**
+ * Refuses a body as soon as its declared or received size exceeds maxBytes. express.json and multer
+ * report their own limits only after the last byte has arrived.
+ */
+function limitBodySize(
+  parseBody: RequestHandler,
+  maxBytes: number,
+  createError: () => ApiError,
+): RequestHandler {
+  return async (request, response, next) => {
+    if (Number(request.headers['content-length']) > maxBytes) throw createError();
+
+    const error = await new Promise<unknown>((resolve) => {
+      let receivedBytes = 0;
+      request.on('data', (chunk: Buffer) => {
+        receivedBytes += chunk.length;
+        if (receivedBytes > maxBytes) resolve(createError());
+      });
+      void parseBody(request, response, resolve);
+    });
+    next(error);
+  };
+}
+
+const readJson = express.json({
+  // This limit counts the bytes after decompression.
+  limit: MAX_JSON_BYTES,
+  verify(request, _response, rawBody) {
+    request.rawBody = rawBody;
+  },
+});
+
+const readMultipart = multer({
+  limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 },
+}).single('photo');
+
+const readPhoto: RequestHandler = (request, response, next) => {
+  void readMultipart(request, response, (error?: unknown) => {
     if (error) return next(createUploadError(error));
-    request.body = { photo: request.file?.buffer };
+    request.rawBody = request.file?.buffer;
+    request.body = { photo: request.rawBody };
     next();
   });
 };
+
+export const parseJsonBody = limitBodySize(readJson, MAX_JSON_BYTES, createBodyTooLargeError);
+
+/** Reads the multipart field "photo" into request.body.photo as a Buffer. */
+export const parsePhotoBody = limitBodySize(
+  readPhoto,
+  MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES,
+  createPhotoTooLargeError,
+);

@@ -2,35 +2,35 @@ import { SqliteError } from 'better-sqlite3';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 
 import { ApiError } from '../lib/api-error';
+import { createBodyTooLargeError } from './body-parsers';
 
 const RECOVERABLE_SQLITE_CODE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN)/;
+const DISK_FULL_CODES: unknown[] = ['ENOSPC', 'EDQUOT'];
 const STORAGE_RETRY_AFTER_SECONDS = 5;
 
 function isStorageUnavailable(error: unknown): boolean {
   if (error instanceof SqliteError) return RECOVERABLE_SQLITE_CODE.test(error.code);
-  return (error as NodeJS.ErrnoException).code === 'ENOSPC';
+  if (!(error instanceof Error)) return false;
+  if ('code' in error && DISK_FULL_CODES.includes(error.code)) return true;
+  // Drizzle wraps the driver's error when it runs raw SQL.
+  return isStorageUnavailable(error.cause);
 }
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isStorageUnavailable(error)) {
-    return new ApiError(
-      503,
-      'STORAGE_UNAVAILABLE',
-      'We can’t save that right now. Try again in a moment.',
-      {
-        retryAfterSeconds: STORAGE_RETRY_AFTER_SECONDS,
-      },
-    );
+    const message = 'We can’t save that right now. Try again in a moment.';
+    return new ApiError(503, 'STORAGE_UNAVAILABLE', message, {
+      retryAfterSeconds: STORAGE_RETRY_AFTER_SECONDS,
+    });
   }
 
   // Express and its body parser set status on the errors that a request caused.
   const { status = 500 } = error as { status?: number };
-  if (status === 413)
-    return new ApiError(413, 'BODY_TOO_LARGE', 'That’s too much to send at once.');
-  if (status < 500)
-    return new ApiError(status, 'MALFORMED_REQUEST', 'We couldn’t read that request.');
-  return new ApiError(500, 'INTERNAL_ERROR', 'Something went wrong on our side. Try again.');
+  if (status === 413) return createBodyTooLargeError();
+  return status < 500
+    ? new ApiError(status, 'MALFORMED_REQUEST', 'We couldn’t read that request.')
+    : new ApiError(500, 'INTERNAL_ERROR', 'Something went wrong on our side. Try again.');
 }
 
 export const handleUnknownRoute: RequestHandler = () => {
