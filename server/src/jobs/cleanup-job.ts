@@ -1,3 +1,4 @@
+import { deleteExpiredTombstones } from '../features/accounts/deletion-tombstones';
 import type { AppContext } from '../features/app-context';
 import { deleteExpiredIdempotencyKeys } from '../features/auth/idempotency-keys';
 import { deleteExpiredSessions } from '../features/auth/sessions';
@@ -12,5 +13,6 @@ export function deleteExpiredRows(context: AppContext): void {
     deleteExpiredSignInCodes(context);
     deleteExpiredSignInFailures(context);
     deleteExpiredIdempotencyKeys(context);
+    deleteExpiredTombstones(context);
   });
 }

@@ -1,0 +1,101 @@
+import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { createBackup } from '../../src/backups/create-backup';
+import { DAY_MS } from '../../src/shared/durations';
+import { readDataFiles } from '../support/data-files';
+import { openDatabaseConsole } from '../support/database-console';
+import { dumpSchema, dumpTables } from '../support/database-dump';
+import { createSampleData } from '../support/sample-data';
+import { startServerWithBackups } from '../support/test-backups';
+import { downloadPhoto, uploadPhoto } from '../support/test-photos';
+import { createTemporaryDirectory } from '../support/test-server';
+import { createTestUser } from '../support/test-users';
+
+function selectColumn(backupPath, query) {
+  return openDatabaseConsole({ dataDirectory: backupPath }).prepare(query).pluck().all();
+}
+
+test('copies the schema and every row of a running server', async () => {
+  const server = await startServerWithBackups();
+  await createSampleData(server);
+
+  const backupConnection = openDatabaseConsole({ dataDirectory: await server.createBackup() });
+
+  expect(dumpSchema(backupConnection)).toEqual(dumpSchema(server.context.database.$client));
+  expect(dumpTables(backupConnection)).toEqual(dumpTables(server.context.database.$client));
+});
+
+test('names the backup by its UTC time and restricts it to its owner', async () => {
+  const backupPath = await (await startServerWithBackups()).createBackup();
+
+  expect(path.basename(backupPath)).toBe('housewarm-2027-01-08T180000Z');
+  expect(statSync(backupPath).mode & 0o777).toBe(0o700);
+});
+
+test('copies only committed rows while another connection holds the write lock', async () => {
+  const server = await startServerWithBackups();
+  createTestUser(server);
+  openDatabaseConsole(server).exec('BEGIN IMMEDIATE; UPDATE users SET is_banned = 1');
+
+  const backupPath = await server.createBackup();
+
+  expect(selectColumn(backupPath, 'SELECT is_banned FROM users')).toEqual([0]);
+});
+
+test('clears the reference to a photo whose file was removed before it was copied', async () => {
+  const server = await startServerWithBackups();
+  await uploadPhoto(createTestUser(server));
+  rmSync(server.context.photoDirectory, { recursive: true });
+
+  const backupPath = await server.createBackup();
+
+  expect(selectColumn(backupPath, 'SELECT photo_id FROM users')).toEqual([null]);
+});
+
+test('holds no data of a deleted account after 28 daily backups', async () => {
+  const server = await startServerWithBackups();
+  const user = createTestUser(server);
+  const jpeg = await downloadPhoto(user, await uploadPhoto(user));
+  function findUserData() {
+    const bytes = readDataFiles({ dataDirectory: server.backupDirectory });
+    return { hasEmail: bytes.includes(user.email), hasPhoto: bytes.includes(jpeg) };
+  }
+  await server.createBackup();
+  await user.api.delete('/me').expect(204);
+  await server.runJobs();
+  expect(findUserData()).toEqual({ hasEmail: true, hasPhoto: true });
+
+  for (let dayCount = 0; dayCount < 28; dayCount++) {
+    server.clock.advanceBy(DAY_MS);
+    await server.createBackup();
+  }
+
+  expect(findUserData()).toEqual({ hasEmail: false, hasPhoto: false });
+  expect(readdirSync(server.backupDirectory)).toHaveLength(28);
+});
+
+test('expires a partial backup and keeps entries that are not backups', async () => {
+  const server = await startServerWithBackups();
+  for (const name of ['housewarm-2020-01-01T000000Z.partial', 'housewarm-notes']) {
+    mkdirSync(path.join(server.backupDirectory, name));
+  }
+
+  const backupName = path.basename(await server.createBackup());
+
+  expect(readdirSync(server.backupDirectory).sort()).toEqual([backupName, 'housewarm-notes']);
+});
+
+test('expires old backups and leaves no partial one when the database is missing', async () => {
+  const server = await startServerWithBackups();
+  await server.createBackup();
+  const dataDirectory = createTemporaryDirectory();
+  const now = server.clock.now() + 28 * DAY_MS;
+
+  const result = createBackup({ dataDirectory, backupDirectory: server.backupDirectory, now });
+
+  await expect(result).rejects.toThrow(path.join(dataDirectory, 'housewarm.db'));
+  expect(readdirSync(server.backupDirectory)).toEqual([]);
+});
