@@ -4,7 +4,9 @@ import {
   listPurgeableUsers,
   purgeUser,
 } from '../features/accounts/account-removal';
+import { runDueVacuum } from '../features/accounts/vacuum-schedule';
 import type { AppContext } from '../features/app-context';
+import { deleteClosedReportsOfPurgedUsers } from '../features/reports/reports';
 
 export function enforceBans(context: AppContext): void {
   for (const user of listNewlyBannedUsers(context)) {
@@ -16,7 +18,12 @@ export function purgeAccounts(context: AppContext): void {
   for (const user of listPurgeableUsers(context)) {
     context.transactions.run(() => purgeUser(context, user));
   }
-  // The write-ahead log keeps deleted rows until it is truncated. A concurrent reader can prevent
-  // that, so every run tries again, whether or not it purged a user.
-  context.database.$client.pragma('wal_checkpoint(TRUNCATE)');
+  try {
+    context.transactions.run(() => deleteClosedReportsOfPurgedUsers(context));
+    runDueVacuum(context);
+  } finally {
+    // The write-ahead log keeps deleted rows until it is truncated. A concurrent reader can prevent
+    // that, so every run tries again. It also frees the disk space that a failed VACUUM took.
+    context.database.$client.pragma('wal_checkpoint(TRUNCATE)');
+  }
 }

@@ -27,6 +27,10 @@ export function createWriteOnce(context: AppContext, userId: string, request: Re
     });
 }
 
+function serializeRequest({ method, path, rawBody }: Request): string {
+  return [method, path, rawBody?.toString('base64')].join(' ');
+}
+
 /** Returns the resourceId recorded for the request's key, which is the given one on first use. */
 function claimIdempotencyKey(
   context: AppContext,
@@ -42,8 +46,7 @@ function claimIdempotencyKey(
     });
   }
 
-  const requestText = JSON.stringify([request.method, request.path, request.body]);
-  const requestHmac = calculateHmac(context.hmacSecret, requestText);
+  const requestHmac = calculateHmac(context.hmacSecret, serializeRequest(request));
   const recordedKey = findIdempotencyKey(context, userId, key);
   if (!recordedKey) {
     recordIdempotencyKey(context, { userId, key, requestHmac, resourceId });

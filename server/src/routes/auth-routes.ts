@@ -31,7 +31,8 @@ export const authRoutes = [
     access: 'public',
     rateLimit: 'codeRequest',
     body: z.object({ email: emailSchema }),
-    handle: ({ context, body }) => sendSignInCode(context, body.email),
+    handle: ({ context, body, clientAddress }) =>
+      sendSignInCode(context, { ...body, clientAddress }),
   }),
   defineRoute({
     method: 'post',

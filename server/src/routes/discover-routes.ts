@@ -18,6 +18,8 @@ import {
 import { eventSchema } from './schemas/events';
 import { profileSchema, roleSchema } from './schemas/profiles';
 
+const booleanQuerySchema = z.stringbool('Use true or false.').meta({ type: 'boolean' });
+
 const cellFields = {
   geohash5: z.string(),
   ...coordinatesSchema.shape,
@@ -35,11 +37,11 @@ export const discoverRoutes = [
     query: pageQuery.extend({
       near: nearSchema.optional(),
       role: roleSchema.optional(),
-      hasBudgetOverlap: z.stringbool().meta({ type: 'boolean' }).optional(),
-      isPetCompatible: z.stringbool().meta({ type: 'boolean' }).optional(),
+      hasBudgetOverlap: booleanQuerySchema.optional(),
+      isPetCompatible: booleanQuerySchema.optional(),
       searchText: createSingleLineSchema(TEXT_LENGTHS.searchText).optional(),
       geohash5: z
-        .string()
+        .string('Pick an area on the map.')
         .regex(/^[0-9b-hjkmnp-z]{5}$/)
         .optional(),
     }),

@@ -9,7 +9,8 @@ type ValidationContext = {
   savedProfile?: Pick<ProfileFields, 'moveInFrom' | 'moveInTo' | 'roomAvailable'>;
 };
 
-const DATE_FIELDS = ['moveInFrom', 'moveInTo', 'roomAvailable'] as const;
+const SEEKER_DATE_FIELDS = ['moveInFrom', 'moveInTo'] as const;
+const ALL_DATE_FIELDS = [...SEEKER_DATE_FIELDS, 'roomAvailable'] as const;
 
 /**
  * Checks the rules that depend on the date or on several fields. It skips undefined fields, so a
@@ -32,7 +33,7 @@ export function validateProfile(
   if (budgetMin !== undefined && budgetMax !== undefined && budgetMin > budgetMax) {
     fieldErrors.budgetMin = 'Your minimum is above your maximum.';
   }
-  for (const field of DATE_FIELDS) {
+  for (const field of profile.role === 'seeker' ? SEEKER_DATE_FIELDS : ALL_DATE_FIELDS) {
     const date = profile[field];
     if (date && date < today && date !== savedProfile?.[field]) {
       fieldErrors[field] = 'Choose today or a later date.';

@@ -1,11 +1,16 @@
 import type { Range } from './limits';
 
-// Control characters other than line feed and tab, zero-width spaces and direction overrides.
-// Zero-width joiners stay: emoji sequences and Persian spelling need them.
-// eslint-disable-next-line no-control-regex
+const LINE_BREAKS = /\r\n|[\r\v\f\x85\u2028\u2029]/g;
+// Control characters other than line feed and tab, soft hyphens, zero-width spaces and direction
+// overrides. Zero-width joiners stay: emoji sequences and Persian spelling need them.
 const INVISIBLE_CHARACTERS =
-  /[\0-\x08\v-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+  // eslint-disable-next-line no-control-regex
+  /[\0-\x08\v-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// Only white space, joiners, Hangul fillers, blank Braille cells and variation selectors.
+const BLANK_TEXT = /^(?:[\s\u115f\u1160\u2800\u3164\uffa0\u200c\u200d]|[\ufe00-\ufe0f])*$/;
+// The accents of Latin, Greek and Cyrillic, and the vowel marks of Hebrew and Arabic.
+const COMBINING_ACCENTS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u05c1-\u05c2]|[\u064b-\u065f]/g;
+const SEARCH_TERM_SEPARATORS = /[\s,.;!?"“”]+/;
 
 /** Search equivalents of the characters that Unicode does not decompose. */
 const SEARCH_EQUIVALENTS: Record<string, string> = {
@@ -26,15 +31,17 @@ export function countCodePoints(text: string): number {
 }
 
 export function normalizeMultilineText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(INVISIBLE_CHARACTERS, '').normalize('NFC').trim();
+  const visibleText = text.replace(LINE_BREAKS, '\n').replace(INVISIBLE_CHARACTERS, '');
+  return BLANK_TEXT.test(visibleText) ? '' : visibleText.normalize('NFC').trim();
 }
 
 export function normalizeSingleLineText(text: string): string {
   return normalizeMultilineText(text).replace(/\s+/g, ' ');
 }
 
+/** Also undoes the smart punctuation that a phone keyboard applies to an apostrophe. */
 export function normalizeEmail(email: string): string {
-  return normalizeSingleLineText(email).normalize('NFKC').toLowerCase();
+  return normalizeSingleLineText(email).normalize('NFKC').toLowerCase().replace(/’/g, "'");
 }
 
 /** Converts full-width, Arabic-Indic and Persian digits to ASCII. */
@@ -59,7 +66,7 @@ export function normalizeSearchText(text: string): string {
 
 export function splitSearchTerms(searchText: string): string[] {
   return normalizeSearchText(searchText)
-    .split(/[\s,]+/)
+    .split(SEARCH_TERM_SEPARATORS)
     .filter((term) => term !== '');
 }
 

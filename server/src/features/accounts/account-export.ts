@@ -7,7 +7,7 @@ import { notifications } from '../../database/schema/notifications';
 import { formatTimestamp } from '../../lib/clock';
 import type { AppContext } from '../app-context';
 import { getNotificationSettings } from '../notifications/notification-settings';
-import { readPhotoFile } from '../photos/photo-files';
+import { findPhotoFile } from '../photos/photo-files';
 import { findProfileRecord } from '../profiles/profile-records';
 import { getAccountView } from './account-view';
 import { getUser } from './users';
@@ -30,6 +30,7 @@ function formatRows(query: { all(): object[] }): ExportRow[] {
 export async function exportAccount(context: AppContext, userId: string) {
   const { database, clock } = context;
   const { photoId, createdAt } = getUser(context, userId);
+  const photoJpeg = photoId ? await findPhotoFile(context, userId, photoId) : undefined;
   const profileRecord = findProfileRecord(context, userId);
   const sessionColumns = {
     createdAt: sessions.createdAt,
@@ -81,8 +82,6 @@ export async function exportAccount(context: AppContext, userId: string) {
     notifications: formatRows(
       database.select().from(notifications).where(eq(notifications.userId, userId)),
     ),
-    photoJpegBase64: photoId
-      ? (await readPhotoFile(context, userId, photoId)).toString('base64')
-      : null,
+    photoJpegBase64: photoJpeg?.toString('base64') ?? null,
   };
 }

@@ -1,23 +1,22 @@
-import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
+import { and, eq, isNull, lte } from 'drizzle-orm';
 
 import { bannedEmails, sessions, users } from '../../database/schema/accounts';
-import { reports } from '../../database/schema/connections';
 import { events } from '../../database/schema/events';
 import { DAY_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
 import { cancelEvent } from '../events/event-lifecycle';
-import { isEventActive, listHostedEvents, listJoinedEvents } from '../events/event-records';
+import { isEventActive, listHostedEvents } from '../events/event-records';
 import { deletePhotoFiles } from '../photos/photo-files';
-import { releaseRsvp } from '../rsvps/rsvp-changes';
+import { releaseUserRsvps } from '../rsvps/rsvp-changes';
+import { createDeletionTombstone } from './deletion-tombstones';
 import { IS_BANNED_USER, IS_DELETED_USER, type User } from './users';
+import { scheduleVacuum } from './vacuum-schedule';
 
 const BAN_REVERSAL_PERIOD_MS = 14 * DAY_MS;
 
 /** Frees the user's seats and cancels, with notice, the events that the user hosts. */
 function withdrawFromEvents(context: AppContext, userId: string): void {
-  for (const event of listJoinedEvents(context, userId)) {
-    if (isEventActive(context, event)) releaseRsvp(context, event, userId);
-  }
+  releaseUserRsvps(context, userId);
   for (const event of listHostedEvents(context, userId)) {
     if (isEventActive(context, event)) cancelEvent(context, event);
   }
@@ -31,6 +30,7 @@ export function deleteAccount(context: AppContext, userId: string): void {
     .where(eq(users.id, userId))
     .run();
   context.database.delete(sessions).where(eq(sessions.userId, userId)).run();
+  createDeletionTombstone(context, userId);
   withdrawFromEvents(context, userId);
 }
 
@@ -63,13 +63,11 @@ export function listPurgeableUsers({ database, clock }: AppContext): User[] {
 
 export function purgeUser(context: AppContext, user: User): void {
   const { database } = context;
+  // An account that an admin marked as deleted still has its seats and events.
+  deleteAccount(context, user.id);
   if (user.isBanned) {
     database.insert(bannedEmails).values({ emailHmac: user.emailHmac }).onConflictDoNothing().run();
   }
-  database
-    .delete(reports)
-    .where(and(eq(reports.targetId, user.id), isNotNull(reports.closedAt)))
-    .run();
   database
     .delete(events)
     .where(and(eq(events.hostId, user.id), isNull(events.publishedAt)))
@@ -78,6 +76,7 @@ export function purgeUser(context: AppContext, user: User): void {
   database.update(events).set({ description: '' }).where(eq(events.hostId, user.id)).run();
   // Foreign keys cascade to every other row by or about the user.
   database.delete(users).where(eq(users.id, user.id)).run();
+  scheduleVacuum(context);
   // Files go before the commit: after a crash the row is still there, and the purge repeats.
   deletePhotoFiles(context, user.id);
 }

@@ -37,19 +37,22 @@ function findUserByEmail({ database }: AppContext, email: string): User | undefi
 
 export function findOrCreateUser(context: AppContext, email: string): User {
   const { database, clock, hmacSecret } = context;
-  return (
-    findUserByEmail(context, email) ??
-    database
-      .insert(users)
-      .values({
-        id: randomUUID(),
-        email,
-        emailHmac: calculateHmac(hmacSecret, email),
-        createdAt: clock.now(),
-      })
-      .returning()
-      .get()
-  );
+  const existingUser = findUserByEmail(context, email);
+  if (existingUser && !existingUser.deleted) return existingUser;
+
+  // An account that an admin marked as deleted holds its address until the purge.
+  if (existingUser)
+    database.update(users).set({ email: null }).where(eq(users.id, existingUser.id)).run();
+  return database
+    .insert(users)
+    .values({
+      id: randomUUID(),
+      email,
+      emailHmac: calculateHmac(hmacSecret, email),
+      createdAt: clock.now(),
+    })
+    .returning()
+    .get();
 }
 
 export function isEmailBanned(context: AppContext, email: string): boolean {

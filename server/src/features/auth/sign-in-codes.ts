@@ -14,6 +14,11 @@ import {
 } from '../../shared/limits';
 import type { AppContext } from '../app-context';
 import { renderSignInCodeMail } from '../mail/mail-templates';
+import {
+  assertBelowFailureLimit,
+  recordSignInFailure,
+  type SignInSource,
+} from './sign-in-failures';
 
 const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
 const RESEND_INTERVAL_MS = SIGN_IN_CODE_RESEND_SECONDS * SECOND_MS;
@@ -39,10 +44,12 @@ function findUsableCode({ database, clock, hmacSecret }: AppContext, email: stri
     .get();
 }
 
-export async function sendSignInCode(context: AppContext, email: string): Promise<void> {
+export async function sendSignInCode(context: AppContext, source: SignInSource): Promise<void> {
   const { database, clock, mailer, logger } = context;
+  const { email } = source;
   const previousCode = findUsableCode(context, email);
   if (previousCode && clock.now() - previousCode.createdAt < RESEND_INTERVAL_MS) return;
+  assertBelowFailureLimit(context, 'unusedCode', source);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const row = {
@@ -70,6 +77,8 @@ export async function sendSignInCode(context: AppContext, email: string): Promis
     else database.delete(signInCodes).where(isUnsentCode).run();
     throw new ApiError(503, 'MAIL_UNAVAILABLE', 'We couldn’t send your code. Try again.');
   }
+  // Every mailed code counts as unused until the address signs in.
+  recordSignInFailure(context, 'unusedCode', source);
 }
 
 /** Deletes the stored code when it matches, and counts an attempt when it does not. */

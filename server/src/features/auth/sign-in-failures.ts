@@ -2,6 +2,7 @@ import { and, desc, eq, gt, lte } from 'drizzle-orm';
 
 import { signInFailures } from '../../database/schema/accounts';
 import { ApiError } from '../../lib/api-error';
+import { calculateHmac } from '../../lib/hashing';
 import { DAY_MS, SECOND_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
 
@@ -9,46 +10,78 @@ const FAILURE_WINDOW_MS = DAY_MS;
 const MAX_FAILURES_PER_IP_ADDRESS = 10;
 const MAX_FAILURES_PER_EMAIL = 30;
 
-export type SignInSource = { emailHmac: string; ipAddressHmac: string };
+/** Each type has its own count: incorrectCode limits guessing, and unusedCode limits mail floods. */
+const LIMIT_ERRORS = {
+  incorrectCode: {
+    code: 'TOO_MANY_SIGN_IN_FAILURES',
+    message: 'Too many wrong codes for this email. Try again tomorrow.',
+  },
+  unusedCode: {
+    code: 'TOO_MANY_UNUSED_CODES',
+    message: 'We’ve sent a lot of codes to this email. Check your spam, or try again tomorrow.',
+  },
+};
+
+type FailureType = keyof typeof LIMIT_ERRORS;
+export type SignInSource = { email: string; clientAddress: string };
+
+function calculateEmailHmac({ hmacSecret }: AppContext, type: FailureType, email: string): string {
+  return calculateHmac(hmacSecret, `${type} ${email}`);
+}
 
 export function assertBelowFailureLimit(
-  { database, clock }: AppContext,
+  context: AppContext,
+  type: FailureType,
   source: SignInSource,
 ): void {
+  const { database, clock, hmacSecret } = context;
   const windowStart = clock.now() - FAILURE_WINDOW_MS;
   const emailFailures = database
     .select()
     .from(signInFailures)
     .where(
       and(
-        eq(signInFailures.emailHmac, source.emailHmac),
+        eq(signInFailures.emailHmac, calculateEmailHmac(context, type, source.email)),
         gt(signInFailures.createdAt, windowStart),
       ),
     )
     .orderBy(desc(signInFailures.createdAt))
     .all();
+  const ipAddressHmac = calculateHmac(hmacSecret, source.clientAddress);
   const addressFailures = emailFailures.filter(
-    (failure) => failure.ipAddressHmac === source.ipAddressHmac,
+    (failure) => failure.ipAddressHmac === ipAddressHmac,
   );
 
-  // The limit lifts when this failure leaves the window.
-  const limitingFailure =
-    addressFailures[MAX_FAILURES_PER_IP_ADDRESS - 1] ?? emailFailures[MAX_FAILURES_PER_EMAIL - 1];
-  if (!limitingFailure) return;
-  throw new ApiError(
-    429,
-    'TOO_MANY_SIGN_IN_FAILURES',
-    'Too many wrong codes for this email. Try again tomorrow.',
-    {
-      retryAfterSeconds: Math.ceil((limitingFailure.createdAt - windowStart) / SECOND_MS),
-    },
+  // Both limits have lifted once the failure at this time leaves the window.
+  const limitingFailureAt = Math.max(
+    addressFailures[MAX_FAILURES_PER_IP_ADDRESS - 1]?.createdAt ?? windowStart,
+    emailFailures[MAX_FAILURES_PER_EMAIL - 1]?.createdAt ?? windowStart,
   );
+  if (limitingFailureAt === windowStart) return;
+  const { code, message } = LIMIT_ERRORS[type];
+  const retryAfterSeconds = Math.ceil((limitingFailureAt - windowStart) / SECOND_MS);
+  throw new ApiError(429, code, message, { retryAfterSeconds });
 }
 
-export function recordSignInFailure({ database, clock }: AppContext, source: SignInSource): void {
-  database
+export function recordSignInFailure(
+  context: AppContext,
+  type: FailureType,
+  source: SignInSource,
+): void {
+  context.database
     .insert(signInFailures)
-    .values({ ...source, createdAt: clock.now() })
+    .values({
+      emailHmac: calculateEmailHmac(context, type, source.email),
+      ipAddressHmac: calculateHmac(context.hmacSecret, source.clientAddress),
+      createdAt: context.clock.now(),
+    })
+    .run();
+}
+
+export function deleteSignInFailures(context: AppContext, type: FailureType, email: string): void {
+  context.database
+    .delete(signInFailures)
+    .where(eq(signInFailures.emailHmac, calculateEmailHmac(context, type, email)))
     .run();
 }
 

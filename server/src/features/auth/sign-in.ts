@@ -1,13 +1,17 @@
 import { ApiError } from '../../lib/api-error';
-import { calculateHmac } from '../../lib/hashing';
 import { findOrCreateUser, isEmailBanned } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { hasProfile } from '../profiles/profile-records';
 import { createSession } from './sessions';
 import { consumeSignInCode } from './sign-in-codes';
-import { assertBelowFailureLimit, recordSignInFailure } from './sign-in-failures';
+import {
+  assertBelowFailureLimit,
+  deleteSignInFailures,
+  recordSignInFailure,
+  type SignInSource,
+} from './sign-in-failures';
 
-type SignInRequest = { email: string; code: string; clientAddress: string };
+type SignInRequest = SignInSource & { code: string };
 type SignInResult = { token: string; userId: string; hasProfile: boolean };
 
 function createCodeError(errorCode: string, message: string): ApiError {
@@ -16,18 +20,14 @@ function createCodeError(errorCode: string, message: string): ApiError {
 
 /** Returns a refusal instead of throwing it, so that the failed attempt is committed. */
 function attemptSignIn(context: AppContext, request: SignInRequest): SignInResult | ApiError {
-  const source = {
-    emailHmac: calculateHmac(context.hmacSecret, request.email),
-    ipAddressHmac: calculateHmac(context.hmacSecret, request.clientAddress),
-  };
-  assertBelowFailureLimit(context, source);
+  assertBelowFailureLimit(context, 'incorrectCode', request);
 
   const checkResult = consumeSignInCode(context, request.email, request.code);
   if (checkResult === 'expired') {
     return createCodeError('CODE_EXPIRED', 'That code no longer works. Send a new code.');
   }
   if (checkResult === 'incorrect') {
-    recordSignInFailure(context, source);
+    recordSignInFailure(context, 'incorrectCode', request);
     return createCodeError('CODE_INCORRECT', 'That code isn’t right. Check it and try again.');
   }
   if (isEmailBanned(context, request.email)) {
@@ -35,6 +35,7 @@ function attemptSignIn(context: AppContext, request: SignInRequest): SignInResul
     return new ApiError(403, 'ACCOUNT_BANNED', message);
   }
 
+  deleteSignInFailures(context, 'unusedCode', request.email);
   const userId = findOrCreateUser(context, request.email).id;
   return { token: createSession(context, userId), userId, hasProfile: hasProfile(context, userId) };
 }

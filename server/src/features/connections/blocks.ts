@@ -4,7 +4,7 @@ import { users } from '../../database/schema/accounts';
 import { blocks } from '../../database/schema/connections';
 import { profiles } from '../../database/schema/profiles';
 import { createValidationError } from '../../lib/api-error';
-import { selectPage, type Page, type PageRequest } from '../../lib/pagination';
+import { type Page, type PageRequest, selectPage } from '../../lib/pagination';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { deleteFollowNotifications } from '../notifications/notification-delivery';

@@ -1,6 +1,6 @@
-import { mapPage, selectPage, type Page, type PageRequest } from '../../lib/pagination';
+import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
 import type { AppContext } from '../app-context';
-import { findEventSummary, type EventSummary } from '../events/event-summary';
+import { type EventSummary, findEventSummary } from '../events/event-summary';
 import { getProfileView, type ProfileView } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
 

@@ -3,6 +3,7 @@ import { and, eq, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { users } from '../../database/schema/accounts';
 import { blocks, follows } from '../../database/schema/connections';
+import { profiles } from '../../database/schema/profiles';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 
@@ -33,6 +34,7 @@ function defineFollowQuery(
       })
       .from(follows)
       .innerJoin(users, eq(users.id, follows[otherColumn]))
+      .innerJoin(profiles, eq(profiles.userId, users.id))
       .where(and(eq(follows[ownColumn], sql.placeholder('userId')), IS_ACTIVE_USER)),
   );
 }

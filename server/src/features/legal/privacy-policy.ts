@@ -8,22 +8,24 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'What we keep',
       paragraphs: [
-        'Your email address, profile and photo, the center and radius of your search, your privacy and notification settings, your RSVPs and attendance, who you follow or block, your private notes, and any reports you send.',
-        'To get a copy of all of it, open Me and choose Download my data.',
+        'Your email address, profile and photo, the center and radius of your search, your privacy and notification settings, your RSVPs and attendance, who you follow or block, your notifications, your private notes, any events you host, any reports you send, and a random identifier for each phone you’re signed in on.',
+        'To get a copy, open Me and choose Download my data.',
+        'To stop people guessing sign-in codes, we also keep a scrambled form of the email and network address behind each attempt, for one day.',
       ],
     },
     {
       heading: 'What other people see',
       paragraphs: [
         'People who are signed in always see your first name and whether you have or need a room. For everything else on your profile you choose: everyone, only people you follow who follow you back, or nobody. What you hide has no effect on anyone else’s scores, search results or seating.',
-        'Your contact details show only to people you follow who follow you back. Nobody sees your email address or your notes.',
-        'Only the host and your mutual follows can see that you’re going to an event. People who checked in can see afterwards who else came.',
+        'Your contact details show only to people you follow who follow you back. No other member or host sees your email address or your notes. The staff who run Housewarm can reach what’s stored, to handle reports and your requests.',
+        'Only the host and your mutual follows can see that you’re going to an event. Everyone else sees totals without names. At the event, each partner sees your profile, and people who checked in can see afterwards who else came.',
+        'When you block someone, we don’t tell them, and you disappear for each other. A host still sees everyone on the list for their own event.',
       ],
     },
     {
       heading: 'Your location',
       paragraphs: [
-        'Nobody else sees the point you picked or your radius. Distances appear in broad bands, measured to the middle of an area about 1.2 × 0.6 km around your point. Someone who searched again and again from different places could work out that area and roughly how far you search, but nothing more exact. Pick the neighborhood you want to live in rather than your front door.',
+        'We never show anyone the point you picked or your radius. Distances appear in broad bands, measured to the middle of an area about 1.2 × 0.6 km around your point. Someone who searched again and again from different places could work out that area and how far you search, but nothing more exact. Pick the neighborhood you want to live in rather than your front door.',
         'You appear on the map only if you turn that on, and then at the middle of an area about 5 km wide. The app reads your phone’s location only when you ask it to.',
         'Map tiles come from Apple on an iPhone and from Google on Android, under their own privacy policies. Neighborhood names come from GeoNames (geonames.org), licensed under CC BY 4.0.',
       ],
@@ -38,7 +40,8 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'When you delete your account',
       paragraphs: [
         'Your profile disappears at once. Your data is erased from our server within an hour, and from backups within 30 days.',
-        'If a report about you is still open, or your account was banned, we keep the report and a scrambled form of your email address that can’t be turned back into it. Events you hosted keep their title, time and venue for the people who joined them.',
+        'A report by you or about you stays until we’ve dealt with it. While one about you is open, or if your account was banned, we keep a scrambled form of your email address, only to recognize it if it signs up again.',
+        'Events you hosted keep their title, time and venue for the people who joined them.',
       ],
     },
   ],

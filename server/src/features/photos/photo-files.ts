@@ -4,21 +4,29 @@ import path from 'node:path';
 
 import type { AppContext } from '../app-context';
 
+type PhotoContext = Pick<AppContext, 'photoDirectory'>;
+
 // Each user has a directory, so a purge also removes a file that a failed transaction left behind.
-function getPhotoPath({ photoDirectory }: AppContext, userId: string, photoId: string): string {
+function getPhotoPath({ photoDirectory }: PhotoContext, userId: string, photoId: string): string {
   return path.join(photoDirectory, userId, `${photoId}.jpg`);
 }
 
-export function readPhotoFile(
-  context: AppContext,
+/** Returns undefined for a missing file: a concurrent upload or deletion can remove it. */
+export async function findPhotoFile(
+  context: PhotoContext,
   userId: string,
   photoId: string,
-): Promise<Buffer> {
-  return readFile(getPhotoPath(context, userId, photoId));
+): Promise<Buffer | undefined> {
+  try {
+    return await readFile(getPhotoPath(context, userId, photoId));
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
+    throw error;
+  }
 }
 
 export function writePhotoFile(
-  context: AppContext,
+  context: PhotoContext,
   userId: string,
   photoId: string,
   jpeg: Buffer,
@@ -28,7 +36,11 @@ export function writePhotoFile(
   writeFileSync(photoPath, jpeg, { flush: true });
 }
 
-export function deleteOtherPhotoFiles(context: AppContext, userId: string, photoId: string): void {
+export function deleteOtherPhotoFiles(
+  context: PhotoContext,
+  userId: string,
+  photoId: string,
+): void {
   const { dir: userDirectory, base: currentFileName } = path.parse(
     getPhotoPath(context, userId, photoId),
   );
@@ -37,6 +49,6 @@ export function deleteOtherPhotoFiles(context: AppContext, userId: string, photo
   }
 }
 
-export function deletePhotoFiles({ photoDirectory }: AppContext, userId: string): void {
+export function deletePhotoFiles({ photoDirectory }: PhotoContext, userId: string): void {
   rmSync(path.join(photoDirectory, userId), { recursive: true, force: true });
 }

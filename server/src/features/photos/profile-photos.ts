@@ -10,7 +10,7 @@ import { createProfileNotFoundError, getVisibleFields } from '../profiles/profil
 import {
   deleteOtherPhotoFiles,
   deletePhotoFiles,
-  readPhotoFile,
+  findPhotoFile,
   writePhotoFile,
 } from './photo-files';
 
@@ -44,14 +44,18 @@ function canViewPhoto(context: AppContext, viewerId: string, ownerId: string): b
   return getVisibleFields(relationships, record).photoUrl !== undefined;
 }
 
-export function readPhoto(context: AppContext, viewerId: string, photoId: string): Promise<Buffer> {
+export async function readPhoto(
+  context: AppContext,
+  viewerId: string,
+  photoId: string,
+): Promise<Buffer> {
   const owner = context.database
     .select({ id: users.id })
     .from(users)
     .where(eq(users.photoId, photoId))
     .get();
-  if (!owner || !canViewPhoto(context, viewerId, owner.id)) {
-    throw new ApiError(404, 'PHOTO_NOT_FOUND', 'This photo isn’t available.');
-  }
-  return readPhotoFile(context, owner.id, photoId);
+  const isVisible = owner && canViewPhoto(context, viewerId, owner.id);
+  const jpeg = isVisible ? await findPhotoFile(context, owner.id, photoId) : undefined;
+  if (!jpeg) throw new ApiError(404, 'PHOTO_NOT_FOUND', 'This photo isn’t available.');
+  return jpeg;
 }

@@ -13,12 +13,13 @@ const selectLabel = definePreparedQuery((database) =>
     .where(eq(neighborhoodLabels.geohash5, sql.placeholder('geohash5'))),
 );
 
-/** Returns the stored label, which an admin can edit, or else the locality nearest the cell center. */
+export function getDefaultNeighborhoodLabel(geohash5: string): string {
+  return findNearestLocalityName(getCellCenter(geohash5));
+}
+
+/** Returns the stored label, which an admin can edit, or else the default one. */
 export function getNeighborhoodLabel({ database }: AppContext, geohash5: string): string {
-  return (
-    selectLabel(database).get({ geohash5 })?.label ??
-    findNearestLocalityName(getCellCenter(geohash5))
-  );
+  return selectLabel(database).get({ geohash5 })?.label ?? getDefaultNeighborhoodLabel(geohash5);
 }
 
 export function storeNeighborhoodLabel(context: AppContext, geohash5: string): void {

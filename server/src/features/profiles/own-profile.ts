@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-
 import { privacySettings, profiles, searchAreas } from '../../database/schema/profiles';
 import { assertNoFieldErrors } from '../../lib/api-error';
 import { formatTimestamp } from '../../lib/clock';
@@ -47,18 +45,15 @@ export function saveProfile(context: AppContext, userId: string, input: ProfileI
   };
   storeNeighborhoodLabel(context, searchAreaRow.geohash5);
 
-  if (savedProfile) {
-    database.update(profiles).set(profileRow).where(eq(profiles.userId, userId)).run();
-    database.update(searchAreas).set(searchAreaRow).where(eq(searchAreas.userId, userId)).run();
-  } else {
-    database
-      .insert(profiles)
-      .values({ ...profileRow, userId, termsAcceptedAt: clock.now() })
-      .run();
-    database
-      .insert(searchAreas)
-      .values({ ...searchAreaRow, userId })
-      .run();
-    database.insert(privacySettings).values({ userId, showOnMap }).run();
-  }
+  database
+    .insert(profiles)
+    .values({ ...profileRow, userId, termsAcceptedAt: clock.now() })
+    .onConflictDoUpdate({ target: profiles.userId, set: profileRow })
+    .run();
+  database
+    .insert(searchAreas)
+    .values({ ...searchAreaRow, userId })
+    .onConflictDoUpdate({ target: searchAreas.userId, set: searchAreaRow })
+    .run();
+  database.insert(privacySettings).values({ userId, showOnMap }).onConflictDoNothing().run();
 }

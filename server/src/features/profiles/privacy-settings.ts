@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { privacySettings } from '../../database/schema/profiles';
-import { VISIBILITY_KEYS, type FieldVisibility } from '../../shared/redaction';
+import { type FieldVisibility, VISIBILITY_KEYS } from '../../shared/redaction';
 import type { AppContext } from '../app-context';
 import { getProfileRecord, type Privacy } from './profile-records';
 

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { definePreparedQuery } from '../../database/prepared-query';
@@ -14,6 +14,7 @@ import type { Coordinates } from '../../shared/distance';
 import type { ProfileFields } from '../../shared/profile-fields';
 import type { FieldVisibility } from '../../shared/redaction';
 import { IS_ACTIVE_USER } from '../accounts/users';
+import { getDefaultNeighborhoodLabel } from './neighborhood-labels';
 
 type DatabaseContext = { database: Database };
 
@@ -45,14 +46,15 @@ function buildRecordQuery(database: Database) {
       userId: users.id,
       photoId: users.photoId,
       profile: profiles,
-      searchArea: { ...getTableColumns(searchAreas), neighborhoodLabel: neighborhoodLabels.label },
+      searchArea: searchAreas,
+      storedLabel: neighborhoodLabels.label,
       privacy: privacySettings,
     })
     .from(users)
     .innerJoin(profiles, eq(profiles.userId, users.id))
     .innerJoin(searchAreas, eq(searchAreas.userId, users.id))
     .innerJoin(privacySettings, eq(privacySettings.userId, users.id))
-    .innerJoin(neighborhoodLabels, eq(neighborhoodLabels.geohash5, searchAreas.geohash5));
+    .leftJoin(neighborhoodLabels, eq(neighborhoodLabels.geohash5, searchAreas.geohash5));
 }
 
 type RecordRow = ReturnType<ReturnType<typeof buildRecordQuery>['all']>[number];
@@ -79,8 +81,15 @@ export function getPhotoUrl(photoId: string | null): string | null {
   return photoId === null ? null : `/photos/${photoId}`;
 }
 
-function createRecord({ userId, photoId, profile, searchArea, privacy }: RecordRow): ProfileRecord {
-  return { userId, fields: { ...profile, photoUrl: getPhotoUrl(photoId) }, searchArea, privacy };
+function createRecord(row: RecordRow): ProfileRecord {
+  const { userId, photoId, profile, searchArea, storedLabel, privacy } = row;
+  const neighborhoodLabel = storedLabel ?? getDefaultNeighborhoodLabel(searchArea.geohash5);
+  return {
+    userId,
+    fields: { ...profile, photoUrl: getPhotoUrl(photoId) },
+    searchArea: { ...searchArea, neighborhoodLabel },
+    privacy,
+  };
 }
 
 /** Returns undefined for a user who is unknown, deleted, banned or has no profile yet. */

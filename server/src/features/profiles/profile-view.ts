@@ -2,15 +2,15 @@ import { ApiError } from '../../lib/api-error';
 import { getCellCenter } from '../../lib/geohash';
 import {
   calculateDistanceKm,
-  getDistanceBand,
   type Coordinates,
   type DistanceBand,
+  getDistanceBand,
 } from '../../shared/distance';
 import type { VisibleProfileFields } from '../../shared/profile-fields';
 import { redactProfile } from '../../shared/redaction';
 import type { AppContext } from '../app-context';
-import { getFollowState, type FollowState, type Relationships } from '../connections/relationships';
-import { findNextSharedEvent, type EventSummary } from '../events/event-summary';
+import { type FollowState, getFollowState, type Relationships } from '../connections/relationships';
+import { type EventSummary, findNextSharedEvent } from '../events/event-summary';
 import { findProfileRecord, type ProfileRecord } from './profile-records';
 import type { Viewer } from './viewer';
 

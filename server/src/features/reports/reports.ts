@@ -1,6 +1,9 @@
+import { and, isNotNull, isNull, or } from 'drizzle-orm';
+
 import { reports } from '../../database/schema/connections';
 import { DAY_MS } from '../../shared/durations';
 import { getUser } from '../accounts/users';
+import { scheduleVacuum } from '../accounts/vacuum-schedule';
 import type { AppContext } from '../app-context';
 import { assertTargetExists } from '../connections/blocks';
 import { enqueueMail } from '../mail/mail-outbox';
@@ -26,4 +29,14 @@ export function createReport(context: AppContext, report: ReportInput): void {
     ...renderReportMail(report.id),
     expiresAt: now + REPORT_MAIL_LIFETIME_MS,
   });
+}
+
+/** A report outlives its reporter or target only while it is open: reason can name either one. */
+export function deleteClosedReportsOfPurgedUsers(context: AppContext): void {
+  const hasPurgedUser = or(isNull(reports.reporterId), isNull(reports.targetId));
+  const { changes } = context.database
+    .delete(reports)
+    .where(and(isNotNull(reports.closedAt), hasPurgedUser))
+    .run();
+  if (changes > 0) scheduleVacuum(context);
 }

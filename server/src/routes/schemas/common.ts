@@ -22,7 +22,7 @@ export const userIdParams = z.object({ userId: idSchema });
 export const idParams = z.object({ id: idSchema });
 
 export const timestampSchema = z.string().meta({ format: 'date-time' });
-export const dateSchema = z.iso.date('Choose a date.');
+export const dateSchema = z.iso.date('Choose a date, like 2027-03-31.');
 export const binarySchema = z
   .custom<Buffer>((value) => Buffer.isBuffer(value), 'Choose a photo.')
   .meta({ type: 'string', format: 'binary' });
@@ -38,10 +38,13 @@ export const coordinatesSchema = z.object(
   POINT_MESSAGE,
 );
 
+// JavaScript prints a number below 1e-6 with an exponent.
+const NUMBER_PATTERN = String.raw`\s*-?\d+(\.\d+)?(e-\d+)?\s*`;
+
 /** Parses the query value "lat,lng". */
 export const nearSchema = z
   .string()
-  .regex(/^\s*-?\d+(\.\d+)?\s*,\s*-?\d+(\.\d+)?\s*$/, 'Use the form lat,lng.')
+  .regex(new RegExp(`^${NUMBER_PATTERN},${NUMBER_PATTERN}$`), 'Use the form lat,lng.')
   .transform((text) => {
     const [lat = NaN, lng = NaN] = text.split(',').map(Number);
     return { lat, lng };
@@ -81,7 +84,12 @@ export const pageQuery = z.object({
     .regex(CURSOR_PATTERN, 'Refresh the list and try again.')
     .transform(parseCursor)
     .optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  limit: z.coerce
+    .number(`Ask for 1 to ${MAX_PAGE_SIZE} items at a time.`)
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .default(DEFAULT_PAGE_SIZE),
 });
 
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {

@@ -52,8 +52,8 @@ export const profileInputSchema = z
     roomRent: amountSchema.nullable().default(null),
     roomAvailable: dateSchema.nullable().default(null),
     searchArea: coordinatesSchema.extend({ radiusKm: createIntegerSchema(NUMBER_RANGES.radiusKm) }),
-    acceptsTerms: z.boolean().optional().describe('Must be true on the first save.'),
-    showOnMap: z.boolean().optional().describe('Read on the first save only. Defaults to false.'),
+    acceptsTerms: yesNoSchema.optional().describe('Must be true on the first save.'),
+    showOnMap: yesNoSchema.optional().describe('Read on the first save only. Defaults to false.'),
   })
   .meta({ id: 'ProfileInput' });
 
@@ -98,7 +98,9 @@ export const profileSchema = z
   })
   .meta({ id: 'Profile', description: 'A field that the viewer may not see is absent.' });
 
-const visibilityLevelSchema = z.enum(VISIBILITY_LEVELS).meta({ id: 'VisibilityLevel' });
+const visibilityLevelSchema = z
+  .enum(VISIBILITY_LEVELS, 'Choose who can see this.')
+  .meta({ id: 'VisibilityLevel' });
 
 // Strict, so that a misspelled key is an error and not a field that stays visible.
 const fieldVisibilitySchema = z.strictObject(
