@@ -1,0 +1,174 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { DAY_MS } from '../../src/shared/durations';
+import { readDataFiles } from '../support/data-files';
+import { openDatabaseConsole } from '../support/database-console';
+import { FakeClock } from '../support/fake-clock';
+import { fetchUserIds, reportUser } from '../support/profile-requests';
+import { signIn } from '../support/sign-in';
+import { createEventInput, createPublishedEvent } from '../support/test-events';
+import { uploadPhoto } from '../support/test-photos';
+import { startTestServer } from '../support/test-server';
+import { createMutualFollow, createTestUser, fetchJson } from '../support/test-users';
+
+const PAGE = readFileSync(path.join(__dirname, '../../../docs/administration.md'), 'utf8');
+
+/** [heading, statement] for each SQL block of the page. */
+const DOCUMENTED_STATEMENTS = PAGE.split(/^#+ /m).flatMap((section) =>
+  [...section.matchAll(/```sql([^`]+)```/g)].map(([, statement]) => [
+    /.*/.exec(section)[0],
+    statement,
+  ]),
+);
+
+async function createFixture() {
+  // unixepoch() in the statements reads the system clock.
+  const server = await startTestServer({ clock: new FakeClock(Date.now()) });
+  const connection = openDatabaseConsole(server);
+  return {
+    server,
+    user: createTestUser(server, { email: 'maya@example.com' }),
+    otherHost: createTestUser(server, { email: 'omar@example.com', isHost: true }),
+    runStatement(heading, id) {
+      const statement = new Map(DOCUMENTED_STATEMENTS).get(heading);
+      return connection.prepare(statement.replace(/REPORT_ID|EVENT_ID/, id)).all();
+    },
+  };
+}
+
+async function createEventOfFormerHost({ server, user, runStatement }) {
+  runStatement('Grant the host role');
+  const event = await createPublishedEvent(server, { host: user });
+  runStatement('Revoke the host role');
+  return event;
+}
+
+const CHECKS_BY_HEADING = {
+  async 'Grant the host role'({ server, user, runStatement }, heading) {
+    expect(runStatement(heading)).toEqual([{ email: user.email, is_host: 1 }]);
+
+    expect((await fetchJson(user, '/me')).roles).toContain('host');
+    await user.api.post('/events').send(createEventInput(server)).expect(200);
+  },
+
+  async 'Revoke the host role'(fixture) {
+    const event = await createEventOfFormerHost(fixture);
+
+    expect((await fetchJson(fixture.user, '/me')).roles).not.toContain('host');
+    await fixture.user.api.post(`${event.path}/cancel`).expect(403);
+  },
+
+  async 'List events without a host'(fixture, heading) {
+    const event = await createEventOfFormerHost(fixture);
+    await createPublishedEvent(fixture.server);
+
+    expect(fixture.runStatement(heading)).toMatchObject([{ id: event.id }]);
+  },
+
+  async 'Transfer an event'(fixture, heading) {
+    const { otherHost, runStatement } = fixture;
+    const event = await createEventOfFormerHost(fixture);
+    await otherHost.api.post(`${event.path}/rsvp`).expect(200);
+    expect(runStatement(heading, event.id)).toEqual([]);
+    await otherHost.api.delete(`${event.path}/rsvp`).expect(200);
+
+    expect(runStatement(heading, event.id)).toEqual([{ title: event.title }]);
+
+    await otherHost.api.post(`${event.path}/cancel`).expect(200);
+  },
+
+  async 'List open reports'({ user, otherHost, runStatement }, heading) {
+    await reportUser(otherHost, user, 'Spam');
+
+    expect(runStatement(heading)).toMatchObject([
+      { reporter_email: otherHost.email, target_email: user.email, reason: 'Spam' },
+    ]);
+  },
+
+  async 'Read a reported profile'({ server, user, runStatement }, heading) {
+    await uploadPhoto(user);
+
+    const [row] = runStatement(heading);
+
+    expect(row.first_name).toBe('Maya');
+    expect(existsSync(path.join(server.dataDirectory, row.photo_path))).toBe(true);
+  },
+
+  async 'Close a report'({ user, otherHost, runStatement }, heading) {
+    await reportUser(otherHost, user);
+    await reportUser(user, otherHost);
+    const [firstReport, secondReport] = runStatement('List open reports');
+
+    runStatement(heading, firstReport.id);
+
+    expect(runStatement('List open reports')).toEqual([secondReport]);
+  },
+
+  async 'Ban an account'({ user, otherHost, runStatement }, heading) {
+    expect(await fetchUserIds(otherHost)).toEqual([user.userId]);
+
+    runStatement(heading);
+
+    await user.api.get('/me').expect(401);
+    expect(await fetchUserIds(otherHost)).toEqual([]);
+  },
+
+  async 'Lift a ban'({ server, user, otherHost, runStatement }, heading) {
+    await createMutualFollow(user, otherHost);
+    runStatement('Ban an account');
+    await server.runJobs();
+    server.clock.advanceBy(13 * DAY_MS);
+
+    runStatement(heading);
+    server.clock.advanceBy(2 * DAY_MS);
+    await server.runJobs();
+
+    await user.api.get('/me').expect(200);
+    expect((await fetchJson(otherHost, '/profiles')).items).toMatchObject([{ isMutual: true }]);
+  },
+
+  async 'Ban the address of a deleted account'({ server, user, otherHost, runStatement }, heading) {
+    await reportUser(otherHost, user);
+    await user.api.delete('/me').expect(204);
+    await server.runJobs();
+
+    runStatement(heading, runStatement('List open reports')[0].id);
+
+    expect((await signIn(server, user.email)).body.code).toBe('ACCOUNT_BANNED');
+  },
+
+  async 'Delete an account'({ server, user, otherHost, runStatement }, heading) {
+    runStatement(heading);
+
+    await user.api.get('/me').expect(401);
+    expect(await fetchUserIds(otherHost)).toEqual([]);
+    await server.runJobs();
+    expect(readDataFiles(server).includes(user.email)).toBe(false);
+  },
+
+  'Find a label'({ runStatement }, heading) {
+    expect(runStatement(heading)).toMatchObject([{ geohash5: 'dr5rm' }]);
+  },
+
+  async 'Correct a label'({ user, otherHost, runStatement }, heading) {
+    await fetchUserIds(otherHost);
+
+    const [{ label }] = runStatement(heading);
+
+    expect((await fetchJson(otherHost, '/map')).cells).toMatchObject([
+      { neighborhoodLabel: label },
+    ]);
+    expect(await fetchUserIds(otherHost, `/profiles?searchText=${label}`)).toEqual([user.userId]);
+  },
+};
+
+test('every SQL statement of docs/administration.md has a check', () => {
+  expect(DOCUMENTED_STATEMENTS.map(([heading]) => heading)).toEqual(Object.keys(CHECKS_BY_HEADING));
+});
+
+test.each(Object.keys(CHECKS_BY_HEADING))('"%s" works on a running server', async (heading) => {
+  await CHECKS_BY_HEADING[heading](await createFixture(), heading);
+});

@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+
+import { startTestServer } from '../support/test-server';
+
+test.each(['/privacy', '/terms'])(
+  '%s names the support address and how to request deletion',
+  async (path) => {
+    const { api } = await startTestServer();
+
+    const { text } = await api
+      .get(path)
+      .expect('Content-Type', 'text/html; charset=utf-8')
+      .expect(200);
+
+    expect(text).toContain('href="mailto:support@example.com"');
+    expect(text).toContain('Delete account');
+  },
+);
+
+test('/privacy states the location precision and credits GeoNames', async () => {
+  const { api } = await startTestServer();
+
+  const { text } = await api.get('/privacy');
+
+  expect(text).toContain('1.2 × 0.6 km');
+  expect(text).toMatch(/GeoNames.*CC BY 4\.0/);
+});
+
+test('escapes the support address', async () => {
+  const { api } = await startTestServer({ configOverrides: { supportEmail: "o'b&c@example.com" } });
+
+  expect((await api.get('/terms')).text).toContain('o&#39;b&amp;c@example.com');
+});

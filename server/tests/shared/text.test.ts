@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+
+import {
+  normalizeMultilineText,
+  normalizeSignInCode,
+  normalizeSingleLineText,
+  splitSearchTerms,
+} from '../../src/shared/text';
+
+test.each([
+  '123 456',
+  '123-456',
+  '123–456',
+  '\u202a123456\u202c\n',
+  '１２３４５６',
+  '١٢٣٤٥٦',
+  '۱۲۳۴۵۶',
+])('normalizes the code %j to 123456', (typedCode) => {
+  expect(normalizeSignInCode(typedCode)).toBe('123456');
+});
+
+test.each(['Zoë', '美咲', 'Nguyễn', 'علی\u200cرضا', 'D’Arcy', '👩\u200d🍳'])(
+  'keeps %s unchanged',
+  (name) => {
+    expect(normalizeSingleLineText(name)).toBe(name);
+  },
+);
+
+test.each([
+  ['composes accents', 'Zoe\u0308', 'Zoë'],
+  ['collapses white space', ' Mary\u00a0\tJane\n', 'Mary Jane'],
+  ['removes invisible characters', '\ufeffMa\u00ad\u202eya\0\u009b', 'Maya'],
+  ['empties text that draws nothing', '\u3164\u200d \u2800\ufe0f', ''],
+])('%s', (_description, text, expectedText) => {
+  expect(normalizeSingleLineText(text)).toBe(expectedText);
+});
+
+test('converts every line break to a line feed', () => {
+  expect(normalizeMultilineText('a\r\nb\rc\vd\u2028e\r\n')).toBe('a\nb\nc\nd\ne');
+});
+
+test.each([
+  ['ZOË', ['zoe']],
+  ['Søren Łukasz', ['soren', 'lukasz']],
+  ['İstanbul', ['istanbul']],
+  ['مُحَمَّد', ['محمد']],
+  ['“Bed-Stuy”, yoga. ', ['bed', 'stuy', 'yoga']],
+])('splits the search text %j into %j', (searchText, expectedTerms) => {
+  expect(splitSearchTerms(searchText)).toEqual(expectedTerms);
+});
