@@ -1,0 +1,78 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { layoutStyles, Row } from '@/components/ui/layout';
+import { ModalLayer } from '@/components/ui/modal-layer';
+import { Text } from '@/components/ui/text';
+import { CARD_GAP, DURATIONS_MS, RADII, SCREEN_INSET, SHADOWS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/app/use-theme';
+
+const SLIDE_ANIMATION = {
+  animationName: { from: { transform: [{ translateY: 400 }] } },
+  animationDuration: DURATIONS_MS.sheet,
+  animationTimingFunction: 'ease-out' as const,
+};
+
+export const FADE_ANIMATION = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: DURATIONS_MS.reducedMotionFade,
+};
+
+/** The fill, shape, shadow and entrance of a sheet, for an Animated.View. */
+export function useSheetStyle() {
+  const { colors, isMotionReduced } = useTheme();
+  return [
+    styles.sheet,
+    { backgroundColor: colors.surface },
+    isMotionReduced ? FADE_ANIMATION : SLIDE_ANIMATION,
+  ];
+}
+
+type BottomSheetProps = PropsWithChildren<{
+  title: string;
+  onClose: () => void;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+}>;
+
+/** A modal sheet. It is open while it is mounted. */
+export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps) {
+  const sheetStyle = useSheetStyle();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_INSET);
+
+  return (
+    <ModalLayer label={title} justify="flex-end" onClose={onClose}>
+      <Animated.View style={[...sheetStyle, { paddingBottom }]}>
+        <Row style={styles.section}>
+          <Text role="heading" variant="title2" style={layoutStyles.fill}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.section}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.section}>{footer}</View> : null}
+      </Animated.View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    gap: SPACING.md,
+    paddingTop: CARD_GAP,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    boxShadow: SHADOWS.sheet,
+  },
+  section: { gap: CARD_GAP, paddingHorizontal: SCREEN_INSET, paddingVertical: SPACING.xxs },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Row } from '@/components/ui/layout';
+import { type ColorName, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/app/use-theme';
+
+const MAX_SEATS_PER_ROW = 30;
+
+type CapacityBarProps = { capacity: number; takenCount: number; color?: ColorName };
+
+/** One arch per seat. It is decorative: the text beside it gives the numbers. */
+export function CapacityBar({ capacity, takenCount, color = 'eventAccent' }: CapacityBarProps) {
+  const { colors } = useTheme();
+  const rowCount = Math.ceil(capacity / MAX_SEATS_PER_ROW);
+  const columnCount = Math.ceil(capacity / rowCount);
+
+  function getSeatStyle(seatIndex: number) {
+    if (seatIndex < takenCount)
+      return { backgroundColor: colors[color], borderColor: colors[color] };
+    // An invisible seat pads the second row of an odd capacity, so that the columns align.
+    return { borderColor: seatIndex < capacity ? colors.borderStrong : 'transparent' };
+  }
+
+  return (
+    <Column aria-hidden gap="xs">
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <Row key={rowIndex} style={styles.row}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <View
+              key={columnIndex}
+              style={[styles.seat, getSeatStyle(rowIndex * columnCount + columnIndex)]}
+            />
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 3 },
+  seat: {
+    flex: 1,
+    maxWidth: 14,
+    height: 17,
+    borderWidth: 1,
+    borderRadius: SPACING.xxs,
+    borderTopLeftRadius: 7,
+    borderTopRightRadius: 7,
+  },
+});

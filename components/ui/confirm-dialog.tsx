@@ -1,0 +1,73 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { FADE_ANIMATION } from '@/components/ui/bottom-sheet';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column } from '@/components/ui/layout';
+import { ModalLayer } from '@/components/ui/modal-layer';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import type { IconName } from '@/constants/icons';
+import { RADII, SHADOWS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/app/use-theme';
+
+type ConfirmDialogProps = {
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmButton: ButtonProps;
+  cancelLabel: string;
+  /** The failure of the confirmed request, shown inline. */
+  error?: unknown;
+  onCancel: () => void;
+};
+
+/** The app's one dialog. It is open while it is mounted. */
+export function ConfirmDialog({
+  icon,
+  title,
+  message,
+  confirmButton,
+  cancelLabel,
+  error,
+  onCancel,
+}: ConfirmDialogProps) {
+  const { colors } = useTheme();
+  return (
+    <ModalLayer label={title} justify="center" onClose={onCancel}>
+      <Animated.View style={[styles.dialog, { backgroundColor: colors.surface }, FADE_ANIMATION]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Column gap="md" align="center">
+            <IconTile
+              icon={icon}
+              tone={confirmButton.variant === 'danger' ? 'danger' : 'accent'}
+              size={56}
+            />
+            <Text role="heading" variant="title2" align="center">
+              {title}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {message}
+            </Text>
+          </Column>
+          <ErrorNotice error={error} />
+          <Column gap="md">
+            <Button {...confirmButton} />
+            <Button label={cancelLabel} variant="outlined" onPress={onCancel} />
+          </Column>
+        </ScrollView>
+      </Animated.View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    margin: SPACING.xxl,
+    borderRadius: RADII.sheet,
+    boxShadow: SHADOWS.toast,
+  },
+  content: { gap: SPACING.xl, padding: SPACING.xxl },
+});

@@ -1,0 +1,41 @@
+import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenFooter, useScrollProps } from '@/components/ui/screen';
+import { CARD_GAP, SPACING } from '@/constants/theme';
+
+type FormBodyProps = PropsWithChildren<{
+  footer: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}>;
+
+/** Scrolling fields over a footer. The focused field and the footer stay above the keyboard. */
+export function FormBody({ footer, scrollRef, children }: FormBodyProps) {
+  const scrollProps = useScrollProps();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The keyboard covers the bottom safe area, so the footer sinks by the padding it has for that.
+  const openedOffset = Math.max(useSafeAreaInsets().bottom - CARD_GAP, 0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + SPACING.xxl}
+        {...scrollProps}
+        keyboardDismissMode="interactive"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: openedOffset }}>
+        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </>
+  );
+}

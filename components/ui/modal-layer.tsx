@@ -1,0 +1,51 @@
+import type { PropsWithChildren } from 'react';
+import { type FlexStyle, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { RootSiblingParent } from 'react-native-root-siblings';
+
+import { layoutStyles } from '@/components/ui/layout';
+import { useTopInset } from '@/components/ui/screen';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useTheme } from '@/hooks/app/use-theme';
+
+type ModalLayerProps = PropsWithChildren<{
+  label: string;
+  justify: FlexStyle['justifyContent'];
+  onClose: () => void;
+}>;
+
+/** The scrim behind a sheet or dialog. Android back and a press on the scrim call onClose. */
+export function ModalLayer({ label, justify, onClose, children }: ModalLayerProps) {
+  const { colors } = useTheme();
+  const paddingTop = useTopInset();
+  const isOffline = useIsOffline();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[
+          layoutStyles.fill,
+          { paddingTop, justifyContent: justify, backgroundColor: colors.scrim },
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+      {/* A native modal covers the app's toasts, so the offline toast gets a host inside it. */}
+      {isOffline && <RootSiblingParent>{null}</RootSiblingParent>}
+    </Modal>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import type { IconName } from '@/constants/icons';
+import { MIN_TOUCH_SIZE, RADII, type Tone, TONES } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useTheme } from '@/hooks/app/use-theme';
+import { getErrorMessage } from '@/services/api/ApiErrors';
+
+export type NoticeProps = {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+  trailing?: ReactNode;
+};
+
+/** An inline banner. Screen readers announce the danger and offline tones. */
+export function Notice({ tone, icon, title, message, action, trailing }: NoticeProps) {
+  const { colors } = useTheme();
+  const { container, content } = TONES[tone];
+  const isAlert = tone === 'danger' || tone === 'offline';
+  useAnnouncement(isAlert ? title : undefined);
+
+  return (
+    <Row
+      role={isAlert ? 'alert' : undefined}
+      gap="md"
+      style={[styles.notice, { backgroundColor: colors[container] }]}
+    >
+      <Icon name={icon} size={19} color={content} />
+      <Column fills style={styles.texts}>
+        <Text variant="label" color={content}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="footnote" color={content}>
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <TextButton color={content} {...action} />}
+      {trailing}
+    </Row>
+  );
+}
+
+/** Shows a failed request inline. It renders nothing while error is null. */
+export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
+  if (!error) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon="alert-circle"
+      title={getErrorMessage(error)}
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14, borderRadius: RADII.input },
+  texts: { paddingVertical: 10 },
+});

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import type { SegmentOption } from '@/components/ui/segmented-control';
+
+type OptionSheetProps<Value> = {
+  title: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  onClose: () => void;
+};
+
+/** A sheet that closes when one of its options is chosen. */
+export function OptionSheet<Value>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: OptionSheetProps<Value>) {
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <View role="radiogroup" aria-label={title}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <ListRow
+              key={option.label}
+              role="radio"
+              aria-checked={isSelected}
+              title={option.label}
+              icon={option.icon}
+              tone="accent"
+              haptic="selection"
+              trailing={
+                <Icon
+                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                  size={24}
+                  color={isSelected ? 'primary' : 'borderStrong'}
+                />
+              }
+              onPress={() => {
+                onChange(option.value);
+                onClose();
+              }}
+            />
+          );
+        })}
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, FlatList, type FlatListProps, RefreshControl } from 'react-native';
+
+import { QueryContent } from '@/components/ui/query-content';
+import { useScrollProps } from '@/components/ui/screen';
+import { useTheme } from '@/hooks/app/use-theme';
+
+type PagedListProps<Item> = Pick<
+  FlatListProps<Item>,
+  'renderItem' | 'ListHeaderComponent' | 'contentContainerStyle' | 'initialNumToRender'
+> & {
+  query: UseInfiniteQueryResult;
+  items: Item[];
+  getKey: (item: Item) => string;
+  skeleton: ReactNode;
+  emptyState: ReactElement;
+  /** The list scrolls to its top when this changes, as it should for a new filter. */
+  scrollResetKey?: string;
+};
+
+/** A virtualized list with paging, pull to refresh, and the states of QueryContent. */
+export function PagedList<Item>({
+  query,
+  items,
+  getKey,
+  skeleton,
+  emptyState,
+  scrollResetKey,
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Item>) {
+  const { colors } = useTheme();
+  const scrollProps = useScrollProps(contentContainerStyle);
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  // An item whose rank changes between two page requests can arrive twice.
+  const uniqueItems = [...new Map(items.map((item) => [getKey(item), item])).values()];
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
+      void query.fetchNextPage();
+  }
+
+  return (
+    <QueryContent query={query} skeleton={skeleton}>
+      {() => (
+        <FlatList
+          ref={listRef}
+          data={uniqueItems}
+          keyExtractor={getKey}
+          initialNumToRender={5}
+          windowSize={7}
+          onEndReached={loadNextPage}
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={
+            query.isFetchingNextPage ? (
+              <ActivityIndicator aria-label="Loading more" color={colors.primary} />
+            ) : null
+          }
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={() => void refreshList()}
+              tintColor={colors.primary}
+              colors={[colors.primary]}
+              progressBackgroundColor={colors.surface}
+            />
+          }
+          {...scrollProps}
+          {...listProps}
+        />
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,113 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { ScreenScrollView } from '@/components/ui/screen';
+import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
+import { MINUTE_MS } from '@/server/src/shared/durations';
+import { getErrorMessage, isResourceUnavailable, OfflineError } from '@/services/api/ApiErrors';
+import { formatUpdateTime } from '@/utils/format-time';
+
+type QueryState = Pick<
+  UseQueryResult,
+  'dataUpdatedAt' | 'error' | 'isFetching' | 'isStale' | 'refetch'
+>;
+
+function OfflineNotice({ query }: { query: QueryState }) {
+  const clock = useClockSettings();
+  const now = useCurrentTime(MINUTE_MS);
+  // Placeholder data has no update time.
+  const title = query.dataUpdatedAt
+    ? `Offline – last updated ${formatUpdateTime(query.dataUpdatedAt, now, clock)}`
+    : 'Offline';
+  return (
+    <Notice
+      tone="offline"
+      icon="cloud-offline"
+      title={title}
+      action={{ label: 'Retry', onPress: () => void query.refetch() }}
+    />
+  );
+}
+
+/** Sits above cached content while the app is offline or the last refetch failed. */
+export function QueryBanner({ query }: { query: QueryState }) {
+  const isOffline = useIsOffline();
+  const hasServerError = query.error !== null && !(query.error instanceof OfflineError);
+  if (!isOffline && !hasServerError) return null;
+  return (
+    <View style={styles.banner}>
+      {isOffline ? (
+        <OfflineNotice query={query} />
+      ) : (
+        <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />
+      )}
+    </View>
+  );
+}
+
+function describeFailure(error: unknown, isOffline: boolean) {
+  if (isOffline) {
+    return {
+      icon: 'cloud-offline',
+      title: 'You’re offline',
+      message: 'This will load as soon as you reconnect.',
+    } as const;
+  }
+  const message = getErrorMessage(error);
+  return isResourceUnavailable(error)
+    ? { title: 'Nothing to see here', message }
+    : ({ icon: 'alert-circle', tone: 'danger', title: 'That didn’t load', message } as const);
+}
+
+/** Fills the screen when a query failed and has no cached data. */
+export function QueryFailure({ query, children }: { query: QueryState; children?: ReactNode }) {
+  const failure = describeFailure(query.error, useIsOffline());
+  useAnnouncement(`${failure.title}. ${failure.message}`);
+  return (
+    <ScreenScrollView>
+      <EmptyState {...failure}>
+        <Button
+          label="Retry"
+          icon="refresh"
+          isLoading={query.isFetching}
+          onPress={() => void query.refetch()}
+        />
+        {children}
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}
+
+type QueryContentProps<Data> = {
+  query: QueryState & { data: Data | undefined };
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Renders a query's loading, error and offline states, and its data through children. */
+export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>) {
+  const isOffline = useIsOffline();
+  useRefetchOnFocus(query);
+
+  if (query.data === undefined)
+    return query.error || isOffline ? <QueryFailure query={query} /> : skeleton;
+  return (
+    <>
+      <QueryBanner query={query} />
+      {children(query.data)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
+});

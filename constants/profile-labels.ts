@@ -1,0 +1,44 @@
+import type { IconName } from '@/constants/icons';
+import type { ScoreCategory } from '@/server/src/shared/compatibility-score';
+import type { Conflict } from '@/server/src/shared/conflicts';
+import type { ProfileRole, SleepSchedule, SmokingHabit } from '@/server/src/shared/profile-fields';
+
+export type IconLabel = { label: string; icon: IconName };
+
+export const PRIVATE_LABEL = 'Private';
+
+export const ROLE_LABELS: Record<ProfileRole, string> = {
+  seeker: 'Looking for a room',
+  holder: 'Has a room',
+};
+
+export const SLEEP_LABELS: Record<SleepSchedule, IconLabel> = {
+  early: { label: 'Early bird', icon: 'sunny' },
+  normal: { label: 'In between', icon: 'partly-sunny' },
+  late: { label: 'Night owl', icon: 'moon' },
+};
+
+export const SMOKING_LABELS: Record<SmokingHabit, string> = {
+  no: 'No',
+  outside: 'Outside only',
+  yes: 'Yes',
+};
+
+export const CATEGORY_LABELS: Record<ScoreCategory, IconLabel> = {
+  sleep: { label: 'Sleep', icon: 'moon' },
+  cleanliness: { label: 'Cleanliness', icon: 'sparkles' },
+  social: { label: 'Social', icon: 'chatbubbles' },
+  guests: { label: 'Guests', icon: 'people' },
+  noise: { label: 'Noise', icon: 'musical-notes' },
+  smoking: { label: 'Smoking', icon: 'leaf' },
+  budget: { label: 'Budget', icon: 'wallet' },
+  pets: { label: 'Pets', icon: 'paw' },
+  moveIn: { label: 'Move-in', icon: 'key' },
+};
+
+export const CONFLICT_LABELS: Record<Conflict, string> = {
+  pets: 'Pet conflict',
+  smoking: 'Smoking conflict',
+  rentAboveBudget: 'Rent above budget',
+  bothHaveRoom: 'You both have a room',
+};
