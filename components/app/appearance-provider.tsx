@@ -1,0 +1,52 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { useCalendars } from 'expo-localization';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
+
+import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
+import { ClockSettingsContext } from '@/hooks/app/use-clock-settings';
+import { ThemeContext } from '@/hooks/app/use-theme';
+
+function useIsMotionReduced(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isMotionReduced;
+}
+
+/** Provides the phone's colour scheme, Reduce Motion setting, time zone and hour format. */
+export function AppearanceProvider({ children }: PropsWithChildren) {
+  const isDark = useColorScheme() === 'dark';
+  const isMotionReduced = useIsMotionReduced();
+  const [{ timeZone, uses24hourClock }] = useCalendars();
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const navigationTheme = isDark ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors]);
+
+  return (
+    <ThemeContext value={{ colors, isDark, isMotionReduced }}>
+      <ThemeProvider
+        value={{
+          ...navigationTheme,
+          colors: { ...navigationTheme.colors, background: colors.background },
+        }}
+      >
+        <ClockSettingsContext
+          value={{ timeZone: timeZone ?? 'UTC', uses24HourClock: uses24hourClock ?? false }}
+        >
+          {children}
+        </ClockSettingsContext>
+      </ThemeProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+
+import { AppearanceProvider } from '@/components/app/appearance-provider';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { ToastHost } from '@/components/ui/toast-host';
+
+/** Replaces RootLayout after a render error, so it mounts the providers that it needs. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <AppearanceProvider>
+      <ToastHost>
+        <Screen>
+          <ScreenScrollView>
+            <EmptyState
+              title="Something went wrong"
+              message="Sorry about that. Everything you saved is safe."
+            >
+              <Button label="Try again" icon="refresh" onPress={() => void retry()} />
+            </EmptyState>
+          </ScreenScrollView>
+        </Screen>
+      </ToastHost>
+    </AppearanceProvider>
+  );
+}

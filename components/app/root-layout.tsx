@@ -1,0 +1,38 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import figtreeMedium from '@/assets/fonts/Figtree_500Medium.ttf';
+import figtreeBold from '@/assets/fonts/Figtree_700Bold.ttf';
+import figtreeExtraBold from '@/assets/fonts/Figtree_800ExtraBold.ttf';
+import frauncesBold from '@/assets/fonts/Fraunces_700Bold.ttf';
+import { AppearanceProvider } from '@/components/app/appearance-provider';
+import { RootNavigator } from '@/components/app/root-navigator';
+import { SessionProvider } from '@/components/app/session-provider';
+import { ToastHost } from '@/components/ui/toast-host';
+import { FONTS } from '@/constants/theme';
+
+const FONT_ASSETS = {
+  [FONTS.title]: frauncesBold,
+  [FONTS.medium]: figtreeMedium,
+  [FONTS.bold]: figtreeBold,
+  [FONTS.extraBold]: figtreeExtraBold,
+  ...Ionicons.font,
+};
+
+export function RootLayout() {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <AppearanceProvider>
+      <KeyboardProvider>
+        <ToastHost>
+          <SessionProvider>
+            <RootNavigator />
+          </SessionProvider>
+        </ToastHost>
+      </KeyboardProvider>
+    </AppearanceProvider>
+  );
+}

@@ -1,0 +1,84 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { StartupScreen } from '@/components/app/startup-screen';
+import { DURATIONS_MS } from '@/constants/theme';
+import { useAccountQuery } from '@/hooks/account/use-account';
+import { useOwnProfileQuery } from '@/hooks/account/use-own-profile';
+import { useConnectivityMonitor } from '@/hooks/app/use-connectivity';
+import { useSession } from '@/hooks/app/use-session';
+import { useTheme } from '@/hooks/app/use-theme';
+
+// A route that is in none of these lists would be open to everyone.
+const SIGNED_OUT_ROUTES = ['welcome', 'sign-in/email', 'sign-in/code'];
+const ONBOARDING_ROUTES = ['onboarding'];
+const MEMBER_ROUTES = [
+  '(tabs)',
+  'notifications',
+  'profiles/[userId]',
+  'events/[eventId]/index',
+  'events/[eventId]/live',
+  'events/[eventId]/people',
+  'settings/profile',
+  'settings/location',
+  'settings/privacy',
+  'settings/preview',
+  'settings/blocked',
+  'settings/delete-account',
+];
+const HOST_ROUTES = [
+  'events/new',
+  'events/[eventId]/edit',
+  'events/[eventId]/check-in',
+  'events/[eventId]/rounds',
+  'events/[eventId]/summary',
+];
+
+function renderRoutes(routeNames: string[], isAllowed: boolean) {
+  return (
+    <Stack.Protected guard={isAllowed}>
+      {routeNames.map((name) => (
+        <Stack.Screen key={name} name={name} />
+      ))}
+    </Stack.Protected>
+  );
+}
+
+export function RootNavigator() {
+  const { isMotionReduced } = useTheme();
+  const isSignedIn = useSession().session !== null;
+  const isRestoringCache = useIsRestoring();
+  const accountQuery = useAccountQuery();
+  const hasProfile = accountQuery.data?.hasProfile === true;
+  const isHost = accountQuery.data?.roles.includes('host') === true;
+  const profileQuery = useOwnProfileQuery({ enabled: hasProfile });
+  useConnectivityMonitor();
+
+  useEffect(() => {
+    if (!isRestoringCache) hideSplashScreen();
+  }, [isRestoringCache]);
+
+  if (isRestoringCache) return null;
+  if (isSignedIn && !accountQuery.data) return <StartupScreen query={accountQuery} />;
+  if (hasProfile && !profileQuery.data) return <StartupScreen query={profileQuery} />;
+
+  // Screens open as cards, because a native iOS modal would cover toasts.
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        ...(isMotionReduced && {
+          animation: 'fade',
+          animationDuration: DURATIONS_MS.reducedMotionFade,
+        }),
+      }}
+    >
+      {renderRoutes(SIGNED_OUT_ROUTES, !isSignedIn)}
+      {renderRoutes(ONBOARDING_ROUTES, isSignedIn && !hasProfile)}
+      {renderRoutes(MEMBER_ROUTES, hasProfile)}
+      {renderRoutes(HOST_ROUTES, hasProfile && isHost)}
+    </Stack>
+  );
+}

@@ -1,0 +1,84 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/app/use-theme';
+
+const TABS = [
+  { routeName: 'index', label: 'Discover', icon: 'compass' },
+  { routeName: 'map', label: 'Map', icon: 'map' },
+  { routeName: 'events', label: 'Events', icon: 'calendar' },
+  { routeName: 'connections', label: 'Connections', icon: 'people' },
+  { routeName: 'me', label: 'Me', icon: 'person-circle' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { colors } = useTheme();
+  const selectedRouteName = state.routes[state.index]?.name;
+  const barStyle = {
+    paddingBottom: Math.max(insets.bottom, SPACING.md),
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+  };
+
+  function selectTab(routeName: string) {
+    // A list listens to tabPress, and scrolls to its top when its own tab is pressed again.
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <Row role="tablist" style={[styles.bar, barStyle]}>
+      {TABS.map(({ routeName, label, icon }) => {
+        const isSelected = routeName === selectedRouteName;
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => selectTab(routeName)}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                styles.pill,
+                { backgroundColor: isSelected ? colors.accent : colors.surface },
+              ]}
+            >
+              <Icon
+                name={isSelected ? icon : `${icon}-outline`}
+                size={22}
+                color={isSelected ? 'onAccent' : 'textSecondary'}
+              />
+            </View>
+            <Text
+              variant="tabLabel"
+              color={isSelected ? 'textPrimary' : 'textSecondary'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm, borderTopWidth: 1 },
+  tab: { flexGrow: 1, alignItems: 'center', gap: SPACING.xxs },
+  pill: {
+    width: 52,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+});

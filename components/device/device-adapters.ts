@@ -1,0 +1,32 @@
+import { Linking } from 'react-native';
+
+import { NativeDatePicker } from '@/components/device/native-date-picker';
+import { NativeMap } from '@/components/device/native-map';
+import { NativeSwitch } from '@/components/device/native-switch';
+import { getApiUrl } from '@/services/api/ApiUrl';
+import type { Adapters } from '@/services/device/Adapters';
+import { addCalendarEntry } from '@/services/device/DeviceCalendar';
+import { playHaptic } from '@/services/device/DeviceHaptics';
+import { keepScreenAwake } from '@/services/device/DeviceKeepAwake';
+import { getCurrentLocation } from '@/services/device/DeviceLocation';
+import { pickPhoto } from '@/services/device/DevicePhotoPicker';
+import { shareJsonFile, shareText } from '@/services/device/DeviceSharing';
+import { secureTokenStore } from '@/services/device/SecureTokenStore';
+
+export function createDeviceAdapters(): Adapters {
+  return {
+    apiUrl: getApiUrl(),
+    tokenStore: secureTokenStore,
+    playHaptic,
+    getCurrentLocation,
+    pickPhoto,
+    openSystemSettings: () => Linking.openSettings(),
+    addCalendarEntry,
+    shareText,
+    shareJsonFile,
+    keepScreenAwake,
+    MapSurface: NativeMap,
+    DatePicker: NativeDatePicker,
+    SwitchIndicator: NativeSwitch,
+  };
+}

@@ -1,0 +1,15 @@
+import { Switch } from 'react-native';
+
+import { useTheme } from '@/hooks/app/use-theme';
+
+export function NativeSwitch({ isOn }: { isOn: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      value={isOn}
+      thumbColor="white"
+      trackColor={{ true: colors.success, false: colors.borderStrong }}
+      ios_backgroundColor={colors.borderStrong}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { ProfileFact } from '@/components/profiles/profile-fact';
+import { ProfileTint } from '@/components/profiles/profile-tint';
+import { RoleLabel } from '@/components/profiles/role-label';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge, Tag } from '@/components/ui/badge';
+import { TouchableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Column, layoutStyles, Row } from '@/components/ui/layout';
+import { ScoreRing } from '@/components/ui/score-ring';
+import { Text } from '@/components/ui/text';
+import { CONFLICT_LABELS } from '@/constants/profile-labels';
+import { RADII, SPACING } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useTheme } from '@/hooks/app/use-theme';
+import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
+import { findConflicts } from '@/server/src/shared/conflicts';
+import type { EventSummary, OwnProfile, Profile } from '@/services/api/generated/ApiSchema';
+import { formatBudget, formatDistanceBand, formatMoveInMonth } from '@/utils/format-profile';
+import { formatDate } from '@/utils/format-time';
+import { listMatchReasons } from '@/utils/match-reasons';
+
+export const MATCH_AVATAR_WIDTH = 84;
+export const MATCH_CARD_PADDING = 14;
+const REASON_COUNT = 2;
+
+function SharedEventStrip({ event }: { event: EventSummary }) {
+  const { colors } = useTheme();
+  return (
+    <Row gap="sm" style={[styles.strip, { backgroundColor: colors.eventContainer }]}>
+      <Icon name="ticket" size={16} color="eventAccent" />
+      <Text variant="smallLabel" color="eventAccent" style={layoutStyles.fill}>
+        Going to the same event
+      </Text>
+      <Text variant="footnote" color="eventAccent">
+        {formatDate(event.startsAt, event.timeZone, 'short')}
+      </Text>
+    </Row>
+  );
+}
+
+export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Profile }) {
+  const router = useRouter();
+  const isCompactLayout = useIsCompactLayout();
+
+  const facts = (
+    <Row gap="md" justify="space-between" wraps>
+      <ProfileFact label="Budget" value={formatBudget(profile)} />
+      <ProfileFact label="Move-in" value={formatMoveInMonth(profile)} />
+      <ProfileFact label="Distance" value={formatDistanceBand(profile.distanceBand)} />
+    </Row>
+  );
+
+  return (
+    <TouchableCard
+      onPress={() => router.navigate(`/profiles/${profile.userId}`)}
+      style={styles.card}
+    >
+      <ProfileTint userId={profile.userId} />
+      <Column gap="lg" style={styles.content}>
+        <Row gap="lg">
+          <Avatar profile={profile} width={isCompactLayout ? 56 : MATCH_AVATAR_WIDTH} />
+          <Column fills gap="md">
+            <Row gap="md">
+              <Column fills gap="xxs">
+                <Text variant="title2">{profile.firstName}</Text>
+                <RoleLabel profile={profile} />
+              </Column>
+              <ScoreRing score={calculateCompatibilityScore(viewer, profile)} />
+            </Row>
+            {!isCompactLayout && facts}
+          </Column>
+        </Row>
+        {isCompactLayout && facts}
+        <Row gap="sm" wraps>
+          {findConflicts(viewer, profile).map((conflict) => (
+            <Badge
+              key={conflict}
+              tone="danger"
+              icon="alert-circle"
+              label={CONFLICT_LABELS[conflict]}
+            />
+          ))}
+          {listMatchReasons(viewer, profile)
+            .slice(0, REASON_COUNT)
+            .map((reason) => (
+              <Tag key={reason.label} {...reason} />
+            ))}
+        </Row>
+      </Column>
+      {profile.sharedEvent && <SharedEventStrip event={profile.sharedEvent} />}
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  content: { padding: MATCH_CARD_PADDING },
+  strip: {
+    paddingHorizontal: MATCH_CARD_PADDING,
+    paddingVertical: SPACING.md,
+    borderBottomLeftRadius: RADII.card - 1,
+    borderBottomRightRadius: RADII.card - 1,
+  },
+});

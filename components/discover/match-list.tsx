@@ -1,0 +1,67 @@
+import { useRouter } from 'expo-router';
+
+import { MatchCard } from '@/components/discover/match-card';
+import { MatchSkeleton } from '@/components/discover/match-skeleton';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PagedList } from '@/components/ui/paged-list';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { type ProfileFilters, useRankedProfilesQuery } from '@/hooks/profiles/use-ranked-profiles';
+import { flattenPages } from '@/hooks/query-options';
+
+function EmptyAreaState() {
+  const router = useRouter();
+  return (
+    <EmptyState title="No one in your area yet." message="Widen your radius or join an event">
+      <Button
+        label="Widen radius"
+        icon="resize"
+        onPress={() => router.navigate('/settings/location')}
+      />
+      <Button
+        label="Join an event"
+        icon="calendar-outline"
+        variant="outlined"
+        onPress={() => router.navigate('/events')}
+      />
+    </EmptyState>
+  );
+}
+
+function NoResultsState({ onClearFilters }: { onClearFilters: () => void }) {
+  return (
+    <EmptyState
+      icon="search"
+      title="No one matches that"
+      message="Try another name or neighborhood, or fewer filters."
+    >
+      <Button label="Show everyone" onPress={onClearFilters} />
+    </EmptyState>
+  );
+}
+
+export function MatchList({
+  filters,
+  onClearFilters,
+}: {
+  filters: ProfileFilters;
+  onClearFilters: () => void;
+}) {
+  const viewer = useOwnProfile();
+  const query = useRankedProfilesQuery(filters);
+  const hasFilters = Object.values(filters).some(Boolean);
+
+  return (
+    <PagedList
+      query={query}
+      items={flattenPages(query.data)}
+      getKey={(profile) => profile.userId}
+      renderItem={({ item }) => <MatchCard viewer={viewer} profile={item} />}
+      skeleton={<MatchSkeleton />}
+      emptyState={
+        hasFilters ? <NoResultsState onClearFilters={onClearFilters} /> : <EmptyAreaState />
+      }
+      scrollResetKey={JSON.stringify(filters)}
+    />
+  );
+}

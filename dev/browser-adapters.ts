@@ -1,0 +1,60 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { createFakeAdapters } from '@/dev/fakes/fake-adapters';
+import type {
+  Adapters,
+  PhotoPickResult,
+  StoredSession,
+  TokenStore,
+} from '@/services/device/Adapters';
+
+// Browser tests set these localStorage entries.
+export const API_URL_KEY = 'housewarm.dev.apiUrl';
+export const SESSION_KEY = 'housewarm.dev.session';
+/** A comma-separated list of "location", "photos" and "notifications". */
+const DENIED_PERMISSIONS_KEY = 'housewarm.dev.deniedPermissions';
+
+function isPermissionDenied(permission: 'location' | 'photos' | 'notifications'): boolean {
+  return localStorage.getItem(DENIED_PERMISSIONS_KEY)?.includes(permission) ?? false;
+}
+
+const localTokenStore: TokenStore = {
+  readSession: async () =>
+    JSON.parse(localStorage.getItem(SESSION_KEY) ?? 'null') as StoredSession | null,
+  writeSession: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
+  deleteSession: async () => localStorage.removeItem(SESSION_KEY),
+};
+
+async function pickPhotoFile(): Promise<PhotoPickResult> {
+  if (isPermissionDenied('photos')) return { status: 'denied' };
+  const file = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0]?.file;
+  if (!file) return { status: 'cancelled' };
+  const formData = new FormData();
+  formData.append('photo', file);
+  return { status: 'picked', formData };
+}
+
+async function downloadFile(fileName: string, content: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content]));
+  link.download = fileName;
+  link.click();
+}
+
+/** The preview downloads what a phone would hand to a system sheet. */
+export function createBrowserAdapters(): Adapters {
+  const fakeAdapters = createFakeAdapters();
+  return {
+    ...fakeAdapters,
+    apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:4000`,
+    tokenStore: localTokenStore,
+    pickPhoto: pickPhotoFile,
+    getCurrentLocation: async () =>
+      isPermissionDenied('location') ? { status: 'denied' } : fakeAdapters.getCurrentLocation(),
+    openSystemSettings: async () => localStorage.removeItem(DENIED_PERMISSIONS_KEY),
+    addCalendarEntry: (entry) =>
+      downloadFile('calendar-entry.json', JSON.stringify(entry, null, 2)),
+    shareText: (text) => downloadFile('shared-text.txt', text),
+    shareJsonFile: downloadFile,
+  };
+}

@@ -1,0 +1,75 @@
+import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
+
+import { ApiError } from '@/services/api/ApiErrors';
+import type {
+  ApiOperation,
+  ApiPath,
+  ApiRequest,
+  ApiResponse,
+  HttpMethod,
+} from '@/services/api/ApiTypes';
+
+/** Throw an ApiError for an error response, or any other error for a lost connection. */
+type Handler<Operation> = (
+  request: ApiRequest<Operation>,
+) => ApiResponse<Operation> | Promise<ApiResponse<Operation>>;
+
+type Route = { method: HttpMethod; pattern: RegExp; handle: (request: never) => unknown };
+type RecordedRequest = {
+  method: string;
+  url: string;
+  query: unknown;
+  body: unknown;
+  idempotencyKey: unknown;
+};
+
+/** An axios adapter that answers from handlers typed by the generated API types. */
+export class InMemoryRouter {
+  isReachable = true;
+  private readonly routes: Route[] = [];
+  private readonly requests: RecordedRequest[] = [];
+
+  /** Replaces any earlier handler of the route. */
+  setHandler<Method extends HttpMethod, Path extends ApiPath<Method>>(
+    method: Method,
+    path: Path,
+    handle: Handler<ApiOperation<Method, Path>>,
+  ): void {
+    const pattern = new RegExp(`^${path.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
+    this.routes.unshift({ method, pattern, handle });
+  }
+
+  listRequests(method: HttpMethod, url: string): RecordedRequest[] {
+    return this.requests.filter((request) => request.method === method && request.url === url);
+  }
+
+  readonly httpAdapter: AxiosAdapter = async (config) => {
+    const response = { config, headers: {}, statusText: '' };
+    const abortion = new Promise((_, reject) => config.signal?.addEventListener?.('abort', reject));
+    try {
+      const body = await Promise.race([this.handleRequest(config), abortion]);
+      return { ...response, status: 200, data: JSON.stringify(body) };
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const { status, code, message, fieldErrors } = error;
+      return { ...response, status, data: JSON.stringify({ code, message, fieldErrors }) };
+    }
+  };
+
+  private async handleRequest(config: InternalAxiosRequestConfig): Promise<unknown> {
+    if (!this.isReachable) throw new Error('InMemoryRouter.isReachable is false');
+    const { method = 'get', url = '', params: query, data, headers } = config;
+    const body: unknown = typeof data === 'string' ? JSON.parse(data) : data;
+    this.requests.push({ method, url, query, body, idempotencyKey: headers['Idempotency-Key'] });
+
+    const route = this.routes.find(
+      (candidate) => candidate.method === method && candidate.pattern.test(url),
+    );
+    if (!route)
+      throw new ApiError(404, {
+        code: 'ROUTE_NOT_FOUND',
+        message: `No handler for ${method} ${url}`,
+      });
+    return route.handle({ path: route.pattern.exec(url)?.groups, query, body } as never);
+  }
+}

@@ -1,0 +1,20 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/app-root';
+import { createBrowserAdapters } from '@/dev/browser-adapters';
+import { TestLoginMenu } from '@/dev/test-login-menu';
+
+const adapters = createBrowserAdapters();
+
+function PreviewRoot() {
+  return (
+    <>
+      <AppRoot adapters={adapters} />
+      <TestLoginMenu adapters={adapters} />
+    </>
+  );
+}
+
+registerRootComponent(PreviewRoot);

@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useSession } from '@/hooks/app/use-session';
+import { queryKeys } from '@/hooks/query-keys';
+import type { Account } from '@/services/api/generated/ApiSchema';
+
+export function useAccountQuery({ refetchOnMount = true } = {}) {
+  const { api, session } = useSession();
+  return useQuery({
+    queryKey: queryKeys.account,
+    queryFn: () => api.get('/me'),
+    enabled: session !== null,
+    refetchOnMount,
+    meta: { persistence: 'required' },
+  });
+}
+
+/** RootNavigator shows no signed-in screen before the account has loaded. */
+export function useAccount(): Account {
+  const { data } = useAccountQuery({ refetchOnMount: false });
+  if (!data) throw new Error('useAccount was called before the account loaded');
+  return data;
+}

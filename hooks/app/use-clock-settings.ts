@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+
+import type { ClockSettings } from '@/utils/format-time';
+
+export const ClockSettingsContext = createContext<ClockSettings>({
+  timeZone: 'UTC',
+  uses24HourClock: false,
+});
+
+export function useClockSettings(): ClockSettings {
+  return use(ClockSettingsContext);
+}

@@ -1,0 +1,19 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+/** Returns the phone's time, updated every intervalMs and when the app returns to the foreground. */
+export function useCurrentTime(intervalMs: number): number {
+  const [currentTime, setCurrentTime] = useState(Date.now);
+
+  useEffect(() => {
+    const updateTime = () => setCurrentTime(Date.now());
+    const timer = setInterval(updateTime, intervalMs);
+    const unsubscribe = focusManager.subscribe(updateTime);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [intervalMs]);
+
+  return currentTime;
+}

@@ -1,0 +1,15 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+
+/** Refetches stale data when the user returns to a screen that stayed mounted. */
+export function useRefetchOnFocus({
+  isStale,
+  refetch,
+}: Pick<UseQueryResult, 'isStale' | 'refetch'>): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (isStale)
+      return navigation.addListener('focus', () => void refetch({ cancelRefetch: false }));
+  }, [navigation, isStale, refetch]);
+}

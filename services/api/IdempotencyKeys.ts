@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+
+type Write = { method: string; url: string; body?: unknown };
+
+function getCollectionName(url: string): string | undefined {
+  return url.split('/')[1];
+}
+
+/**
+ * Gives a retried write the key of the attempt whose outcome is unknown. A different write to the
+ * same collection, such as /events, is a new user action and discards that key.
+ */
+export class IdempotencyKeys {
+  private readonly unconfirmedWrites = new Map<
+    string | undefined,
+    { fingerprint: string; key: string }
+  >();
+
+  acquireKey(write: Write): string {
+    // Form data has no JSON form, so two different uploads would have the same fingerprint.
+    if (write.body instanceof FormData) return randomUUID();
+
+    const fingerprint = JSON.stringify([write.method, write.url, write.body]);
+    const previousWrite = this.unconfirmedWrites.get(getCollectionName(write.url));
+    const key = previousWrite?.fingerprint === fingerprint ? previousWrite.key : randomUUID();
+    this.unconfirmedWrites.set(getCollectionName(write.url), { fingerprint, key });
+    return key;
+  }
+
+  /** Call it once the outcome of the write that used key is known. */
+  releaseKey(key: string): void {
+    for (const [collectionName, write] of this.unconfirmedWrites) {
+      if (write.key === key) this.unconfirmedWrites.delete(collectionName);
+    }
+  }
+}

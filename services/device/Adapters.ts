@@ -1,0 +1,64 @@
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+
+import type { Coordinates } from '@/server/src/shared/distance';
+import type { MapSurfaceProps } from '@/services/device/MapSurface';
+
+export type StoredSession = { token: string; userId: string };
+
+export type TokenStore = {
+  readSession(): Promise<StoredSession | null>;
+  writeSession(session: StoredSession): Promise<void>;
+  deleteSession(): Promise<void>;
+};
+
+export type HapticKind =
+  'selection' | 'lightImpact' | 'heavyImpact' | 'success' | 'warning' | 'error';
+
+export type LocationResult =
+  { status: 'found'; point: Coordinates } | { status: 'denied' | 'unavailable' };
+
+/** formData holds a JPEG in its "photo" field. */
+export type PhotoPickResult =
+  { status: 'picked'; formData: FormData } | { status: 'cancelled' | 'denied' };
+
+export type CalendarEntry = {
+  title: string;
+  location: string;
+  notes: string;
+  startDate: Date;
+  endDate: Date;
+  timeZone: string;
+};
+
+/** The picker is open while it is mounted. Values are YYYY-MM-DD or YYYY-MM-DDTHH:mm, by mode. */
+export type DatePickerProps = {
+  title: string;
+  mode: 'date' | 'datetime';
+  value: string;
+  /** YYYY-MM-DD. */
+  minimumDate?: string;
+  onConfirm: (value: string) => void;
+  onDismiss: () => void;
+};
+
+/** Everything that needs a phone. index.tsx supplies the real ones, and dev/ supplies fakes. */
+export type Adapters = {
+  apiUrl: string;
+  /** Defaults to axios's own transport. */
+  httpAdapter?: AxiosAdapter;
+  tokenStore: TokenStore;
+  playHaptic(kind: HapticKind): void;
+  getCurrentLocation(): Promise<LocationResult>;
+  pickPhoto(): Promise<PhotoPickResult>;
+  openSystemSettings(): Promise<void>;
+  addCalendarEntry(entry: CalendarEntry): Promise<void>;
+  shareText(text: string): Promise<void>;
+  shareJsonFile(fileName: string, json: string): Promise<void>;
+  /** Returns the function that lets the screen sleep again. */
+  keepScreenAwake(): () => void;
+  MapSurface: ComponentType<MapSurfaceProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Draws the state of a switch. The row around it handles presses. */
+  SwitchIndicator: ComponentType<{ isOn: boolean }>;
+};

@@ -1,0 +1,33 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import type { PhotoPickResult } from '@/services/device/Adapters';
+
+const MAX_UPLOAD_WIDTH = 800;
+const JPEG_QUALITY = 0.85;
+
+/** The server cannot decode HEIC, and a small file uploads within the request timeout. */
+async function convertToJpeg(uri: string, width: number): Promise<string> {
+  const image = await ImageManipulator.manipulate(uri)
+    .resize({ width: Math.min(width || MAX_UPLOAD_WIDTH, MAX_UPLOAD_WIDTH) })
+    .renderAsync();
+  const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return file.uri;
+}
+
+/** The system picker grants access to the chosen photo only, so the app requests no permission. */
+export async function pickPhoto(): Promise<PhotoPickResult> {
+  const result = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsEditing: true,
+    aspect: [5, 6],
+  });
+  const asset = result.assets?.[0];
+  if (!asset) return { status: 'cancelled' };
+
+  const uri = await convertToJpeg(asset.uri, asset.width);
+  const formData = new FormData();
+  // React Native's FormData takes a file descriptor where the DOM type declares a Blob.
+  formData.append('photo', { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
+  return { status: 'picked', formData };
+}

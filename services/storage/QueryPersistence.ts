@@ -1,0 +1,73 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { DAY_MS } from '@/server/src/shared/durations';
+import type { UserStorage } from '@/services/storage/UserStorage';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** 'required' data is stored ahead of all other data, and 'none' is never stored. */
+    queryMeta: { persistence?: 'required' | 'none' };
+  }
+}
+
+export const CACHE_LIFETIME_MS = 14 * DAY_MS;
+// An AsyncStorage entry holds about 2 MB on Android, and a UTF-16 code unit takes up to 3 bytes.
+export const MAX_CACHE_LENGTH = 600_000;
+
+const CACHE_KEY = 'query-cache';
+
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
+function getPriority(query: PersistedQuery): number {
+  return query.meta?.persistence === 'required'
+    ? Number.MAX_SAFE_INTEGER
+    : query.state.dataUpdatedAt;
+}
+
+/** A query whose refetch failed still has its last data, and is restored as a success. */
+function removeFetchError(query: PersistedQuery): PersistedQuery {
+  return {
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+/** Keeps the most recently updated queries that fit in MAX_CACHE_LENGTH. */
+function serializeCache(client: PersistedClient): string {
+  const queriesByPriority = client.clientState.queries
+    .map(removeFetchError)
+    .sort((first, second) => getPriority(second) - getPriority(first));
+
+  const queries: PersistedQuery[] = [];
+  let totalLength = 0;
+  for (const query of queriesByPriority) {
+    const queryLength = JSON.stringify(query).length;
+    if (totalLength + queryLength > MAX_CACHE_LENGTH) continue;
+    totalLength += queryLength;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export function createPersistOptions(
+  storage: UserStorage,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: {
+      ...createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize: serializeCache }),
+      restoreClient: () => storage.getJson<PersistedClient>(CACHE_KEY),
+    },
+    maxAge: CACHE_LIFETIME_MS,
+    // Another app version may expect other response shapes.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.meta?.persistence !== 'none',
+    },
+  };
+}

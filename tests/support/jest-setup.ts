@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock('expo-localization', () => {
+  const getCalendars = () => [{ timeZone: 'America/New_York', uses24hourClock: false }];
+  const getLocales = () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }];
+  return { getCalendars, useCalendars: getCalendars, getLocales, useLocales: getLocales };
+});
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+});
