@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { z } from 'zod';
+
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { usePrivacyQuery, useUpdatePrivacy } from '@/hooks/account/use-privacy';
+import { useAdapters } from '@/hooks/app/use-adapters';
+import { TEXT_LENGTHS } from '@/server/src/shared/limits';
+import { getTextLengthError, normalizeSingleLineText } from '@/server/src/shared/text';
+
+const contactFormSchema = z.object({
+  contactText: z
+    .string()
+    .overwrite(normalizeSingleLineText)
+    .superRefine((text, refinement) => {
+      const message = getTextLengthError(text, TEXT_LENGTHS.contactText);
+      if (message) refinement.addIssue(message);
+    }),
+});
+
+type ContactTextSheetProps = { title?: string; message?: string; onClose: () => void };
+
+/** Edits and saves the text that mutual follows see. */
+export function ContactTextSheet({
+  title = 'Contact for mutuals',
+  message = 'Only people you follow who follow you back see this. Leave it empty to share nothing.',
+  onClose,
+}: ContactTextSheetProps) {
+  const { playHaptic } = useAdapters();
+  const privacy = usePrivacyQuery().data;
+  const privacyUpdate = useUpdatePrivacy();
+  const [isDiscardOffered, setIsDiscardOffered] = useState(false);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(contactFormSchema),
+    defaultValues: { contactText: privacy?.contactText ?? '' },
+  });
+  const { isDirty } = useFormState({ control });
+
+  const submitForm = handleSubmit(
+    (changes) => privacyUpdate.mutate(changes, { onSuccess: onClose }),
+    () => playHaptic('error'),
+  );
+
+  return (
+    <BottomSheet
+      title={title}
+      onClose={isDirty && !isDiscardOffered ? () => setIsDiscardOffered(true) : onClose}
+      footer={
+        <>
+          {isDiscardOffered && (
+            <Notice
+              tone="danger"
+              icon="create"
+              title="You haven’t saved this yet."
+              action={{ label: 'Discard', onPress: onClose }}
+            />
+          )}
+          <Button
+            label="Save"
+            offlineAction="save your contact details"
+            isLoading={privacyUpdate.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <Text color="textSecondary">{message}</Text>
+      <FormTextField
+        control={control}
+        name="contactText"
+        label="How to reach you"
+        hint={`Up to ${TEXT_LENGTHS.contactText.max} characters`}
+        placeholder="A phone number, email or handle"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <ErrorNotice error={privacyUpdate.error} />
+    </BottomSheet>
+  );
+}
