@@ -1,12 +1,14 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { createFakeAdapters } from '@/dev/fakes/fake-adapters';
+import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
 import type {
   Adapters,
   PhotoPickResult,
   StoredSession,
   TokenStore,
 } from '@/services/device/Adapters';
+import { connectStream } from '@/services/notifications/StreamClient';
 
 // Browser tests set these localStorage entries.
 export const API_URL_KEY = 'housewarm.dev.apiUrl';
@@ -41,13 +43,30 @@ async function downloadFile(fileName: string, content: string): Promise<void> {
   link.click();
 }
 
+/** Shows no alerts, but listens on the server's real stream. */
+function createBrowserPushGateway(apiUrl: string): FakePushGateway {
+  const gateway: FakePushGateway = new FakePushGateway({
+    isDenied: () => isPermissionDenied('notifications'),
+    connect: ({ token }, onUnauthorized) =>
+      connectStream({
+        apiUrl,
+        token,
+        onMessage: (message) => gateway.emitMessage(message),
+        onUnauthorized,
+      }),
+  });
+  return gateway;
+}
+
 /** The preview downloads what a phone would hand to a system sheet. */
 export function createBrowserAdapters(): Adapters {
   const fakeAdapters = createFakeAdapters();
+  const apiUrl = localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:4000`;
   return {
     ...fakeAdapters,
-    apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:4000`,
+    apiUrl,
     tokenStore: localTokenStore,
+    pushGateway: createBrowserPushGateway(apiUrl),
     pickPhoto: pickPhotoFile,
     getCurrentLocation: async () =>
       isPermissionDenied('location') ? { status: 'denied' } : fakeAdapters.getCurrentLocation(),

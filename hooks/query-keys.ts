@@ -25,5 +25,6 @@ export const queryKeys = {
   blockedProfiles: ['blocks'],
   note: (userId: string) => ['notes', userId],
   notifications: ['notifications'],
+  pushPermission: ['push-permission'],
   neighborhood: (near: string) => ['neighborhoods', near],
 } as const;

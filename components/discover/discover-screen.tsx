@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SearchAreaButton } from '@/components/app/search-area-button';
 import { DiscoverFilters } from '@/components/discover/discover-filters';
 import { MatchList } from '@/components/discover/match-list';
+import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
@@ -26,6 +27,7 @@ export function DiscoverScreen() {
     <Screen>
       <TabHeader title="Discover">
         <SearchAreaButton />
+        <NotificationBell />
       </TabHeader>
       <View style={styles.search}>
         <SearchField

@@ -1,5 +1,6 @@
 import { FakeDatePicker } from '@/dev/fakes/fake-date-picker';
 import { FakeMap } from '@/dev/fakes/fake-map';
+import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
 import { FakeSwitch } from '@/dev/fakes/fake-switch';
 import type { Adapters, StoredSession, TokenStore } from '@/services/device/Adapters';
 
@@ -24,6 +25,7 @@ export function createFakeAdapters(): Adapters {
   return {
     apiUrl: 'https://api.example.com',
     tokenStore: createFakeTokenStore(),
+    pushGateway: new FakePushGateway(),
     playHaptic: () => {},
     getCurrentLocation: async () => ({ status: 'found', point: FAKE_DEVICE_LOCATION }),
     pickPhoto: async () => ({ status: 'cancelled' }),

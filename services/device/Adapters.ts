@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapSurfaceProps } from '@/services/device/MapSurface';
+import type { PushGateway } from '@/services/notifications/PushGateway';
 
 export type StoredSession = { token: string; userId: string };
 
@@ -48,6 +49,7 @@ export type Adapters = {
   /** Defaults to axios's own transport. */
   httpAdapter?: AxiosAdapter;
   tokenStore: TokenStore;
+  pushGateway: PushGateway;
   playHaptic(kind: HapticKind): void;
   getCurrentLocation(): Promise<LocationResult>;
   pickPhoto(): Promise<PhotoPickResult>;

@@ -1,0 +1,53 @@
+import { PushPermissionNotice } from '@/components/notifications/push-permission-notice';
+import { Column } from '@/components/ui/layout';
+import { RowGroup, SwitchRow } from '@/components/ui/list-row';
+import { ErrorNotice } from '@/components/ui/notice';
+import { SectionTitle } from '@/components/ui/section-title';
+import {
+  useNotificationSettingsQuery,
+  usePendingSettingChanges,
+  useUpdateNotificationSettings,
+} from '@/hooks/notifications/use-notification-settings';
+import { useRequestPushPermission } from '@/hooks/notifications/use-push-permission';
+import type { NotificationSettings } from '@/services/api/generated/ApiSchema';
+
+const TOGGLES = [
+  { setting: 'newEvent', title: 'New events nearby', icon: 'calendar', tone: 'event' },
+  { setting: 'eventReminder', title: 'Event reminders', icon: 'alarm', tone: 'event' },
+  { setting: 'newFollower', title: 'New followers', icon: 'person-add', tone: 'person' },
+] as const;
+
+export function NotificationSettingsSection() {
+  const query = useNotificationSettingsQuery();
+  const { mutate: updateSettings } = useUpdateNotificationSettings();
+  const requestPermission = useRequestPushPermission();
+  const settings = { ...query.data, ...usePendingSettingChanges() };
+
+  function changeSetting(setting: keyof NotificationSettings, isOn: boolean) {
+    updateSettings({ [setting]: isOn });
+    if (isOn) requestPermission();
+  }
+
+  return (
+    <Column gap="lg">
+      <SectionTitle>Notify me about</SectionTitle>
+      <PushPermissionNotice />
+      {query.error && !query.data ? (
+        <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />
+      ) : (
+        <RowGroup>
+          {TOGGLES.map(({ setting, ...rowProps }) => (
+            <SwitchRow
+              key={setting}
+              isOn={settings[setting] ?? false}
+              isDisabled={!query.data}
+              offlineAction="change this"
+              onChange={(isOn) => changeSetting(setting, isOn)}
+              {...rowProps}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Column>
+  );
+}

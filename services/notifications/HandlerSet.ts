@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '@/services/notifications/PushGateway';
+
+export class HandlerSet<Value> {
+  private readonly handlers = new Set<(value: Value) => void>();
+
+  addHandler(handler: (value: Value) => void): Unsubscribe {
+    this.handlers.add(handler);
+    return () => void this.handlers.delete(handler);
+  }
+
+  callHandlers(value: Value): void {
+    for (const handler of this.handlers) handler(value);
+  }
+}
