@@ -94,3 +94,10 @@ test('lets a user whose profile row is deleted save a new profile', async () => 
 
   expect((await sendProfile(user)).status).toBe(200);
 });
+
+test('refuses DELETE FROM users, which would orphan rows, and names the alternative', async () => {
+  const server = await startTestServer();
+  createTestUser(server);
+
+  expect(() => openDatabaseConsole(server).exec('DELETE FROM users')).toThrow('deleted = 1');
+});

@@ -5,6 +5,19 @@ import { createPublishedEvent } from './test-events';
 import { uploadPhoto } from './test-photos';
 import { createMutualFollow, createTestUser, createTestUsers } from './test-users';
 
+const LOWEST_SCORING_FIELDS = {
+  sleep: 'late',
+  cleanliness: 1,
+  social: 1,
+  guests: 1,
+  noise: 1,
+  smoking: 'yes',
+  budgetMin: 1,
+  budgetMax: 2,
+  moveInFrom: '2099-12-01',
+  moveInTo: '2099-12-31',
+};
+
 const QUERIES_BY_PATH = {
   '/profiles': [
     '',
@@ -15,10 +28,10 @@ const QUERIES_BY_PATH = {
     'searchText=bread',
     'searchText=nurse',
     'geohash5=dr5rm',
-    // From these points, each band boundary and the range boundary cross the subject's cell.
-    'near=40.707,-73.94',
-    'near=40.734,-73.94',
-    'near=40.779,-73.94',
+    // 2, 5 and 10 km from the center of the subject's cell, so that a band boundary crosses it.
+    'near=40.7031,-73.9435',
+    'near=40.7301,-73.9435',
+    'near=40.7750,-73.9435',
   ],
   '/follows': ['following', 'followers', 'mutual'].map((type) => `relationshipType=${type}`),
   '/neighborhood': ['near=40.6872,-73.9418'],
@@ -31,7 +44,8 @@ const QUERIES_BY_PATH = {
 export async function createSocialScenario(server, subjectOptions = {}) {
   const subject = createTestUser(server, subjectOptions);
   const [mutualUser, followee, ...otherUsers] = createTestUsers(server, 5);
-  const host = createTestUser(server, { isHost: true });
+  // The host ranks last in Discover, so a cursor, which holds a score, follows the subject.
+  const host = createTestUser(server, { isHost: true, ...LOWEST_SCORING_FIELDS });
   const liveEvent = await createPublishedEvent(server, { host, startsInMs: HOUR_MS });
   const upcomingEvent = await createPublishedEvent(server, { host, capacity: 10 });
   const photoUrl = await uploadPhoto(subject);
@@ -64,16 +78,20 @@ function listRequestPaths(path, { subject, liveEvent, upcomingEvent, photoUrl })
   return [liveEvent, upcomingEvent].map(({ id }) => fillPath(path, { id, userId: subject.userId }));
 }
 
-/** Requests every GET route in openapi.json. Returns "status body" by request path. */
+/** Requests every page of every GET route in openapi.json. Returns "status body" by request path. */
 export async function fetchAllResponses(viewer, scenario) {
   const requestPaths = API_OPERATIONS.filter(({ method }) => method === 'get').flatMap(({ path }) =>
     listRequestPaths(path, scenario),
   );
   const responses = {};
-  for (const requestPath of new Set(requestPaths)) {
+  const pendingPaths = new Set(requestPaths);
+  for (const requestPath of pendingPaths) {
     const { status, text, body } = await viewer.api.get(requestPath);
     if (![200, 403, 404].includes(status)) throw new Error(`GET ${requestPath} returned ${status}`);
     responses[requestPath] = `${status} ${text ?? body.toString('base64')}`;
+    if (body.nextCursor) {
+      pendingPaths.add(`${requestPath.split('&cursor=')[0]}&cursor=${body.nextCursor}`);
+    }
   }
   return responses;
 }
