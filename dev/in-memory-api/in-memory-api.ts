@@ -1,3 +1,4 @@
+import { addConnectionHandlers } from '@/dev/in-memory-api/connection-handlers';
 import { InMemoryRouter } from '@/dev/in-memory-api/in-memory-router';
 import { applyCancellation, applyRsvp } from '@/dev/in-memory-api/rsvp-changes';
 import {
@@ -24,6 +25,7 @@ export type ApiState = {
   ownProfile: OwnProfile | null;
   privacy: Privacy;
   profiles: Profile[];
+  blockedProfiles: Profile[];
   events: Event[];
   notifications: NotificationRecord[];
   notificationSettings: NotificationSettings;
@@ -128,6 +130,7 @@ export function createInMemoryApi(
     ownProfile: createOwnProfile(),
     privacy: createPrivacy(),
     profiles: [],
+    blockedProfiles: [],
     events: [],
     notifications: [],
     notificationSettings: { newEvent: true, eventReminder: true, newFollower: true },
@@ -138,6 +141,7 @@ export function createInMemoryApi(
   router.setHandler('get', '/health', () => ({ status: 'ok' }));
   addAccountHandlers(router, state);
   addProfileHandlers(router, state);
+  addConnectionHandlers(router, state);
   addEventHandlers(router, state);
   addNotificationHandlers(router, state);
   return Object.assign(router, { state });
