@@ -1,22 +1,59 @@
-import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, { Circle, type LatLng, Marker, type Region } from 'react-native-maps';
+import { Fragment, useEffect, useImperativeHandle, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, {
+  Circle,
+  type LatLng,
+  type MapPressEvent,
+  type MapMarker as MarkerHandle,
+  Marker,
+  type Region,
+} from 'react-native-maps';
 
+import { getCircleStyle, getGoogleMapStyle } from '@/constants/map-style';
+import { DURATIONS_MS } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
-import { type Coordinates, KM_PER_LATITUDE_DEGREE } from '@/server/src/shared/distance';
-import type { MapArea, MapSurfaceProps } from '@/services/device/MapSurface';
+import { useIsScreenReaderEnabled } from '@/hooks/map/use-screen-reader';
+import type { Coordinates } from '@/server/src/shared/distance';
+import type { MapMarker, MapSurfaceProps } from '@/services/device/MapSurface';
+import { calculateZoom, getFitRegion } from '@/utils/map-projection';
+
+// Apple Maps also reports a marker press as a map press, once its double-tap recognizer fails.
+const DUPLICATE_PRESS_WINDOW_MS = 600;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
-function toRegion(area: MapArea): Region {
-  const latitudeDelta = (2.2 * area.radiusKm) / KM_PER_LATITUDE_DEGREE;
-  return {
-    ...toLatLng(area),
-    latitudeDelta,
-    longitudeDelta: latitudeDelta / Math.cos((area.lat * Math.PI) / 180),
-  };
+function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
+  return { lat: latitude, lng: longitude };
+}
+
+type NativeMarkerProps = { marker: MapMarker; hasTitle: boolean; onPress: () => void };
+
+function NativeMarker({ marker, hasTitle, onPress }: NativeMarkerProps) {
+  const { colors } = useTheme();
+  const markerRef = useRef<MarkerHandle>(null);
+
+  // Android shows a bitmap of the content. tracksViewChanges, which is on by default, renews it
+  // for a few frames after a layout change and then stops, so it misses a change of colour.
+  useEffect(() => {
+    if (Platform.OS === 'android') markerRef.current?.redraw();
+  }, [marker.content, colors]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={toLatLng(marker)}
+      anchor={CENTER_ANCHOR}
+      title={hasTitle ? marker.accessibilityLabel : undefined}
+      stopPropagation
+      onPress={onPress}
+    >
+      {/* The marker takes the size of its first native child, so that view must not be flattened. */}
+      <View collapsable={false}>{marker.content}</View>
+    </Marker>
+  );
 }
 
 export function NativeMap({
@@ -26,51 +63,99 @@ export function NativeMap({
   circle,
   markers,
   isStatic,
+  bottomInset = 0,
   onPress,
   onZoomChange,
+  onCenterChange,
 }: MapSurfaceProps) {
-  const { colors, isDark } = useTheme();
-  const { width } = useWindowDimensions();
+  const { colors, isDark, isMotionReduced } = useTheme();
+  // Screen readers speak a marker's title, but a title also opens a callout on each press.
+  const hasMarkerTitles = useIsScreenReaderEnabled();
   const mapRef = useRef<MapView>(null);
+  const widthRef = useRef(0);
+  const markerPressedAtRef = useRef(-Infinity);
+
+  const duration = isMotionReduced ? 0 : DURATIONS_MS.sheet;
   useImperativeHandle(ref, () => ({
-    showArea: (area) => mapRef.current?.animateToRegion(toRegion(area)),
+    showArea: (area) => mapRef.current?.animateToRegion(getFitRegion(area), duration),
+    showPoint(point) {
+      const camera = { center: toLatLng(point) };
+      if (isMotionReduced) mapRef.current?.setCamera(camera);
+      else mapRef.current?.animateCamera(camera, { duration });
+    },
   }));
 
+  function handleMarkerPress(marker: MapMarker) {
+    if (!marker.onPress) return;
+    markerPressedAtRef.current = Date.now();
+    marker.onPress();
+  }
+
+  function handleMapPress({ nativeEvent }: MapPressEvent) {
+    if (Date.now() - markerPressedAtRef.current < DUPLICATE_PRESS_WINDOW_MS) return;
+    onPress?.(toCoordinates(nativeEvent.coordinate));
+  }
+
+  function reportCamera(region: Region) {
+    if (widthRef.current === 0 || region.longitudeDelta === 0) return;
+    // Android reports east minus west, which is negative across the 180th meridian.
+    const longitudeDelta = region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0);
+    onZoomChange?.(calculateZoom(longitudeDelta, widthRef.current));
+    onCenterChange?.(toCoordinates(region));
+  }
+
   return (
-    <MapView
-      ref={mapRef}
+    <View
+      accessible={isStatic}
+      role={isStatic ? 'img' : undefined}
       aria-label={accessibilityLabel}
-      initialRegion={toRegion(initialArea)}
-      userInterfaceStyle={isDark ? 'dark' : 'light'}
-      pointerEvents={isStatic ? 'none' : 'auto'}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
-      onRegionChangeComplete={(region) =>
-        onZoomChange?.(Math.log2((360 * width) / (256 * region.longitudeDelta)))
-      }
-      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => (widthRef.current = nativeEvent.layout.width)}
+      style={[StyleSheet.absoluteFill, isStatic && styles.static]}
     >
-      {circle && (
-        <Circle
-          center={toLatLng(circle)}
-          radius={circle.radiusKm * 1000}
-          fillColor={`${colors.accent}29`}
-          strokeColor={colors.primary}
-          strokeWidth={1.5}
-        />
-      )}
-      {markers.map((marker) => (
-        <Marker
-          key={marker.id}
-          coordinate={toLatLng(marker)}
-          anchor={{ x: 0.5, y: 0.5 }}
-          aria-label={marker.accessibilityLabel}
-          onPress={marker.onPress}
-        >
-          {marker.content}
-        </Marker>
-      ))}
-    </MapView>
+      <MapView
+        ref={mapRef}
+        initialRegion={getFitRegion(initialArea)}
+        mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
+        customMapStyle={getGoogleMapStyle(colors)}
+        liteMode={isStatic}
+        // The zoom is derived from longitudeDelta, which requires a flat map with north up.
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        poiClickEnabled={false}
+        onPress={handleMapPress}
+        onRegionChangeComplete={reportCamera}
+        style={StyleSheet.absoluteFill}
+      >
+        {/*
+          On Android, inserting a child before another overwrites the library's record of the other,
+          which then stays on the map for good. With these keys, children are only ever appended.
+        */}
+        <Fragment key={circle ? 'with-circle' : 'without-circle'}>
+          {circle && (
+            <Circle
+              center={toLatLng(circle)}
+              radius={circle.radiusKm * 1000}
+              {...getCircleStyle(colors)}
+            />
+          )}
+          {markers.map((marker, index) => (
+            <NativeMarker
+              key={Platform.OS === 'android' ? index : marker.id}
+              marker={marker}
+              hasTitle={hasMarkerTitles}
+              onPress={() => handleMarkerPress(marker)}
+            />
+          ))}
+        </Fragment>
+      </MapView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A press on a lite-mode map would open the Google Maps app.
+  static: { pointerEvents: 'none' },
+});

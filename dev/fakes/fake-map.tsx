@@ -1,11 +1,41 @@
-import { Image } from 'expo-image';
-import { useImperativeHandle, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
+import { Circle, Svg } from 'react-native-svg';
 
-import backdropImage from '@/dev/assets/map-backdrop.svg';
+import { getCircleStyle } from '@/constants/map-style';
+import { FakeMapBackdrop } from '@/dev/fakes/fake-map-backdrop';
+import { useFakeMapGestures } from '@/dev/fakes/fake-map-gestures';
 import { useTheme } from '@/hooks/app/use-theme';
-import { type Coordinates, KM_PER_LATITUDE_DEGREE } from '@/server/src/shared/distance';
-import type { MapSurfaceProps } from '@/services/device/MapSurface';
+import type { Coordinates } from '@/server/src/shared/distance';
+import type { MapMarker, MapSurfaceProps } from '@/services/device/MapSurface';
+import {
+  calculateFitZoom,
+  getFitArea,
+  getPointsPerKm,
+  type MapCamera,
+  projectPoint,
+  type ScreenOffset,
+  unprojectOffset,
+} from '@/utils/map-projection';
+
+const SIZE_BEFORE_LAYOUT = { width: 390, height: 760 };
+
+function FakeMarker({ marker, position }: { marker: MapMarker; position: ScreenOffset }) {
+  const { accessibilityLabel, content, onPress } = marker;
+  return (
+    <View style={[styles.anchor, { left: position.x, top: position.y }, !onPress && styles.inert]}>
+      {onPress ? (
+        <Pressable role="button" aria-label={accessibilityLabel} onPress={onPress}>
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible role="img" aria-label={accessibilityLabel}>
+          {content}
+        </View>
+      )}
+    </View>
+  );
+}
 
 export function FakeMap({
   ref,
@@ -14,76 +44,81 @@ export function FakeMap({
   circle,
   markers,
   isStatic,
+  bottomInset = 0,
   onPress,
+  onZoomChange,
+  onCenterChange,
 }: MapSurfaceProps) {
-  const { colors } = useTheme();
+  const circleStyle = getCircleStyle(useTheme().colors);
   const [area, setArea] = useState(initialArea);
-  const [size, setSize] = useState({ width: 390, height: 390 });
-  useImperativeHandle(ref, () => ({ showArea: setArea }));
+  const [{ width, height }, setSize] = useState(SIZE_BEFORE_LAYOUT);
 
-  const pointsPerKm = Math.min(size.width, size.height) / (2.2 * area.radiusKm);
-  const pointsPerLat = pointsPerKm * KM_PER_LATITUDE_DEGREE;
-  const pointsPerLng = pointsPerLat * Math.cos((area.lat * Math.PI) / 180);
-  const getPosition = ({ lat, lng }: Coordinates) => ({
-    left: size.width / 2 + (lng - area.lng) * pointsPerLng,
-    top: size.height / 2 - (lat - area.lat) * pointsPerLat,
+  const fitWidth = Math.min(width, height);
+  const { lat, lng } = area;
+  const zoom = calculateFitZoom(area, fitWidth);
+  const camera = { lat, lng, zoom };
+  const origin = { x: width / 2, y: (height - bottomInset) / 2 };
+
+  const moveCamera = (nextCamera: MapCamera) => setArea(getFitArea(nextCamera, fitWidth));
+  const gestureProps = useFakeMapGestures({ camera, origin, onCameraChange: moveCamera, onPress });
+  useImperativeHandle(ref, () => ({
+    showArea: setArea,
+    showPoint: (point) => moveCamera({ ...point, zoom }),
+  }));
+
+  const reportCamera = useEffectEvent(({ zoom: nextZoom, ...center }: MapCamera) => {
+    onZoomChange?.(nextZoom);
+    onCenterChange?.(center);
   });
-  const diameter = 2 * (circle?.radiusKm ?? 0) * pointsPerKm;
+  useEffect(() => reportCamera({ lat, lng, zoom }), [lat, lng, zoom]);
+
+  function storeSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that another one covers has no size in a browser.
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }
+
+  function getPosition(point: Coordinates): ScreenOffset {
+    const { x, y } = projectPoint(point, camera);
+    return { x: origin.x + x, y: origin.y + y };
+  }
 
   return (
-    <View
-      role="group"
-      aria-label={accessibilityLabel}
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
-      style={styles.map}
-    >
-      <Image source={backdropImage} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-      {circle && (
-        <View style={[styles.anchor, getPosition(circle)]}>
-          <View
-            style={{
-              width: diameter,
-              height: diameter,
-              borderRadius: diameter,
-              borderWidth: 1.5,
-              borderColor: colors.primary,
-              backgroundColor: `${colors.accent}29`,
-            }}
-          />
-        </View>
-      )}
-      <View
-        style={StyleSheet.absoluteFill}
-        onStartShouldSetResponder={() => !isStatic}
-        onResponderRelease={({ nativeEvent }) =>
-          onPress?.({
-            lat: area.lat - (nativeEvent.locationY - size.height / 2) / pointsPerLat,
-            lng: area.lng + (nativeEvent.locationX - size.width / 2) / pointsPerLng,
-          })
-        }
+    <View role="group" aria-label={accessibilityLabel} onLayout={storeSize} style={styles.map}>
+      <FakeMapBackdrop
+        camera={{ ...unprojectOffset({ x: 0, y: bottomInset / 2 }, camera), zoom }}
+        width={width}
+        height={height}
+        hasLabels={!isStatic}
       />
+      {circle && (
+        <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
+          <Circle
+            cx={getPosition(circle).x}
+            cy={getPosition(circle).y}
+            r={circle.radiusKm * getPointsPerKm({ ...circle, zoom })}
+            fill={circleStyle.fillColor}
+            stroke={circleStyle.strokeColor}
+            strokeWidth={circleStyle.strokeWidth}
+          />
+        </Svg>
+      )}
+      {!isStatic && <View style={StyleSheet.absoluteFill} {...gestureProps} />}
       {markers.map((marker) => (
-        <View key={marker.id} style={[styles.anchor, getPosition(marker)]}>
-          <Pressable
-            role={marker.onPress ? 'button' : 'img'}
-            aria-label={marker.accessibilityLabel}
-            onPress={marker.onPress}
-          >
-            {marker.content}
-          </Pressable>
-        </View>
+        <FakeMarker key={marker.id} marker={marker} position={getPosition(marker)} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { ...StyleSheet.absoluteFillObject, overflow: 'hidden' },
+  map: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', userSelect: 'none' },
   anchor: {
     position: 'absolute',
     width: 0,
     height: 0,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
   },
+  inert: { pointerEvents: 'none' },
 });
