@@ -5,13 +5,16 @@ declare module '*.png' {
 }
 
 declare module '*.webp' {
-  export { default } from '*.png';
+  const assetId: number;
+  export default assetId;
 }
 
 declare module '*.ttf' {
-  export { default } from '*.png';
+  const assetId: number;
+  export default assetId;
 }
 
 declare module '*.svg' {
-  export { default } from '*.png';
+  const assetId: number;
+  export default assetId;
 }
