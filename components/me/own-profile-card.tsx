@@ -1,0 +1,73 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { ProfileFact } from '@/components/profiles/profile-fact';
+import { RoleLabel } from '@/components/profiles/role-label';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Column, layoutStyles, Row } from '@/components/ui/layout';
+import { SummaryCard } from '@/components/ui/summary-card';
+import { Text } from '@/components/ui/text';
+import { SMOKING_LABELS } from '@/constants/profile-labels';
+import { DARK_COLORS, RADII, SPACING } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import type { OwnProfile } from '@/services/api/generated/ApiSchema';
+import { formatBudget, formatMoveInWindow } from '@/utils/format-profile';
+import { listProfileTraits } from '@/utils/profile-traits';
+
+export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
+  const router = useRouter();
+  const isCompactLayout = useIsCompactLayout();
+
+  const editButton = (
+    <Button
+      isCompact
+      label="Edit"
+      aria-label="Edit profile"
+      icon="pencil"
+      offlineAction="edit your profile"
+      onPress={() => router.navigate('/settings/profile')}
+    />
+  );
+
+  return (
+    <SummaryCard>
+      <Row gap="lg">
+        <Avatar profile={profile} width={56} />
+        <Column fills gap="xxs">
+          <Text variant="title2">{profile.firstName}</Text>
+          <RoleLabel profile={profile} />
+        </Column>
+        {!isCompactLayout && editButton}
+      </Row>
+      <Row gap="md" justify="space-between" wraps>
+        <ProfileFact label="Budget" value={formatBudget(profile)} />
+        <ProfileFact label="Move-in" value={formatMoveInWindow(profile)} />
+        <ProfileFact label="Smoking" value={SMOKING_LABELS[profile.smoking]} />
+      </Row>
+      <Row gap="sm" wraps>
+        {listProfileTraits(profile).map(({ label, icon }) => (
+          <Row key={label} gap="xs" style={styles.trait}>
+            <Icon name={icon} size={13} />
+            <Text variant="badge" style={layoutStyles.shrink}>
+              {label}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      {isCompactLayout && editButton}
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  trait: {
+    minHeight: 26,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.pill,
+    backgroundColor: DARK_COLORS.surface,
+  },
+});

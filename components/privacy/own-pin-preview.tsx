@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+
+import { ProfilePin } from '@/components/map/map-pins';
+import { Badge } from '@/components/ui/badge';
+import { Column } from '@/components/ui/layout';
+import { RADII, SPACING } from '@/constants/theme';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useAdapters } from '@/hooks/app/use-adapters';
+import { useTheme } from '@/hooks/app/use-theme';
+import { useNeighborhoodQuery } from '@/hooks/profiles/use-neighborhood';
+
+const PREVIEW_RADIUS_KM = 1.2;
+
+/** Shows where others see the user's pin: at the center of the geohash5 cell. */
+export function OwnPinPreview({ hasPin }: { hasPin: boolean }) {
+  const { colors } = useTheme();
+  const { MapSurface } = useAdapters();
+  const profile = useOwnProfile();
+  const cell = useNeighborhoodQuery(profile.searchArea).data;
+  const marker = cell && {
+    id: cell.geohash5,
+    lat: cell.lat,
+    lng: cell.lng,
+    accessibilityLabel: `Your pin, near ${cell.neighborhoodLabel}`,
+    content: <ProfilePin profile={profile} />,
+  };
+
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.preview, { backgroundColor: colors.mapLand }]}
+    >
+      {marker && (
+        <MapSurface
+          key={marker.id}
+          isStatic
+          accessibilityLabel="Where others see you on the map"
+          initialArea={{ lat: marker.lat, lng: marker.lng, radiusKm: PREVIEW_RADIUS_KM }}
+          markers={hasPin ? [marker] : []}
+        />
+      )}
+      {!hasPin && (
+        <Badge tone="neutral" background="surface" icon="eye-off" label="You have no pin" />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    height: 92,
+    marginHorizontal: -SPACING.xl,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.card - 1,
+    borderTopRightRadius: RADII.card - 1,
+  },
+});

@@ -1,0 +1,52 @@
+import { useRouter } from 'expo-router';
+
+import { PrivacySettings } from '@/components/privacy/privacy-settings';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/layout';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen, ScreenFooter } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { usePrivacyQuery } from '@/hooks/account/use-privacy';
+
+function PrivacySkeleton() {
+  return (
+    <Skeleton repeatCount={3}>
+      <Card>
+        <Column gap="lg">
+          <SkeletonBlock width="55%" height={18} />
+          <SkeletonBlock height={MIN_TOUCH_SIZE} />
+          <SkeletonBlock height={MIN_TOUCH_SIZE} />
+          <SkeletonBlock height={MIN_TOUCH_SIZE} />
+        </Column>
+      </Card>
+    </Skeleton>
+  );
+}
+
+export function PrivacyScreen() {
+  const router = useRouter();
+  const privacyQuery = usePrivacyQuery();
+  return (
+    <Screen>
+      <ScreenHeader title="Privacy" />
+      <QueryContent query={privacyQuery} skeleton={<PrivacySkeleton />}>
+        {(privacy) => (
+          <>
+            <PrivacySettings privacy={privacy} />
+            <ScreenFooter>
+              <Button
+                label="See my profile as others do"
+                icon="eye-outline"
+                variant="outlined"
+                onPress={() => router.navigate('/settings/preview')}
+              />
+            </ScreenFooter>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ContactTextSheet } from '@/components/privacy/contact-text-sheet';
+import { OwnPinPreview } from '@/components/privacy/own-pin-preview';
+import { VisibilityControl } from '@/components/privacy/visibility-control';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { Column } from '@/components/ui/layout';
+import { ListRow, SwitchRow } from '@/components/ui/list-row';
+import { ScreenScrollView } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { VISIBILITY_KEY_LABELS } from '@/constants/privacy-labels';
+import { SPACING } from '@/constants/theme';
+import { useChangePrivacy } from '@/hooks/account/use-privacy';
+import { VISIBILITY_KEYS } from '@/server/src/shared/redaction';
+import type { Privacy } from '@/services/api/generated/ApiSchema';
+
+const OFFLINE_ACTION = 'change your privacy settings';
+
+export function PrivacySettings({ privacy }: { privacy: Privacy }) {
+  const changePrivacy = useChangePrivacy();
+  const [isContactSheetOpen, setIsContactSheetOpen] = useState(false);
+
+  return (
+    <ScreenScrollView>
+      <Card style={styles.rows}>
+        <OwnPinPreview hasPin={privacy.showOnMap && !privacy.isPaused} />
+        <SwitchRow
+          title="Show me on the map"
+          subtitle="A general area, never your address"
+          offlineAction={OFFLINE_ACTION}
+          isOn={privacy.showOnMap}
+          onChange={(showOnMap) => changePrivacy({ showOnMap })}
+        />
+        <Divider />
+        <ListRow
+          title="Contact for mutuals"
+          subtitle={privacy.contactText || 'Add a way to reach you'}
+          offlineAction={OFFLINE_ACTION}
+          onPress={() => setIsContactSheetOpen(true)}
+        />
+        <Divider />
+        <SwitchRow
+          title="Pause my profile"
+          subtitle="Leave Discover and the map. Your connections and RSVPs stay."
+          offlineAction={OFFLINE_ACTION}
+          isOn={privacy.isPaused}
+          onChange={(isPaused) => changePrivacy({ isPaused })}
+        />
+      </Card>
+
+      <Column gap="xxs" style={styles.introduction}>
+        <Text role="heading" variant="title3">
+          Who sees what
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          Mutual means you follow each other. A habit someone can’t see shows as Private and earns
+          half its points in their match score.
+        </Text>
+      </Column>
+      <Card style={styles.fields}>
+        {VISIBILITY_KEYS.map((key) => (
+          <VisibilityControl
+            key={key}
+            label={VISIBILITY_KEY_LABELS[key].label}
+            value={privacy.fieldVisibility[key]}
+            onChange={(level) => changePrivacy({ fieldVisibility: { [key]: level } })}
+          />
+        ))}
+      </Card>
+      <Text variant="footnote" color="textSecondary" align="center">
+        Your first name and whether you have a room always show. Your email never does.
+      </Text>
+      {isContactSheetOpen && <ContactTextSheet onClose={() => setIsContactSheetOpen(false)} />}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { paddingVertical: 0 },
+  introduction: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs },
+  fields: { gap: SPACING.md, padding: 10 },
+});

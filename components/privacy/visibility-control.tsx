@@ -1,0 +1,87 @@
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { VISIBILITY_LEVEL_LABELS } from '@/constants/privacy-labels';
+import { type ColorName, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useTheme } from '@/hooks/app/use-theme';
+import { VISIBILITY_LEVELS, type VisibilityLevel } from '@/server/src/shared/redaction';
+
+const TRACK_PADDING = 3;
+
+type SegmentColors = { fill: ColorName; border: ColorName; content: ColorName };
+
+const SEGMENT_COLORS: Record<VisibilityLevel | 'unselected', SegmentColors> = {
+  everyone: { fill: 'surface', border: 'borderStrong', content: 'textPrimary' },
+  mutual: { fill: 'personAccent', border: 'personAccent', content: 'onPerson' },
+  hidden: { fill: 'primary', border: 'primary', content: 'onPrimary' },
+  unselected: { fill: 'surfaceMuted', border: 'surfaceMuted', content: 'textSecondary' },
+};
+
+type VisibilityControlProps = {
+  label: string;
+  value: VisibilityLevel;
+  onChange: (level: VisibilityLevel) => void;
+};
+
+export function VisibilityControl({ label, value, onChange }: VisibilityControlProps) {
+  const { colors } = useTheme();
+  const isCompactLayout = useIsCompactLayout();
+
+  function renderSegment(level: VisibilityLevel) {
+    const isSelected = level === value;
+    const { fill, border, content } = SEGMENT_COLORS[isSelected ? level : 'unselected'];
+    return (
+      <Touchable
+        key={level}
+        role="radio"
+        aria-label={`${label}: ${VISIBILITY_LEVEL_LABELS[level]}`}
+        aria-checked={isSelected}
+        haptic="selection"
+        hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+        offlineAction="change who sees this"
+        onPress={() => onChange(level)}
+        style={[styles.segment, { backgroundColor: colors[fill], borderColor: colors[border] }]}
+      >
+        <Text variant={isSelected ? 'smallLabel' : 'footnote'} color={content}>
+          {VISIBILITY_LEVEL_LABELS[level]}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Row gap="xs" wraps>
+      <Text variant="label" style={isCompactLayout ? styles.stackedLabel : styles.label}>
+        {label}
+      </Text>
+      <Row
+        fills
+        wraps
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
+      >
+        {VISIBILITY_LEVELS.map(renderSegment)}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { width: '30%', paddingLeft: SPACING.sm },
+  stackedLabel: { width: '100%', paddingLeft: SPACING.sm, paddingTop: SPACING.xs },
+  track: { padding: TRACK_PADDING, borderRadius: MIN_TOUCH_SIZE / 2 },
+  segment: {
+    flexGrow: 1,
+    minWidth: '33%',
+    minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xxs,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+  },
+});
