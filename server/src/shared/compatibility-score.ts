@@ -1,5 +1,5 @@
 import { hasPetConflict } from './conflicts';
-import type { VisibleProfileFields } from './profile-fields';
+import type { ProfileFields } from './profile-fields';
 
 export const SCORE_WEIGHTS = {
   sleep: 15,
@@ -23,7 +23,8 @@ export type CategoryScore = {
   isPrivate: boolean;
 };
 
-type Profile = VisibleProfileFields;
+/** A field that the viewer may not see is undefined. */
+type Profile = Partial<ProfileFields>;
 /** Undefined when either value is hidden, or when the budgets have different currencies. */
 type Points = number | undefined;
 
@@ -85,8 +86,9 @@ function scoreCategories(first: Profile, second: Profile): Record<ScoreCategory,
   };
 }
 
-function getPrivatePoints(category: ScoreCategory): number {
-  return SCORE_WEIGHTS[category] / 2;
+/** A private category earns half its weight. */
+function getEarnedPoints(points: Points, weight: number): number {
+  return points ?? weight / 2;
 }
 
 export function calculateScoreBreakdown(first: Profile, second: Profile): CategoryScore[] {
@@ -94,7 +96,7 @@ export function calculateScoreBreakdown(first: Profile, second: Profile): Catego
   return SCORE_CATEGORIES.map((category) => ({
     category,
     weight: SCORE_WEIGHTS[category],
-    points: points[category] ?? getPrivatePoints(category),
+    points: getEarnedPoints(points[category], SCORE_WEIGHTS[category]),
     isPrivate: points[category] === undefined,
   }));
 }
@@ -102,11 +104,18 @@ export function calculateScoreBreakdown(first: Profile, second: Profile): Catego
 /** Returns an integer from 0 to 100. */
 export function calculateCompatibilityScore(first: Profile, second: Profile): number {
   const points = scoreCategories(first, second);
-  let total = 0;
-  for (const category of SCORE_CATEGORIES) {
-    total += points[category] ?? getPrivatePoints(category);
-  }
-  return Math.round(total);
+  // Discover scores every nearby profile, and a loop over SCORE_CATEGORIES is much slower.
+  return Math.round(
+    getEarnedPoints(points.sleep, SCORE_WEIGHTS.sleep) +
+      getEarnedPoints(points.cleanliness, SCORE_WEIGHTS.cleanliness) +
+      getEarnedPoints(points.social, SCORE_WEIGHTS.social) +
+      getEarnedPoints(points.guests, SCORE_WEIGHTS.guests) +
+      getEarnedPoints(points.noise, SCORE_WEIGHTS.noise) +
+      getEarnedPoints(points.smoking, SCORE_WEIGHTS.smoking) +
+      getEarnedPoints(points.budget, SCORE_WEIGHTS.budget) +
+      getEarnedPoints(points.pets, SCORE_WEIGHTS.pets) +
+      getEarnedPoints(points.moveIn, SCORE_WEIGHTS.moveIn),
+  );
 }
 
 /** True when both budgets are visible, in one currency, and share at least one amount. */

@@ -1,8 +1,8 @@
-import type { VisibleProfileFields } from './profile-fields';
+import type { ProfileFields } from './profile-fields';
 
 export type Conflict = 'pets' | 'smoking' | 'rentAboveBudget' | 'bothHaveRoom';
 
-type Profile = VisibleProfileFields;
+type Profile = Partial<ProfileFields>;
 
 export function hasPetConflict(first: Profile, second: Profile): boolean {
   return (

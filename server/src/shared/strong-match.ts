@@ -1,10 +1,13 @@
 import { calculateCompatibilityScore } from './compatibility-score';
 import { findConflicts } from './conflicts';
-import type { VisibleProfileFields } from './profile-fields';
+import type { ProfileFields } from './profile-fields';
 
 const MIN_STRONG_MATCH_SCORE = 80;
 
-export function isStrongMatch(first: VisibleProfileFields, second: VisibleProfileFields): boolean {
+export function isStrongMatch(
+  first: Partial<ProfileFields>,
+  second: Partial<ProfileFields>,
+): boolean {
   return (
     calculateCompatibilityScore(first, second) >= MIN_STRONG_MATCH_SCORE &&
     findConflicts(first, second).length === 0

@@ -2,21 +2,15 @@ import { gt, lte, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { definePreparedQuery } from '../../database/prepared-query';
-import { profileChanges } from '../../database/schema/profiles';
+import { profileChanges, searchAreas } from '../../database/schema/profiles';
 import { getCellCenter } from '../../lib/geohash';
 import type { Coordinates } from '../../shared/distance';
-import {
-  findProfileRecord,
-  listProfileRecords,
-  type ProfileRecord,
-} from '../profiles/profile-records';
+import { findProfileRecord } from '../profiles/profile-records';
 import { getPublicFields } from '../profiles/profile-view';
-import { createCandidate, type Candidate } from './candidate';
-
-const LOAD_BATCH_SIZE = 500;
+import { type Candidate, createCandidate } from './candidate';
 
 /** The candidates of one geohash6 cell, who share one distance from any viewer. */
-export type CandidateCell = { center: Coordinates; candidates: Candidate[] };
+type CandidateCell = { center: Coordinates; candidates: Candidate[] };
 
 const selectChanges = definePreparedQuery((database) =>
   database
@@ -29,7 +23,7 @@ const selectChanges = definePreparedQuery((database) =>
 /** An in-memory copy of the discoverable profiles, holding only the fields visible to everyone. */
 export class CandidateIndex {
   private readonly cellsByGeohash6 = new Map<string, CandidateCell>();
-  private readonly cellsByUserId = new Map<string, CandidateCell>();
+  private readonly candidatesByUserId = new Map<string, Candidate>();
   private appliedSequence: number;
 
   constructor(private readonly database: Database) {
@@ -39,26 +33,43 @@ export class CandidateIndex {
       .get();
     this.appliedSequence = lastChange?.sequence ?? 0;
 
-    let afterUserId: string | undefined = '';
-    while (afterUserId !== undefined) {
-      const records = listProfileRecords({ database }, { afterUserId, limit: LOAD_BATCH_SIZE });
-      for (const record of records) this.addRecord(record);
-      afterUserId = records.at(-1)?.userId;
-    }
+    // Loading by cell makes each cell's candidates adjacent in memory, which speeds up every scan.
+    const rows = database
+      .select({ userId: searchAreas.userId })
+      .from(searchAreas)
+      .orderBy(searchAreas.geohash6, searchAreas.userId)
+      .all();
+    for (const { userId } of rows) this.addUser(userId);
   }
 
-  /** Call it outside a transaction: the index cannot undo a change that is rolled back. */
-  getCells(): Iterable<CandidateCell> {
+  listCells(excludedIds: string[]): CandidateCell[] {
+    const candidatesByUserId = this.getCandidatesByUserId();
+    const excludedCandidates = new Set(
+      excludedIds.flatMap((id) => candidatesByUserId.get(id) ?? []),
+    );
+    const affectedCells = new Set(
+      [...excludedCandidates].map(({ geohash6 }) => this.cellsByGeohash6.get(geohash6)),
+    );
+    return [...this.cellsByGeohash6.values()].map((cell) => {
+      if (!affectedCells.has(cell)) return cell;
+      const candidates = cell.candidates.filter((candidate) => !excludedCandidates.has(candidate));
+      return { center: cell.center, candidates };
+    });
+  }
+
+  getCandidatesByUserId(): ReadonlyMap<string, Candidate> {
     this.applyChanges();
-    return this.cellsByGeohash6.values();
+    return this.candidatesByUserId;
   }
 
   applyChanges(): void {
     const { database } = this;
+    if (database.$client.inTransaction) {
+      throw new Error('CandidateIndex cannot be read in a transaction, which could roll back');
+    }
     for (const change of selectChanges(database).all({ sequence: this.appliedSequence })) {
       this.removeUser(change.userId);
-      const record = findProfileRecord({ database }, change.userId);
-      if (record) this.addRecord(record);
+      this.addUser(change.userId);
       this.appliedSequence = change.sequence;
     }
   }
@@ -70,22 +81,26 @@ export class CandidateIndex {
       .run();
   }
 
-  private addRecord(record: ProfileRecord): void {
-    if (record.privacy.isPaused) return;
+  private addUser(userId: string): void {
+    const record = findProfileRecord({ database: this.database }, userId);
+    if (!record || record.privacy.isPaused) return;
     const { geohash6 } = record.searchArea;
     const cell = this.cellsByGeohash6.get(geohash6) ?? {
       center: getCellCenter(geohash6),
       candidates: [],
     };
-    cell.candidates.push(createCandidate(record, getPublicFields(record)));
+    const candidate = createCandidate(record, getPublicFields(record));
+    cell.candidates.push(candidate);
     this.cellsByGeohash6.set(geohash6, cell);
-    this.cellsByUserId.set(record.userId, cell);
+    this.candidatesByUserId.set(record.userId, candidate);
   }
 
   private removeUser(userId: string): void {
-    const cell = this.cellsByUserId.get(userId);
+    const candidate = this.candidatesByUserId.get(userId);
+    const cell = candidate && this.cellsByGeohash6.get(candidate.geohash6);
     if (!cell) return;
-    cell.candidates = cell.candidates.filter((candidate) => candidate.userId !== userId);
-    this.cellsByUserId.delete(userId);
+    cell.candidates.splice(cell.candidates.indexOf(candidate), 1);
+    this.candidatesByUserId.delete(userId);
+    if (cell.candidates.length === 0) this.cellsByGeohash6.delete(candidate.geohash6);
   }
 }

@@ -3,25 +3,48 @@ import { normalizeSearchText } from '../../shared/text';
 import type { ProfileRecord } from '../profiles/profile-records';
 import { getMapArea } from '../profiles/profile-view';
 
-/** What Discover and the map need to rank, filter and count one profile. */
-export type Candidate = {
+type DisplayField = 'firstName' | 'birthYear' | 'photoUrl' | 'bio' | 'roomAvailable';
+
+/** What is needed to score, filter and count one profile. */
+export type Candidate = Omit<VisibleProfileFields, DisplayField> & {
   userId: string;
-  fields: VisibleProfileFields;
   radiusKm: number;
   /** Undefined for a user who is not on the map. */
   geohash5: string | undefined;
+  geohash6: string;
   searchText: string;
 };
 
+/** V8 keeps one copy of each property key, and compares two such strings by address. */
+function internString<Text extends string | undefined>(text: Text): Text {
+  return text === undefined ? text : (Object.keys({ [text]: true })[0] as Text);
+}
+
+/** One literal gives every candidate the same compact layout, which a spread would not. */
 export function createCandidate(record: ProfileRecord, fields: VisibleProfileFields): Candidate {
   const mapArea = getMapArea(record);
   return {
     userId: record.userId,
-    fields,
     radiusKm: record.searchArea.radiusKm,
-    geohash5: mapArea?.geohash5,
+    geohash5: internString(mapArea?.geohash5),
+    role: internString(fields.role),
+    sleep: internString(fields.sleep),
+    cleanliness: fields.cleanliness,
+    social: fields.social,
+    smoking: internString(fields.smoking),
+    guests: fields.guests,
+    noise: fields.noise,
+    budgetMin: fields.budgetMin,
+    budgetMax: fields.budgetMax,
+    currency: internString(fields.currency),
+    moveInFrom: internString(fields.moveInFrom),
+    moveInTo: internString(fields.moveInTo),
+    hasPet: fields.hasPet,
+    acceptsPets: fields.acceptsPets,
+    roomRent: fields.roomRent,
+    geohash6: internString(record.searchArea.geohash6),
     searchText: normalizeSearchText(
       [fields.firstName, fields.bio, mapArea?.neighborhoodLabel].join(' '),
     ),
-  };
+  } satisfies Record<keyof Candidate, unknown>;
 }

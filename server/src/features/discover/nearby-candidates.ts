@@ -5,7 +5,7 @@ import type { AppContext } from '../app-context';
 import { findProfileRecord } from '../profiles/profile-records';
 import { getVisibleFields } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
-import { createCandidate, type Candidate } from './candidate';
+import { type Candidate, createCandidate } from './candidate';
 
 /** Visits each profile that the viewer may discover from origin, redacted for that viewer. */
 export function visitNearbyCandidates(
@@ -19,14 +19,12 @@ export function visitNearbyCandidates(
     return calculateDistanceKm(origin, cellCenter) - viewer.searchArea.radiusKm;
   }
 
-  const excludedIds = new Set([viewer.userId, ...viewer.blockedIds, ...viewer.mutualIds]);
-  for (const cell of context.candidateIndex.getCells()) {
+  const excludedIds = [viewer.userId, ...viewer.blockedIds, ...viewer.mutualIds];
+  for (const cell of context.candidateIndex.listCells(excludedIds)) {
     const requiredRadiusKm = getRequiredRadiusKm(cell.center);
     if (requiredRadiusKm > NUMBER_RANGES.radiusKm.max) continue;
     for (const candidate of cell.candidates) {
-      if (candidate.radiusKm >= requiredRadiusKm && !excludedIds.has(candidate.userId)) {
-        visitCandidate(candidate);
-      }
+      if (candidate.radiusKm >= requiredRadiusKm) visitCandidate(candidate);
     }
   }
 

@@ -1,4 +1,4 @@
-import { mapPage, PageCollector, type Page, type PageRequest } from '../../lib/pagination';
+import { mapPage, type Page, PageCollector, type PageRequest } from '../../lib/pagination';
 import { calculateCompatibilityScore, hasBudgetOverlap } from '../../shared/compatibility-score';
 import { hasPetConflict } from '../../shared/conflicts';
 import type { Coordinates } from '../../shared/distance';
@@ -7,7 +7,7 @@ import { splitSearchTerms } from '../../shared/text';
 import type { AppContext } from '../app-context';
 import { getProfileView, type ProfileView } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
-import type { Candidate } from './candidate';
+import { type Candidate, createCandidate } from './candidate';
 import { visitNearbyCandidates } from './nearby-candidates';
 
 export type ProfileFilters = {
@@ -19,19 +19,17 @@ export type ProfileFilters = {
 };
 
 /** A hidden value never passes a filter on its field. */
-function createCandidateFilter(viewer: Viewer, filters: ProfileFilters) {
+function createCandidateFilter(viewer: Candidate, filters: ProfileFilters) {
+  const { role, geohash5, hasBudgetOverlap: isOverlapRequired, isPetCompatible } = filters;
   const searchTerms = splitSearchTerms(filters.searchText ?? '');
-  return ({ fields, geohash5, searchText }: Candidate): boolean => {
-    if (filters.role && fields.role !== filters.role) return false;
-    if (filters.geohash5 && geohash5 !== filters.geohash5) return false;
-    if (filters.hasBudgetOverlap && !hasBudgetOverlap(viewer.fields, fields)) return false;
-    if (
-      filters.isPetCompatible &&
-      (fields.hasPet === undefined || hasPetConflict(viewer.fields, fields))
-    ) {
+  return (candidate: Candidate): boolean => {
+    if (role && candidate.role !== role) return false;
+    if (geohash5 && candidate.geohash5 !== geohash5) return false;
+    if (isOverlapRequired && !hasBudgetOverlap(viewer, candidate)) return false;
+    if (isPetCompatible && (candidate.hasPet === undefined || hasPetConflict(viewer, candidate))) {
       return false;
     }
-    return searchTerms.every((term) => searchText.includes(term));
+    return searchTerms.every((term) => candidate.searchText.includes(term));
   };
 }
 
@@ -41,12 +39,13 @@ export function listRankedProfiles(
   query: ProfileFilters & PageRequest & { near?: Coordinates },
 ): Page<ProfileView> {
   const origin = query.near ?? viewer.searchArea;
-  const matchesFilters = createCandidateFilter(viewer, query);
+  const viewerCandidate = createCandidate(viewer, viewer.fields);
+  const matchesFilters = createCandidateFilter(viewerCandidate, query);
   const collector = new PageCollector<string>(query);
 
   visitNearbyCandidates(context, viewer, origin, (candidate) => {
     if (!matchesFilters(candidate)) return;
-    const score = calculateCompatibilityScore(viewer.fields, candidate.fields);
+    const score = calculateCompatibilityScore(viewerCandidate, candidate);
     collector.addItem(candidate.userId, -score, candidate.userId);
   });
   return mapPage(collector.getPage(), (userId) => getProfileView(context, viewer, userId, origin));

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { definePreparedQuery } from '../../database/prepared-query';
@@ -63,13 +63,6 @@ const selectRecord = definePreparedQuery((database) =>
   buildRecordQuery(database).where(and(eq(users.id, sql.placeholder('userId')), IS_ACTIVE_USER)),
 );
 
-const selectRecordBatch = definePreparedQuery((database) =>
-  buildRecordQuery(database)
-    .where(and(gt(users.id, sql.placeholder('afterUserId')), IS_ACTIVE_USER))
-    .orderBy(users.id)
-    .limit(sql.placeholder('limit')),
-);
-
 const selectProfileId = definePreparedQuery((database) =>
   database
     .select({ userId: profiles.userId })
@@ -86,8 +79,8 @@ function createRecord(row: RecordRow): ProfileRecord {
   const neighborhoodLabel = storedLabel ?? getDefaultNeighborhoodLabel(searchArea.geohash5);
   return {
     userId,
-    fields: { ...profile, photoUrl: getPhotoUrl(photoId) },
-    searchArea: { ...searchArea, neighborhoodLabel },
+    fields: { photoUrl: getPhotoUrl(photoId), ...profile },
+    searchArea: { neighborhoodLabel, ...searchArea },
     privacy,
   };
 }
@@ -99,14 +92,6 @@ export function findProfileRecord(
 ): ProfileRecord | undefined {
   const row = selectRecord(database).get({ userId });
   return row && createRecord(row);
-}
-
-/** Lists the records of active users in ascending userId order. */
-export function listProfileRecords(
-  { database }: DatabaseContext,
-  batch: { afterUserId: string; limit: number },
-): ProfileRecord[] {
-  return selectRecordBatch(database).all(batch).map(createRecord);
 }
 
 export function hasProfile({ database }: DatabaseContext, userId: string): boolean {

@@ -6,5 +6,6 @@ import { getProfileRecord, type ProfileRecord } from './profile-records';
 export type Viewer = ProfileRecord & Relationships;
 
 export function loadViewer(context: AppContext, userId: string): Viewer {
-  return { ...getProfileRecord(context, userId), ...loadRelationships(context, userId) };
+  const { fields, searchArea, privacy } = getProfileRecord(context, userId);
+  return { userId, fields, searchArea, privacy, ...loadRelationships(context, userId) };
 }
