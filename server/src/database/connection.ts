@@ -2,8 +2,10 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
+import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+
+import { calculateDistanceKm } from '../shared/distance';
 
 export const DATABASE_FILE_NAME = 'housewarm.db';
 
@@ -23,6 +25,12 @@ export function openDatabase(dataDirectory: string): Database {
   // The driver's default under WAL, NORMAL, can lose commits on power failure.
   client.pragma('synchronous = FULL');
   client.pragma('secure_delete = ON');
+  client.function(
+    'distance_km',
+    { deterministic: true },
+    (originLat: number, originLng: number, lat: number, lng: number) =>
+      calculateDistanceKm({ lat: originLat, lng: originLng }, { lat, lng }),
+  );
 
   const database = drizzle({ client, casing: 'snake_case' });
   // A migration that rebuilds a table drops the old one, which would cascade to its child rows.

@@ -1,26 +1,32 @@
-import { and, between, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, or, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
 import { events } from '../../database/schema/events';
 import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
-import { calculateDistanceKm, KM_PER_LATITUDE_DEGREE } from '../../shared/distance';
 import type { AppContext } from '../app-context';
 import type { Viewer } from '../profiles/viewer';
 import { listHostedEvents, listJoinedEvents } from './event-records';
 import { createEventView, type EventView } from './event-view';
 
-const selectEventsInLatitudeBand = definePreparedQuery((database) =>
-  database
+const selectNearbyEvents = definePreparedQuery((database) => {
+  const now = sql.placeholder('now');
+  const origin = sql`${sql.placeholder('lat')}, ${sql.placeholder('lng')}`;
+  const cursor = sql`${sql.placeholder('afterStartsAt')}, ${sql.placeholder('afterId')}`;
+  return database
     .select()
     .from(events)
     .where(
       and(
-        gt(events.endsAt, sql.placeholder('now')),
-        between(events.lat, sql.placeholder('minLat'), sql.placeholder('maxLat')),
+        gt(events.endsAt, now),
         isNotNull(events.publishedAt),
+        or(eq(events.publicationState, 'published'), gt(events.startsAt, now)),
+        sql`(${events.startsAt}, ${events.id}) > (${cursor})`,
+        lte(sql`distance_km(${origin}, ${events.lat}, ${events.lng})`, sql.placeholder('radiusKm')),
       ),
-    ),
-);
+    )
+    .orderBy(events.startsAt, events.id)
+    .limit(sql.placeholder('rowCount'));
+});
 
 /** Lists upcoming and live events within the viewer's radius, and cancelled ones until startsAt. */
 export function listNearbyEvents(
@@ -28,14 +34,13 @@ export function listNearbyEvents(
   viewer: Viewer,
   request: PageRequest,
 ): Page<EventView> {
-  const { searchArea } = viewer;
-  const now = context.clock.now();
-  const radiusDegrees = searchArea.radiusKm / KM_PER_LATITUDE_DEGREE;
-  const nearbyEvents = selectEventsInLatitudeBand(context.database)
-    .all({ now, minLat: searchArea.lat - radiusDegrees, maxLat: searchArea.lat + radiusDegrees })
-    .filter((event) => calculateDistanceKm(searchArea, event) <= searchArea.radiusKm)
-    .filter((event) => event.publicationState === 'published' || event.startsAt > now);
-
+  const nearbyEvents = selectNearbyEvents(context.database).all({
+    now: context.clock.now(),
+    afterStartsAt: request.cursor?.sortValue ?? Number.MIN_SAFE_INTEGER,
+    afterId: request.cursor?.id ?? '',
+    rowCount: request.limit + 1,
+    ...viewer.searchArea,
+  });
   const page = selectPage(nearbyEvents, request, (event) => ({
     sortValue: event.startsAt,
     id: event.id,

@@ -31,6 +31,10 @@ const selectAdmitted = definePreparedQuery((database) =>
   database.select().from(rsvps).where(IS_ADMITTED).orderBy(rsvps.userId),
 );
 
+const selectAdmittedUserIds = definePreparedQuery((database) =>
+  database.select({ userId: rsvps.userId }).from(rsvps).where(IS_ADMITTED).orderBy(rsvps.userId),
+);
+
 const selectWaitlist = definePreparedQuery((database) =>
   database.select().from(rsvps).where(IS_WAITLISTED).orderBy(rsvps.waitlistPos),
 );
@@ -105,6 +109,12 @@ export function findRsvpView(
 
 export function listAdmittedRsvps({ database }: AppContext, eventId: string): RsvpRecord[] {
   return selectAdmitted(database).all({ eventId });
+}
+
+export function listAdmittedUserIds({ database }: AppContext, eventId: string): string[] {
+  return selectAdmittedUserIds(database)
+    .all({ eventId })
+    .map((rsvp) => rsvp.userId);
 }
 
 export function listWaitlistedRsvps({ database }: AppContext, eventId: string): RsvpRecord[] {
