@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import type { Config } from './config';
 import type { App } from './create-app';
+import { createMessageClasses } from './lib/express-message-classes';
 import { startStream } from './routes/stream';
 import { SECOND_MS } from './shared/durations';
 
@@ -21,7 +22,10 @@ export async function startServer(
   { expressApp, context }: App,
   { listenAddress, port }: Pick<Config, 'listenAddress' | 'port'>,
 ): Promise<RunningServer> {
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, expressApp);
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...createMessageClasses(expressApp) },
+    expressApp,
+  );
   // close() ends only the keep-alive connections that are idle at that moment.
   httpServer.on('request', ({ socket }, response) => {
     response.on('finish', () => {

@@ -1,5 +1,5 @@
-import { Router, type Request, type RequestHandler } from 'express';
-import type { z } from 'zod';
+import { type Request, type RequestHandler, Router } from 'express';
+import { z } from 'zod';
 
 import type { AppContext } from '../features/app-context';
 import type { Session } from '../features/auth/sessions';
@@ -36,6 +36,7 @@ function createSignedInInput(
 }
 
 function createRouteHandler(route: Route, context: AppContext): RequestHandler {
+  const responseSchema = route.response && z.compile(route.response);
   return async (request, response) => {
     const { session } = response.locals;
     const result = await route.handle({
@@ -48,9 +49,9 @@ function createRouteHandler(route: Route, context: AppContext): RequestHandler {
     });
 
     response.set('Cache-Control', 'no-store');
-    if (!route.response) response.status(204).end();
+    if (!responseSchema) response.status(204).end();
     else if (route.responseType) response.type(route.responseType).send(result);
-    else response.json(route.response.parse(result));
+    else response.json(responseSchema.parse(result));
   };
 }
 

@@ -43,7 +43,7 @@ export function recordIdempotencyKey(
   { database, clock }: AppContext,
   key: Omit<IdempotencyKey, 'createdAt'>,
 ): void {
-  insertKey(database).run({ ...key, createdAt: clock.now() });
+  insertKey(database).run({ createdAt: clock.now(), ...key });
 }
 
 export function deleteExpiredIdempotencyKeys({ database, clock }: AppContext): void {

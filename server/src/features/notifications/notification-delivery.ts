@@ -28,7 +28,7 @@ function createNotification(
   fields: Pick<NotificationRow, 'userId' | 'type' | 'refId' | 'actorId'>,
 ): void {
   const { database, clock, sockets, transactions } = context;
-  const row = { ...fields, id: randomUUID(), read: false, createdAt: clock.now() };
+  const row = { id: randomUUID(), read: false, createdAt: clock.now(), ...fields };
   insertNotification(database).run(row);
 
   if (!sockets.isConnected(row.userId)) return;
