@@ -1,3 +1,8 @@
+CREATE TABLE `account_deletions` (
+	`user_id_hash` text PRIMARY KEY NOT NULL,
+	`deleted_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `banned_emails` (
 	`email_hmac` text PRIMARY KEY NOT NULL
 );
@@ -136,7 +141,7 @@ CREATE TABLE `events` (
 );
 --> statement-breakpoint
 CREATE INDEX `events_host` ON `events` (`host_id`);--> statement-breakpoint
-CREATE INDEX `events_ends` ON `events` (`ends_at`,`lat`);--> statement-breakpoint
+CREATE INDEX `events_ends` ON `events` (`ends_at`,`lat`,`lng`);--> statement-breakpoint
 CREATE TABLE `pending_announcements` (
 	`event_id` text PRIMARY KEY NOT NULL,
 	`last_user_id` text NOT NULL,
@@ -166,7 +171,7 @@ CREATE TABLE `rsvps` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `rsvps_event` ON `rsvps` (`event_id`,`state`,`waitlist_pos`);--> statement-breakpoint
+CREATE INDEX `rsvps_event` ON `rsvps` (`event_id`,`state`,`waitlist_pos`,`user_id`);--> statement-breakpoint
 CREATE TABLE `sent_reminders` (
 	`user_id` text NOT NULL,
 	`event_id` text NOT NULL,
@@ -268,3 +273,5 @@ CREATE TABLE `search_areas` (
 	`radius_km` integer NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE INDEX `search_areas_geohash5` ON `search_areas` (`geohash5`);

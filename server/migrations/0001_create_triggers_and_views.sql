@@ -39,6 +39,23 @@ BEGIN
   INSERT INTO profile_changes (user_id) SELECT user_id FROM search_areas WHERE geohash5 = NEW.geohash5;
 END;
 --> statement-breakpoint
+CREATE TRIGGER neighborhood_labels_insert_logs_change AFTER INSERT ON neighborhood_labels
+BEGIN
+  INSERT INTO profile_changes (user_id) SELECT user_id FROM search_areas WHERE geohash5 = NEW.geohash5;
+END;
+--> statement-breakpoint
+CREATE TRIGGER neighborhood_labels_delete_logs_change AFTER DELETE ON neighborhood_labels
+BEGIN
+  INSERT INTO profile_changes (user_id) SELECT user_id FROM search_areas WHERE geohash5 = OLD.geohash5;
+END;
+--> statement-breakpoint
+-- The console has foreign keys off, so deleting a user there would leave the user's other rows.
+CREATE TRIGGER users_delete_requires_purge BEFORE DELETE ON users
+WHEN OLD.email IS NOT NULL
+BEGIN
+  SELECT RAISE(ABORT, 'Set deleted = 1 instead: the server then frees the seats and purges every row');
+END;
+--> statement-breakpoint
 -- A new ban is enforced again and starts a new reversal period.
 CREATE TRIGGER users_ban_change_clears_banned_at AFTER UPDATE OF is_banned ON users
 WHEN NEW.is_banned <> OLD.is_banned

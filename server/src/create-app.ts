@@ -3,7 +3,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
-import { getPhotoDirectory, type Config } from './config';
+import { type Config, getPhotoDirectory } from './config';
 import type { Database } from './database/connection';
 import { TransactionRunner } from './database/transaction-runner';
 import type { AppContext } from './features/app-context';

@@ -37,7 +37,7 @@ export const events = sqliteTable(
   },
   (table) => [
     index('events_host').on(table.hostId),
-    index('events_ends').on(table.endsAt, table.lat),
+    index('events_ends').on(table.endsAt, table.lat, table.lng),
   ],
 );
 
@@ -59,7 +59,7 @@ export const rsvps = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.eventId] }),
-    index('rsvps_event').on(table.eventId, table.state, table.waitlistPos),
+    index('rsvps_event').on(table.eventId, table.state, table.waitlistPos, table.userId),
   ],
 );
 

@@ -1,4 +1,4 @@
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PROFILE_ROLES, SLEEP_SCHEDULES, SMOKING_HABITS } from '../../shared/profile-fields';
 import type { FieldVisibility } from '../../shared/redaction';
@@ -28,14 +28,18 @@ export const profiles = sqliteTable('profiles', {
   termsAcceptedAt: integer().notNull(),
 });
 
-export const searchAreas = sqliteTable('search_areas', {
-  userId: createUserIdColumn().primaryKey(),
-  lat: real().notNull(),
-  lng: real().notNull(),
-  geohash5: text().notNull(),
-  geohash6: text().notNull(),
-  radiusKm: integer().notNull(),
-});
+export const searchAreas = sqliteTable(
+  'search_areas',
+  {
+    userId: createUserIdColumn().primaryKey(),
+    lat: real().notNull(),
+    lng: real().notNull(),
+    geohash5: text().notNull(),
+    geohash6: text().notNull(),
+    radiusKm: integer().notNull(),
+  },
+  (table) => [index('search_areas_geohash5').on(table.geohash5)],
+);
 
 export const privacySettings = sqliteTable('privacy_settings', {
   userId: createUserIdColumn().primaryKey(),

@@ -1,4 +1,0 @@
-CREATE TABLE `account_deletions` (
-	`user_id_hash` text PRIMARY KEY NOT NULL,
-	`deleted_at` integer NOT NULL
-);
