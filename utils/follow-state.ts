@@ -32,3 +32,11 @@ export function adjustConnectionCounts(
   }
   return adjustedCounts;
 }
+
+/** Prefers mutual follows, then followers who await a follow back. */
+export function selectInitialRelationshipType(
+  counts: Record<RelationshipType, number>,
+): RelationshipType {
+  if (counts.mutual > 0) return 'mutual';
+  return counts.followers > 0 ? 'followers' : 'following';
+}

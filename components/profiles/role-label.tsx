@@ -1,5 +1,4 @@
-import { Icon } from '@/components/ui/icon';
-import { layoutStyles, Row } from '@/components/ui/layout';
+import { IconFact } from '@/components/profiles/icon-fact';
 import { Text } from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/profile-labels';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
@@ -14,12 +13,6 @@ export function RoleLabel({ profile }: { profile: VisibleProfileFields }) {
     );
   }
   const rent = formatRent(profile);
-  return (
-    <Row gap="xs">
-      <Icon name="key" size={13} color="personAccent" />
-      <Text variant="smallLabel" color="personAccent" style={layoutStyles.shrink}>
-        {rent ? `${ROLE_LABELS.holder} · ${rent}` : ROLE_LABELS.holder}
-      </Text>
-    </Row>
-  );
+  const label = rent ? `${ROLE_LABELS.holder} · ${rent}` : ROLE_LABELS.holder;
+  return <IconFact icon="key" label={label} accentColor="personAccent" />;
 }

@@ -9,12 +9,13 @@ import { useAdapters } from '@/hooks/app/use-adapters';
 import { useApi } from '@/hooks/app/use-session';
 import { useShowErrorToast } from '@/hooks/app/use-show-toast';
 import type { FollowTarget } from '@/hooks/connections/connection-cache';
+import { useRequestPushPermission } from '@/hooks/notifications/use-push-permission';
 import {
   findCachedProfile,
   invalidateRelationships,
+  redactCachedProfile,
   removeCachedProfile,
   setCachedFollowState,
-  setCachedVisibleFields,
 } from '@/hooks/profiles/profile-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import { isResourceUnavailable } from '@/services/api/ApiErrors';
@@ -50,13 +51,13 @@ export function useToggleFollow(target: FollowTarget, sourceEventId?: string): (
   const queryClient = useQueryClient();
   const { playHaptic } = useAdapters();
   const showErrorToast = useShowErrorToast();
+  const requestPushPermission = useRequestPushPermission();
   const { userId } = target;
 
-  /** Only the server knows which fields were mutual-only, so all are dropped if it fails to say. */
+  /** Only the server knows which fields were mutual-only, so a failed request drops them all. */
   async function revokeMutualFields() {
     const fields = await api.get('/profiles/{userId}', { path: { userId } }).catch(() => ({}));
-    if (listPendingChanges(queryClient, userId).length === 0)
-      setCachedVisibleFields(queryClient, userId, fields);
+    redactCachedProfile(queryClient, userId, fields);
   }
 
   const { mutate } = useMutation({
@@ -78,6 +79,7 @@ export function useToggleFollow(target: FollowTarget, sourceEventId?: string): (
       invalidateRelationships(queryClient);
 
       if (!followState) return showErrorToast(error);
+      if (followState.isFollowing) requestPushPermission();
       if (followState.isMutual) playHaptic('success');
       else if (optimisticTarget.isFollower) void revokeMutualFields();
     },

@@ -97,14 +97,16 @@ export function setCachedFollowState(
   });
 }
 
-/** Replaces the redactable fields of every copy with those in visibleFields. */
-export function setCachedVisibleFields(
+/** Leaves only publicFields in every copy, unless the user has been followed again since. */
+export function redactCachedProfile(
   queryClient: QueryClient,
   userId: string,
-  visibleFields: Partial<Profile>,
+  publicFields: Partial<Profile>,
 ): void {
   updateCachedRecords(queryClient, (record) =>
-    isFollowTarget(record, userId) ? { ...record, ...REDACTED_FIELDS, ...visibleFields } : record,
+    isFollowTarget(record, userId) && !record.isFollowing
+      ? { ...record, ...REDACTED_FIELDS, ...publicFields }
+      : record,
   );
 }
 

@@ -1,0 +1,1 @@
+export { BlockedProfilesScreen as default } from '@/components/moderation/blocked-profiles-screen';

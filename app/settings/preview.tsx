@@ -1,0 +1,1 @@
+export { ProfilePreviewScreen as default } from '@/components/profiles/profile-preview-screen';

@@ -1,0 +1,85 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { ContactTextRow } from '@/components/connections/contact-text-row';
+import { FollowButton } from '@/components/connections/follow-button';
+import { IconFact } from '@/components/profiles/icon-fact';
+import { ProfileTint } from '@/components/profiles/profile-tint';
+import { Avatar, getArchStyle } from '@/components/ui/avatar';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { SCORE_RING_SIZE, ScoreRing } from '@/components/ui/score-ring';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
+import type { Connection, OwnProfile } from '@/services/api/generated/ApiSchema';
+import { formatDate } from '@/utils/format-time';
+
+const AVATAR_WIDTH = 56;
+
+function ConnectionSource({ connection }: { connection: Connection }) {
+  if (!connection.sourceEvent) {
+    const label = connection.isFollowing ? 'Found in Discover' : 'Found you in Discover';
+    return <IconFact icon="compass" label={label} />;
+  }
+  const { startsAt, timeZone, neighborhoodLabel } = connection.sourceEvent;
+  return (
+    <IconFact
+      icon="ticket"
+      label={`Met ${formatDate(startsAt, timeZone, 'day')} in ${neighborhoodLabel}`}
+      accentColor="eventAccent"
+    />
+  );
+}
+
+type ConnectionCardProps = { viewer: OwnProfile; connection: Connection };
+
+export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
+  const router = useRouter();
+  return (
+    <Card style={styles.card}>
+      <ProfileTint userId={connection.userId} />
+      <Touchable
+        onPress={() => router.navigate(`/profiles/${connection.userId}`)}
+        style={styles.summary}
+      >
+        <Avatar profile={connection} width={AVATAR_WIDTH} />
+        <Column fills gap="xxs">
+          <Text variant="title2">{connection.firstName}</Text>
+          <ConnectionSource connection={connection} />
+        </Column>
+        <ScoreRing score={calculateCompatibilityScore(viewer, connection)} />
+      </Touchable>
+      {connection.isFollowing ? (
+        <ContactTextRow profile={connection} />
+      ) : (
+        <FollowButton profile={connection} sourceEventId={connection.sourceEvent?.id} isCompact />
+      )}
+    </Card>
+  );
+}
+
+export function ConnectionSkeleton() {
+  return (
+    <Skeleton repeatCount={4}>
+      <Card style={styles.card}>
+        <Row gap="lg">
+          <SkeletonBlock height={AVATAR_WIDTH} style={getArchStyle(AVATAR_WIDTH)} />
+          <Column fills gap="lg">
+            <SkeletonBlock width="55%" height={20} />
+            <SkeletonBlock width="85%" height={12} />
+          </Column>
+          <SkeletonBlock width={SCORE_RING_SIZE} height={SCORE_RING_SIZE} />
+        </Row>
+        <SkeletonBlock height={48} radius={RADII.input} />
+      </Card>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg, padding: 14 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+});

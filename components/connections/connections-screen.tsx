@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConnectionList } from '@/components/connections/connection-list';
+import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
+import { NotificationBell } from '@/components/notifications/notification-bell';
+import { Screen } from '@/components/ui/screen';
+import { TabHeader } from '@/components/ui/screen-header';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { CONNECTION_LABELS } from '@/constants/connection-labels';
+import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
+import { useConnectionCounts } from '@/hooks/connections/use-connections';
+import {
+  RELATIONSHIP_TYPES,
+  type RelationshipType,
+  selectInitialRelationshipType,
+} from '@/utils/follow-state';
+import { formatNumber } from '@/utils/format-number';
+
+export function ConnectionsScreen() {
+  const counts = useConnectionCounts();
+  const [selectedType, setSelectedType] = useState<RelationshipType>();
+  // Chosen once, so that a later change of counts does not switch the segment.
+  if (!selectedType && counts) setSelectedType(selectInitialRelationshipType(counts));
+
+  const relationshipType = selectedType ?? 'mutual';
+  const options = RELATIONSHIP_TYPES.map((value) => {
+    const { label } = CONNECTION_LABELS[value];
+    return { value, label: counts ? `${label} ${formatNumber(counts[value])}` : label };
+  });
+
+  return (
+    <Screen>
+      <TabHeader title="Connections">
+        <NotificationBell />
+      </TabHeader>
+      <View style={styles.segments}>
+        <SegmentedControl
+          label="Connections"
+          options={options}
+          value={relationshipType}
+          onChange={setSelectedType}
+        />
+      </View>
+      <ConnectionList relationshipType={relationshipType} />
+      <ContactTextInvitation />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
+});

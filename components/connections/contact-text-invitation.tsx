@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { ContactTextSheet } from '@/components/privacy/contact-text-sheet';
+import { useContactTextInvitation } from '@/hooks/connections/use-contact-text-invitation';
+
+/** Opens a sheet once, when the user has a mutual follow and no contactText. */
+export function ContactTextInvitation() {
+  const isFocused = useIsFocused();
+  const { mutualFollow, dismissInvitation } = useContactTextInvitation();
+  // State keeps the sheet and its typed text when the phone goes offline or the follow ends.
+  const [firstName, setFirstName] = useState<string>();
+  if (!firstName && isFocused && mutualFollow) setFirstName(mutualFollow.firstName);
+
+  function closeSheet() {
+    dismissInvitation();
+    setFirstName(undefined);
+  }
+
+  if (!firstName) return null;
+  return (
+    <ContactTextSheet
+      title="You have a mutual follow"
+      message={`You and ${firstName} follow each other. Add a way to reach you. Only mutual follows will see it.`}
+      onClose={closeSheet}
+    />
+  );
+}

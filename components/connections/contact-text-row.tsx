@@ -1,0 +1,81 @@
+import { setStringAsync } from 'expo-clipboard';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { layoutStyles, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { IconLabel } from '@/constants/profile-labels';
+import { RADII, SPACING } from '@/constants/theme';
+import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
+import { useTheme } from '@/hooks/app/use-theme';
+import type { Profile } from '@/services/api/generated/ApiSchema';
+
+function CopyButton({ contactText }: { contactText: string }) {
+  const { colors } = useTheme();
+  const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast();
+
+  function copyContactText() {
+    setStringAsync(contactText).then(() => showToast('Contact details copied.'), showErrorToast);
+  }
+
+  return (
+    <Touchable
+      aria-label={`Copy ${contactText}`}
+      haptic="selection"
+      onPress={copyContactText}
+      style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
+    >
+      <Icon name="chatbubble-ellipses" color="personAccent" />
+      <Text variant="label" style={layoutStyles.fill}>
+        {contactText}
+      </Text>
+      <Icon name="copy-outline" size={20} color="personAccent" />
+    </Touchable>
+  );
+}
+
+function ContactStatus({ icon, label }: IconLabel) {
+  const { surfaceMuted } = useTheme().colors;
+  return (
+    <Row style={[styles.row, { backgroundColor: surfaceMuted, borderColor: surfaceMuted }]}>
+      <Icon name={icon} color="textSecondary" />
+      <Text variant="footnote" color="textSecondary" style={layoutStyles.fill}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+type ContactTextRowProps = { profile: Pick<Profile, 'firstName' | 'isMutual' | 'contactText'> };
+
+/** The contactText to copy, or the reason why there is none. */
+export function ContactTextRow({ profile }: ContactTextRowProps) {
+  const { firstName, isMutual, contactText } = profile;
+  if (!isMutual)
+    return (
+      <ContactStatus icon="lock-closed-outline" label="Contact details open for mutual follows" />
+    );
+  // A follow is mutual on the phone before the response with contactText arrives.
+  if (contactText === undefined)
+    return <ContactStatus icon="lock-open-outline" label="Opening contact details…" />;
+  if (contactText === '')
+    return (
+      <ContactStatus icon="time-outline" label={`${firstName} hasn’t shared contact details yet`} />
+    );
+  return <CopyButton contactText={contactText} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.input,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,102 @@
+import { StyleSheet } from 'react-native';
+
+import { Avatar, getArchStyle } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Row } from '@/components/ui/layout';
+import { ErrorNotice } from '@/components/ui/notice';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useShowToast } from '@/hooks/app/use-show-toast';
+import { useBlockedProfilesQuery, useUnblockUser } from '@/hooks/moderation/use-blocks';
+import { flattenPages } from '@/hooks/query-options';
+import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
+
+const AVATAR_WIDTH = 44;
+
+function BlockedProfileCard({ profile }: { profile: ProfileSummary }) {
+  const showToast = useShowToast();
+  const unblock = useUnblockUser(profile.userId, () =>
+    showToast(`${profile.firstName} is unblocked.`),
+  );
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="lg" wraps>
+        <Avatar profile={profile} width={AVATAR_WIDTH} />
+        <Text variant="title3" style={styles.name}>
+          {profile.firstName}
+        </Text>
+        <Button
+          label="Unblock"
+          aria-label={`Unblock ${profile.firstName}`}
+          variant="outlined"
+          isCompact
+          offlineAction="unblock someone"
+          isLoading={unblock.isPending}
+          onPress={() => unblock.mutate()}
+        />
+      </Row>
+      <ErrorNotice error={unblock.error} />
+    </Card>
+  );
+}
+
+function BlockedProfilesSkeleton() {
+  return (
+    <Skeleton repeatCount={3}>
+      <Card style={styles.card}>
+        <Row gap="lg">
+          <SkeletonBlock height={AVATAR_WIDTH} style={getArchStyle(AVATAR_WIDTH)} />
+          <SkeletonBlock width="40%" height={18} />
+        </Row>
+      </Card>
+    </Skeleton>
+  );
+}
+
+export function BlockedProfilesScreen() {
+  const query = useBlockedProfilesQuery();
+  const profiles = flattenPages(query.data);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Blocked people" />
+      <PagedList
+        query={query}
+        items={profiles}
+        getKey={(profile) => profile.userId}
+        renderItem={({ item }) => <BlockedProfileCard profile={item} />}
+        initialNumToRender={10}
+        skeleton={<BlockedProfilesSkeleton />}
+        ListHeaderComponent={
+          profiles.length > 0 ? (
+            <Text variant="footnote" color="textSecondary" style={styles.hint}>
+              Unblocking lets you see each other again. It doesn’t bring back any follows, and we
+              won’t tell them.
+            </Text>
+          ) : null
+        }
+        emptyState={
+          <EmptyState
+            icon="shield-checkmark"
+            tone="success"
+            title="You haven’t blocked anyone"
+            message="To block someone, open the menu on their profile. We never tell them."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: SPACING.lg },
+  name: { flex: 1, minWidth: 80 },
+  hint: { paddingHorizontal: SPACING.xs },
+});

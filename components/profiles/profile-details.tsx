@@ -1,0 +1,41 @@
+import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
+import { ContactTextRow } from '@/components/connections/contact-text-row';
+import { FollowButton } from '@/components/connections/follow-button';
+import { HousingSummary } from '@/components/profiles/housing-summary';
+import { ProfileIntro } from '@/components/profiles/profile-intro';
+import { ScoreBreakdown } from '@/components/profiles/score-breakdown';
+import { Notice } from '@/components/ui/notice';
+import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
+import { CONFLICT_LABELS } from '@/constants/profile-labels';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
+import { findConflicts } from '@/server/src/shared/conflicts';
+import type { Profile } from '@/services/api/generated/ApiSchema';
+import { explainConflict } from '@/utils/conflict-explanations';
+
+export function ProfileDetails({ profile }: { profile: Profile }) {
+  const viewer = useOwnProfile();
+  return (
+    <>
+      <ScreenScrollView>
+        <ProfileIntro profile={profile} score={calculateCompatibilityScore(viewer, profile)} />
+        {profile.isMutual && <ContactTextRow profile={profile} />}
+        <HousingSummary profile={profile} />
+        {findConflicts(viewer, profile).map((conflict) => (
+          <Notice
+            key={conflict}
+            tone="danger"
+            icon="alert-circle"
+            title={CONFLICT_LABELS[conflict]}
+            message={explainConflict(conflict, viewer, profile)}
+          />
+        ))}
+        <ScoreBreakdown viewer={viewer} profile={profile} />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <FollowButton profile={profile} />
+      </ScreenFooter>
+      {profile.isMutual && <ContactTextInvitation />}
+    </>
+  );
+}

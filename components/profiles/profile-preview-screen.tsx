@@ -1,0 +1,120 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ContactTextRow } from '@/components/connections/contact-text-row';
+import { CategoryRow } from '@/components/profiles/category-row';
+import { HousingSummary } from '@/components/profiles/housing-summary';
+import { ProfileIntro } from '@/components/profiles/profile-intro';
+import { ProfileSkeleton } from '@/components/profiles/profile-skeleton';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { PRIVATE_LABEL } from '@/constants/profile-labels';
+import { CARD_GAP, SCREEN_INSET, SPACING } from '@/constants/theme';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { usePrivacyQuery } from '@/hooks/account/use-privacy';
+import { SCORE_CATEGORIES } from '@/server/src/shared/compatibility-score';
+import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
+import { type Audience, redactProfile } from '@/server/src/shared/redaction';
+import type { Privacy } from '@/services/api/generated/ApiSchema';
+import { createCategoryChart } from '@/utils/category-chart';
+import { describeCategoryValue, HALF_WEIGHT_PHRASE } from '@/utils/category-phrases';
+
+const AUDIENCE_OPTIONS = [
+  { value: 'everyone', label: 'Everyone', icon: 'globe-outline' },
+  { value: 'mutual', label: 'Mutual follows', icon: 'people' },
+] as const;
+
+function HabitsCard({ profile }: { profile: VisibleProfileFields }) {
+  return (
+    <Card style={styles.habits}>
+      <Text role="heading" variant="title3">
+        How you live
+      </Text>
+      <View role="list">
+        {SCORE_CATEGORIES.map((category) => {
+          const value = describeCategoryValue(category, profile);
+          return (
+            <CategoryRow
+              key={category}
+              category={category}
+              phrase={value ?? HALF_WEIGHT_PHRASE}
+              chart={createCategoryChart(category, profile)}
+              accessibleDescription={value ?? PRIVATE_LABEL}
+            />
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+function ProfilePreview({ privacy, audience }: { privacy: Privacy; audience: Audience }) {
+  const router = useRouter();
+  const ownProfile = useOwnProfile();
+  const isMutual = audience === 'mutual';
+  const isOnMap = privacy.showOnMap && !privacy.isPaused;
+  const profile = {
+    ...redactProfile(ownProfile, privacy.fieldVisibility, audience),
+    userId: ownProfile.userId,
+    neighborhoodLabel: isOnMap ? ownProfile.searchArea.neighborhoodLabel : undefined,
+    contactText: isMutual ? privacy.contactText : undefined,
+    isMutual,
+  };
+
+  return (
+    <ScreenScrollView>
+      {privacy.isPaused && (
+        <Notice
+          tone="accent"
+          icon="pause-circle"
+          title="Your profile is paused"
+          message="It isn’t in Discover or on the map. Your connections and people you meet at events can still open it."
+        />
+      )}
+      <ProfileIntro profile={profile} />
+      {isMutual && <ContactTextRow profile={profile} />}
+      <HousingSummary profile={profile} />
+      <HabitsCard profile={profile} />
+      <Button
+        label="Change who sees what"
+        icon="shield-checkmark-outline"
+        variant="outlined"
+        onPress={() => router.dismissTo('/settings/privacy')}
+      />
+    </ScreenScrollView>
+  );
+}
+
+export function ProfilePreviewScreen() {
+  const privacyQuery = usePrivacyQuery();
+  const [audience, setAudience] = useState<Audience>('everyone');
+
+  return (
+    <Screen>
+      <ScreenHeader title="As others see you" />
+      <View style={styles.audience}>
+        <SegmentedControl
+          label="Show my profile as seen by"
+          options={AUDIENCE_OPTIONS}
+          value={audience}
+          onChange={setAudience}
+        />
+      </View>
+      <QueryContent query={privacyQuery} skeleton={<ProfileSkeleton />}>
+        {(privacy) => <ProfilePreview privacy={privacy} audience={audience} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  audience: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
+  habits: { gap: SPACING.xs, paddingVertical: SPACING.lg },
+});

@@ -1,0 +1,85 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProfileMenu } from '@/components/moderation/profile-menu';
+import { ProfileDetails } from '@/components/profiles/profile-details';
+import { ProfileSkeleton } from '@/components/profiles/profile-skeleton';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { CARD_GAP, MIN_TOUCH_SIZE } from '@/constants/theme';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useCloseScreen } from '@/hooks/app/use-close-screen';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useProfileQuery } from '@/hooks/profiles/use-profile';
+
+type ProfileContentProps = { userId: string; onBlocked: (firstName: string) => void };
+
+function ProfileContent({ userId, onBlocked }: ProfileContentProps) {
+  const query = useProfileQuery(userId);
+  const profile = query.data;
+  const hasBanner = useIsOffline() || query.isError;
+
+  return (
+    <>
+      <View style={!hasBanner && styles.floatingHeader}>
+        <ScreenHeader
+          trailing={
+            profile && (
+              <ProfileMenu profile={profile} onBlocked={() => onBlocked(profile.firstName)} />
+            )
+          }
+        />
+      </View>
+      <QueryContent query={query} skeleton={<ProfileSkeleton />}>
+        {(loadedProfile) => <ProfileDetails profile={loadedProfile} />}
+      </QueryContent>
+    </>
+  );
+}
+
+function BlockedContent({ firstName }: { firstName: string }) {
+  const closeScreen = useCloseScreen();
+  const title = `${firstName} is blocked`;
+  useAnnouncement(title);
+
+  return (
+    <>
+      <ScreenHeader />
+      <ScreenScrollView>
+        <EmptyState
+          icon="shield-checkmark"
+          tone="success"
+          title={title}
+          message="You won’t see each other on Housewarm. To undo this, open Blocked people in Me."
+        >
+          <Button label="Done" onPress={closeScreen} />
+        </EmptyState>
+      </ScreenScrollView>
+    </>
+  );
+}
+
+export function ProfileScreen({ userId }: { userId: string }) {
+  const [blockedName, setBlockedName] = useState<string>();
+  if (useOwnProfile().userId === userId) return <Redirect href="/settings/preview" />;
+
+  return (
+    <Screen>
+      {blockedName ? (
+        <BlockedContent firstName={blockedName} />
+      ) : (
+        <ProfileContent userId={userId} onBlocked={setBlockedName} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the header's height, so the avatar sits between its two buttons.
+  floatingHeader: { zIndex: 1, marginBottom: -(MIN_TOUCH_SIZE + CARD_GAP) },
+});

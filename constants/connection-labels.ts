@@ -1,0 +1,29 @@
+export const CONNECTION_LABELS = {
+  following: {
+    label: 'Following',
+    hint: { icon: 'person-add-outline', label: 'Contact details open when they follow back.' },
+    emptyState: {
+      title: 'You aren’t following anyone yet',
+      message: 'Follow people you’d like to live with, and they’ll be kept here.',
+    },
+  },
+  followers: {
+    label: 'Followers',
+    hint: { icon: 'people-outline', label: 'Follow back to swap contact details.' },
+    emptyState: {
+      title: 'No followers yet',
+      message: 'People can follow you from Discover, or after you meet at an event.',
+    },
+  },
+  mutual: {
+    label: 'Mutual',
+    hint: {
+      icon: 'lock-open-outline',
+      label: 'You follow each other, so contact details are open.',
+    },
+    emptyState: {
+      title: 'No mutual follows yet',
+      message: 'When you and someone follow each other, their contact details show here.',
+    },
+  },
+} as const;

@@ -1,0 +1,15 @@
+/** The words for the values 1 to 5 of each scale. */
+export const SCALE_VALUE_LABELS = {
+  cleanliness: ['Very easygoing', 'Easygoing', 'Fairly tidy', 'Tidy', 'Spotless'],
+  social: ['Needs space', 'Likes space', 'Fairly social', 'Sociable', 'Very sociable'],
+  guests: ['Almost never', 'Rarely', 'Sometimes', 'Often', 'Very often'],
+  noise: ['Very quiet', 'Quiet', 'Some noise', 'Lively', 'Very lively'],
+};
+
+/** Each completes "A bit …" and "Much …" for a value below or above the viewer's. */
+export const SCALE_COMPARATIVES = {
+  cleanliness: { lower: 'less tidy', higher: 'tidier' },
+  social: { lower: 'less social', higher: 'more social' },
+  guests: { lower: 'less often', higher: 'more often' },
+  noise: { lower: 'quieter', higher: 'livelier' },
+};

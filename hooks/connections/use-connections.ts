@@ -1,0 +1,27 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { useApi } from '@/hooks/app/use-session';
+import { queryKeys } from '@/hooks/query-keys';
+import { PAGED_QUERY_OPTIONS } from '@/hooks/query-options';
+import type { RelationshipType } from '@/utils/follow-state';
+
+export function useConnectionsQuery(relationshipType: RelationshipType) {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: queryKeys.connections(relationshipType),
+    queryFn: ({ pageParam }) =>
+      api.get('/follows', { query: { relationshipType, cursor: pageParam } }),
+    ...PAGED_QUERY_OPTIONS,
+  });
+}
+
+/** Returns the latest counts. It loads all three lists, which makes each available offline. */
+export function useConnectionCounts(): Record<RelationshipType, number> | undefined {
+  const queries = [
+    useConnectionsQuery('following'),
+    useConnectionsQuery('followers'),
+    useConnectionsQuery('mutual'),
+  ];
+  const [latestQuery] = queries.sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
+  return latestQuery?.data?.pages.at(-1)?.counts;
+}

@@ -1,0 +1,33 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { usePrivacyQuery } from '@/hooks/account/use-privacy';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useSession } from '@/hooks/app/use-session';
+import { useConnectionsQuery } from '@/hooks/connections/use-connections';
+import { useHasPendingFollows } from '@/hooks/connections/use-follow';
+import { flattenPages, TRANSIENT_QUERY_OPTIONS } from '@/hooks/query-options';
+
+const DISMISSAL_KEY = 'contact-text-invitation-dismissed';
+
+/** mutualFollow is defined while the user should be invited to add their contactText. */
+export function useContactTextInvitation() {
+  const { storage } = useSession();
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+  const hasPendingFollows = useHasPendingFollows();
+  const lacksContactText = usePrivacyQuery().data?.contactText === '';
+  const [latestMutualFollow] = flattenPages(useConnectionsQuery('mutual').data);
+  const { data: isDismissed = true } = useQuery({
+    queryKey: [DISMISSAL_KEY],
+    queryFn: async () => (await storage.getJson<boolean>(DISMISSAL_KEY)) ?? false,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+
+  function dismissInvitation() {
+    queryClient.setQueryData([DISMISSAL_KEY], true);
+    void storage.setJson(DISMISSAL_KEY, true);
+  }
+
+  const isDue = lacksContactText && !isDismissed && !hasPendingFollows && !isOffline;
+  return { mutualFollow: isDue ? latestMutualFollow : undefined, dismissInvitation };
+}

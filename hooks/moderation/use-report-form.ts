@@ -1,0 +1,31 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+
+import { useAdapters } from '@/hooks/app/use-adapters';
+import { useApi } from '@/hooks/app/use-session';
+import { reportFormSchema } from '@/utils/report-form';
+
+export type ReportForm = ReturnType<typeof useReportForm>;
+
+export function useReportForm(targetId: string, onReported: () => void) {
+  const api = useApi();
+  const { playHaptic } = useAdapters();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { quickReason: '', details: '' },
+  });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (reason: string) => api.post('/reports', { body: { targetId, reason } }),
+    onSuccess() {
+      reset();
+      onReported();
+    },
+  });
+
+  const submitReport = handleSubmit(
+    ({ reason }) => mutate(reason),
+    () => playHaptic('error'),
+  );
+  return { control, submitReport, isPending, error };
+}

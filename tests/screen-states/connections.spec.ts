@@ -1,0 +1,67 @@
+import { TEST_EMAILS } from '../../server/dev/test-logins';
+import { expect, test } from '../support/browser/fixtures';
+import { createMutualFollow } from '../support/browser/follows';
+
+test.describe('with sample data', () => {
+  test.use({ hasSampleData: true });
+
+  test('the three Connections segments', async ({ server, openApp, captureScreen }) => {
+    const page = await openApp(await server.signInAs(TEST_EMAILS.seeker), '/connections');
+    await expect(page.getByText('Sofia hasn’t shared contact details yet')).toBeVisible();
+    await captureScreen(page, 'connections-mutual');
+
+    await page.getByRole('radio', { name: /Following/ }).click();
+    await expect(page.getByText('María')).toBeVisible();
+    await captureScreen(page, 'connections-following');
+
+    await page.getByRole('radio', { name: /Followers/ }).click();
+    await expect(page.getByRole('button', { name: 'Follow back Luis' })).toBeVisible();
+    await captureScreen(page, 'connections-followers');
+  });
+
+  test('offline Connections with the longest text', async ({ server, openApp, captureScreen }) => {
+    const viewer = await server.signInAs(TEST_EMAILS.seeker);
+    await createMutualFollow(viewer, await server.signInAs('longest-text@example.com'));
+    const page = await openApp(viewer, '/connections');
+    await expect(page.getByRole('button', { name: /^Copy/ }).first()).toBeVisible();
+    await page.context().setOffline(true);
+    await expect(page.getByText(/Offline – last updated/)).toBeVisible();
+    await captureScreen(page, 'connections-offline');
+  });
+});
+
+test('Connections loading, failed and empty', async ({
+  server,
+  openApp,
+  captureScreen,
+  failRequests,
+  suspendRequests,
+}) => {
+  const page = await openApp(await server.createUser(), null);
+  await suspendRequests(page, '/follows');
+  await page.goto('/connections');
+  await expect(page.getByRole('radio', { name: 'Mutual' })).toBeVisible();
+  await captureScreen(page, 'connections-loading');
+
+  await failRequests(page, '/follows');
+  await page.reload();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen(page, 'connections-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('You aren’t following anyone yet')).toBeVisible();
+  await captureScreen(page, 'connections-empty');
+});
+
+test('contact text invitation and reminder', async ({ server, openApp, captureScreen }) => {
+  const viewer = await server.createUser();
+  await createMutualFollow(viewer, await server.createUser({ firstName: 'Priya' }));
+  const page = await openApp(viewer, '/connections');
+  await expect(page.getByText('You have a mutual follow')).toBeVisible();
+  await captureScreen(page, 'connections-invitation');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('They can’t reach you yet')).toBeVisible();
+  await captureScreen(page, 'connections-no-contact-text');
+});

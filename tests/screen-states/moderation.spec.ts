@@ -1,0 +1,53 @@
+import { expect, test } from '../support/browser/fixtures';
+
+async function openProfileMenu(server, openApp) {
+  const { userId } = await server.createUser({ firstName: 'Theo' });
+  const page = await openApp(await server.createUser(), `/profiles/${userId}`);
+  await page.getByRole('button', { name: 'More options' }).click();
+  return page;
+}
+
+test('report form, its error and its confirmation', async ({ server, openApp, captureScreen }) => {
+  const page = await openProfileMenu(server, openApp);
+  await page.getByRole('button', { name: /^Report/ }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Choose a reason, or tell us what happened.')).toBeVisible();
+  await captureScreen(page, 'report-error');
+
+  await page.getByRole('radio', { name: 'Scam or spam' }).click();
+  await page.getByLabel('What happened?').fill('Asked for a deposit before any viewing.');
+  await captureScreen(page, 'report');
+
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Report sent')).toBeVisible();
+  await captureScreen(page, 'report-sent');
+});
+
+test('profile menu and block', async ({ server, openApp, captureScreen }) => {
+  const page = await openProfileMenu(server, openApp);
+  await captureScreen(page, 'profile-menu');
+
+  await page.getByRole('button', { name: /^Block/ }).click();
+  await captureScreen(page, 'block-confirmation');
+
+  await page.getByRole('button', { name: 'Block Theo' }).click();
+  await expect(page.getByText('Theo is blocked')).toBeVisible();
+  await captureScreen(page, 'block-done');
+});
+
+test('blocked people, listed and empty', async ({ server, openApp, captureScreen }) => {
+  const firstNames = ['Theo', 'Maximiliana-Alexandrina Sophie'];
+  const viewer = await server.createUser();
+  for (const firstName of firstNames) {
+    const { userId } = await server.createUser({ firstName });
+    await viewer.api.post('/blocks', { targetId: userId });
+  }
+  const page = await openApp(viewer, '/settings/blocked');
+  await expect(page.getByText('Theo')).toBeVisible();
+  await captureScreen(page, 'blocked-people');
+
+  for (const firstName of firstNames)
+    await page.getByRole('button', { name: `Unblock ${firstName}` }).click();
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+  await captureScreen(page, 'blocked-people-empty');
+});
