@@ -123,3 +123,16 @@ test.each([
     });
   },
 );
+
+test('forms 29 new pairs and leaves a different attendee unpaired in each of 30 rounds of 59', async () => {
+  const { event } = await setUpLiveEvent({ attendeeCount: 59, roundCount: 30 });
+
+  const rounds = [];
+  for (let roundNumber = 1; roundNumber <= 30; roundNumber++) {
+    rounds.push((await startRound(event, roundNumber).expect(200)).body);
+  }
+
+  const pairKeys = rounds.flatMap(({ pairs }) => pairs.map((pair) => getPairKey(pair.userIds)));
+  expect(new Set(pairKeys).size).toBe(30 * 29);
+  expect(new Set(rounds.flatMap((round) => round.unpairedUserIds)).size).toBe(30);
+});
