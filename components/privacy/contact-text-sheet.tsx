@@ -11,16 +11,10 @@ import { Text } from '@/components/ui/text';
 import { usePrivacyQuery, useUpdatePrivacy } from '@/hooks/account/use-privacy';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
-import { getTextLengthError, normalizeSingleLineText } from '@/server/src/shared/text';
+import { createSingleLineSchema } from '@/utils/form-schemas';
 
 const contactFormSchema = z.object({
-  contactText: z
-    .string()
-    .overwrite(normalizeSingleLineText)
-    .superRefine((text, refinement) => {
-      const message = getTextLengthError(text, TEXT_LENGTHS.contactText);
-      if (message) refinement.addIssue(message);
-    }),
+  contactText: createSingleLineSchema(TEXT_LENGTHS.contactText),
 });
 
 type ContactTextSheetProps = { title?: string; message?: string; onClose: () => void };
