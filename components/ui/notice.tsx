@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import type { IconName } from '@/constants/icons';
-import { MIN_TOUCH_SIZE, RADII, type Tone, TONES } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
 import { getErrorMessage } from '@/services/api/ApiErrors';
@@ -16,12 +16,14 @@ export type NoticeProps = {
   icon: IconName;
   title: string;
   message?: string;
+  /** Puts message at the end of the title's line when both fit. */
+  isInline?: boolean;
   action?: { label: string; onPress: () => void };
   trailing?: ReactNode;
 };
 
 /** An inline banner. Screen readers announce the danger and offline tones. */
-export function Notice({ tone, icon, title, message, action, trailing }: NoticeProps) {
+export function Notice({ tone, icon, title, message, isInline, action, trailing }: NoticeProps) {
   const { colors } = useTheme();
   const { container, content } = TONES[tone];
   const isAlert = tone === 'danger' || tone === 'offline';
@@ -34,8 +36,8 @@ export function Notice({ tone, icon, title, message, action, trailing }: NoticeP
       style={[styles.notice, { backgroundColor: colors[container] }]}
     >
       <Icon name={icon} size={19} color={content} />
-      <Column fills style={styles.texts}>
-        <Text variant="label" color={content}>
+      <Column fills style={[styles.texts, isInline && styles.inlineTexts]}>
+        <Text variant={isInline ? 'headline' : 'label'} color={content}>
           {title}
         </Text>
         {message ? (
@@ -66,4 +68,11 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () =
 const styles = StyleSheet.create({
   notice: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14, borderRadius: RADII.input },
   texts: { paddingVertical: 10 },
+  inlineTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 });
