@@ -4,12 +4,14 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { StartupScreen } from '@/components/app/startup-screen';
+import { NotificationDelivery } from '@/components/notifications/notification-delivery';
 import { DURATIONS_MS } from '@/constants/theme';
 import { useAccountQuery } from '@/hooks/account/use-account';
 import { useOwnProfileQuery } from '@/hooks/account/use-own-profile';
 import { useConnectivityMonitor } from '@/hooks/app/use-connectivity';
 import { useSession } from '@/hooks/app/use-session';
 import { useTheme } from '@/hooks/app/use-theme';
+import { useSignedOutCleanup } from '@/hooks/notifications/use-device-alerts';
 
 // A route that is in none of these lists would be open to everyone.
 const SIGNED_OUT_ROUTES = ['welcome', 'sign-in/email', 'sign-in/code'];
@@ -55,6 +57,7 @@ export function RootNavigator() {
   const isHost = accountQuery.data?.roles.includes('host') === true;
   const profileQuery = useOwnProfileQuery({ enabled: hasProfile });
   useConnectivityMonitor();
+  useSignedOutCleanup();
 
   useEffect(() => {
     if (!isRestoringCache) hideSplashScreen();
@@ -66,19 +69,22 @@ export function RootNavigator() {
 
   // Screens open as cards, because a native iOS modal would cover toasts.
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        ...(isMotionReduced && {
-          animation: 'fade',
-          animationDuration: DURATIONS_MS.reducedMotionFade,
-        }),
-      }}
-    >
-      {renderRoutes(SIGNED_OUT_ROUTES, !isSignedIn)}
-      {renderRoutes(ONBOARDING_ROUTES, isSignedIn && !hasProfile)}
-      {renderRoutes(MEMBER_ROUTES, hasProfile)}
-      {renderRoutes(HOST_ROUTES, hasProfile && isHost)}
-    </Stack>
+    <>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          ...(isMotionReduced && {
+            animation: 'fade',
+            animationDuration: DURATIONS_MS.reducedMotionFade,
+          }),
+        }}
+      >
+        {renderRoutes(SIGNED_OUT_ROUTES, !isSignedIn)}
+        {renderRoutes(ONBOARDING_ROUTES, isSignedIn && !hasProfile)}
+        {renderRoutes(MEMBER_ROUTES, hasProfile)}
+        {renderRoutes(HOST_ROUTES, hasProfile && isHost)}
+      </Stack>
+      {hasProfile && <NotificationDelivery />}
+    </>
   );
 }

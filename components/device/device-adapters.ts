@@ -12,11 +12,14 @@ import { getCurrentLocation } from '@/services/device/DeviceLocation';
 import { pickPhoto } from '@/services/device/DevicePhotoPicker';
 import { shareJsonFile, shareText } from '@/services/device/DeviceSharing';
 import { secureTokenStore } from '@/services/device/SecureTokenStore';
+import { DevicePushGateway } from '@/services/notifications/DevicePushGateway';
 
 export function createDeviceAdapters(): Adapters {
+  const apiUrl = getApiUrl();
   return {
-    apiUrl: getApiUrl(),
+    apiUrl,
     tokenStore: secureTokenStore,
+    pushGateway: new DevicePushGateway({ apiUrl, tokenStore: secureTokenStore }),
     playHaptic,
     getCurrentLocation,
     pickPhoto,

@@ -3,6 +3,7 @@ import type {
   NotificationRecord,
   StreamMessage,
 } from '@/services/api/generated/ApiSchema';
+import type { StoredSession } from '@/services/device/Adapters';
 import { HandlerSet } from '@/services/notifications/HandlerSet';
 import type {
   AlertTarget,
@@ -54,7 +55,7 @@ export class FakePushGateway implements PushGateway {
     return this.openHandlers.addHandler(handler);
   }
 
-  async scheduleReminders(events: EventSummary[]) {
+  async scheduleReminders(_session: StoredSession, events: EventSummary[]) {
     this.reminderEvents = events;
   }
 

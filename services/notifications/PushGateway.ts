@@ -23,7 +23,7 @@ export type PushGateway = {
   /** Reports each tap on an alert, including the tap that launched the app. */
   onOpen(handler: (target: AlertTarget) => void): Unsubscribe;
   /** Replaces the reminders that are scheduled on the phone with one for each of events. */
-  scheduleReminders(events: EventSummary[]): Promise<void>;
+  scheduleReminders(session: StoredSession, events: EventSummary[]): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
   /** Removes the alerts, reminders, badge and background task of the user who signed out. */
   clearUserState(): Promise<void>;
