@@ -3,14 +3,10 @@ import type { WebSocket } from 'ws';
 const MAX_SOCKETS_PER_USER = 5;
 const MAX_BUFFERED_BYTES = 64 * 1024;
 
-/** Disconnects a peer that stopped reading, which bounds the memory of its send buffer. */
-export function enforceSendBufferLimit(socket: WebSocket): void {
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-}
-
 export function sendJson(socket: WebSocket, message: unknown): void {
-  socket.send(JSON.stringify(message));
-  enforceSendBufferLimit(socket);
+  // A peer that stopped reading is disconnected, which bounds the memory of its send buffer.
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+  else socket.send(JSON.stringify(message));
 }
 
 export type Subscriber<Message> = { socket: WebSocket; sendMessage(message: Message): void };

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { AppContext, StreamMessage } from '../features/app-context';
 import { findSession } from '../features/auth/sessions';
-import { enforceSendBufferLimit, sendJson } from '../lib/socket-registry';
+import { sendJson } from '../lib/socket-registry';
 import { SECOND_MS } from '../shared/durations';
 import {
   STREAM_HEARTBEAT_INTERVAL_MS,
@@ -84,8 +84,6 @@ function handleConnection(context: AppContext, socket: WebSocket): void {
   socket.once('message', (message: Buffer) =>
     runSocketCallback(context, socket, () => authenticateSocket(message)),
   );
-  // ws queues a pong for every ping, whether or not the peer reads it.
-  socket.on('ping', () => enforceSendBufferLimit(socket));
   socket.on('error', () => socket.terminate());
   socket.once('close', () => clearTimeout(authenticationTimer));
 }
