@@ -5,9 +5,13 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ToastHost } from '@/components/ui/toast-host';
+import { clearStoredQueries } from '@/services/storage/QueryPersistence';
 
 /** Replaces RootLayout after a render error, so it mounts the providers that it needs. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  // A stored response that caused the error would cause it again on every start.
+  const restartApp = () => void clearStoredQueries().finally(retry);
+
   return (
     <AppearanceProvider>
       <ToastHost>
@@ -17,7 +21,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
               title="Something went wrong"
               message="Sorry about that. Everything you saved is safe."
             >
-              <Button label="Try again" icon="refresh" onPress={() => void retry()} />
+              <Button label="Try again" icon="refresh" onPress={restartApp} />
             </EmptyState>
           </ScreenScrollView>
         </Screen>

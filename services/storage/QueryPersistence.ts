@@ -6,7 +6,7 @@ import type {
 import Constants from 'expo-constants';
 
 import { DAY_MS } from '@/server/src/shared/durations';
-import type { UserStorage } from '@/services/storage/UserStorage';
+import { clearUserEntries, type UserStorage } from '@/services/storage/UserStorage';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -52,6 +52,11 @@ function serializeCache(client: PersistedClient): string {
     queries.push(query);
   }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+/** Keeps drafts, which the server cannot send again. */
+export function clearStoredQueries(): Promise<void> {
+  return clearUserEntries(CACHE_KEY);
 }
 
 export function createPersistOptions(

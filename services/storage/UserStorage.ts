@@ -2,10 +2,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const KEY_PREFIX = 'housewarm/users/';
 
+async function listUserKeys(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+}
+
 /** Removes the stored data of every user. */
 export async function clearUserData(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+  await AsyncStorage.multiRemove(await listUserKeys());
+}
+
+/** Removes every user's entry for key. */
+export async function clearUserEntries(key: string): Promise<void> {
+  const userKeys = await listUserKeys();
+  await AsyncStorage.multiRemove(userKeys.filter((userKey) => userKey.endsWith(`/${key}`)));
 }
 
 /** The caches and drafts of one user. */
