@@ -1,0 +1,45 @@
+import { expect, test } from '../support/browser/fixtures';
+
+test('opens the tabs for a signed-in user', async ({ server, openApp }) => {
+  await server.createUser({ firstName: 'Noah' });
+
+  const page = await openApp(await server.createUser());
+
+  await expect(page.getByRole('tab', { name: 'Discover', selected: true })).toBeVisible();
+  await expect(page.getByText('Noah')).toBeVisible();
+});
+
+test('returns to Welcome and deletes the token after a 401', async ({ server, openApp }) => {
+  await server.createUser({ firstName: 'Noah' });
+  const user = await server.createUser();
+  const page = await openApp(user);
+  await expect(page.getByText('Noah')).toBeVisible();
+
+  // The session is revoked while a request is in flight, so the server responds to it with 401.
+  await page.route(
+    (url) => url.searchParams.has('searchText'),
+    async (route) => {
+      await user.api.delete('/auth/session');
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await page.getByPlaceholder(/^Search/).fill('Noah');
+
+  await expect(page.getByRole('button', { name: 'Sign in with email' })).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(user.token);
+});
+
+test.describe('with sample data', () => {
+  test.use({ hasSampleData: true });
+
+  test('signs in with one tap on a test login', async ({ openApp }) => {
+    const page = await openApp(undefined, '/welcome?test-logins');
+
+    await page.getByRole('button', { name: 'Seeker' }).click();
+
+    await expect(page.getByText('Noah', { exact: true })).toBeVisible();
+  });
+});
