@@ -2,6 +2,7 @@ import { PRIVATE_LABEL, SLEEP_LABELS } from '@/constants/profile-labels';
 import { SCALE_COMPARATIVES, SCALE_VALUE_LABELS } from '@/constants/scale-value-labels';
 import type { CategoryScore, ScoreCategory } from '@/server/src/shared/compatibility-score';
 import type { ProfileFields, VisibleProfileFields } from '@/server/src/shared/profile-fields';
+import { formatNumber } from '@/utils/format-number';
 import { formatBudget, formatMoveInWindow } from '@/utils/format-profile';
 import { describeAgreement } from '@/utils/match-reasons';
 

@@ -19,7 +19,7 @@ export function mapRecords(
   transform: (record: JsonRecord) => JsonRecord | undefined,
 ): unknown {
   if (Array.isArray(value))
-    return value.map((item) => mapRecords(item, transform)).filter((item) => item !== undefined);
+    return value.flatMap((item) => (isRecord(item) ? (mapRecords(item, transform) ?? []) : [item]));
   if (!isRecord(value)) return value;
 
   const record = transform(value);
