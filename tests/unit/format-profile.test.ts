@@ -1,0 +1,24 @@
+import { createProfile } from '@/dev/in-memory-api/sample-records';
+import {
+  formatBudget,
+  formatMoveInMonth,
+  formatMoveInWindow,
+  formatRent,
+} from '@/utils/format-profile';
+
+const HOLDER = createProfile({ role: 'holder', roomRent: 0 });
+
+describe.each([
+  ['formatBudget', formatBudget, '$800–1,200'],
+  ['formatRent', formatRent, '$0'],
+  ['formatMoveInMonth', formatMoveInMonth, 'Feb'],
+  ['formatMoveInWindow', formatMoveInWindow, 'Feb 1 – Mar 15'],
+])('%s', (_, formatFields, expectedText) => {
+  test('formats visible fields', () => {
+    expect(formatFields(HOLDER)).toBe(expectedText);
+  });
+
+  test('returns undefined for hidden fields', () => {
+    expect(formatFields({ firstName: 'Robin', role: 'holder', currency: 'USD' })).toBeUndefined();
+  });
+});

@@ -1,0 +1,27 @@
+import { createOwnProfile } from '@/dev/in-memory-api/sample-records';
+import { describeAgreement, listMatchReasons } from '@/utils/match-reasons';
+
+function listLabels(visibleFields) {
+  const profile = { firstName: 'Robin', role: 'seeker', ...visibleFields };
+  return listMatchReasons(createOwnProfile(), profile).map(({ label }) => label);
+}
+
+test('lists agreements by descending weight', () => {
+  expect(listLabels({ sleep: 'early', cleanliness: 4, smoking: 'no' })).toEqual([
+    'Both tidy',
+    'Both early birds',
+    'Neither smokes',
+  ]);
+});
+
+test('omits partial agreements and hidden categories', () => {
+  expect(listLabels({ sleep: 'normal', cleanliness: 5 })).toEqual([]);
+});
+
+test.each([
+  [2, 'Both like it quiet'],
+  [3, 'Agree on noise'],
+  [4, 'Both like it lively'],
+])('describes a shared noise value of %i as "%s"', (noise, expectedText) => {
+  expect(describeAgreement('noise', createOwnProfile({ noise }))).toBe(expectedText);
+});
