@@ -1,27 +1,34 @@
-import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/account/use-account';
 import { useApi } from '@/hooks/app/use-session';
+import { cacheSavedEvent, findCachedEvent, updateCachedEvent } from '@/hooks/events/event-cache';
 import { queryKeys } from '@/hooks/query-keys';
+import { isResourceUnavailable } from '@/services/api/ApiErrors';
 import type { Event, EventChanges } from '@/services/api/generated/ApiSchema';
 
+/** Starts from the copy in any cached list, so the event opens at once and offline. */
 export function useEventQuery(eventId: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
+
   return useQuery({
     queryKey: queryKeys.event(eventId),
-    queryFn: () => api.get('/events/{id}', { path: { id: eventId } }),
+    queryFn: () =>
+      api.get('/events/{id}', { path: { id: eventId } }).catch((error: unknown) => {
+        if (isResourceUnavailable(error)) updateCachedEvent(queryClient, eventId, () => undefined);
+        throw error;
+      }),
+    initialData: () => findCachedEvent(queryClient, eventId)?.record,
+    initialDataUpdatedAt: () => findCachedEvent(queryClient, eventId)?.updatedAt,
+    refetchOnMount: 'always',
   });
-}
-
-/** Caches the event that a write returned, and refetches the lists that hold it. */
-export function cacheSavedEvent(queryClient: QueryClient, event: Event): void {
-  queryClient.setQueryData(queryKeys.event(event.id), event);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.events });
 }
 
 export function useUpdateEvent(eventId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
+
   return useMutation({
     mutationFn: (changes: EventChanges) =>
       api.patch('/events/{id}', { path: { id: eventId }, body: changes }),

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { EditorSkeleton } from '@/components/event-editor/editor-skeleton';
+import { EventForm } from '@/components/event-editor/event-form';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useCloseScreen } from '@/hooks/app/use-close-screen';
+import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
+import type { Event } from '@/services/api/generated/ApiSchema';
+import { STATUS_BADGES } from '@/utils/event-badges';
+import { toFormValues } from '@/utils/event-form-values';
+import { isEventOver } from '@/utils/event-state';
+
+function SavedEventForm({ event }: { event: Event }) {
+  const closeScreen = useCloseScreen();
+  const isHost = useIsEventHost(event);
+  // An event that ends during editing keeps its form, and the server explains the refusal.
+  const [wasOver] = useState(isEventOver(event));
+
+  if (isHost && !wasOver)
+    return <EventForm event={event} initialValues={toFormValues(event)} onFinished={closeScreen} />;
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="lock-closed"
+        title="You can’t edit this event"
+        message={isHost ? 'It has ended or was cancelled.' : 'Only its host can change it.'}
+      >
+        <Button label="Go back" onPress={closeScreen} />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}
+
+export function EditEventScreen({ eventId }: { eventId: string }) {
+  const query = useEventQuery(eventId);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Edit event"
+        closeKind="close"
+        trailing={
+          query.data && <Badge {...STATUS_BADGES[query.data.status]} background="surface" />
+        }
+      />
+      <QueryContent query={query} skeleton={<EditorSkeleton />}>
+        {(event) => <SavedEventForm key={event.id} event={event} />}
+      </QueryContent>
+    </Screen>
+  );
+}

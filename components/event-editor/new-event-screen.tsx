@@ -1,0 +1,56 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { EditorSkeleton } from '@/components/event-editor/editor-skeleton';
+import { EventForm } from '@/components/event-editor/event-form';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useEventQuery } from '@/hooks/events/use-event';
+import type { Event } from '@/services/api/generated/ApiSchema';
+import { copyToFormValues, createEmptyFormValues } from '@/utils/event-form-values';
+
+type CopiedEventFormProps = { sourceEventId: string; onFinished: (event: Event) => void };
+
+function CopiedEventForm({ sourceEventId, onFinished }: CopiedEventFormProps) {
+  const query = useEventQuery(sourceEventId);
+  const [openedAt] = useState(Date.now);
+
+  return (
+    <QueryContent query={query} skeleton={<EditorSkeleton />}>
+      {(sourceEvent) => (
+        <EventForm
+          initialValues={copyToFormValues(sourceEvent, openedAt)}
+          onFinished={onFinished}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+/** With sourceEventId, the form starts as a copy of that event. */
+export function NewEventScreen({ sourceEventId }: { sourceEventId?: string }) {
+  const router = useRouter();
+  const { searchArea } = useOwnProfile();
+  const { timeZone } = useClockSettings();
+
+  function openEvent(event: Event) {
+    router.replace(`/events/${event.id}`);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="New event" closeKind="close" />
+      {sourceEventId ? (
+        <CopiedEventForm sourceEventId={sourceEventId} onFinished={openEvent} />
+      ) : (
+        <EventForm
+          initialValues={createEmptyFormValues(searchArea, timeZone)}
+          onFinished={openEvent}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useController, useWatch } from 'react-hook-form';
+
+import { LockedValue } from '@/components/event-editor/locked-value';
+import { Field, FieldPair } from '@/components/ui/field';
+import { Column } from '@/components/ui/layout';
+import { DateField } from '@/components/ui/picker-field';
+import { Text } from '@/components/ui/text';
+import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useCurrentTime } from '@/hooks/app/use-current-time';
+import type { EventFormControl } from '@/hooks/events/use-event-form';
+import { MINUTE_MS } from '@/server/src/shared/durations';
+import { formatFormDateTime, suggestEnd, suggestStart } from '@/utils/event-form-values';
+import { formatZoneCity, toZonedDate } from '@/utils/zoned-time';
+
+type ScheduleFieldsProps = { control: EventFormControl; hasStarted: boolean };
+
+export function ScheduleFields({ control, hasStarted }: ScheduleFieldsProps) {
+  const clock = useClockSettings();
+  const now = useCurrentTime(MINUTE_MS);
+  const { timeZone } = useWatch({ control, name: 'pin' });
+  const start = useController({ control, name: 'startsAt' });
+  const end = useController({ control, name: 'endsAt' });
+  const schedule = { startsAt: start.field.value, endsAt: end.field.value };
+  const pickerStart = schedule.startsAt || suggestStart(now, timeZone);
+  const pickerProps = { mode: 'datetime', minimumDate: toZonedDate(now, timeZone) } as const;
+
+  function moveSchedule(startsAt: string) {
+    start.field.onChange(startsAt);
+    end.field.onChange(suggestEnd(schedule, startsAt));
+  }
+
+  return (
+    <Column gap="sm">
+      <FieldPair>
+        {hasStarted && !start.fieldState.isDirty ? (
+          <Field label="Started" error={start.fieldState.error?.message}>
+            <LockedValue value={formatFormDateTime(schedule.startsAt, clock)} />
+          </Field>
+        ) : (
+          <DateField
+            {...pickerProps}
+            label="Starts"
+            value={pickerStart}
+            valueText={formatFormDateTime(schedule.startsAt, clock)}
+            error={start.fieldState.error?.message}
+            onChange={moveSchedule}
+          />
+        )}
+        <DateField
+          {...pickerProps}
+          label="Ends"
+          value={schedule.endsAt || suggestEnd(schedule, pickerStart)}
+          valueText={formatFormDateTime(schedule.endsAt, clock)}
+          error={end.fieldState.error?.message}
+          onChange={end.field.onChange}
+        />
+      </FieldPair>
+      {timeZone !== clock.timeZone && (
+        <Text variant="footnote" color="textSecondary">
+          Times are local to the venue ({formatZoneCity(timeZone)} time).
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,94 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CapacityCard } from '@/components/events/capacity-card';
+import { CoverHeading, CoverLayout } from '@/components/events/cover-layout';
+import { EventActionList, EventFooter } from '@/components/events/event-controls';
+import { CancelRsvpDialog, DeleteDraftDialog } from '@/components/events/event-dialogs';
+import { EventFacts } from '@/components/events/event-facts';
+import { EventDetailSkeleton } from '@/components/events/event-skeletons';
+import { VenueMap } from '@/components/events/venue-map';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column } from '@/components/ui/layout';
+import { QueryBanner, QueryFailure } from '@/components/ui/query-content';
+import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
+import { SCREEN_INSET } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
+import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
+import { useEventActions } from '@/hooks/events/use-event-actions';
+import { SECOND_MS } from '@/server/src/shared/durations';
+import type { Event } from '@/services/api/generated/ApiSchema';
+import { describeParticipation } from '@/utils/event-participation';
+import { getCurrentEvent, isEventActive, isEventOver } from '@/utils/event-state';
+import { formatEventRounds } from '@/utils/format-event';
+
+const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
+
+type EventDetailProps = { query: ReturnType<typeof useEventQuery>; fetchedEvent: Event };
+
+function EventDetail({ query, fetchedEvent }: EventDetailProps) {
+  const now = useCurrentTime(CLOCK_INTERVAL_MS);
+  const event = getCurrentEvent(fetchedEvent, now);
+  const participation = describeParticipation(event, useIsEventHost(event), now);
+  const actions = useEventActions(event);
+  const { refetch } = query;
+
+  useEffect(() => {
+    if (event.status !== fetchedEvent.status) void refetch({ cancelRefetch: false });
+  }, [event.status, fetchedEvent.status, refetch]);
+
+  return (
+    <CoverLayout
+      eventId={event.id}
+      isScrollable
+      headerTrailing={
+        isEventActive(event) && (
+          <IconButton {...EVENT_ACTION_LABELS.share} onPress={actions.handlers.share} />
+        )
+      }
+      footer={<EventFooter participation={participation} actions={actions} />}
+    >
+      <QueryBanner query={query} />
+      <Column gap="lg" style={styles.content}>
+        <CoverHeading
+          overline={formatEventRounds(event)}
+          title={event.title}
+          description={event.description}
+        />
+        <EventFacts event={event} />
+        {!isEventOver(event) && <CapacityCard event={event} />}
+        <EventActionList participation={participation} actions={actions} />
+        <Card style={styles.map}>
+          <VenueMap center={event} />
+        </Card>
+      </Column>
+      {actions.openDialog === 'cancelRsvp' && (
+        <CancelRsvpDialog event={event} onClose={actions.closeDialog} />
+      )}
+      {actions.openDialog === 'deleteDraft' && (
+        <DeleteDraftDialog event={event} onClose={actions.closeDialog} />
+      )}
+    </CoverLayout>
+  );
+}
+
+export function EventDetailScreen({ eventId }: { eventId: string }) {
+  const query = useEventQuery(eventId);
+  const hasFailed = useIsOffline() || query.error !== null;
+  useRefetchOnFocus(query);
+
+  if (query.data) return <EventDetail key={eventId} query={query} fetchedEvent={query.data} />;
+  return (
+    <CoverLayout eventId={eventId} isScrollable={!hasFailed}>
+      {hasFailed ? <QueryFailure query={query} /> : <EventDetailSkeleton />}
+    </CoverLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_INSET, paddingBottom: SCREEN_INSET },
+  map: { height: 160, overflow: 'hidden' },
+});

@@ -1,0 +1,76 @@
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
+import { useCloseScreen } from '@/hooks/app/use-close-screen';
+import { useDeleteDraft } from '@/hooks/events/use-event-lifecycle';
+import { useCancelRsvp } from '@/hooks/events/use-rsvp';
+import type { Event } from '@/services/api/generated/ApiSchema';
+import { isWaitlisted } from '@/utils/event-state';
+
+const CANCELLATION_TEXTS = {
+  cancelRsvp: {
+    icon: 'ticket',
+    title: 'Cancel your RSVP?',
+    message:
+      'Your seat goes to someone else. You can RSVP again, but the event may be full by then.',
+    confirmLabel: 'Give up my seat',
+    cancelLabel: 'Keep my seat',
+  },
+  leaveWaitlist: {
+    icon: 'hourglass',
+    title: 'Leave the waitlist?',
+    message: 'If you join again, you start at the end of the line.',
+    confirmLabel: 'Give up my place',
+    cancelLabel: 'Keep my place',
+  },
+} as const;
+
+type EventDialogProps = { event: Event; onClose: () => void };
+
+export function CancelRsvpDialog({ event, onClose }: EventDialogProps) {
+  const { mutate, isPending, error } = useCancelRsvp(event.id);
+  const action = isWaitlisted(event) ? 'leaveWaitlist' : 'cancelRsvp';
+  const { confirmLabel, ...texts } = CANCELLATION_TEXTS[action];
+
+  return (
+    <ConfirmDialog
+      {...texts}
+      confirmButton={{
+        ...EVENT_ACTION_LABELS[action],
+        label: confirmLabel,
+        variant: 'danger',
+        isLoading: isPending,
+        onPress: () => mutate(undefined, { onSuccess: onClose }),
+      }}
+      error={error}
+      onCancel={onClose}
+    />
+  );
+}
+
+export function DeleteDraftDialog({ event, onClose }: EventDialogProps) {
+  const closeScreen = useCloseScreen();
+  const { mutate, isPending, error } = useDeleteDraft(event.id);
+
+  function closeDraft() {
+    onClose();
+    closeScreen();
+  }
+
+  return (
+    <ConfirmDialog
+      icon="trash"
+      title="Delete this draft?"
+      message="Nobody else has seen it. This can’t be undone."
+      confirmButton={{
+        label: 'Delete',
+        variant: 'danger',
+        offlineAction: EVENT_ACTION_LABELS.deleteDraft.offlineAction,
+        isLoading: isPending,
+        onPress: () => mutate(undefined, { onSuccess: closeDraft }),
+      }}
+      cancelLabel="Keep draft"
+      error={error}
+      onCancel={onClose}
+    />
+  );
+}

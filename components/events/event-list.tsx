@@ -1,0 +1,46 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { EventRow } from '@/components/events/event-row';
+import { EventListSkeleton } from '@/components/events/event-skeletons';
+import { FeaturedEventCard } from '@/components/events/featured-event-card';
+import { Column } from '@/components/ui/layout';
+import { PagedList } from '@/components/ui/paged-list';
+import { SectionTitle } from '@/components/ui/section-title';
+import type { Event } from '@/services/api/generated/ApiSchema';
+import type { EventListItem } from '@/utils/event-sections';
+import { isEventActive } from '@/utils/event-state';
+
+type EventListProps = {
+  query: UseInfiniteQueryResult;
+  items: EventListItem<Event>[];
+  /** The first event that is not cancelled gets the large card. */
+  hasFeaturedCard?: boolean;
+  emptyState: ReactElement;
+};
+
+export function EventList({ query, items, hasFeaturedCard = false, emptyState }: EventListProps) {
+  const featuredItem = hasFeaturedCard
+    ? items.find(({ event }) => isEventActive(event))
+    : undefined;
+
+  return (
+    <PagedList
+      query={query}
+      items={items}
+      getKey={({ event }) => event.id}
+      renderItem={({ item }) => (
+        <Column gap="lg">
+          {item.sectionTitle ? <SectionTitle>{item.sectionTitle}</SectionTitle> : null}
+          {item === featuredItem ? (
+            <FeaturedEventCard event={item.event} />
+          ) : (
+            <EventRow event={item.event} />
+          )}
+        </Column>
+      )}
+      skeleton={<EventListSkeleton hasFeaturedCard={hasFeaturedCard} />}
+      emptyState={emptyState}
+    />
+  );
+}

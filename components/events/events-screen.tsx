@@ -1,0 +1,119 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SearchAreaButton } from '@/components/app/search-area-button';
+import { EventList } from '@/components/events/event-list';
+import { NotificationBell } from '@/components/notifications/notification-bell';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Column, Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { TabHeader } from '@/components/ui/screen-header';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SCREEN_INSET, SPACING } from '@/constants/theme';
+import { useAccount } from '@/hooks/account/use-account';
+import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useNearbyEventsQuery } from '@/hooks/events/use-nearby-events';
+import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
+import { flattenPages } from '@/hooks/query-options';
+import { MINUTE_MS } from '@/server/src/shared/durations';
+import { groupNearbyEvents, groupOwnEvents } from '@/utils/event-sections';
+
+const LIST_OPTIONS = [
+  { value: 'nearby', label: 'Nearby' },
+  { value: 'own', label: 'My events' },
+] as const;
+
+function NearbyEventList() {
+  const router = useRouter();
+  const query = useNearbyEventsQuery();
+  const now = useCurrentTime(MINUTE_MS);
+
+  return (
+    <EventList
+      query={query}
+      items={groupNearbyEvents(flattenPages(query.data), now)}
+      hasFeaturedCard
+      emptyState={
+        <EmptyState
+          title="No events nearby yet"
+          message="New ones show up here as hosts publish them. A wider radius may find one now."
+        >
+          <Button
+            label="Widen radius"
+            icon="resize"
+            onPress={() => router.navigate('/settings/location')}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+function OwnEventList({ onBrowse }: { onBrowse: () => void }) {
+  const account = useAccount();
+  const query = useOwnEventsQuery();
+  const now = useCurrentTime(MINUTE_MS);
+
+  return (
+    <EventList
+      query={query}
+      items={groupOwnEvents(flattenPages(query.data), account.id, now)}
+      emptyState={
+        <EmptyState
+          icon="ticket"
+          tone="event"
+          title="Nothing planned yet"
+          message="Your events stay here, before and after the evening."
+        >
+          <Button label="See nearby events" onPress={onBrowse} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+export function EventsScreen() {
+  const router = useRouter();
+  const isHost = useAccount().roles.includes('host');
+  const [listName, setListName] = useState<'nearby' | 'own'>('nearby');
+
+  return (
+    <Screen>
+      <TabHeader title="Events">
+        <SearchAreaButton />
+        <NotificationBell />
+      </TabHeader>
+      <Row gap="md" style={styles.controls}>
+        <Column fills>
+          <SegmentedControl
+            label="Events to show"
+            options={LIST_OPTIONS}
+            value={listName}
+            onChange={setListName}
+          />
+        </Column>
+        {isHost && (
+          <Button
+            label="New"
+            aria-label="New event"
+            icon="add"
+            isCompact
+            offlineAction="create an event"
+            onPress={() => router.navigate('/events/new')}
+          />
+        )}
+      </Row>
+      {listName === 'nearby' ? (
+        <NearbyEventList />
+      ) : (
+        <OwnEventList onBrowse={() => setListName('nearby')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SCREEN_INSET, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,205 @@
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/theme';
+
+type ActionLabel = { label: string; icon?: IconName; offlineAction?: string };
+
+export const EVENT_ACTION_LABELS = {
+  rsvp: { label: 'RSVP', icon: 'ticket', offlineAction: 'RSVP' },
+  joinWaitlist: { label: 'Join waitlist', icon: 'hourglass', offlineAction: 'join the waitlist' },
+  takeSeat: { label: 'Take the seat', icon: 'ticket', offlineAction: 'take the seat' },
+  cancelRsvp: { label: 'Cancel RSVP', offlineAction: 'cancel your RSVP' },
+  leaveWaitlist: { label: 'Leave waitlist', offlineAction: 'leave the waitlist' },
+  addToCalendar: { label: 'Add to calendar', icon: 'calendar' },
+  share: { label: 'Share', icon: 'share-outline' },
+  browseEvents: { label: 'Find another event' },
+  openLiveRound: { label: 'Open live round', icon: 'radio' },
+  openMetProfiles: { label: 'People I met', icon: 'people' },
+  edit: { label: 'Edit', icon: 'create-outline', offlineAction: 'edit this event' },
+  publish: { label: 'Publish', icon: 'paper-plane', offlineAction: 'publish' },
+  deleteDraft: { label: 'Delete draft', icon: 'trash', offlineAction: 'delete this draft' },
+  openAttendeeList: { label: 'Guest list', icon: 'people' },
+  openCheckIn: { label: 'Check-in', icon: 'checkmark-done' },
+  correctAttendance: { label: 'Correct attendance', icon: 'checkmark-done' },
+  openRounds: { label: 'Rounds', icon: 'timer' },
+  openSummary: { label: 'Summary', icon: 'stats-chart' },
+  hostAgain: { label: 'Host again', icon: 'repeat', offlineAction: 'create an event' },
+} as const satisfies Record<string, ActionLabel>;
+
+export type EventAction = keyof typeof EVENT_ACTION_LABELS;
+
+export type ParticipationLabel = {
+  tone: Tone;
+  icon: IconName;
+  /** "{position}" is replaced with waitlistPos. */
+  title: string;
+  message: string;
+  primaryAction?: EventAction;
+  secondaryAction?: EventAction;
+  /** Listed under the event's details. */
+  otherActions?: readonly EventAction[];
+};
+
+const GOING = { tone: 'success', icon: 'checkmark-circle', title: 'You’re going' } as const;
+const WAITLISTED = {
+  tone: 'accent',
+  icon: 'hourglass',
+  title: 'You’re #{position} on the waitlist',
+} as const;
+const ENDED = { tone: 'neutral', icon: 'moon', title: 'This event has ended' } as const;
+const CANCELLED = {
+  tone: 'danger',
+  icon: 'close-circle',
+  title: 'This event was cancelled',
+} as const;
+const HOSTING = { tone: 'event', icon: 'star', title: 'You’re hosting' } as const;
+const HOSTED = {
+  ...ENDED,
+  message: 'Thanks for hosting',
+  primaryAction: 'hostAgain',
+  secondaryAction: 'openSummary',
+} as const;
+
+/** What Event Detail says and offers for each combination of event status, RSVP state and role. */
+export const PARTICIPATION_LABELS = {
+  open: {
+    tone: 'event',
+    icon: 'information-circle',
+    title: 'No RSVP yet',
+    message: 'You can cancel until it starts',
+    primaryAction: 'rsvp',
+  },
+  full: {
+    tone: 'accent',
+    icon: 'hourglass',
+    title: 'This event is full',
+    message: 'Seats can still free up',
+    primaryAction: 'joinWaitlist',
+  },
+  closed: {
+    tone: 'neutral',
+    icon: 'radio',
+    title: 'Happening now',
+    message: 'RSVPs have closed',
+    secondaryAction: 'browseEvents',
+  },
+  confirmed: {
+    ...GOING,
+    message: 'You can cancel until it starts',
+    primaryAction: 'addToCalendar',
+    secondaryAction: 'cancelRsvp',
+  },
+  confirmedAtCheckIn: {
+    ...GOING,
+    message: 'Check in with the host',
+    primaryAction: 'openLiveRound',
+    secondaryAction: 'cancelRsvp',
+  },
+  confirmedWhileLive: {
+    ...GOING,
+    title: 'It has started',
+    message: 'Check in with the host',
+    primaryAction: 'openLiveRound',
+  },
+  checkedIn: {
+    ...GOING,
+    title: 'You’re checked in',
+    message: 'Enjoy the evening',
+    primaryAction: 'openLiveRound',
+  },
+  departed: {
+    tone: 'neutral',
+    icon: 'exit',
+    title: 'You’ve left',
+    message: 'The host can check you back in',
+    primaryAction: 'openLiveRound',
+  },
+  waitlisted: {
+    ...WAITLISTED,
+    message: 'We’ll tell you if you get a seat',
+    secondaryAction: 'leaveWaitlist',
+  },
+  waitlistedPastCutoff: {
+    ...WAITLISTED,
+    message: 'A free seat now goes to whoever takes it first',
+    secondaryAction: 'leaveWaitlist',
+  },
+  waitlistedWithCapacity: {
+    tone: 'event',
+    icon: 'sparkles',
+    title: 'A seat is free',
+    message: 'First to take it gets it',
+    primaryAction: 'takeSeat',
+    secondaryAction: 'leaveWaitlist',
+  },
+  waitlistedWhileLive: {
+    ...WAITLISTED,
+    message: 'It has started, so only the host can let you in',
+    secondaryAction: 'browseEvents',
+  },
+  attended: {
+    ...GOING,
+    title: 'You were there',
+    message: 'Follow the people you liked',
+    primaryAction: 'openMetProfiles',
+  },
+  noShow: { ...ENDED, message: 'You weren’t checked in', secondaryAction: 'browseEvents' },
+  ended: { ...ENDED, message: 'Catch the next one', secondaryAction: 'browseEvents' },
+  cancelled: {
+    ...CANCELLED,
+    message: 'Everyone with an RSVP has been told',
+    secondaryAction: 'browseEvents',
+  },
+  cancelledAfterCheckIn: {
+    ...CANCELLED,
+    message: 'You can still follow the people you met',
+    primaryAction: 'openMetProfiles',
+  },
+  formerHostDraft: {
+    tone: 'neutral',
+    icon: 'create',
+    title: 'Draft',
+    message: 'Only hosts can publish',
+    secondaryAction: 'browseEvents',
+  },
+  hostDraft: {
+    tone: 'neutral',
+    icon: 'create',
+    title: 'Draft',
+    message: 'Publishing tells people nearby',
+    primaryAction: 'publish',
+    secondaryAction: 'edit',
+    otherActions: ['deleteDraft'],
+  },
+  hostPublished: {
+    ...HOSTING,
+    message: 'Open for RSVPs',
+    primaryAction: 'openAttendeeList',
+    secondaryAction: 'edit',
+    otherActions: ['addToCalendar', 'hostAgain'],
+  },
+  hostAtCheckIn: {
+    ...HOSTING,
+    message: 'Check-in is open',
+    primaryAction: 'openCheckIn',
+    secondaryAction: 'edit',
+    otherActions: ['openRounds'],
+  },
+  hostLive: {
+    ...HOSTING,
+    tone: 'success',
+    icon: 'radio',
+    message: 'Happening now',
+    primaryAction: 'openRounds',
+    secondaryAction: 'openCheckIn',
+    otherActions: ['edit'],
+  },
+  hostRecentlyEnded: { ...HOSTED, otherActions: ['openMetProfiles', 'correctAttendance'] },
+  hostEnded: { ...HOSTED, otherActions: ['openMetProfiles'] },
+  hostCancelled: {
+    ...CANCELLED,
+    message: 'Everyone with an RSVP has been told',
+    primaryAction: 'hostAgain',
+  },
+} as const satisfies Record<string, ParticipationLabel>;
+
+export type Participation = keyof typeof PARTICIPATION_LABELS;

@@ -1,0 +1,43 @@
+import { createURL } from 'expo-linking';
+
+import { useAdapters } from '@/hooks/app/use-adapters';
+import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
+import type { CalendarEntry } from '@/services/device/Adapters';
+import type { Event } from '@/services/api/generated/ApiSchema';
+import { formatShareText, formatVenue } from '@/utils/format-event';
+
+function getEventUrl(event: Event): string {
+  return createURL(`events/${event.id}`);
+}
+
+function createCalendarEntry(event: Event): CalendarEntry {
+  return {
+    title: event.title,
+    location: formatVenue(event),
+    notes: `${event.description}\n\n${getEventUrl(event)}`.trim(),
+    startDate: new Date(event.startsAt),
+    endDate: new Date(event.endsAt),
+    timeZone: event.timeZone,
+  };
+}
+
+/** Hands event to the system's calendar sheet or share sheet. */
+export function useEventExport(event: Event) {
+  const { addCalendarEntry, shareText } = useAdapters();
+  const clock = useClockSettings();
+  const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast();
+
+  function addToCalendar() {
+    addCalendarEntry(createCalendarEntry(event)).catch(() =>
+      showToast('We couldn’t open your calendar.', 'alert-circle'),
+    );
+  }
+
+  function shareEvent() {
+    shareText(formatShareText(event, clock, getEventUrl(event))).catch(showErrorToast);
+  }
+
+  return { addToCalendar, shareEvent };
+}

@@ -1,0 +1,48 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useAdapters } from '@/hooks/app/use-adapters';
+import { useApi } from '@/hooks/app/use-session';
+import { useShowToast } from '@/hooks/app/use-show-toast';
+import { cacheSavedEvent } from '@/hooks/events/event-cache';
+import { queryKeys } from '@/hooks/query-keys';
+
+export function usePublishEvent() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { playHaptic } = useAdapters();
+  const showToast = useShowToast();
+
+  return useMutation({
+    mutationFn: (eventId: string) => api.post('/events/{id}/publish', { path: { id: eventId } }),
+    onSuccess(event) {
+      cacheSavedEvent(queryClient, event);
+      playHaptic('success');
+      showToast('Published. We’re telling people nearby.');
+    },
+  });
+}
+
+export function useCancelEvent(eventId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: () => api.post('/events/{id}/cancel', { path: { id: eventId } }),
+    onSuccess: (event) => cacheSavedEvent(queryClient, event),
+  });
+}
+
+export function useDeleteDraft(eventId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+
+  return useMutation({
+    mutationFn: () => api.delete('/events/{id}', { path: { id: eventId } }),
+    // Refetching the draft itself would show a 404 while its screen closes.
+    async onSuccess() {
+      await queryClient.invalidateQueries({ queryKey: queryKeys.ownEvents });
+      showToast('Draft deleted', 'trash');
+    },
+  });
+}

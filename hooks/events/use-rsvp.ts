@@ -1,0 +1,61 @@
+import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useAdapters } from '@/hooks/app/use-adapters';
+import { useApi } from '@/hooks/app/use-session';
+import { useShowToast } from '@/hooks/app/use-show-toast';
+import { invalidateEvents, updateCachedEvent } from '@/hooks/events/event-cache';
+import { useRequestPushPermission } from '@/hooks/notifications/use-push-permission';
+import { queryKeys } from '@/hooks/query-keys';
+import type { Event, Rsvp } from '@/services/api/generated/ApiSchema';
+import { applyRsvpChange, getRemainingCapacity } from '@/utils/event-state';
+
+function cacheRsvp(queryClient: QueryClient, eventId: string, rsvp: Rsvp): void {
+  updateCachedEvent(queryClient, eventId, (event) => applyRsvpChange(event, rsvp, Date.now()));
+  // A mutual follow's sharedEvent depends on the user's own RSVPs.
+  void queryClient.invalidateQueries({ queryKey: queryKeys.profiles });
+}
+
+/** Takes a seat, or joins the waitlist if none is free by the time the request arrives. */
+export function useCreateRsvp(event: Event) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { playHaptic } = useAdapters();
+  const showToast = useShowToast();
+  const requestPushPermission = useRequestPushPermission();
+
+  const { mutate, reset, variables, error, isPending } = useMutation({
+    mutationFn: ({ id }: Event) => api.post('/events/{id}/rsvp', { path: { id } }),
+    onSuccess(rsvp, eventAtRequest) {
+      const isUnexpectedlyWaitlisted =
+        rsvp.state === 'waitlisted' && getRemainingCapacity(eventAtRequest) > 0;
+      cacheRsvp(queryClient, eventAtRequest.id, rsvp);
+      playHaptic(isUnexpectedlyWaitlisted ? 'warning' : 'success');
+      if (isUnexpectedlyWaitlisted)
+        showToast('The last seat just went. You’re on the waitlist.', 'hourglass');
+      requestPushPermission();
+    },
+    // A refusal means that the cached event is out of date, so it is refetched too.
+    onSettled: () => invalidateEvents(queryClient),
+  });
+
+  // A response can be lost after its write succeeded. The refetched event then shows the outcome.
+  const isRsvpUnchanged = variables?.rsvp?.state === event.rsvp?.state;
+
+  return {
+    createRsvp: () => mutate(event),
+    isPending,
+    error: isRsvpUnchanged ? error : null,
+    clearError: reset,
+  };
+}
+
+export function useCancelRsvp(eventId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: () => api.delete('/events/{id}/rsvp', { path: { id: eventId } }),
+    onSuccess: (rsvp) => cacheRsvp(queryClient, eventId, rsvp),
+    onSettled: () => invalidateEvents(queryClient),
+  });
+}

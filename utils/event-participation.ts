@@ -1,0 +1,69 @@
+import {
+  type Participation,
+  PARTICIPATION_LABELS,
+  type ParticipationLabel,
+} from '@/constants/event-labels';
+import { type EventStatus, isCheckInOpen } from '@/server/src/shared/event-status';
+import { isPastPromotionCutoff } from '@/server/src/shared/rsvp-transitions';
+import {
+  type EventState,
+  getRemainingCapacity,
+  getSchedule,
+  hasAttended,
+  hasSeat,
+  isWaitlisted,
+} from '@/utils/event-state';
+
+function getHostParticipation(event: EventState, now: number): Participation {
+  const canCheckIn = isCheckInOpen(getSchedule(event), now);
+  const participations: Record<EventStatus, Participation> = {
+    draft: 'hostDraft',
+    published: canCheckIn ? 'hostAtCheckIn' : 'hostPublished',
+    live: 'hostLive',
+    ended: canCheckIn ? 'hostRecentlyEnded' : 'hostEnded',
+    cancelled: 'hostCancelled',
+  };
+  return participations[event.status];
+}
+
+function getPublishedParticipation(event: EventState, now: number): Participation {
+  const schedule = getSchedule(event);
+  const hasCapacity = getRemainingCapacity(event) > 0;
+  if (hasSeat(event)) return isCheckInOpen(schedule, now) ? 'confirmedAtCheckIn' : 'confirmed';
+  if (!isWaitlisted(event)) return hasCapacity ? 'open' : 'full';
+  // Before the cutoff the server fills each free seat at once, so this state implies the cutoff.
+  if (hasCapacity) return 'waitlistedWithCapacity';
+  return isPastPromotionCutoff(schedule.startsAt, now) ? 'waitlistedPastCutoff' : 'waitlisted';
+}
+
+function getLiveParticipation(event: EventState): Participation {
+  if (hasSeat(event)) return 'confirmedWhileLive';
+  return isWaitlisted(event) ? 'waitlistedWhileLive' : 'closed';
+}
+
+function getEndedParticipation(event: EventState): Participation {
+  if (hasAttended(event)) return 'attended';
+  return hasSeat(event) || event.rsvp?.state === 'noShow' ? 'noShow' : 'ended';
+}
+
+function getParticipation(event: EventState, isHost: boolean, now: number): Participation {
+  const rsvpState = event.rsvp?.state;
+  if (isHost) return getHostParticipation(event, now);
+  if (event.status === 'draft') return 'formerHostDraft';
+  if (event.status === 'cancelled')
+    return hasAttended(event) ? 'cancelledAfterCheckIn' : 'cancelled';
+  if (event.status === 'ended') return getEndedParticipation(event);
+  if (rsvpState === 'checkedIn' || rsvpState === 'departed') return rsvpState;
+  return event.status === 'live'
+    ? getLiveParticipation(event)
+    : getPublishedParticipation(event, now);
+}
+
+export function describeParticipation(
+  event: EventState,
+  isHost: boolean,
+  now: number,
+): ParticipationLabel {
+  const label = PARTICIPATION_LABELS[getParticipation(event, isHost, now)];
+  return { ...label, title: label.title.replace('{position}', String(event.rsvp?.waitlistPos)) };
+}
