@@ -10,6 +10,7 @@ export const queryKeys = {
   rankedProfiles: (filters: object) => ['profiles', 'ranked', filters],
   profile: (userId: string) => ['profiles', 'detail', userId],
   connections: (relationshipType: string) => ['profiles', 'connections', relationshipType],
+  allMetProfiles: ['profiles', 'met'],
   metProfiles: (eventId: string) => ['profiles', 'met', eventId],
 
   /** Every query that holds events. */

@@ -9,6 +9,7 @@ import frauncesBold from '@/assets/fonts/Fraunces_700Bold.ttf';
 import { AppearanceProvider } from '@/components/app/appearance-provider';
 import { RootNavigator } from '@/components/app/root-navigator';
 import { SessionProvider } from '@/components/app/session-provider';
+import { NoteDraftProvider } from '@/components/notes/note-draft-provider';
 import { ToastHost } from '@/components/ui/toast-host';
 import { FONTS } from '@/constants/theme';
 
@@ -29,7 +30,9 @@ export function RootLayout() {
       <KeyboardProvider>
         <ToastHost>
           <SessionProvider>
-            <RootNavigator />
+            <NoteDraftProvider>
+              <RootNavigator />
+            </NoteDraftProvider>
           </SessionProvider>
         </ToastHost>
       </KeyboardProvider>

@@ -21,9 +21,13 @@ export function FocusedStatusBar({ isOverDarkContent }: { isOverDarkContent: boo
 }
 
 /** The page background, the header gradient and the top safe area. */
-export function Screen({ children }: PropsWithChildren) {
+export function Screen({
+  gradientHeight = 230,
+  children,
+}: PropsWithChildren<{ gradientHeight?: number }>) {
   const { colors, isDark } = useTheme();
   const paddingTop = useTopInset();
+  const gradientStyle = [styles.gradient, { height: gradientHeight }];
   return (
     <View style={[layoutStyles.fill, { paddingTop, backgroundColor: colors.background }]}>
       <FocusedStatusBar isOverDarkContent={isDark} />
@@ -31,11 +35,11 @@ export function Screen({ children }: PropsWithChildren) {
         colors={[colors.gradientStart, colors.gradientEnd]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
-        style={styles.gradient}
+        style={gradientStyle}
       />
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
-        style={styles.gradient}
+        style={gradientStyle}
       />
       {children}
     </View>
@@ -77,7 +81,7 @@ export function ScreenFooter({ style, ...viewProps }: ViewProps) {
 }
 
 const styles = StyleSheet.create({
-  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 230, pointerEvents: 'none' },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   scrollContent: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: SCREEN_INSET },
   footer: { gap: SPACING.md, paddingTop: 10, paddingHorizontal: SCREEN_INSET, borderTopWidth: 1 },
 });

@@ -1,0 +1,43 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
+import { TextField } from '@/components/ui/text-field';
+import { useSavedNoteText } from '@/hooks/notes/use-note';
+import { useNoteEditor } from '@/hooks/notes/use-note-draft';
+import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
+import { formatNoteLength, getNoteError } from '@/utils/note-text';
+
+type NoteSheetProps = PropsWithChildren<{ profile: ProfileSummary; onClose: () => void }>;
+
+/** Edits the note about profile, online or offline. Its children appear above the field. */
+export function NoteSheet({ profile, onClose, children }: NoteSheetProps) {
+  const savedText = useSavedNoteText(profile.userId);
+  const { text, setText } = useNoteEditor(profile.userId, savedText);
+
+  return (
+    <BottomSheet
+      title={`About ${profile.firstName}`}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      {children}
+      <TextField
+        label="Private note"
+        hint={`Only you see it · ${formatNoteLength(text)}`}
+        placeholder="What do you want to remember? It saves as you type."
+        error={getNoteError(text)}
+        value={text}
+        onChangeText={setText}
+        multiline
+        autoFocus
+        style={styles.input}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 108, maxHeight: 150 },
+});
