@@ -2,7 +2,13 @@ import { FAKE_DEVICE_LOCATION } from '@/dev/fakes/fake-adapters';
 import { DAY_MS, HOUR_MS } from '@/server/src/shared/durations';
 import type { ProfileFields } from '@/server/src/shared/profile-fields';
 import { VISIBILITY_KEYS } from '@/server/src/shared/redaction';
-import type { Event, OwnProfile, Privacy, Profile } from '@/services/api/generated/ApiSchema';
+import type {
+  Event,
+  NotificationRecord,
+  OwnProfile,
+  Privacy,
+  Profile,
+} from '@/services/api/generated/ApiSchema';
 
 export const SAMPLE_SESSION = { token: 'sample-token', userId: 'user-maya' };
 export const SAMPLE_SIGN_IN_CODE = '482713';
@@ -88,6 +94,28 @@ export function createEvent(overrides: Partial<Event> = {}): Event {
     strongMatchCount: null,
     mutualAttendees: [],
     rsvp: null,
+    ...overrides,
+  };
+}
+
+/** A newFollower or mutual notification is about Priya, and any other is about createEvent(). */
+export function createNotification(
+  overrides: Partial<NotificationRecord> = {},
+): NotificationRecord {
+  const {
+    type = 'newEvent',
+    event = createEvent(),
+    profile = createProfile({ isFollower: true }),
+  } = overrides;
+  const isAboutProfile = type === 'newFollower' || type === 'mutual';
+  return {
+    id: `notification-${type}`,
+    userId: SAMPLE_SESSION.userId,
+    type,
+    createdAt: new Date().toISOString(),
+    read: false,
+    shouldAlert: true,
+    ...(isAboutProfile ? { refId: profile.userId, profile } : { refId: event.id, event }),
     ...overrides,
   };
 }
