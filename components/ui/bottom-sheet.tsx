@@ -36,10 +36,18 @@ type BottomSheetProps = PropsWithChildren<{
   onClose: () => void;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
+  /** Set it when children hold a virtualized list, which cannot sit inside a ScrollView. */
+  hasOwnScrollView?: boolean;
 }>;
 
 /** A modal sheet. It is open while it is mounted. */
-export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps) {
+export function BottomSheet({
+  title,
+  onClose,
+  footer,
+  hasOwnScrollView,
+  children,
+}: BottomSheetProps) {
   const sheetStyle = useSheetStyle();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_INSET);
 
@@ -52,13 +60,17 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.section}
-        >
-          {children}
-        </ScrollView>
+        {hasOwnScrollView ? (
+          <View style={[styles.section, layoutStyles.shrink]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.section}
+          >
+            {children}
+          </ScrollView>
+        )}
         {footer ? <View style={styles.section}>{footer}</View> : null}
       </Animated.View>
     </ModalLayer>

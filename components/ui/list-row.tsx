@@ -9,12 +9,13 @@ import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
-import { type ColorName, SPACING, type Tone } from '@/constants/theme';
+import { type ColorName, SPACING, type TextVariant, type Tone } from '@/constants/theme';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 
-type ListRowProps = Omit<TouchableProps, 'children'> & {
+export type ListRowProps = Omit<TouchableProps, 'children'> & {
   title: string;
+  titleVariant?: TextVariant;
   subtitle?: string;
   subtitleColor?: ColorName;
   icon?: IconName;
@@ -27,6 +28,7 @@ type ListRowProps = Omit<TouchableProps, 'children'> & {
 
 export function ListRow({
   title,
+  titleVariant = 'headline',
   subtitle,
   subtitleColor = 'textSecondary',
   icon,
@@ -44,7 +46,7 @@ export function ListRow({
     >
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column fills>
-        <Text variant="headline" color={tone === 'danger' ? 'danger' : 'textPrimary'}>
+        <Text variant={titleVariant} color={tone === 'danger' ? 'danger' : 'textPrimary'}>
           {title}
         </Text>
         {subtitle ? (

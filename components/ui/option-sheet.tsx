@@ -2,8 +2,27 @@ import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import type { SegmentOption } from '@/components/ui/segmented-control';
+
+export function OptionRow({ isSelected, ...rowProps }: ListRowProps & { isSelected: boolean }) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      tone="accent"
+      haptic="selection"
+      trailing={
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? 'primary' : 'borderStrong'}
+        />
+      }
+      {...rowProps}
+    />
+  );
+}
 
 type OptionSheetProps<Value> = {
   title: string;
@@ -24,31 +43,18 @@ export function OptionSheet<Value>({
   return (
     <BottomSheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <ListRow
-              key={option.label}
-              role="radio"
-              aria-checked={isSelected}
-              title={option.label}
-              icon={option.icon}
-              tone="accent"
-              haptic="selection"
-              trailing={
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  color={isSelected ? 'primary' : 'borderStrong'}
-                />
-              }
-              onPress={() => {
-                onChange(option.value);
-                onClose();
-              }}
-            />
-          );
-        })}
+        {options.map((option) => (
+          <OptionRow
+            key={option.label}
+            title={option.label}
+            icon={option.icon}
+            isSelected={option.value === value}
+            onPress={() => {
+              onChange(option.value);
+              onClose();
+            }}
+          />
+        ))}
       </View>
     </BottomSheet>
   );

@@ -13,10 +13,12 @@ function measureOffset(view: View): Promise<number> {
 
 /**
  * Shows why a form was refused, by its schema or by the server. Create the form with
- * shouldFocusError: false, since focusing a later text field would undo the scroll.
+ * shouldFocusError: false, since focusing a later text field would undo the scroll. onInvalid
+ * lets a form with several pages open the one that has the error.
  */
 export function useFormErrors<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
+  onInvalid?: () => void,
 ) {
   const { playHaptic } = useAdapters();
   const { isMotionReduced } = useTheme();
@@ -31,16 +33,21 @@ export function useFormErrors<Values extends FieldValues, Output>(
     };
   }
 
-  /** Plays the error haptic and scrolls to the first section that has an invalid field. */
-  async function revealErrors() {
-    playHaptic('error');
-    Keyboard.dismiss();
+  async function scrollToFirstError() {
     const invalidSections = [...sectionsRef.current].flatMap(([fieldName, view]) =>
       view && form.getFieldState(fieldName).invalid ? [view] : [],
     );
     if (invalidSections.length === 0) return;
     const offsets = await Promise.all(invalidSections.map(measureOffset));
     scrollRef.current?.scrollTo({ y: Math.min(...offsets), animated: !isMotionReduced });
+  }
+
+  /** Plays the error haptic and scrolls to the first section that has an invalid field. */
+  async function revealErrors() {
+    playHaptic('error');
+    Keyboard.dismiss();
+    onInvalid?.();
+    await scrollToFirstError();
   }
 
   /** Puts each of an ApiError's fieldErrors on its field. Any other error becomes requestError. */
@@ -62,5 +69,5 @@ export function useFormErrors<Values extends FieldValues, Output>(
     )();
   }
 
-  return { scrollRef, getSectionRef, submitForm, revealErrors, requestError };
+  return { scrollRef, getSectionRef, submitForm, revealErrors, scrollToFirstError, requestError };
 }
