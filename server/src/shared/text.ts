@@ -12,6 +12,12 @@ const BLANK_TEXT = /^(?:[\s\u115f\u1160\u2800\u3164\uffa0\u200c\u200d]|[\ufe00-\
 const COMBINING_ACCENTS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u05c1-\u05c2]|[\u064b-\u065f]/g;
 const SEARCH_TERM_SEPARATORS = /[\s,.;!?"“”]+/;
 
+/** The digit zero of the Arabic, Indic and Southeast Asian scripts. 1 to 9 follow each. */
+const ZERO_CODE_POINTS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+  0x1040, 0x17e0,
+];
+
 /** Search equivalents of the characters that Unicode does not decompose. */
 const SEARCH_EQUIVALENTS: Record<string, string> = {
   ß: 'ss',
@@ -44,11 +50,15 @@ export function normalizeEmail(email: string): string {
   return normalizeSingleLineText(email).normalize('NFKC').toLowerCase().replace(/’/g, "'");
 }
 
-/** Converts full-width, Arabic-Indic and Persian digits to ASCII. */
+function toAsciiDigit(character: string): string {
+  const codePoint = character.charCodeAt(0);
+  const zeroCodePoint = ZERO_CODE_POINTS.find((zero) => codePoint >= zero && codePoint <= zero + 9);
+  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
+}
+
+/** Converts full-width digits and those of the scripts in ZERO_CODE_POINTS to ASCII. */
 export function normalizeDigits(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  return text.normalize('NFKC').replace(/[\u0660-\u17e9]/g, toAsciiDigit);
 }
 
 export function normalizeSignInCode(code: string): string {
