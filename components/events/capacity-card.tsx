@@ -5,27 +5,27 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/constants/theme';
 import type { Event } from '@/services/api/generated/ApiSchema';
-import { getCapacityBadge } from '@/utils/event-badges';
+import { getAvailabilityBadge } from '@/utils/event-badges';
+import { getRemainingCapacity } from '@/utils/event-state';
 
 export function CapacityCard({ event }: { event: Event }) {
-  const { label, tone } = getCapacityBadge(event);
+  const { status, capacity, confirmedCount, waitlistCount } = event;
+  const { label, tone } = getAvailabilityBadge(event);
+  const isFull = status === 'published' && getRemainingCapacity(event) === 0;
+  const fullLabel = waitlistCount > 0 ? `Full · ${waitlistCount} waiting` : 'Full';
 
   return (
     <Card>
       <Column gap="lg">
         <Row gap="xs" justify="space-between" wraps>
           <Text variant="headline">
-            {event.status === 'draft'
-              ? `${event.capacity} seats`
-              : `${event.confirmedCount} of ${event.capacity} going`}
+            {status === 'draft' ? `${capacity} seats` : `${confirmedCount} of ${capacity} going`}
           </Text>
-          {event.status !== 'draft' && (
-            <Text variant="label" color={TONES[tone].content}>
-              {label}
-            </Text>
-          )}
+          <Text variant="label" color={TONES[tone].content}>
+            {isFull ? fullLabel : label}
+          </Text>
         </Row>
-        <CapacityBar capacity={event.capacity} takenCount={event.confirmedCount} />
+        <CapacityBar capacity={capacity} takenCount={confirmedCount} />
         <AttendeeSummary event={event} maxAvatarCount={4} />
       </Column>
     </Card>

@@ -3,8 +3,8 @@ import { createURL } from 'expo-linking';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
-import type { CalendarEntry } from '@/services/device/Adapters';
 import type { Event } from '@/services/api/generated/ApiSchema';
+import type { CalendarEntry } from '@/services/device/Adapters';
 import { formatShareText, formatVenue } from '@/utils/format-event';
 
 function getEventUrl(event: Event): string {
@@ -31,7 +31,7 @@ export function useEventExport(event: Event) {
 
   function addToCalendar() {
     addCalendarEntry(createCalendarEntry(event)).catch(() =>
-      showToast('We couldn’t open your calendar.', 'alert-circle'),
+      showToast('Couldn’t open your calendar. Check calendar access in Settings.', 'alert-circle'),
     );
   }
 

@@ -63,5 +63,6 @@ export function useEventForm({ event, initialValues, onFinished }: EventFormOpti
     hasUnsavedChanges: isDirty && !finishedEvent,
     submitEvent,
     finishEditing: setFinishedEvent,
+    focusField: form.setFocus,
   };
 }
