@@ -1,4 +1,5 @@
 import { addConnectionHandlers } from '@/dev/in-memory-api/connection-handlers';
+import { addHostingHandlers } from '@/dev/in-memory-api/hosting-handlers';
 import { InMemoryRouter } from '@/dev/in-memory-api/in-memory-router';
 import { applyCancellation, applyRsvp } from '@/dev/in-memory-api/rsvp-changes';
 import {
@@ -100,6 +101,7 @@ function addEventHandlers(router: InMemoryRouter, state: ApiState): void {
   router.setHandler('delete', '/events/{id}/rsvp', ({ path }) =>
     applyCancellation(getEvent(path.id)),
   );
+  addHostingHandlers(router, state, getEvent);
 }
 
 function addNotificationHandlers(router: InMemoryRouter, state: ApiState): void {
