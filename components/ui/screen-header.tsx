@@ -32,7 +32,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const closeScreen = useCloseScreen();
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap="md" justify="space-between" style={styles.header}>
       <Row style={styles.side}>
         <IconButton {...CLOSE_BUTTONS[closeKind]} onPress={onClose ?? closeScreen} />
       </Row>
@@ -65,5 +65,5 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE, marginBottom: CARD_GAP, paddingHorizontal: SCREEN_INSET },
   // Equal widths center the title, and fit a badge or two icon buttons.
-  side: { flexGrow: 1, minWidth: 72 },
+  side: { minWidth: 72 },
 });
