@@ -1,8 +1,8 @@
 /** The words for the values 1 to 5 of each scale. */
 export const SCALE_VALUE_LABELS = {
-  cleanliness: ['Very easygoing', 'Easygoing', 'Fairly tidy', 'Tidy', 'Spotless'],
-  social: ['Needs space', 'Likes space', 'Fairly social', 'Sociable', 'Very sociable'],
-  guests: ['Almost never', 'Rarely', 'Sometimes', 'Often', 'Very often'],
+  cleanliness: ['Very relaxed', 'Easygoing', 'Fairly tidy', 'Tidy', 'Spotless'],
+  social: ['Keeps to self', 'Likes space', 'Fairly social', 'Sociable', 'Very sociable'],
+  guests: ['Rare guests', 'Few guests', 'Some guests', 'Often hosts', 'Loves hosting'],
   noise: ['Very quiet', 'Quiet', 'Some noise', 'Lively', 'Very lively'],
 };
 

@@ -13,11 +13,13 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import type { Connection, OwnProfile } from '@/services/api/generated/ApiSchema';
 import { formatDate } from '@/utils/format-time';
 
 const AVATAR_WIDTH = 56;
+const COMPACT_AVATAR_WIDTH = 44;
 
 function ConnectionSource({ connection }: { connection: Connection }) {
   if (!connection.sourceEvent) {
@@ -38,6 +40,7 @@ type ConnectionCardProps = { viewer: OwnProfile; connection: Connection };
 
 export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
   const router = useRouter();
+  const avatarWidth = useIsCompactLayout() ? COMPACT_AVATAR_WIDTH : AVATAR_WIDTH;
   return (
     <Card style={styles.card}>
       <ProfileTint userId={connection.userId} />
@@ -45,7 +48,7 @@ export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
         onPress={() => router.navigate(`/profiles/${connection.userId}`)}
         style={styles.summary}
       >
-        <Avatar profile={connection} width={AVATAR_WIDTH} />
+        <Avatar profile={connection} width={avatarWidth} />
         <Column fills gap="xxs">
           <Text variant="title2">{connection.firstName}</Text>
           <ConnectionSource connection={connection} />

@@ -50,12 +50,12 @@ function ContactStatus({ icon, label }: IconLabel) {
 
 type ContactTextRowProps = { profile: Pick<Profile, 'firstName' | 'isMutual' | 'contactText'> };
 
-/** The contactText to copy, or the reason why there is none. */
+/** The contactText of a followed user to copy, or the reason why there is none. */
 export function ContactTextRow({ profile }: ContactTextRowProps) {
   const { firstName, isMutual, contactText } = profile;
   if (!isMutual)
     return (
-      <ContactStatus icon="lock-closed-outline" label="Contact details open for mutual follows" />
+      <ContactStatus icon="lock-closed-outline" label={`${firstName} hasn’t followed back yet`} />
     );
   // A follow is mutual on the phone before the response with contactText arrives.
   if (contactText === undefined)

@@ -1,4 +1,5 @@
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
+import type { IconName } from '@/constants/icons';
 import { useToggleFollow } from '@/hooks/connections/use-follow';
 import type { FollowState, ProfileSummary } from '@/services/api/generated/ApiSchema';
 
@@ -8,38 +9,38 @@ type FollowButtonProps = {
   /** The event at which the two users met. */
   sourceEventId?: string;
   isCompact?: boolean;
+  /** One word and no icon, for a narrow row. */
+  hasShortLabel?: boolean;
 };
 
-function getButtonProps(
-  { firstName, isFollowing, isFollower }: FollowButtonProps['profile'],
-  isCompact = false,
-): Omit<ButtonProps, 'onPress'> {
-  if (isFollowing) {
-    return {
-      label: 'Following',
-      'aria-label': `Following ${firstName}`,
-      accessibilityHint: `Unfollows ${firstName}`,
-      icon: 'checkmark',
-      variant: 'outlined',
-      offlineAction: 'unfollow',
-    };
-  }
-  const action = isFollower ? 'Follow back' : 'Follow';
-  return {
-    label: isCompact || isFollower ? action : `${action} ${firstName}`,
-    'aria-label': `${action} ${firstName}`,
-    icon: isCompact ? 'add' : 'person-add',
-    offlineAction: 'follow',
-  };
+function getLabel({ profile, isCompact, hasShortLabel }: FollowButtonProps): string {
+  if (profile.isFollowing) return 'Following';
+  if (hasShortLabel) return 'Follow';
+  if (profile.isFollower) return 'Follow back';
+  return isCompact ? 'Follow' : `Follow ${profile.firstName}`;
 }
 
-export function FollowButton({ profile, sourceEventId, isCompact }: FollowButtonProps) {
+function getIcon({ profile, isCompact, hasShortLabel }: FollowButtonProps): IconName | undefined {
+  if (hasShortLabel) return undefined;
+  if (profile.isFollowing) return 'checkmark';
+  return isCompact ? 'add' : 'person-add';
+}
+
+export function FollowButton(props: FollowButtonProps) {
+  const { profile, sourceEventId, isCompact } = props;
+  const { firstName, isFollowing } = profile;
   const toggleFollow = useToggleFollow(profile, sourceEventId);
+
   return (
     <Button
-      {...getButtonProps(profile, isCompact)}
+      label={getLabel(props)}
+      aria-label={`${getLabel({ profile, isCompact: true })} ${firstName}`}
+      accessibilityHint={isFollowing ? `Unfollows ${firstName}` : undefined}
+      icon={getIcon(props)}
+      variant={isFollowing ? 'outlined' : 'filled'}
       isCompact={isCompact}
       haptic="lightImpact"
+      offlineAction={isFollowing ? 'unfollow' : 'follow'}
       onPress={toggleFollow}
     />
   );

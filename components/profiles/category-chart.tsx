@@ -29,7 +29,9 @@ function StepChart({ stepCount, profileIndex, viewerIndex }: StepChartData) {
       </Row>
       {Array.from({ length: stepCount }, (_, index) => (
         <View key={index} style={styles.step}>
-          <View style={[styles.tick, { backgroundColor: colors.border }]} />
+          {(index < firstIndex || index > lastIndex) && (
+            <View style={[styles.tick, { backgroundColor: colors.border }]} />
+          )}
           {index === viewerIndex && <ChartMarker owner="viewer" style={styles.stepMarker} />}
           {index === profileIndex && <ChartMarker owner="profile" style={styles.stepMarker} />}
         </View>
@@ -66,14 +68,14 @@ export function CategoryChart({ chart }: { chart: CategoryChartData }) {
       return <StepChart {...chart} />;
     case 'ranges':
       return (
-        <Column gap="xs">
+        <Column gap="xxs">
           {chart.viewerRange && <RangeBar owner="viewer" range={chart.viewerRange} />}
           <RangeBar owner="profile" range={chart.profileRange} />
         </Column>
       );
     case 'labels':
       return (
-        <Row gap="sm" wraps>
+        <Row wraps style={styles.labels}>
           {chart.viewerLabel ? <LabeledMarker owner="viewer" label={chart.viewerLabel} /> : null}
           <LabeledMarker owner="profile" label={chart.profileLabel} />
         </Row>
@@ -88,9 +90,10 @@ export function CategoryChart({ chart }: { chart: CategoryChartData }) {
 const styles = StyleSheet.create({
   track: { position: 'absolute', left: MARKER_SIZE / 2, right: MARKER_SIZE / 2, height: 3 },
   step: { width: MARKER_SIZE, height: MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
-  tick: { width: 7, height: 7, borderRadius: RADII.pill },
+  tick: { width: 6, height: 6, borderRadius: RADII.pill },
   stepMarker: { position: 'absolute' },
   // The width keeps a range of one value visible.
-  bar: { width: 7, height: 7 },
+  bar: { width: 8, height: 8 },
+  labels: { columnGap: SPACING.md },
   pill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADII.pill },
 });

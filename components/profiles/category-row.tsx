@@ -12,7 +12,7 @@ import type { CategoryChartData } from '@/utils/category-chart';
 
 type CategoryRowProps = {
   category: ScoreCategory;
-  phrase: string;
+  phrase?: string;
   chart: CategoryChartData;
   /** What a screen reader says after the category's name, in place of the row's content. */
   accessibleDescription: string;
@@ -40,9 +40,11 @@ export function CategoryRow({
       <Row gap="md">
         <Column fills>
           <Text variant="label">{label}</Text>
-          <Text variant="caption" color="textSecondary">
-            {phrase}
-          </Text>
+          {phrase ? (
+            <Text variant="caption" color="textSecondary">
+              {phrase}
+            </Text>
+          ) : null}
         </Column>
         {!isCompactLayout && (
           <View style={styles.chart}>
@@ -57,7 +59,7 @@ export function CategoryRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 3 },
+  row: { minHeight: 40, justifyContent: 'center', paddingVertical: SPACING.xxs },
   stackedRow: { paddingVertical: SPACING.md },
   chart: { width: '45%' },
 });

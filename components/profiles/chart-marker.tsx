@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { RADII } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 
-export const MARKER_SIZE = 17;
+export const MARKER_SIZE = 18;
 
 export type MarkerOwner = 'viewer' | 'profile';
 
@@ -37,6 +37,6 @@ export function LabeledMarker({ owner, label }: { owner: MarkerOwner; label: str
 }
 
 const styles = StyleSheet.create({
-  viewer: { width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 1.5, borderRadius: RADII.pill },
-  profile: { width: 11, height: 11, borderRadius: RADII.pill },
+  viewer: { width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 2, borderRadius: RADII.pill },
+  profile: { width: 10, height: 10, borderRadius: RADII.pill },
 });

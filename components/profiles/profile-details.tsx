@@ -1,6 +1,9 @@
+import type { ScrollViewProps } from 'react-native';
+
 import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
 import { ContactTextRow } from '@/components/connections/contact-text-row';
 import { FollowButton } from '@/components/connections/follow-button';
+import { NoteCard } from '@/components/notes/note-card';
 import { HousingSummary } from '@/components/profiles/housing-summary';
 import { ProfileIntro } from '@/components/profiles/profile-intro';
 import { ScoreBreakdown } from '@/components/profiles/score-breakdown';
@@ -13,11 +16,13 @@ import { findConflicts } from '@/server/src/shared/conflicts';
 import type { Profile } from '@/services/api/generated/ApiSchema';
 import { explainConflict } from '@/utils/conflict-explanations';
 
-export function ProfileDetails({ profile }: { profile: Profile }) {
+type ProfileDetailsProps = Pick<ScrollViewProps, 'onScroll'> & { profile: Profile };
+
+export function ProfileDetails({ profile, onScroll }: ProfileDetailsProps) {
   const viewer = useOwnProfile();
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView onScroll={onScroll} scrollEventThrottle={16}>
         <ProfileIntro profile={profile} score={calculateCompatibilityScore(viewer, profile)} />
         {profile.isMutual && <ContactTextRow profile={profile} />}
         <HousingSummary profile={profile} />
@@ -31,6 +36,7 @@ export function ProfileDetails({ profile }: { profile: Profile }) {
           />
         ))}
         <ScoreBreakdown viewer={viewer} profile={profile} />
+        <NoteCard profile={profile} />
       </ScreenScrollView>
       <ScreenFooter>
         <FollowButton profile={profile} />

@@ -19,7 +19,7 @@ import { PRIVATE_LABEL } from '@/constants/profile-labels';
 import { CARD_GAP, SCREEN_INSET, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { usePrivacyQuery } from '@/hooks/account/use-privacy';
-import { SCORE_CATEGORIES } from '@/server/src/shared/compatibility-score';
+import { SCORE_CATEGORIES, type ScoreCategory } from '@/server/src/shared/compatibility-score';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
 import { type Audience, redactProfile } from '@/server/src/shared/redaction';
 import type { Privacy } from '@/services/api/generated/ApiSchema';
@@ -31,6 +31,23 @@ const AUDIENCE_OPTIONS = [
   { value: 'mutual', label: 'Mutual follows', icon: 'people' },
 ] as const;
 
+function HabitRow({
+  category,
+  profile,
+}: {
+  category: ScoreCategory;
+  profile: VisibleProfileFields;
+}) {
+  const value = describeCategoryValue(category, profile);
+  const chart = createCategoryChart(category, profile);
+  const rowProps = { category, accessibleDescription: value ?? PRIVATE_LABEL };
+
+  // Only a step chart conveys a value without a second profile beside it.
+  if (value && chart.kind !== 'steps')
+    return <CategoryRow {...rowProps} chart={{ kind: 'labels', profileLabel: value }} />;
+  return <CategoryRow {...rowProps} chart={chart} phrase={value ?? HALF_WEIGHT_PHRASE} />;
+}
+
 function HabitsCard({ profile }: { profile: VisibleProfileFields }) {
   return (
     <Card style={styles.habits}>
@@ -38,18 +55,9 @@ function HabitsCard({ profile }: { profile: VisibleProfileFields }) {
         How you live
       </Text>
       <View role="list">
-        {SCORE_CATEGORIES.map((category) => {
-          const value = describeCategoryValue(category, profile);
-          return (
-            <CategoryRow
-              key={category}
-              category={category}
-              phrase={value ?? HALF_WEIGHT_PHRASE}
-              chart={createCategoryChart(category, profile)}
-              accessibleDescription={value ?? PRIVATE_LABEL}
-            />
-          );
-        })}
+        {SCORE_CATEGORIES.map((category) => (
+          <HabitRow key={category} category={category} profile={profile} />
+        ))}
       </View>
     </Card>
   );

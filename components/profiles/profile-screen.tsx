@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProfileMenu } from '@/components/moderation/profile-menu';
+import { FloatingHeader } from '@/components/profiles/floating-header';
 import { ProfileDetails } from '@/components/profiles/profile-details';
 import { ProfileSkeleton } from '@/components/profiles/profile-skeleton';
 import { Button } from '@/components/ui/button';
@@ -17,26 +18,38 @@ import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useProfileQuery } from '@/hooks/profiles/use-profile';
 
+/** The scroll offset at which the name reaches the header. */
+const NAME_SCROLL_OFFSET = 64;
+
 type ProfileContentProps = { userId: string; onBlocked: (firstName: string) => void };
 
 function ProfileContent({ userId, onBlocked }: ProfileContentProps) {
   const query = useProfileQuery(userId);
   const profile = query.data;
   const hasBanner = useIsOffline() || query.isError;
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <>
-      <View style={!hasBanner && styles.floatingHeader}>
-        <ScreenHeader
-          trailing={
-            profile && (
-              <ProfileMenu profile={profile} onBlocked={() => onBlocked(profile.firstName)} />
-            )
-          }
-        />
-      </View>
+      <FloatingHeader
+        title={profile?.firstName}
+        isOpaque={isScrolled && profile !== undefined && !hasBanner}
+        trailing={
+          profile && (
+            <ProfileMenu profile={profile} onBlocked={() => onBlocked(profile.firstName)} />
+          )
+        }
+      />
+      {hasBanner && <View style={styles.headerSpacer} />}
       <QueryContent query={query} skeleton={<ProfileSkeleton />}>
-        {(loadedProfile) => <ProfileDetails profile={loadedProfile} />}
+        {(loadedProfile) => (
+          <ProfileDetails
+            profile={loadedProfile}
+            onScroll={({ nativeEvent }) =>
+              setIsScrolled(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+            }
+          />
+        )}
       </QueryContent>
     </>
   );
@@ -80,6 +93,5 @@ export function ProfileScreen({ userId }: { userId: string }) {
 }
 
 const styles = StyleSheet.create({
-  // Cancels the header's height, so the avatar sits between its two buttons.
-  floatingHeader: { zIndex: 1, marginBottom: -(MIN_TOUCH_SIZE + CARD_GAP) },
+  headerSpacer: { height: MIN_TOUCH_SIZE + CARD_GAP },
 });

@@ -86,7 +86,7 @@ export function useToggleFollow(target: FollowTarget, sourceEventId?: string): (
   });
 
   return () => {
-    const currentTarget = { ...findCachedProfile(queryClient, userId)?.profile, ...target };
+    const currentTarget = { ...findCachedProfile(queryClient, userId)?.record, ...target };
     const optimisticTarget = applyFollowing(currentTarget, !target.isFollowing);
     const [pendingChange] = listPendingChanges(queryClient, userId);
 

@@ -1,13 +1,11 @@
-// A profile is cached in many responses: Discover, connections, met profiles, rounds and
-// notifications. These functions find it by its fields, so they cover every response shape.
-
-import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import { type FollowTarget, updateConnectionLists } from '@/hooks/connections/connection-cache';
+import { findCachedRecord, updateCachedRecords } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import type { FollowState, Profile, ProfileSummary } from '@/services/api/generated/ApiSchema';
 import { UNCONNECTED_STATE } from '@/utils/follow-state';
-import { isRecord, type JsonRecord, listRecords, mapRecords } from '@/utils/json-records';
+import { isRecord, type JsonRecord } from '@/utils/json-records';
 
 type PublicField = 'userId' | 'firstName' | 'role' | keyof FollowState;
 type LocationField = 'distanceBand' | 'geohash5' | 'neighborhoodLabel';
@@ -41,17 +39,6 @@ function isFollowTarget(value: unknown, userId: string): value is FollowTarget {
   return isRecord(value) && value.userId === userId && 'isFollowing' in value;
 }
 
-/** Keeps each query's dataUpdatedAt, which the offline banner shows. */
-function updateCachedRecords(
-  queryClient: QueryClient,
-  transform: (record: JsonRecord) => JsonRecord | undefined,
-): void {
-  for (const query of queryClient.getQueryCache().getAll()) {
-    const data = replaceEqualDeep(query.state.data, mapRecords(query.state.data, transform));
-    if (data !== query.state.data) query.setState({ data });
-  }
-}
-
 function omitMutualAttendee(record: JsonRecord, userId: string): JsonRecord {
   if (!Array.isArray(record.mutualAttendees)) return record;
   const mutualAttendees = record.mutualAttendees.filter(
@@ -61,23 +48,11 @@ function omitMutualAttendee(record: JsonRecord, userId: string): JsonRecord {
 }
 
 /** Returns the most recently fetched copy of a whole profile. */
-export function findCachedProfile(
-  queryClient: QueryClient,
-  userId: string,
-): { profile: Profile; updatedAt: number } | undefined {
-  const states = queryClient
-    .getQueryCache()
-    .getAll()
-    .map((query) => query.state)
-    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
-
-  for (const { data, dataUpdatedAt } of states) {
-    const profile = listRecords(data).find(
-      (record): record is Profile => isFollowTarget(record, userId) && 'role' in record,
-    );
-    if (profile) return { profile, updatedAt: dataUpdatedAt };
-  }
-  return undefined;
+export function findCachedProfile(queryClient: QueryClient, userId: string) {
+  return findCachedRecord(
+    queryClient,
+    (record): record is Profile => isFollowTarget(record, userId) && 'role' in record,
+  );
 }
 
 /** Writes the follow state of target to every copy, with the fields that only mutuals receive. */
@@ -118,7 +93,7 @@ export function invalidateRelationships(queryClient: QueryClient): void {
 
 /** Removes a blocked or deleted user from every cached response. */
 export function removeCachedProfile(queryClient: QueryClient, userId: string): void {
-  const profile = findCachedProfile(queryClient, userId)?.profile;
+  const profile = findCachedProfile(queryClient, userId)?.record;
   if (profile) updateConnectionLists(queryClient, profile, { ...profile, ...UNCONNECTED_STATE });
 
   updateCachedRecords(queryClient, (record) => {

@@ -17,7 +17,7 @@ export function useProfileQuery(userId: string) {
         if (isResourceUnavailable(error)) removeCachedProfile(queryClient, userId);
         throw error;
       }),
-    initialData: () => findCachedProfile(queryClient, userId)?.profile,
+    initialData: () => findCachedProfile(queryClient, userId)?.record,
     initialDataUpdatedAt: () => findCachedProfile(queryClient, userId)?.updatedAt,
     refetchOnMount: 'always',
   });

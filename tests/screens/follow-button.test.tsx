@@ -1,0 +1,147 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import { createPrivacy, createProfile } from '@/dev/in-memory-api/sample-records';
+import { ApiError } from '@/services/api/ApiErrors';
+import { advanceTime, renderApp } from '@/tests/support/render-app';
+
+const SERVER_ERROR = new ApiError(500, { message: 'Something broke.' });
+const FOLLOWING_STATE = { isFollowing: true, isFollower: false, isMutual: false };
+const MUTUAL_FIELDS = {
+  isFollowing: true,
+  isFollower: true,
+  isMutual: true,
+  contactText: '555-0142',
+  bio: 'For mutuals only',
+};
+const CACHE_WRITE_DELAY_MS = 3000;
+
+/** Opens the profile from Discover, so that two queries hold it. */
+async function openProfile(profileFields = {}) {
+  const api = createInMemoryApi({
+    profiles: [createProfile(profileFields)],
+    privacy: createPrivacy({ contactText: '555-0118' }),
+  });
+  const app = await renderApp({ api, adapters: { playHaptic: jest.fn() } });
+  await app.user.press(await screen.findByText('Priya'));
+  await screen.findByText('How you match');
+  return app;
+}
+
+async function pressButton({ user }, name) {
+  await user.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+}
+
+/** Returns an array that receives the resolve and reject functions of each follow request. */
+function deferFollowResponses(api) {
+  const responses = [];
+  const deferResponse = () => new Promise((resolve, reject) => responses.push({ resolve, reject }));
+  api.setHandler('post', '/follows', deferResponse);
+  api.setHandler('delete', '/follows/{userId}', deferResponse);
+  return responses;
+}
+
+async function readStoredData() {
+  await advanceTime(CACHE_WRITE_DELAY_MS);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+test('shows Following before the server responds', async () => {
+  const app = await openProfile();
+  deferFollowResponses(app.api);
+
+  await pressButton(app, 'Follow Priya');
+
+  expect(screen.getByRole('button', { name: 'Following Priya' })).toBeVisible();
+  expect(app.adapters.playHaptic.mock.calls).toEqual([['lightImpact']]);
+});
+
+test('requests the push permission after a follow', async () => {
+  const app = await openProfile();
+  expect(app.adapters.pushGateway.hasRequestedPermission).toBe(false);
+
+  await pressButton(app, 'Follow Priya');
+
+  expect(app.adapters.pushGateway.hasRequestedPermission).toBe(true);
+});
+
+test('plays the success haptic when a follow becomes mutual', async () => {
+  const app = await openProfile({ isFollower: true });
+
+  await pressButton(app, 'Follow back Priya');
+
+  expect(app.adapters.playHaptic).toHaveBeenLastCalledWith('success');
+});
+
+test('keeps the state of the last press while an earlier request succeeds', async () => {
+  const app = await openProfile();
+  const responses = deferFollowResponses(app.api);
+  await pressButton(app, 'Follow Priya');
+  await pressButton(app, 'Following Priya');
+  expect(responses).toHaveLength(1);
+
+  responses[0].resolve(FOLLOWING_STATE);
+  await advanceTime(10);
+
+  expect(screen.getByRole('button', { name: 'Follow Priya' })).toBeVisible();
+  expect(app.api.listRequests('delete', '/follows/user-priya')).toHaveLength(1);
+});
+
+test.each([
+  { isFollowAccepted: true, expectedName: 'Following Priya' },
+  { isFollowAccepted: false, expectedName: 'Follow Priya' },
+])(
+  'rolls a queued unfollow back to "$expectedName" when isFollowAccepted is $isFollowAccepted',
+  async ({ isFollowAccepted, expectedName }) => {
+    const app = await openProfile();
+    const responses = deferFollowResponses(app.api);
+    app.api.setHandler('get', '/profiles/{userId}', () => new Promise(() => {}));
+    await pressButton(app, 'Follow Priya');
+    await pressButton(app, 'Following Priya');
+
+    responses[0].resolve(isFollowAccepted ? FOLLOWING_STATE : Promise.reject(SERVER_ERROR));
+    await advanceTime(10);
+    responses[1].reject(SERVER_ERROR);
+    await advanceTime(10);
+
+    expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
+  },
+);
+
+test('removes contactText before an unfollow is confirmed', async () => {
+  const app = await openProfile(MUTUAL_FIELDS);
+  expect(await readStoredData()).toContain('555-0142');
+  deferFollowResponses(app.api);
+
+  await pressButton(app, 'Following Priya');
+
+  expect(screen.queryByText('555-0142')).toBeNull();
+  expect(await readStoredData()).not.toContain('555-0142');
+});
+
+test('restores contactText and shows the error when an unfollow fails', async () => {
+  const app = await openProfile(MUTUAL_FIELDS);
+  app.api.isReachable = false;
+
+  await pressButton(app, 'Following Priya');
+
+  expect(await screen.findByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
+  expect(screen.getByText('555-0142')).toBeVisible();
+});
+
+test.each([
+  ['omits them', async () => createProfile({ isFollower: true, bio: undefined })],
+  ['fails', () => Promise.reject(SERVER_ERROR)],
+])('drops mutual-only fields from a stale list when the refetch %s', async (_, handleRefetch) => {
+  const app = await openProfile(MUTUAL_FIELDS);
+  app.api.setHandler('get', '/profiles', () => Promise.reject(SERVER_ERROR));
+  app.api.setHandler('get', '/profiles/{userId}', handleRefetch);
+
+  await pressButton(app, 'Following Priya');
+
+  const storedData = await readStoredData();
+  expect(storedData).toContain('Priya');
+  expect(storedData).not.toContain('For mutuals only');
+});
