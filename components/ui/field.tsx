@@ -47,9 +47,11 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
   );
 }
 
+type FieldPairProps = { isStacked?: boolean; children: [ReactNode, ReactNode] };
+
 /** Two fields side by side, or stacked in a compact layout. */
-export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
-  if (useIsCompactLayout()) return <Column gap="lg">{children}</Column>;
+export function FieldPair({ isStacked, children }: FieldPairProps) {
+  if (useIsCompactLayout() || isStacked) return <Column gap="lg">{children}</Column>;
   return (
     <Row gap="lg" align="flex-start">
       <Column fills>{children[0]}</Column>
