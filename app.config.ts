@@ -1,11 +1,43 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withDangerousMod, withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
-const apiUrl = process.env.HOUSEWARM_API_URL?.replace(/\/+$/, '');
-if (apiUrl !== undefined && !apiUrl.startsWith('https://')) {
-  throw new Error(`HOUSEWARM_API_URL must start with https://, received ${apiUrl}`);
+const APPLICATION_ID = 'app.housewarm';
+/** Each upload to a store needs a higher number. */
+const BUILD_NUMBER = 1;
+const BACKGROUND_COLOR = '#1A0F24';
+
+function readApiUrl(): string | undefined {
+  const apiUrl = process.env.HOUSEWARM_API_URL || undefined;
+  // Expo sets NODE_ENV to 'production' when it bundles for a release build.
+  if (!apiUrl && process.env.NODE_ENV === 'production') {
+    throw new Error('HOUSEWARM_API_URL is required for a release build; see .env.example');
+  }
+  if (apiUrl && !(apiUrl.startsWith('https://') && URL.canParse(apiUrl))) {
+    throw new Error(`HOUSEWARM_API_URL must be an https:// URL, received ${apiUrl}`);
+  }
+  return apiUrl?.replace(/\/+$/, '');
 }
+
+const androidGoogleMapsApiKey = process.env.HOUSEWARM_ANDROID_MAPS_API_KEY;
+
+/** react-native-maps crashes on Android without a key. This mod runs only in an Android prebuild. */
+const withRequiredMapsKey: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    (modConfig) => {
+      if (androidGoogleMapsApiKey) return modConfig;
+      throw new Error('HOUSEWARM_ANDROID_MAPS_API_KEY is required for Android; see .env.example');
+    },
+  ]);
+
+/** expo-notifications adds the remote push entitlement, which local notifications do not need. */
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Housewarm',
@@ -16,24 +48,73 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: 'app.housewarm' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // A development build reaches Metro and the API over HTTP on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
-    package: 'app.housewarm',
+    package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
+    // The cache holds private notes and other users' contact details.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
-      backgroundColor: '#1A0F24',
+      backgroundColor: BACKGROUND_COLOR,
     },
+    // The system's photo picker and calendar editor need no permission.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
-      { image: './assets/images/logo.png', imageWidth: 128, backgroundColor: '#1A0F24' },
+      { image: './assets/images/logo.png', imageWidth: 128, backgroundColor: BACKGROUND_COLOR },
     ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#B9400F' }],
+    'expo-background-task',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Housewarm uses your location to place your pin on the map, so you can find roommates and events nearby.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Housewarm uses the one photo you choose as your profile photo.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Housewarm adds an event to your calendar when you ask it to.',
+        // The app never requests this permission, but expo-calendar calls RCTFatal at launch on iOS
+        // when the description is missing.
+        remindersPermission: 'Housewarm doesn’t read or change your reminders.',
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { apiUrl },
+  extra: { apiUrl: readApiUrl() },
 };
 
-export default config;
+export default withoutPushEntitlement(withRequiredMapsKey(config));

@@ -10,8 +10,8 @@ import { useAccountQuery } from '@/hooks/account/use-account';
 import { useOwnProfileQuery } from '@/hooks/account/use-own-profile';
 import { useConnectivityMonitor } from '@/hooks/app/use-connectivity';
 import { useSession } from '@/hooks/app/use-session';
+import { useSignedOutCleanup } from '@/hooks/app/use-signed-out-cleanup';
 import { useTheme } from '@/hooks/app/use-theme';
-import { useSignedOutCleanup } from '@/hooks/notifications/use-device-alerts';
 
 // A route that is in none of these lists would be open to everyone.
 const SIGNED_OUT_ROUTES = ['welcome', 'sign-in/email', 'sign-in/code'];

@@ -10,7 +10,7 @@ import { playHaptic } from '@/services/device/DeviceHaptics';
 import { keepScreenAwake } from '@/services/device/DeviceKeepAwake';
 import { getCurrentLocation } from '@/services/device/DeviceLocation';
 import { pickPhoto } from '@/services/device/DevicePhotoPicker';
-import { shareJsonFile, shareText } from '@/services/device/DeviceSharing';
+import { deleteSharedFiles, shareJsonFile, shareText } from '@/services/device/DeviceSharing';
 import { secureTokenStore } from '@/services/device/SecureTokenStore';
 import { DevicePushGateway } from '@/services/notifications/DevicePushGateway';
 
@@ -27,6 +27,7 @@ export function createDeviceAdapters(): Adapters {
     addCalendarEntry,
     shareText,
     shareJsonFile,
+    deleteSharedFiles,
     keepScreenAwake,
     MapSurface: NativeMap,
     DatePicker: NativeDatePicker,

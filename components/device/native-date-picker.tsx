@@ -62,6 +62,7 @@ function AndroidDatePicker({
       minimumDate,
       is24Hour: uses24HourClock,
       onChange: (event, date) => (event.type === 'set' && date ? onPick(date) : onDismiss()),
+      onError: onDismiss,
     });
   }
 

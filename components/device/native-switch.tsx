@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 
 import { useTheme } from '@/hooks/app/use-theme';
 
@@ -7,7 +7,8 @@ export function NativeSwitch({ isOn }: { isOn: boolean }) {
   return (
     <Switch
       value={isOn}
-      thumbColor="white"
+      // On iOS, any thumbColor removes the thumb's shadow.
+      thumbColor={Platform.select({ android: 'white' })}
       trackColor={{ true: colors.success, false: colors.borderStrong }}
       ios_backgroundColor={colors.borderStrong}
     />

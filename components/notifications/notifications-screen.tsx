@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
 import { CardSegment } from '@/components/notifications/card-segment';
 import { NotificationRow } from '@/components/notifications/notification-row';
 import { NotificationSkeleton } from '@/components/notifications/notification-skeleton';
@@ -72,6 +73,7 @@ export function NotificationsScreen() {
         initialNumToRender={10}
         contentContainerStyle={styles.list}
       />
+      <ContactTextInvitation />
     </Screen>
   );
 }

@@ -33,6 +33,7 @@ export function createFakeAdapters(): Adapters {
     addCalendarEntry: async () => {},
     shareText: async () => {},
     shareJsonFile: async () => {},
+    deleteSharedFiles: async () => {},
     keepScreenAwake: () => () => {},
     MapSurface: FakeMap,
     DatePicker: FakeDatePicker,

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
@@ -8,10 +8,20 @@ import { useApi, useSession } from '@/hooks/app/use-session';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
 import { getNotificationRoute } from '@/hooks/notifications/notification-routes';
 import { useNotificationSettingsQuery } from '@/hooks/notifications/use-notification-settings';
-import { useMarkNotificationsRead, useUnreadCount } from '@/hooks/notifications/use-notifications';
+import {
+  useMarkNotificationsRead,
+  useNotificationsQuery,
+} from '@/hooks/notifications/use-notifications';
 import { usePushPermission } from '@/hooks/notifications/use-push-permission';
 import { flattenPages } from '@/hooks/query-options';
 import { selectReminderEvents } from '@/services/notifications/AlertRules';
+
+/** Ignores restored data, which can be older than what the background task has applied. */
+function getFetchedData<Data>(
+  query: Pick<UseQueryResult<Data>, 'data' | 'isSuccess' | 'isFetchedAfterMount'>,
+): Data | undefined {
+  return query.isSuccess && query.isFetchedAfterMount ? query.data : undefined;
+}
 
 /** Sends the push token to the server once the permission is granted. It never shows the prompt. */
 export function usePushTokenRegistration(): void {
@@ -35,12 +45,10 @@ export function useEventReminders(): void {
   const { pushGateway } = useAdapters();
   const { session } = useSession();
   const permission = usePushPermission();
-  const { data: settings } = useNotificationSettingsQuery();
-  const { data, dataUpdatedAt } = useOwnEventsQuery();
-  const [cacheUpdatedAt] = useState(dataUpdatedAt);
-  // The restored cache can list an event whose reminder the background task has since cancelled.
-  const eventPages = dataUpdatedAt === cacheUpdatedAt ? undefined : data;
+  const settings = getFetchedData(useNotificationSettingsQuery());
+  const eventPages = getFetchedData(useOwnEventsQuery());
 
+  // permission is a dependency because the gateway schedules nothing until it is granted.
   useEffect(() => {
     if (!session || !eventPages || !settings) return;
     const events = selectReminderEvents(flattenPages(eventPages), settings);
@@ -50,7 +58,7 @@ export function useEventReminders(): void {
 
 export function useAppBadge(): void {
   const { pushGateway } = useAdapters();
-  const unreadCount = useUnreadCount();
+  const unreadCount = getFetchedData(useNotificationsQuery())?.pages[0]?.unreadCount;
   useEffect(() => {
     if (unreadCount !== undefined) void pushGateway.setBadgeCount(unreadCount);
   }, [pushGateway, unreadCount]);
@@ -63,18 +71,9 @@ export function useAlertNavigation(): void {
   useEffect(
     () =>
       pushGateway.onOpen((target) => {
-        router.push(getNotificationRoute(target));
+        router.navigate(getNotificationRoute(target));
         if (target.id) markRead([target.id]);
       }),
     [pushGateway, router, markRead],
   );
-}
-
-/** Runs whenever no user is signed in, which also covers a sign-out that a crash interrupted. */
-export function useSignedOutCleanup(): void {
-  const { pushGateway } = useAdapters();
-  const { session } = useSession();
-  useEffect(() => {
-    if (!session) void pushGateway.clearUserState();
-  }, [pushGateway, session]);
 }

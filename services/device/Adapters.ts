@@ -57,6 +57,8 @@ export type Adapters = {
   addCalendarEntry(entry: CalendarEntry): Promise<void>;
   shareText(text: string): Promise<void>;
   shareJsonFile(fileName: string, json: string): Promise<void>;
+  /** Deletes the copies that shareJsonFile left on the phone. */
+  deleteSharedFiles(): Promise<void>;
   /** Returns the function that lets the screen sleep again. */
   keepScreenAwake(): () => void;
   MapSurface: ComponentType<MapSurfaceProps>;

@@ -4,6 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 export function keepScreenAwake(): () => void {
   // Each caller has its own tag, so closing one screen does not release another screen's lock.
   const tag = randomUUID();
-  const activation = activateKeepAwakeAsync(tag);
-  return () => void activation.then(() => deactivateKeepAwake(tag));
+  // Android rejects both calls while the app has no activity, and so no screen to keep awake.
+  const activation = activateKeepAwakeAsync(tag).catch(() => undefined);
+  return () => void activation.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
 }

@@ -8,10 +8,14 @@ const JPEG_QUALITY = 0.85;
 
 /** The server cannot decode HEIC, and a small file uploads within the request timeout. */
 async function convertToJpeg(uri: string, width: number): Promise<string> {
-  const image = await ImageManipulator.manipulate(uri)
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context
     .resize({ width: Math.min(width || MAX_UPLOAD_WIDTH, MAX_UPLOAD_WIDTH) })
     .renderAsync();
   const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // The decoded bitmaps would otherwise stay in memory until a garbage collection.
+  context.release();
+  image.release();
   return file.uri;
 }
 

@@ -21,8 +21,9 @@ export const secureTokenStore: TokenStore = {
   },
 
   async writeSession(session) {
-    await SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), KEYCHAIN_OPTIONS);
+    // In the other order, a concurrent readSession would delete the new session.
     await AsyncStorage.setItem(SESSION_MARKER_KEY, 'true');
+    await SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), KEYCHAIN_OPTIONS);
   },
 
   async deleteSession() {

@@ -1,0 +1,82 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+
+import { pickPhoto } from '@/services/device/DevicePhotoPicker';
+
+const mockImage = {
+  saveAsync: jest.fn(async () => ({ uri: 'file:///cache/1.jpg' })),
+  release: jest.fn(),
+};
+const mockContext = {
+  resize: jest.fn().mockReturnThis(),
+  renderAsync: async () => mockImage,
+  release: jest.fn(),
+};
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: () => mockContext },
+}));
+
+globalThis.FormData = NativeFormData;
+
+function pickPhotoOfWidth(width) {
+  const assets = [{ uri: 'file:///cache/1.heic', width }];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets });
+  return pickPhoto();
+}
+
+/** Replaces the global XMLHttpRequest, and returns the object that records its request. */
+function installFakeXmlHttpRequest() {
+  const request = { headers: {} };
+  globalThis.XMLHttpRequest = class {
+    onloadend = null;
+    status = 200;
+    responseText = '{}';
+    open() {}
+    setRequestHeader(name, value) {
+      request.headers[name] = value;
+    }
+    send(body) {
+      request.body = body;
+      queueMicrotask(() => this.onloadend());
+    }
+  };
+  return request;
+}
+
+test('returns cancelled when the picker is dismissed', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: true, assets: null });
+
+  expect(await pickPhoto()).toEqual({ status: 'cancelled' });
+});
+
+// The picker reports width 0 when the system provides none.
+test.each([
+  [4032, 800],
+  [500, 500],
+  [0, 800],
+])('converts a photo of width %i to a JPEG of width %i', async (width, expectedWidth) => {
+  await pickPhotoOfWidth(width);
+
+  expect(mockContext.resize).toHaveBeenLastCalledWith({ width: expectedWidth });
+  expect(mockImage.saveAsync).toHaveBeenLastCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+test('uploads the file as a multipart part, and leaves the boundary to React Native', async () => {
+  const request = installFakeXmlHttpRequest();
+  // axios looks for XMLHttpRequest when it loads.
+  const { createApiClient } = jest.requireActual('@/services/api/ApiClient');
+  const { formData } = await pickPhotoOfWidth(800);
+
+  await createApiClient({ apiUrl: 'https://api.example.com', httpAdapter: 'xhr' }).put(
+    '/me/photo',
+    { body: formData },
+  );
+
+  expect(request.body.getParts()).toMatchObject([
+    { fieldName: 'photo', uri: 'file:///cache/1.jpg', headers: { 'content-type': 'image/jpeg' } },
+  ]);
+  expect(request.headers).not.toHaveProperty('Content-Type');
+});
