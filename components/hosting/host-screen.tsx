@@ -1,0 +1,64 @@
+import { Redirect } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import { Badge } from '@/components/ui/badge';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
+import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
+import { combineQueries } from '@/hooks/live-event/combine-queries';
+import { type NamedAttendee, useAttendeesQuery } from '@/hooks/live-event/use-attendees';
+import {
+  type LiveEvent,
+  useFallbackRefetch,
+  useLiveEvent,
+  useWakeLock,
+} from '@/hooks/live-event/use-live-event';
+import { useRoundQuery } from '@/hooks/live-event/use-round';
+
+export type HostContentProps = { liveEvent: LiveEvent; attendees: NamedAttendee[] };
+
+type HostScreenProps = { eventId: string; title: string; Content: ComponentType<HostContentProps> };
+
+type LoadedContentProps = Pick<LiveEvent, 'event' | 'round'> &
+  Pick<HostContentProps, 'attendees'> &
+  Pick<HostScreenProps, 'Content'>;
+
+function LoadedContent({ event, round, attendees, Content }: LoadedContentProps) {
+  const liveEvent = useLiveEvent(event, round);
+  useWakeLock(liveEvent);
+  if (!useIsEventHost(event)) return <Redirect href={`/events/${event.id}`} />;
+  return <Content liveEvent={liveEvent} attendees={attendees} />;
+}
+
+function HostSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={136} radius={RADII.card} />
+      <SkeletonBlock height={MIN_TOUCH_SIZE} />
+      <SkeletonBlock height={MIN_TOUCH_SIZE} />
+      <SkeletonBlock height={380} radius={RADII.card} />
+    </Skeleton>
+  );
+}
+
+/** Loads an event with its round and attendees, and renders Content for its host. */
+export function HostScreen({ eventId, title, Content }: HostScreenProps) {
+  const query = combineQueries({
+    event: useEventQuery(eventId),
+    round: useRoundQuery(eventId),
+    attendees: useAttendeesQuery(eventId),
+  });
+  useFallbackRefetch(eventId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} trailing={<Badge tone="event" icon="star" label="Host" />} />
+      <QueryContent query={query} skeleton={<HostSkeleton />}>
+        {(data) => <LoadedContent {...data} Content={Content} />}
+      </QueryContent>
+    </Screen>
+  );
+}

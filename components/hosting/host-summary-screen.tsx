@@ -1,0 +1,140 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { CoverHeading, CoverLayout } from '@/components/events/cover-layout';
+import { AttendanceCard } from '@/components/hosting/attendance-card';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Row } from '@/components/ui/layout';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { QueryContent } from '@/components/ui/query-content';
+import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
+import type { IconName } from '@/constants/icons';
+import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { useEventQuery } from '@/hooks/events/use-event';
+import { combineQueries } from '@/hooks/live-event/combine-queries';
+import { useHostSummaryQuery } from '@/hooks/live-event/use-event-results';
+import {
+  type LiveEvent,
+  useFallbackRefetch,
+  useLiveEvent,
+} from '@/hooks/live-event/use-live-event';
+import { useRoundQuery } from '@/hooks/live-event/use-round';
+import type { HostSummary } from '@/services/api/generated/ApiSchema';
+import { formatEventCaption } from '@/utils/format-live-event';
+import { canEditAttendance } from '@/utils/round-timing';
+
+type StatisticCardProps = { icon: IconName; tone: Tone; label: string; count: number };
+
+function StatisticCard({ icon, tone, label, count }: StatisticCardProps) {
+  return (
+    <Card accessible role="group" aria-label={`${label}: ${count}`} style={styles.statistic}>
+      <Row justify="space-between">
+        <Text variant="codeDigit">{count}</Text>
+        <IconTile icon={icon} tone={tone} />
+      </Row>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+type SummaryContentProps = Pick<LiveEvent, 'event' | 'round'> & { summary: HostSummary };
+
+function SummaryContent({ event, round, summary }: SummaryContentProps) {
+  const router = useRouter();
+  const { roundPhase, checkInPhase } = useLiveEvent(event, round);
+  const isFinished = roundPhase === 'finished';
+
+  return (
+    <>
+      <ScreenScrollView>
+        <CoverHeading
+          overline={formatEventCaption(event)}
+          title={isFinished ? 'How it went' : 'So far'}
+          description="Mutual follows keep counting as people follow each other back."
+        />
+        <AttendanceCard
+          title="Attendance"
+          count={summary.attendedCount}
+          totalCount={summary.attendedCount + summary.noShowCount}
+          countLabel="came"
+          secondaryCounts={[
+            { label: isFinished ? 'No-shows' : 'Not here', count: summary.noShowCount },
+          ]}
+        />
+        <Row gap="lg" align="stretch">
+          <StatisticCard icon="timer" tone="event" label="Rounds" count={summary.roundCount} />
+          <StatisticCard
+            icon="heart"
+            tone="person"
+            label="Mutual follows"
+            count={summary.mutualFollowCount}
+          />
+        </Row>
+        {isFinished && (
+          <RowGroup>
+            <ListRow
+              icon="people"
+              tone="person"
+              title={EVENT_ACTION_LABELS.openMetProfiles.label}
+              onPress={() => router.navigate(`/events/${event.id}/people`)}
+            />
+            {canEditAttendance(checkInPhase) && (
+              <ListRow
+                icon="checkmark-done"
+                tone="event"
+                title={EVENT_ACTION_LABELS.correctAttendance.label}
+                subtitle="Until 24 hours after the end"
+                onPress={() => router.navigate(`/events/${event.id}/check-in`)}
+              />
+            )}
+          </RowGroup>
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          {...EVENT_ACTION_LABELS.hostAgain}
+          onPress={() => router.navigate(`/events/new?copyFrom=${event.id}`)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+function SummarySkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="70%" height={14} />
+      <SkeletonBlock width="50%" height={32} />
+      <SkeletonBlock height={136} radius={RADII.card} />
+      <SkeletonBlock height={92} radius={RADII.card} />
+    </Skeleton>
+  );
+}
+
+export function HostSummaryScreen({ eventId }: { eventId: string }) {
+  const query = combineQueries({
+    summary: useHostSummaryQuery(eventId),
+    event: useEventQuery(eventId),
+    round: useRoundQuery(eventId),
+  });
+  useFallbackRefetch(eventId);
+
+  return (
+    <CoverLayout eventId={eventId}>
+      <QueryContent query={query} skeleton={<SummarySkeleton />}>
+        {(data) => <SummaryContent {...data} />}
+      </QueryContent>
+    </CoverLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistic: { flex: 1, gap: SPACING.xs },
+});

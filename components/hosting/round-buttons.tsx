@@ -1,0 +1,79 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { ErrorNotice } from '@/components/ui/notice';
+import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
+import { useClockValue } from '@/hooks/live-event/use-clock-value';
+import type { LiveEvent } from '@/hooks/live-event/use-live-event';
+import { useRoundCommand } from '@/hooks/live-event/use-round';
+import { hasRoundJustStarted } from '@/utils/round-timing';
+
+type RoundButtonsProps = { liveEvent: LiveEvent; onFinish: () => void };
+
+/** The host's controls once the first round has started. */
+export function RoundButtons({ liveEvent, onFinish }: RoundButtonsProps) {
+  const { event, round, roundPhase, checkInPhase } = liveEvent;
+  const router = useRouter();
+  const { mutate: sendCommand, variables: command, isPending, error } = useRoundCommand(event.id);
+  // After a fast response, the second tap of a double tap would request the round after that.
+  const hasJustStarted = useClockValue((now) => hasRoundJustStarted(round, now));
+  const isFinished = roundPhase === 'finished';
+  const canStartRound =
+    checkInPhase === 'open' &&
+    round.hasRemainingPairs === true &&
+    round.roundNumber < round.roundCount;
+  const isStarting = isPending && command.type === 'start';
+  const sharedProps = { isDisabled: isPending || hasJustStarted, style: styles.button };
+
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Row gap="md" wraps>
+        {(roundPhase === 'running' || roundPhase === 'paused') && (
+          <Button
+            {...sharedProps}
+            label={round.isPaused ? 'Resume' : 'Pause'}
+            icon={round.isPaused ? 'play' : 'pause'}
+            variant="outlined"
+            offlineAction={round.isPaused ? 'resume the round' : 'pause the round'}
+            isLoading={isPending && !isStarting}
+            onPress={() => sendCommand({ type: round.isPaused ? 'resume' : 'pause' })}
+          />
+        )}
+        {canStartRound && (
+          <Button
+            {...sharedProps}
+            label="Next round"
+            icon="play-skip-forward"
+            variant={isFinished ? 'outlined' : 'filled'}
+            offlineAction="start the next round"
+            isLoading={isStarting}
+            onPress={() => sendCommand({ type: 'start', roundNumber: round.roundNumber + 1 })}
+          />
+        )}
+        {!canStartRound && !isFinished && (
+          <Button
+            {...sharedProps}
+            label="Finish"
+            icon="flag"
+            offlineAction="finish the rounds"
+            onPress={onFinish}
+          />
+        )}
+        {isFinished && (
+          <Button
+            {...sharedProps}
+            {...EVENT_ACTION_LABELS.openSummary}
+            onPress={() => router.navigate(`/events/${event.id}/summary`)}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '40%' },
+});

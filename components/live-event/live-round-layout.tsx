@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '@/components/ui/layout';
+import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
+import { StepProgress } from '@/components/ui/step-progress';
+import { SPACING } from '@/constants/theme';
+import type { RoundTiming } from '@/utils/round-timing';
+
+type LiveRoundLayoutProps = PropsWithChildren<{ round: RoundTiming; footer: ReactNode }>;
+
+export function LiveRoundLayout({ round, footer, children }: LiveRoundLayoutProps) {
+  return (
+    <>
+      {/* The key resets the scroll position, so that each round opens on its table number. */}
+      <ScreenScrollView key={round.roundNumber} contentContainerStyle={styles.scrollContent}>
+        <StepProgress stepCount={round.roundCount} stepNumber={round.roundNumber} />
+        <Column justify="center" style={styles.content}>
+          {children}
+        </Column>
+      </ScreenScrollView>
+      <ScreenFooter style={styles.footer}>{footer}</ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { gap: SPACING.xs, paddingBottom: 0 },
+  content: { flexGrow: 1 },
+  footer: { backgroundColor: 'transparent', borderTopWidth: 0 },
+});

@@ -1,0 +1,81 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { FollowButton } from '@/components/connections/follow-button';
+import { EditableNote } from '@/components/notes/note-card';
+import { Avatar, getArchStyle } from '@/components/ui/avatar';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { CONFLICT_LABELS } from '@/constants/profile-labels';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
+import { findConflicts } from '@/server/src/shared/conflicts';
+import type { MetProfile } from '@/services/api/generated/ApiSchema';
+
+const AVATAR_WIDTH = 44;
+
+export function MetProfileCard({ eventId, profile }: { eventId: string; profile: MetProfile }) {
+  const router = useRouter();
+  const viewer = useOwnProfile();
+  const isCompactLayout = useIsCompactLayout();
+  const followButton = <FollowButton profile={profile} sourceEventId={eventId} isCompact />;
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <Touchable
+          accessibilityHint="Opens the profile"
+          onPress={() => router.navigate(`/profiles/${profile.userId}`)}
+          style={styles.summary}
+        >
+          <Avatar profile={profile} width={AVATAR_WIDTH} />
+          <Column fills>
+            <Text variant="title3">{profile.firstName}</Text>
+            <Text variant="footnote" color="textSecondary">
+              <Text variant="smallLabel" color="personAccent">
+                {`${calculateCompatibilityScore(viewer, profile)}% match`}
+              </Text>
+              {profile.roundNumber !== null && ` · Round\u00a0${profile.roundNumber}`}
+            </Text>
+            {findConflicts(viewer, profile).map((conflict) => (
+              <Text key={conflict} variant="badge" color="danger">
+                {CONFLICT_LABELS[conflict]}
+              </Text>
+            ))}
+          </Column>
+        </Touchable>
+        {!isCompactLayout && followButton}
+      </Row>
+      <EditableNote profile={profile} savedText={profile.note} />
+      {isCompactLayout && followButton}
+    </Card>
+  );
+}
+
+export function MetProfileSkeleton() {
+  return (
+    <Skeleton repeatCount={5}>
+      <Card style={styles.card}>
+        <Row gap="lg">
+          <SkeletonBlock height={AVATAR_WIDTH} style={getArchStyle(AVATAR_WIDTH)} />
+          <Column fills gap="md">
+            <SkeletonBlock width="55%" height={18} />
+            <SkeletonBlock width="85%" height={12} />
+          </Column>
+          <SkeletonBlock width={96} height={MIN_TOUCH_SIZE} />
+        </Row>
+        <SkeletonBlock height={MIN_TOUCH_SIZE} radius={RADII.input} />
+      </Card>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: SPACING.lg },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+});

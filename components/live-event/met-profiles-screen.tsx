@@ -1,0 +1,67 @@
+import { useRouter } from 'expo-router';
+
+import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
+import { CoverHeading, CoverLayout } from '@/components/events/cover-layout';
+import { MetProfileCard, MetProfileSkeleton } from '@/components/live-event/met-profile-card';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Column } from '@/components/ui/layout';
+import { PagedList } from '@/components/ui/paged-list';
+import { SectionTitle } from '@/components/ui/section-title';
+import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
+import { useEventQuery } from '@/hooks/events/use-event';
+import { useMetProfilesQuery } from '@/hooks/live-event/use-event-results';
+import { flattenPages } from '@/hooks/query-options';
+import { formatEventCaption } from '@/utils/format-live-event';
+import { formatCount } from '@/utils/format-number';
+
+function describePartnerCount(partnerCount: number): string {
+  const privacyText = 'Only you see your notes.';
+  if (partnerCount === 0) return privacyText;
+  return `You met ${formatCount(partnerCount, 'person', 'people')}. ${privacyText}`;
+}
+
+export function MetProfilesScreen({ eventId }: { eventId: string }) {
+  const router = useRouter();
+  const event = useEventQuery(eventId).data;
+  const query = useMetProfilesQuery(eventId);
+  const profiles = flattenPages(query.data);
+  const partnerCount = profiles.filter(({ roundNumber }) => roundNumber !== null).length;
+
+  return (
+    <CoverLayout eventId={eventId}>
+      <PagedList
+        query={query}
+        items={profiles}
+        getKey={(profile) => profile.userId}
+        ListHeaderComponent={
+          <CoverHeading
+            overline={event ? formatEventCaption(event) : 'After the event'}
+            title="People I met"
+            description={describePartnerCount(partnerCount)}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <Column gap="lg">
+            {index === partnerCount && <SectionTitle>Also there</SectionTitle>}
+            <MetProfileCard eventId={eventId} profile={item} />
+          </Column>
+        )}
+        skeleton={<MetProfileSkeleton />}
+        emptyState={
+          <EmptyState
+            icon="people"
+            title="No one to show"
+            message="People appear here once the host has checked them in."
+          >
+            <Button
+              {...EVENT_ACTION_LABELS.browseEvents}
+              onPress={() => router.dismissTo('/events')}
+            />
+          </EmptyState>
+        }
+      />
+      <ContactTextInvitation />
+    </CoverLayout>
+  );
+}

@@ -1,0 +1,8 @@
+import { useClockValue } from '@/hooks/live-event/use-clock-value';
+import { SECOND_MS } from '@/server/src/shared/durations';
+import { getRemainingMs, type RoundTiming } from '@/utils/round-timing';
+
+/** Returns milliseconds, rounded up to a second. It re-renders every second, so use it in a leaf. */
+export function useRemainingTime(round: RoundTiming): number {
+  return useClockValue((now) => Math.ceil(getRemainingMs(round, now) / SECOND_MS) * SECOND_MS);
+}
