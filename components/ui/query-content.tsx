@@ -24,10 +24,10 @@ type QueryState = Pick<
 function OfflineNotice({ query }: { query: QueryState }) {
   const clock = useClockSettings();
   const now = useCurrentTime(MINUTE_MS);
-  // Placeholder data has no update time.
+  // dataUpdatedAt is 0 without data, and for placeholder data.
   const title = query.dataUpdatedAt
     ? `Offline – last updated ${formatUpdateTime(query.dataUpdatedAt, now, clock)}`
-    : 'Offline';
+    : 'Offline – this loads when you reconnect';
   return (
     <Notice
       tone="offline"
