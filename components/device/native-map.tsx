@@ -3,8 +3,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
   type LatLng,
-  type MapPressEvent,
   type MapMarker as MarkerHandle,
+  type MapPressEvent,
   Marker,
   type Region,
 } from 'react-native-maps';
@@ -29,7 +29,11 @@ function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
   return { lat: latitude, lng: longitude };
 }
 
-type NativeMarkerProps = { marker: MapMarker; hasTitle: boolean; onPress: () => void };
+type NativeMarkerProps = {
+  marker: MapMarker;
+  hasTitle: boolean;
+  onPress: (marker: MapMarker) => void;
+};
 
 function NativeMarker({ marker, hasTitle, onPress }: NativeMarkerProps) {
   const { colors } = useTheme();
@@ -48,7 +52,7 @@ function NativeMarker({ marker, hasTitle, onPress }: NativeMarkerProps) {
       anchor={CENTER_ANCHOR}
       title={hasTitle ? marker.accessibilityLabel : undefined}
       stopPropagation
-      onPress={onPress}
+      onPress={() => onPress(marker)}
     >
       {/* The marker takes the size of its first native child, so that view must not be flattened. */}
       <View collapsable={false}>{marker.content}</View>
@@ -146,7 +150,7 @@ export function NativeMap({
               key={Platform.OS === 'android' ? index : marker.id}
               marker={marker}
               hasTitle={hasMarkerTitles}
-              onPress={() => handleMarkerPress(marker)}
+              onPress={handleMarkerPress}
             />
           ))}
         </Fragment>

@@ -22,12 +22,15 @@ type PinProps = PropsWithChildren<{
 /** Android clips a marker to its root view, so the frame leaves room for the shadow. */
 function Pin({ color, hasHalo, isSelected, style, children }: PinProps) {
   const { colors } = useTheme();
-  const colorStyle = {
-    backgroundColor: colors[color],
-    borderColor: isSelected ? colors.primary : colors.pinBorder,
-  };
+  const colorStyle = { backgroundColor: colors[color], borderColor: colors.pinBorder };
   return (
-    <View style={[styles.frame, hasHalo && { backgroundColor: `${colors[color]}29` }]}>
+    <View
+      style={[
+        styles.frame,
+        hasHalo && { borderRadius: RADII.pill, backgroundColor: `${colors[color]}29` },
+        isSelected && { backgroundColor: colors.primary },
+      ]}
+    >
       <View style={[styles.pin, colorStyle, style]}>{children}</View>
     </View>
   );
@@ -109,7 +112,7 @@ export function RadiusLabel({ radiusKm }: { radiusKm: number }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: SPACING.sm, borderRadius: RADII.pill },
+  frame: { padding: SPACING.sm, borderRadius: RADII.block },
   pin: {
     flexDirection: 'row',
     alignItems: 'center',

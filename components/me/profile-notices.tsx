@@ -45,7 +45,7 @@ export function ExpiredMoveInNotice({ moveInTo }: { moveInTo: string }) {
           aria-label="Update move-in dates"
           color="onAccentContainer"
           offlineAction="update your dates"
-          onPress={() => router.navigate('/settings/profile')}
+          onPress={() => router.navigate('/settings/profile?section=housing')}
         />
       }
     />

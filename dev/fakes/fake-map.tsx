@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
+import { Dimensions, type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { getCircleStyle } from '@/constants/map-style';
@@ -17,8 +17,6 @@ import {
   type ScreenOffset,
   unprojectOffset,
 } from '@/utils/map-projection';
-
-const SIZE_BEFORE_LAYOUT = { width: 390, height: 760 };
 
 function FakeMarker({ marker, position }: { marker: MapMarker; position: ScreenOffset }) {
   const { accessibilityLabel, content, onPress } = marker;
@@ -51,7 +49,9 @@ export function FakeMap({
 }: MapSurfaceProps) {
   const circleStyle = getCircleStyle(useTheme().colors);
   const [area, setArea] = useState(initialArea);
-  const [{ width, height }, setSize] = useState(SIZE_BEFORE_LAYOUT);
+  const [{ width, height }, setSize] = useState<{ width: number; height: number }>(
+    Dimensions.get('window'),
+  );
 
   const fitWidth = Math.min(width, height);
   const { lat, lng } = area;

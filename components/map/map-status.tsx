@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from '@/components/ui/notice';
+import { QueryBanner } from '@/components/ui/query-content';
+import { RADII, SCREEN_INSET, SHADOWS } from '@/constants/theme';
+import type { MapContent } from '@/services/api/generated/ApiSchema';
+
+/** The offline, error and empty states, as banners that leave the map usable. */
+export function MapStatus({ query }: { query: UseQueryResult<MapContent> }) {
+  const router = useRouter();
+  const isEmpty = query.data?.cells.length === 0 && query.data.events.length === 0;
+  return (
+    <>
+      <QueryBanner query={query} />
+      {isEmpty && (
+        <View style={styles.notice}>
+          <Notice
+            tone="event"
+            icon="map"
+            title="No pins here yet"
+            message="People and events nearby show up as they join."
+            action={{ label: 'Widen radius', onPress: () => router.navigate('/settings/location') }}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SCREEN_INSET, borderRadius: RADII.input, boxShadow: SHADOWS.pin },
+});

@@ -1,0 +1,105 @@
+import { TEST_EMAILS } from '../../server/dev/test-logins';
+import { DAY_MS } from '../../server/src/shared/durations';
+import { expect, test } from '../support/browser/fixtures';
+
+test.describe('with sample data', () => {
+  test.use({ hasSampleData: true });
+
+  test('Me, its account section, the sign-out dialog and the offline banner', async ({
+    server,
+    openApp,
+    captureScreen,
+  }) => {
+    const page = await openApp(await server.signInAs(TEST_EMAILS.seeker), '/me');
+    await expect(page.getByText('On the map')).toBeVisible();
+    await captureScreen(page, 'me');
+
+    await page.context().setOffline(true);
+    await expect(page.getByText(/Offline – last updated/)).toBeVisible();
+    await captureScreen(page, 'me-offline');
+    await page.context().setOffline(false);
+    await expect(page.getByText(/Offline – last updated/)).toHaveCount(0);
+
+    await page.getByText('Signed in as').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'me-account');
+
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await expect(page.getByRole('heading', { name: 'Sign out?' })).toBeVisible();
+    await captureScreen(page, 'me-sign-out');
+  });
+
+  test('Me and Privacy with the longest text, paused and past the move-in window', async ({
+    server,
+    openApp,
+    captureScreen,
+  }) => {
+    const user = await server.signInAs('longest-text@example.com');
+    await user.api.put('/me/privacy', { isPaused: true });
+    const page = await openApp(user, null);
+    await page.clock.setSystemTime(server.getTime() + 400 * DAY_MS);
+    await page.goto('/me');
+    await expect(page.getByText('Your profile is paused')).toBeVisible();
+    await expect(page.getByText('Your move-in dates have passed')).toBeVisible();
+    await captureScreen(page, 'me-notices');
+
+    await page.getByRole('button', { name: 'Privacy' }).click();
+    await expect(page.getByText('You have no pin')).toBeVisible();
+    await captureScreen(page, 'privacy-paused');
+  });
+});
+
+test('Privacy and its contact sheet', async ({ server, openApp, captureScreen }) => {
+  const user = await server.createUser();
+  await user.api.put('/me/privacy', {
+    contactText: 'Text me: (347) 555-0118',
+    fieldVisibility: { photo: 'mutual', bio: 'hidden', budget: 'mutual', pets: 'hidden' },
+  });
+  const page = await openApp(user, '/settings/privacy');
+  await expect(page.getByRole('img', { name: 'Your pin' })).toBeVisible();
+  await captureScreen(page, 'privacy');
+
+  await page.getByRole('button', { name: 'Contact for mutuals' }).click();
+  await expect(page.getByLabel('How to reach you')).toBeVisible();
+  await captureScreen(page, 'privacy-contact');
+
+  await page.getByLabel('How to reach you').fill('@maya');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('You haven’t saved this yet.')).toBeVisible();
+  await captureScreen(page, 'privacy-contact-unsaved');
+
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/Offline – last updated/)).toBeVisible();
+  await page.getByText('Your email never does.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'privacy-fields-offline');
+});
+
+test('Privacy loading and failed', async ({
+  server,
+  openApp,
+  captureScreen,
+  failRequests,
+  suspendRequests,
+}) => {
+  const page = await openApp(await server.createUser(), null);
+  await suspendRequests(page, '/me/privacy');
+  await page.goto('/settings/privacy');
+  await expect(page.getByRole('heading', { name: 'Privacy' })).toBeVisible();
+  await captureScreen(page, 'privacy-loading');
+
+  await failRequests(page, '/me/privacy');
+  await page.reload();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen(page, 'privacy-error');
+});
+
+test('Delete account, and its confirmation error', async ({ server, openApp, captureScreen }) => {
+  const user = await server.createUser({ email: 'dana@example.com', isHost: true });
+  const page = await openApp(user, '/settings/delete-account');
+  await expect(page.getByRole('heading', { name: 'Delete your account?' })).toBeVisible();
+  await captureScreen(page, 'delete-account');
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByText('Type the word DELETE to continue.')).toBeVisible();
+  await captureScreen(page, 'delete-account-unconfirmed');
+});

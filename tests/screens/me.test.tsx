@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import {
+  createOwnProfile,
+  createPrivacy,
+  SAMPLE_SESSION,
+} from '@/dev/in-memory-api/sample-records';
+import { ApiError } from '@/services/api/ApiErrors';
+import { renderApp } from '@/tests/support/render-app';
+import { toCalendarDate } from '@/utils/calendar-date';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+async function renderMe(state = {}, adapters = {}) {
+  const app = await renderApp({ path: '/me', api: createInMemoryApi(state), adapters });
+  await screen.findByText('Signed in as maya@example.com');
+  return app;
+}
+
+test('shows the saved profile and search area', async () => {
+  await renderMe();
+
+  for (const text of [
+    '$800–1,200',
+    'Feb 1 – Mar 15',
+    'Early bird',
+    'Tidy',
+    'Pets OK',
+    'Bed-Stuy · 5 km',
+  ])
+    expect(screen.getByText(text)).toBeVisible();
+});
+
+test('summarizes the privacy settings', async () => {
+  const privacy = createPrivacy({ showOnMap: false });
+  Object.assign(privacy.fieldVisibility, { budget: 'mutual', guests: 'hidden' });
+
+  await renderMe({ privacy });
+
+  expect(await screen.findByText('Off the map · 2 fields limited')).toBeVisible();
+});
+
+test('leads to the profile editor once the move-in window has passed', async () => {
+  const ownProfile = createOwnProfile({ moveInFrom: '2020-01-01', moveInTo: '2020-02-01' });
+  const { user, getPathname } = await renderMe({ ownProfile });
+
+  await user.press(screen.getByRole('button', { name: 'Update move-in dates' }));
+
+  expect(getPathname()).toBe('/settings/profile');
+});
+
+test('shows no move-in prompt on the last day of the window', async () => {
+  await renderMe({ ownProfile: createOwnProfile({ moveInTo: toCalendarDate(new Date()) }) });
+
+  expect(screen.queryByText('Your move-in dates have passed')).toBeNull();
+});
+
+test('resumes a paused profile', async () => {
+  const { api, user } = await renderMe({ privacy: createPrivacy({ isPaused: true }) });
+
+  await user.press(await screen.findByRole('button', { name: 'Resume' }));
+
+  expect(await screen.findByText('On the map · All fields visible')).toBeVisible();
+  expect(api.state.privacy.isPaused).toBe(false);
+});
+
+test('shares the account export as a JSON file', async () => {
+  const shareJsonFile = jest.fn();
+  const accountExport = { exportedAt: '2027-01-08T12:00:00.000Z', firstName: 'Zoë' };
+  const { api, user } = await renderMe({}, { shareJsonFile });
+  api.setHandler('get', '/me/export', () => accountExport);
+
+  await user.press(screen.getByRole('button', { name: 'Download my data' }));
+
+  const [fileName, json] = shareJsonFile.mock.lastCall;
+  expect([fileName, JSON.parse(json)]).toEqual(['housewarm-data.json', accountExport]);
+});
+
+test('shows the server message when the export fails', async () => {
+  const { api, user } = await renderMe();
+  api.setHandler('get', '/me/export', () =>
+    Promise.reject(new ApiError(429, { message: 'Try later.' })),
+  );
+
+  await user.press(screen.getByRole('button', { name: 'Download my data' }));
+
+  expect(await screen.findByText('Try later.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Privacy policy', 'https://api.example.com/privacy'],
+  ['Terms of use', 'https://api.example.com/terms'],
+])('opens "%s" at %s', async (name, expectedUrl) => {
+  const { user } = await renderMe();
+
+  await user.press(screen.getByRole('link', { name }));
+
+  expect(openBrowserAsync).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+test('revokes the session after sign-out is confirmed', async () => {
+  const { api, user, adapters } = await renderMe();
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await user.press(screen.getByRole('button', { name: 'Yes, sign out' }));
+
+  expect(await screen.findByRole('button', { name: 'Sign in with email' })).toBeVisible();
+  expect(api.listRequests('delete', '/auth/session')).toHaveLength(1);
+  expect(await adapters.tokenStore.readSession()).toBeNull();
+});
+
+test('keeps the session when sign-out is cancelled', async () => {
+  const { user, adapters } = await renderMe();
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await user.press(screen.getByRole('button', { name: 'Stay signed in' }));
+
+  expect(await adapters.tokenStore.readSession()).toEqual(SAMPLE_SESSION);
+});
