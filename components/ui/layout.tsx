@@ -27,8 +27,8 @@ export function Row({
 }
 
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });
 
 const styles = StyleSheet.create({
