@@ -126,8 +126,8 @@ export const TEXT_STYLES = {
   score: { ...NUMERALS, fontSize: 17, lineHeight: 21 },
   codeDigit: { ...NUMERALS, fontSize: 28, lineHeight: 34 },
   statistic: { ...NUMERALS, fontSize: 48, lineHeight: 54 },
-  hostCountdown: { ...NUMERALS, fontSize: 60, lineHeight: 68 },
-  countdown: { ...NUMERALS, fontSize: 72, lineHeight: 80 },
+  hostCountdown: { ...NUMERALS, fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },
+  countdown: { ...NUMERALS, fontSize: 72, lineHeight: 80, letterSpacing: -1.5 },
   tableNumber: { ...NUMERALS, fontSize: 132, lineHeight: 142 },
 } satisfies Record<string, TextStyle>;
 
