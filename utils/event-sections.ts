@@ -6,7 +6,7 @@ import { toZonedDate } from '@/utils/zoned-time';
 export type EventListItem<Event> = { event: Event; sectionTitle: string | undefined };
 
 const WEEK_SECTIONS = ['This week', 'Next week', 'Later'] as const;
-const OWN_SECTIONS = ['Hosting', 'Drafts', 'Going', 'Waitlisted', 'Cancelled', 'Past'] as const;
+const OWN_SECTIONS = ['Drafts', 'Hosting', 'Going', 'Waitlisted', 'Cancelled', 'Past'] as const;
 const REFERENCE_MONDAY = Date.parse('2024-01-01');
 
 function groupEvents<Event, Title extends string>(

@@ -5,6 +5,7 @@ import { LockedValue } from '@/components/event-editor/locked-value';
 import { NumberField } from '@/components/event-editor/number-field';
 import { ScheduleFields } from '@/components/event-editor/schedule-fields';
 import { VenueFields } from '@/components/event-editor/venue-fields';
+import { THUMBNAIL_POSITION } from '@/components/events/event-row';
 import { EventCover } from '@/components/ui/event-cover';
 import { FieldPair } from '@/components/ui/field';
 import { FormBody } from '@/components/ui/form-body';
@@ -61,7 +62,13 @@ export function EventForm(options: EventFormOptions) {
           />
         )}
         <View ref={getSectionRef('title')} style={styles.titleRow}>
-          {event && !isCompactLayout && <EventCover eventId={event.id} style={styles.cover} />}
+          {event && !isCompactLayout && (
+            <EventCover
+              eventId={event.id}
+              contentPosition={THUMBNAIL_POSITION}
+              style={styles.cover}
+            />
+          )}
           <Column fills>
             <FormTextField
               control={control}

@@ -8,15 +8,26 @@ type ButtonPairProps = { secondary?: ButtonProps; primary?: ButtonProps };
 
 /** A footer's buttons, side by side while both fit. */
 export function ButtonPair({ secondary, primary }: ButtonPairProps) {
-  const isNarrow = useIsCompactLayout() && secondary !== undefined;
+  const isCompact = useIsCompactLayout() && Boolean(secondary && primary);
 
   return (
     <Row gap="md" wraps>
       {secondary && (
-        <Button variant="outlined" {...secondary} icon={undefined} style={styles.secondary} />
+        <Button
+          variant="outlined"
+          isCompact={isCompact}
+          {...secondary}
+          icon={undefined}
+          style={styles.secondary}
+        />
       )}
       {primary && (
-        <Button {...primary} icon={isNarrow ? undefined : primary.icon} style={styles.primary} />
+        <Button
+          isCompact={isCompact}
+          {...primary}
+          icon={isCompact ? undefined : primary.icon}
+          style={styles.primary}
+        />
       )}
     </Row>
   );

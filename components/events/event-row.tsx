@@ -14,6 +14,8 @@ import type { Event } from '@/services/api/generated/ApiSchema';
 import { getParticipationBadge } from '@/utils/event-badges';
 
 export const ROW_COVER_SIZE = { width: 84, height: 96 };
+/** A narrow crop at this position keeps the moon whole. */
+export const THUMBNAIL_POSITION = { left: '85%' };
 
 export function EventRow({ event }: { event: Event }) {
   const router = useRouter();
@@ -27,6 +29,7 @@ export function EventRow({ event }: { event: Event }) {
     >
       <EventCover
         eventId={event.id}
+        contentPosition={THUMBNAIL_POSITION}
         style={[
           eventRowStyles.cover,
           isCompactLayout && eventRowStyles.narrowCover,
@@ -53,6 +56,6 @@ export const eventRowStyles = StyleSheet.create({
     minHeight: ROW_COVER_SIZE.height,
     borderRadius: RADII.input,
   },
-  narrowCover: { width: 48 },
+  narrowCover: { width: 48, height: 64, minHeight: 64 },
   fadedCover: { opacity: 0.45 },
 });

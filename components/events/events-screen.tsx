@@ -99,6 +99,7 @@ export function EventsScreen() {
             label="New"
             aria-label="New event"
             icon="add"
+            variant="outlined"
             isCompact
             offlineAction="create an event"
             onPress={() => router.navigate('/events/new')}

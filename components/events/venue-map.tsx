@@ -3,7 +3,7 @@ import { useAdapters } from '@/hooks/app/use-adapters';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapArea, MapMarker } from '@/services/device/MapSurface';
 
-const VENUE_RADIUS_KM = 0.25;
+const VENUE_RADIUS_KM = 0.4;
 
 export function getVenueArea({ lat, lng }: Coordinates): MapArea {
   return { lat, lng, radiusKm: VENUE_RADIUS_KM };

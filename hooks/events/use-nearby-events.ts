@@ -11,6 +11,7 @@ export function useNearbyEventsQuery() {
   return useInfiniteQuery({
     queryKey: queryKeys.nearbyEvents,
     queryFn: ({ pageParam }) => api.get('/events', { query: { cursor: pageParam } }),
+    refetchOnMount: 'always',
     ...PAGED_QUERY_OPTIONS,
   });
 }

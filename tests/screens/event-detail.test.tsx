@@ -1,0 +1,186 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
+import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import { applyRsvp } from '@/dev/in-memory-api/rsvp-changes';
+import { createEvent, SAMPLE_SESSION } from '@/dev/in-memory-api/sample-records';
+import { MINUTE_MS } from '@/server/src/shared/durations';
+import { ApiError } from '@/services/api/ApiErrors';
+import { advanceTime, renderApp } from '@/tests/support/render-app';
+
+const CONFIRMED = { rsvp: { state: 'confirmed', waitlistPos: null }, confirmedCount: 1 };
+const OWN_DRAFT = { status: 'draft', hostId: SAMPLE_SESSION.userId };
+
+async function renderDetail(overrides = {}, adapters = {}) {
+  const event = createEvent(overrides);
+  const api = createInMemoryApi({
+    events: [event],
+    isHost: event.hostId === SAMPLE_SESSION.userId,
+  });
+  const app = await renderApp({ path: `/events/${event.id}`, api, adapters });
+  await screen.findByText(event.venueName);
+  const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }));
+  return { ...app, event, pressButton };
+}
+
+test('an RSVP takes a seat, plays the success haptic and requests push permission', async () => {
+  const adapters = { playHaptic: jest.fn(), pushGateway: new FakePushGateway() };
+  const { pressButton } = await renderDetail({}, adapters);
+
+  await pressButton('RSVP');
+
+  expect(await screen.findByText('You’re going')).toBeVisible();
+  expect(screen.getByText('1 of 24 going')).toBeVisible();
+  expect(adapters.playHaptic).toHaveBeenCalledWith('success');
+  expect(adapters.pushGateway.hasRequestedPermission).toBe(true);
+});
+
+test('explains a waitlisted result when the cached event had a free seat', async () => {
+  const { event, pressButton } = await renderDetail({ confirmedCount: 23 });
+  event.confirmedCount = 24;
+
+  await pressButton('RSVP');
+
+  expect(await screen.findByText('You’re #1 on the waitlist')).toBeVisible();
+  expect(screen.getByText(/The last seat just went/)).toBeOnTheScreen();
+});
+
+test('keeps the seat when the confirmation is declined', async () => {
+  const { event, pressButton } = await renderDetail(CONFIRMED);
+
+  await pressButton('Cancel RSVP');
+  await pressButton('Keep my seat');
+
+  expect(screen.queryByText('Cancel your RSVP?')).toBeNull();
+  expect(event.rsvp?.state).toBe('confirmed');
+});
+
+test('leaves the waitlist after confirmation', async () => {
+  const { pressButton } = await renderDetail({
+    rsvp: { state: 'waitlisted', waitlistPos: 1 },
+    confirmedCount: 24,
+    waitlistCount: 1,
+  });
+
+  await pressButton('Leave waitlist');
+  await pressButton('Give up my place');
+
+  expect(await screen.findByRole('button', { name: 'Join waitlist' })).toBeVisible();
+});
+
+test('shows a 409 inline and refetches the event', async () => {
+  const { api, event, pressButton } = await renderDetail();
+  api.setHandler('post', '/events/{id}/rsvp', () => {
+    event.status = 'cancelled';
+    throw new ApiError(409, { code: 'EVENT_CANCELLED', message: 'This event was cancelled.' });
+  });
+
+  await pressButton('RSVP');
+
+  expect(await screen.findByRole('button', { name: 'Find another event' })).toBeVisible();
+  expect(screen.getByText('This event was cancelled.')).toBeVisible();
+});
+
+test('shows the seat, and no error, after an RSVP whose response was lost', async () => {
+  const { api, event, pressButton, setConnected } = await renderDetail();
+  api.setHandler('post', '/events/{id}/rsvp', () => {
+    applyRsvp(event);
+    api.isReachable = false;
+    throw new Error('Connection reset');
+  });
+
+  await pressButton('RSVP');
+  await screen.findByText(/Reconnect and try again/);
+  await setConnected(true);
+
+  expect(await screen.findByText('You’re going')).toBeVisible();
+  expect(screen.queryByText(/Reconnect and try again/)).toBeNull();
+});
+
+test('closes RSVPs at startsAt while the screen is open', async () => {
+  await renderDetail({ startsAt: new Date(Date.now() + MINUTE_MS).toISOString() });
+  expect(screen.getByRole('button', { name: 'RSVP' })).toBeVisible();
+
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(screen.getByText('RSVPs have closed')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'RSVP' })).toBeNull();
+});
+
+test('passes the venue, times and time zone to the calendar', async () => {
+  const addCalendarEntry = jest.fn().mockResolvedValue(undefined);
+  const { event, pressButton } = await renderDetail(CONFIRMED, { addCalendarEntry });
+
+  await pressButton('Add to calendar');
+
+  expect(addCalendarEntry).toHaveBeenCalledWith({
+    title: event.title,
+    location: 'The Parlor Room, 412 Tompkins Ave',
+    notes: expect.stringContaining(event.description),
+    startDate: new Date(event.startsAt),
+    endDate: new Date(event.endsAt),
+    timeZone: 'America/New_York',
+  });
+});
+
+test('shows a toast when the calendar cannot open', async () => {
+  const addCalendarEntry = jest.fn().mockRejectedValue(new Error('Permission denied'));
+  const { pressButton } = await renderDetail(CONFIRMED, { addCalendarEntry });
+
+  await pressButton('Add to calendar');
+
+  expect(await screen.findByText(/Couldn’t open your calendar/)).toBeOnTheScreen();
+});
+
+test('shares the title, time, venue and link', async () => {
+  const shareText = jest.fn().mockResolvedValue(undefined);
+  const { pressButton } = await renderDetail({ startsAt: '2099-01-15T19:00-05:00' }, { shareText });
+
+  await pressButton('Share');
+
+  expect(shareText.mock.lastCall[0].split('\n')).toEqual([
+    'Bed-Stuy Roommate Night',
+    expect.stringMatching(/^Thursday, Jan 15, 7:00 – 9:00\sPM$/),
+    'The Parlor Room, 412 Tompkins Ave',
+    expect.stringMatching(/events\/event-1$/),
+  ]);
+});
+
+test('the host publishes a draft', async () => {
+  const { event, pressButton } = await renderDetail(OWN_DRAFT);
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Open for RSVPs')).toBeVisible();
+  expect(event.status).toBe('published');
+});
+
+test('the host deletes a draft after confirmation', async () => {
+  const { api, pressButton } = await renderDetail(OWN_DRAFT);
+
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('tab', { name: 'Events' })).toBeVisible();
+  expect(api.state.events).toEqual([]);
+});
+
+test.each([
+  ['Open live round', '/events/event-1/live', { ...CONFIRMED, status: 'live' }],
+  [
+    'People I met',
+    '/events/event-1/people',
+    { status: 'ended', rsvp: { state: 'checkedIn', waitlistPos: null } },
+  ],
+  ['Check-in', '/events/event-1/check-in', { ...OWN_DRAFT, status: 'live' }],
+  ['Rounds', '/events/event-1/rounds', { ...OWN_DRAFT, status: 'live' }],
+  ['Summary', '/events/event-1/summary', { ...OWN_DRAFT, status: 'ended' }],
+  ['Find another event', '/events', { status: 'cancelled' }],
+])('%s opens %s', async (label, expectedPath, overrides) => {
+  const { getPathname, pressButton } = await renderDetail(overrides);
+
+  await pressButton(label);
+  await advanceTime(0);
+
+  expect(getPathname()).toBe(expectedPath);
+});

@@ -1,0 +1,206 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { Button } from '@/components/ui/button';
+import { FAKE_DEVICE_LOCATION } from '@/dev/fakes/fake-adapters';
+import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import {
+  createEvent,
+  SAMPLE_NEIGHBORHOOD,
+  SAMPLE_SESSION,
+} from '@/dev/in-memory-api/sample-records';
+import { ApiError } from '@/services/api/ApiErrors';
+import { renderApp } from '@/tests/support/render-app';
+
+const EDIT_PATH = '/events/event-1/edit';
+const COPY_PATH = '/events/new?copyFrom=event-1';
+
+function FixedDatePicker({ onConfirm }) {
+  return <Button label="Done" onPress={() => onConfirm('2099-01-15T19:00')} />;
+}
+
+async function renderEditor(path, { eventFields = {}, adapters = {} } = {}) {
+  const event = createEvent({ hostId: SAMPLE_SESSION.userId, ...eventFields });
+  const api = createInMemoryApi({ isHost: true, events: [event] });
+  const app = await renderApp({
+    path,
+    api,
+    adapters: { DatePicker: FixedDatePicker, ...adapters },
+  });
+  return {
+    ...app,
+    event,
+    pressButton: async (name) =>
+      app.user.press(await screen.findByRole('button', { name, disabled: false })),
+    fillField: async (label, text) => app.user.paste(await screen.findByLabelText(label), text),
+  };
+}
+
+test('publishes a new event with its times in the zone of the picked venue', async () => {
+  const { api, pressButton, fillField } = await renderEditor('/events/new');
+  api.setHandler('get', '/neighborhood', () => ({
+    ...SAMPLE_NEIGHBORHOOD,
+    timeZone: 'America/Chicago',
+  }));
+
+  await fillField('Title', ' Loop  Mixer ');
+  await pressButton('Drop pin');
+  fireEvent.press(screen.getByLabelText('Map for picking the venue'), { lat: 41.88, lng: -87.63 });
+  await pressButton('Use this spot');
+  await fillField('Venue name', 'The Annex');
+  await fillField('Address', '1 State St');
+  await pressButton(/^Starts/);
+  await pressButton('Done');
+  await pressButton('Increase capacity');
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Open for RSVPs')).toBeVisible();
+  expect(api.listRequests('post', '/events').map(({ body }) => body)).toEqual([
+    {
+      title: 'Loop Mixer',
+      description: '',
+      venueName: 'The Annex',
+      venueAddress: '1 State St',
+      lat: 41.88,
+      lng: -87.63,
+      startsAt: '2099-01-16T01:00:00.000Z',
+      endsAt: '2099-01-16T03:00:00.000Z',
+      capacity: 25,
+      roundMinutes: 5,
+      roundCount: 10,
+    },
+  ]);
+});
+
+test('an empty form shows its errors, plays the error haptic and sends nothing', async () => {
+  const playHaptic = jest.fn();
+  const { api, pressButton } = await renderEditor('/events/new', { adapters: { playHaptic } });
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Give your event a title.')).toBeVisible();
+  expect(screen.getByText('Drop a pin on the venue.')).toBeVisible();
+  expect(playHaptic).toHaveBeenCalledWith('error');
+  expect(api.listRequests('post', '/events')).toEqual([]);
+});
+
+test('sends only the changed fields', async () => {
+  const { api, pressButton } = await renderEditor(EDIT_PATH, {
+    eventFields: { lat: 40.7, lng: -73.9 },
+  });
+
+  await pressButton('Move pin');
+  await pressButton('Use my location');
+  await screen.findByRole('button', { name: 'Use my location', disabled: false });
+  await pressButton('Use this spot');
+  await pressButton('Save changes');
+  await screen.findByText('Changes saved');
+
+  expect(api.listRequests('patch', '/events/event-1').map(({ body }) => body)).toEqual([
+    FAKE_DEVICE_LOCATION,
+  ]);
+});
+
+test.each([
+  ['denied', 'Location access is off'],
+  ['unavailable', 'We couldn’t find your location'],
+])('explains a device location that is %s', async (status, expectedText) => {
+  const { pressButton } = await renderEditor('/events/new', {
+    adapters: { getCurrentLocation: async () => ({ status }) },
+  });
+
+  await pressButton('Drop pin');
+  await pressButton('Use my location');
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Use this spot' })).toBeDisabled();
+});
+
+test('a retry after a failed publish reuses the draft', async () => {
+  const { api, pressButton, fillField } = await renderEditor(COPY_PATH);
+  const publishEvent = jest
+    .fn(() => createEvent({ ...api.state.events[1], status: 'published' }))
+    .mockImplementationOnce(() => {
+      throw new ApiError(503, { message: 'Try again shortly.' });
+    });
+  api.setHandler('post', '/events/{id}/publish', publishEvent);
+
+  await pressButton('Publish');
+  await screen.findByText('Try again shortly.');
+  await fillField('Title', 'Second Attempt');
+  await pressButton('Publish');
+
+  expect(await screen.findByRole('heading', { name: 'Second Attempt' })).toBeVisible();
+  expect(api.listRequests('post', '/events')).toHaveLength(1);
+  expect(api.listRequests('post', '/events/event-2/publish')).toHaveLength(2);
+});
+
+test('an edited retry after a lost response replays the creation, then sends the edit', async () => {
+  const { api, pressButton, fillField, setConnected } = await renderEditor(COPY_PATH);
+  api.setHandler('post', '/events', ({ body }) => {
+    if (api.state.events[1]) return api.state.events[1];
+    api.state.events.push(
+      createEvent({ ...body, id: 'event-2', hostId: SAMPLE_SESSION.userId, status: 'draft' }),
+    );
+    throw new Error('Connection reset');
+  });
+
+  await pressButton('Save draft');
+  await screen.findByText(/Reconnect and try again/);
+  await setConnected(true);
+  await fillField('Title', 'Second Attempt');
+  await pressButton('Save draft');
+
+  expect(await screen.findByRole('heading', { name: 'Second Attempt' })).toBeVisible();
+  const [firstRequest, secondRequest] = api.listRequests('post', '/events');
+  expect(secondRequest).toEqual(firstRequest);
+});
+
+test('shows a server field error once and keeps the typed text', async () => {
+  const { api, pressButton, fillField } = await renderEditor(EDIT_PATH);
+  const message = 'Use a different title.';
+  api.setHandler('patch', '/events/{id}', () => {
+    throw new ApiError(422, {
+      code: 'VALIDATION_FAILED',
+      message,
+      fieldErrors: { title: message },
+    });
+  });
+
+  await fillField('Title', 'Typed Title');
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(message)).toBeVisible();
+  expect(screen.getByHintText(message)).toHaveDisplayValue('Typed Title');
+});
+
+test('asks before closing with unsaved changes', async () => {
+  const { pressButton, fillField } = await renderEditor(EDIT_PATH);
+
+  await fillField('Title', 'Typed Title');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Typed Title');
+});
+
+test('cancelling the event closes the editor despite unsaved changes', async () => {
+  const { event, pressButton, fillField } = await renderEditor('/events/event-1');
+
+  await pressButton('Edit');
+  await fillField('Title', 'Typed Title');
+  await pressButton('Cancel event');
+  await pressButton('Cancel and tell everyone');
+
+  expect(await screen.findByText('This event was cancelled')).toBeVisible();
+  expect(event.status).toBe('cancelled');
+});
+
+test.each([
+  ['Only its host can change it.', { hostId: 'user-other' }],
+  ['It has ended or was cancelled.', { status: 'ended' }],
+])('shows "%s" in place of the form', async (expectedText, eventFields) => {
+  await renderEditor(EDIT_PATH, { eventFields });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
