@@ -1,0 +1,1 @@
+export { EditLocationScreen as default } from '@/components/profile-form/edit-screens';

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/layout';
+import { StepProgress } from '@/components/ui/step-progress';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { SCREEN_INSET } from '@/constants/theme';
+import { useAccount } from '@/hooks/account/use-account';
+import { useSignOut } from '@/hooks/account/use-sign-in';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { PROFILE_SECTIONS } from '@/utils/profile-form-values';
+
+function SignOutButton() {
+  const { email } = useAccount();
+  const signOut = useSignOut();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <TextButton label="Sign out" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          icon="log-out"
+          title="Sign out?"
+          message={`You’re signed in as ${email}. Your answers so far won’t be kept.`}
+          confirmButton={{ label: 'Yes, sign out', onPress: signOut }}
+          cancelLabel="Stay signed in"
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function OnboardingHeader({
+  stepNumber,
+  onBack,
+}: {
+  stepNumber: number;
+  onBack: () => void;
+}) {
+  const stepCount = PROFILE_SECTIONS.length;
+  const stepLabel = `Step ${stepNumber} of ${stepCount}`;
+  useAnnouncement(stepLabel);
+
+  return (
+    <Row gap="xl" style={styles.header}>
+      {stepNumber === 1 ? (
+        <SignOutButton />
+      ) : (
+        <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+      )}
+      <Column fills>
+        <StepProgress
+          stepCount={stepCount}
+          stepNumber={stepNumber}
+          height={6}
+          trackColor="surface"
+        />
+      </Column>
+      <Text variant="label" maxFontSizeMultiplier={1.4}>
+        {stepLabel}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: 10, paddingHorizontal: SCREEN_INSET },
+});

@@ -1,0 +1,69 @@
+import { useWatch } from 'react-hook-form';
+
+import { ConsentFields } from '@/components/onboarding/consent-fields';
+import { OnboardingHeader } from '@/components/onboarding/onboarding-header';
+import { SectionFields } from '@/components/profile-form/section-fields';
+import { SubmitButton } from '@/components/profile-form/submit-button';
+import { SwitchField } from '@/components/profile-form/switch-field';
+import { FormBody } from '@/components/ui/form-body';
+import { RowGroup } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useInitialDraft, useOnboarding } from '@/hooks/profile-form/use-onboarding';
+import type { ProfileDraft, ProfileSection } from '@/utils/profile-form-values';
+
+const SEEKER_TITLES: Record<ProfileSection, string> = {
+  basics: 'Let’s start with you',
+  lifestyle: 'How do you live?',
+  housing: 'Your next place',
+  location: 'Where are you looking?',
+};
+const HOLDER_TITLES = { ...SEEKER_TITLES, housing: 'Your place', location: 'Where’s your room?' };
+
+function OnboardingSteps({ initialDraft }: { initialDraft: ProfileDraft }) {
+  const { profileForm, stepNumber, isLastStep, isSaving, completeStep, openPreviousStep } =
+    useOnboarding(initialDraft);
+  const { form, section, scrollRef } = profileForm;
+  const role = useWatch({ control: form.control, name: 'role' });
+  const titles = role === 'holder' ? HOLDER_TITLES : SEEKER_TITLES;
+
+  return (
+    <>
+      <OnboardingHeader stepNumber={stepNumber} onBack={openPreviousStep} />
+      <FormBody
+        key={section}
+        scrollRef={scrollRef}
+        footer={
+          <SubmitButton
+            profileForm={profileForm}
+            label={isLastStep ? 'Save and see my matches' : 'Continue'}
+            offlineAction={isLastStep ? 'save your profile' : undefined}
+            isLoading={isSaving}
+            onPress={() => void completeStep()}
+          />
+        }
+      >
+        <Text role="heading" variant="title1">
+          {titles[section]}
+        </Text>
+        <SectionFields profileForm={profileForm} />
+        {section === 'basics' && <ConsentFields profileForm={profileForm} />}
+        {section === 'location' && (
+          <RowGroup>
+            <SwitchField
+              control={form.control}
+              name="showOnMap"
+              title="Show me on the map"
+              subtitle="Your pin marks an area about 5 km wide, never your exact spot."
+            />
+          </RowGroup>
+        )}
+      </FormBody>
+    </>
+  );
+}
+
+export function OnboardingScreen() {
+  const initialDraft = useInitialDraft();
+  return <Screen>{initialDraft && <OnboardingSteps initialDraft={initialDraft} />}</Screen>;
+}

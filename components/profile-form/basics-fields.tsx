@@ -1,0 +1,75 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoField } from '@/components/profile-form/photo-field';
+import { RoleField } from '@/components/profile-form/role-field';
+import { Card } from '@/components/ui/card';
+import { FieldPair } from '@/components/ui/field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { SPACING } from '@/constants/theme';
+import type { ProfileControl, ProfileForm } from '@/hooks/profile-form/use-profile-form';
+import { TEXT_LENGTHS } from '@/server/src/shared/limits';
+import { countCodePoints, normalizeMultilineText } from '@/server/src/shared/text';
+
+function BioField({ control }: { control: ProfileControl }) {
+  const bioLength = countCodePoints(normalizeMultilineText(useWatch({ control, name: 'bio' })));
+  return (
+    <FormTextField
+      control={control}
+      name="bio"
+      label="About you"
+      hint={`Optional · ${bioLength}/${TEXT_LENGTHS.bio.max}`}
+      placeholder="What are you like to live with?"
+      isInvalid={bioLength > TEXT_LENGTHS.bio.max}
+      multiline
+    />
+  );
+}
+
+export function BasicsFields({ profileForm }: { profileForm: ProfileForm }) {
+  const { form, photo, getSectionRef } = profileForm;
+  const { control } = form;
+
+  return (
+    <>
+      <View ref={getSectionRef('firstName', 'birthYear')}>
+        <Card style={styles.card}>
+          <PhotoField control={control} photo={photo} />
+          <FieldPair>
+            <FormTextField
+              control={control}
+              name="firstName"
+              label="First name"
+              autoComplete="given-name"
+              autoCapitalize="words"
+              autoCorrect={false}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('birthYear')}
+            />
+            <FormTextField
+              control={control}
+              name="birthYear"
+              label="Birth year"
+              placeholder="YYYY"
+              inputMode="numeric"
+              autoComplete="birthdate-year"
+              textContentType="birthdateYear"
+              enterKeyHint="done"
+            />
+          </FieldPair>
+        </Card>
+      </View>
+      <View ref={getSectionRef('role')}>
+        <RoleField control={control} />
+      </View>
+      <View ref={getSectionRef('bio')}>
+        <BioField control={control} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+});

@@ -1,0 +1,95 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionFields } from '@/components/profile-form/section-fields';
+import { SubmitButton } from '@/components/profile-form/submit-button';
+import { FormBody } from '@/components/ui/form-body';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
+import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
+import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { type ProfileForm, useProfileForm } from '@/hooks/profile-form/use-profile-form';
+import { useProfileUpdate } from '@/hooks/profile-form/use-profile-update';
+import { type ProfileSection, toFormValues } from '@/utils/profile-form-values';
+
+const SECTION_OPTIONS: SegmentOption<ProfileSection>[] = [
+  { value: 'basics', label: 'Basics' },
+  { value: 'lifestyle', label: 'Lifestyle' },
+  { value: 'housing', label: 'Housing' },
+];
+
+function useSavedProfileForm(section: ProfileSection): ProfileForm {
+  const profile = useOwnProfile();
+  return useProfileForm({ section, values: toFormValues(profile) }, profile);
+}
+
+type EditScreenProps = PropsWithChildren<{
+  title: string;
+  savedMessage: string;
+  profileForm: ProfileForm;
+}>;
+
+/** children sit between the header and the fields. */
+function EditScreen({ title, savedMessage, profileForm, children }: EditScreenProps) {
+  const { section, scrollRef } = profileForm;
+  const { hasUnsavedChanges, isSaving, saveProfile } = useProfileUpdate(profileForm, savedMessage);
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      {children}
+      <FormBody
+        key={section}
+        scrollRef={scrollRef}
+        footer={
+          <SubmitButton
+            profileForm={profileForm}
+            label="Save"
+            offlineAction="save your changes"
+            isLoading={isSaving}
+            onPress={saveProfile}
+          />
+        }
+      >
+        <SectionFields profileForm={profileForm} />
+      </FormBody>
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </Screen>
+  );
+}
+
+/** An unknown initialSection opens Basics. */
+export function EditProfileScreen({ initialSection }: { initialSection?: string }) {
+  const initialOption = SECTION_OPTIONS.find(({ value }) => value === initialSection);
+  const profileForm = useSavedProfileForm(initialOption?.value ?? 'basics');
+
+  return (
+    <EditScreen title="Edit profile" savedMessage="Profile saved." profileForm={profileForm}>
+      <View style={styles.sectionControl}>
+        <SegmentedControl
+          label="Profile section"
+          options={SECTION_OPTIONS}
+          value={profileForm.section}
+          onChange={profileForm.setSection}
+        />
+      </View>
+    </EditScreen>
+  );
+}
+
+export function EditLocationScreen() {
+  const profileForm = useSavedProfileForm('location');
+  return (
+    <EditScreen
+      title="Location and radius"
+      savedMessage="Search area saved."
+      profileForm={profileForm}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionControl: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
+});

@@ -1,0 +1,136 @@
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountField } from '@/components/profile-form/amount-field';
+import { BudgetCard } from '@/components/profile-form/budget-card';
+import { CurrencyPicker } from '@/components/profile-form/currency-picker';
+import { FormCard } from '@/components/profile-form/form-card';
+import { SwitchField } from '@/components/profile-form/switch-field';
+import { Divider } from '@/components/ui/divider';
+import { FieldPair } from '@/components/ui/field';
+import { DateField } from '@/components/ui/picker-field';
+import { SPACING } from '@/constants/theme';
+import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
+import { formatCalendarDate } from '@/utils/calendar-date';
+
+const DATE_FIELD_NAMES = ['moveInFrom', 'moveInTo', 'roomAvailable'] as const;
+
+type HousingCardProps = { profileForm: ProfileForm; isHolder: boolean };
+
+type ProfileDateFieldProps = {
+  profileForm: ProfileForm;
+  name: (typeof DATE_FIELD_NAMES)[number];
+  label: string;
+  /** Applies when it is after today. */
+  earliestDate?: string | null;
+};
+
+function ProfileDateField({ profileForm, name, label, earliestDate }: ProfileDateFieldProps) {
+  const { form, today, validateFilledFields } = profileForm;
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name });
+  const minimumDate = earliestDate && earliestDate > today ? earliestDate : today;
+
+  function changeDate(date: string) {
+    onChange(date);
+    validateFilledFields(...DATE_FIELD_NAMES);
+  }
+
+  return (
+    <DateField
+      label={label}
+      mode="date"
+      value={value ?? minimumDate}
+      valueText={value ? formatCalendarDate(value) : undefined}
+      minimumDate={minimumDate}
+      error={error?.message}
+      onChange={changeDate}
+    />
+  );
+}
+
+function RoomCard({ profileForm }: { profileForm: ProfileForm }) {
+  const { form, getSectionRef, validateFilledFields } = profileForm;
+  const { control } = form;
+  const { errors } = useFormState({ control, name: 'roomRent' });
+  return (
+    <FormCard
+      ref={getSectionRef('roomRent', 'roomAvailable')}
+      title="Your room"
+      icon="bed"
+      trailing={<CurrencyPicker control={control} />}
+    >
+      <AmountField
+        control={control}
+        name="roomRent"
+        label="Monthly rent"
+        error={errors.roomRent?.message}
+        onBlur={() => validateFilledFields('roomRent')}
+      />
+      <ProfileDateField profileForm={profileForm} name="roomAvailable" label="Available from" />
+    </FormCard>
+  );
+}
+
+function MoveInCard({ profileForm, isHolder }: HousingCardProps) {
+  const { form, getSectionRef } = profileForm;
+  const moveInFrom = useWatch({ control: form.control, name: 'moveInFrom' });
+  return (
+    <FormCard
+      ref={getSectionRef('moveInFrom', 'moveInTo')}
+      title="Move-in window"
+      icon="key"
+      description={isHolder ? 'When a roommate could move in.' : undefined}
+    >
+      <FieldPair>
+        <ProfileDateField profileForm={profileForm} name="moveInFrom" label="From" />
+        <ProfileDateField
+          profileForm={profileForm}
+          name="moveInTo"
+          label="To"
+          earliestDate={moveInFrom}
+        />
+      </FieldPair>
+    </FormCard>
+  );
+}
+
+function PetsCard({ profileForm, isHolder }: HousingCardProps) {
+  const { form, getSectionRef } = profileForm;
+  const { control } = form;
+  const acceptsPets = useWatch({ control, name: 'acceptsPets' });
+  return (
+    <FormCard ref={getSectionRef('hasPet', 'acceptsPets')} title="Pets" icon="paw">
+      <View style={styles.switches}>
+        <SwitchField control={control} name="hasPet" title="I have a pet" titleVariant="input" />
+        <Divider />
+        <SwitchField
+          control={control}
+          name="acceptsPets"
+          title={isHolder ? 'Pets are allowed' : 'I’m happy to live with pets'}
+          titleVariant="input"
+          subtitle={acceptsPets ? undefined : 'While off, pet owners match you less.'}
+        />
+      </View>
+    </FormCard>
+  );
+}
+
+export function HousingFields({ profileForm }: { profileForm: ProfileForm }) {
+  const isHolder = useWatch({ control: profileForm.form.control, name: 'role' }) === 'holder';
+  return (
+    <>
+      {isHolder && <RoomCard profileForm={profileForm} />}
+      <BudgetCard profileForm={profileForm} isHolder={isHolder} />
+      <MoveInCard profileForm={profileForm} isHolder={isHolder} />
+      <PetsCard profileForm={profileForm} isHolder={isHolder} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The rows have their own vertical padding.
+  switches: { marginTop: -SPACING.md, marginBottom: -SPACING.lg },
+});

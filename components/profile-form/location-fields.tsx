@@ -1,0 +1,126 @@
+import { useRef } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { LocationFailureNotice } from '@/components/map/location-failure-notice';
+import { CenterPin } from '@/components/map/map-pins';
+import { RadiusSlider } from '@/components/profile-form/radius-slider';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FieldError } from '@/components/ui/field';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, layoutStyles, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { RADII, SPACING } from '@/constants/theme';
+import { useAdapters } from '@/hooks/app/use-adapters';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useDeviceLocation } from '@/hooks/app/use-device-location';
+import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
+import { useNeighborhoodQuery } from '@/hooks/profiles/use-neighborhood';
+import type { Coordinates } from '@/server/src/shared/distance';
+import type { MapMarker, MapSurfaceHandle } from '@/services/device/MapSurface';
+import { getDefaultMapArea } from '@/utils/default-map-area';
+
+function createCenterMarker(center: Coordinates): MapMarker {
+  return {
+    ...center,
+    id: 'center',
+    accessibilityLabel: 'Center of your search',
+    content: <CenterPin />,
+  };
+}
+
+/** The point can be saved without its label, so a failed lookup shows no error. */
+function NeighborhoodHeading({ center }: { center: Coordinates | null }) {
+  const { data, isLoading } = useNeighborhoodQuery(center);
+  const label = data && `Near ${data.neighborhoodLabel}`;
+  const unlabeledTitle = isLoading ? 'Finding the area…' : 'Spot picked';
+  useAnnouncement(label);
+
+  return (
+    <Row gap="md">
+      <IconTile icon="location" tone="accent" size={32} />
+      <Text role="heading" variant="title3" style={layoutStyles.fill}>
+        {center ? (label ?? unlabeledTitle) : 'Tap the map to pick a spot'}
+      </Text>
+    </Row>
+  );
+}
+
+export function LocationFields({ profileForm }: { profileForm: ProfileForm }) {
+  const { form, getSectionRef } = profileForm;
+  const { MapSurface, playHaptic } = useAdapters();
+  const { timeZone } = useClockSettings();
+  const mapRef = useRef<MapSurfaceHandle>(null);
+  const {
+    field: { value: center, onChange: setCenter },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'searchCenter' });
+  const {
+    field: { value: radiusKm, onChange: setRadiusKm },
+  } = useController({ control: form.control, name: 'radiusKm' });
+  const area = center ? { ...center, radiusKm } : undefined;
+
+  const deviceLocation = useDeviceLocation((point) => {
+    setCenter(point);
+    mapRef.current?.showArea({ ...point, radiusKm: form.getValues('radiusKm') });
+  });
+
+  function pickPoint(point: Coordinates) {
+    deviceLocation.resetLocation();
+    playHaptic('selection');
+    setCenter(point);
+    // Later picks keep the user's zoom.
+    if (center) mapRef.current?.showPoint(point);
+    else mapRef.current?.showArea({ ...point, radiusKm });
+  }
+
+  function fitRadius(releasedRadiusKm: number) {
+    if (center) mapRef.current?.showArea({ ...center, radiusKm: releasedRadiusKm });
+  }
+
+  return (
+    <View ref={getSectionRef('searchCenter', 'radiusKm')} style={styles.section}>
+      <Card style={styles.card}>
+        <Column gap="md" style={styles.heading}>
+          <NeighborhoodHeading center={center} />
+          <FieldError message={error?.message} />
+          {deviceLocation.failure && <LocationFailureNotice failure={deviceLocation.failure} />}
+        </Column>
+        <View style={styles.map}>
+          <MapSurface
+            ref={mapRef}
+            accessibilityLabel="Map for picking your search area"
+            initialArea={area ?? getDefaultMapArea(timeZone)}
+            circle={area}
+            markers={center ? [createCenterMarker(center)] : []}
+            onPress={pickPoint}
+          />
+          <Button
+            isCompact
+            variant="outlined"
+            label="Use my location"
+            icon="navigate"
+            isLoading={deviceLocation.isLocating}
+            onPress={deviceLocation.requestLocation}
+            style={styles.locationButton}
+          />
+        </View>
+        <View style={styles.slider}>
+          <RadiusSlider radiusKm={radiusKm} onChange={setRadiusKm} onRelease={fitRadius} />
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The map takes whatever height the screen has left.
+  section: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.md },
+  heading: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
+  map: { flexGrow: 1, minHeight: 200, borderRadius: RADII.block, overflow: 'hidden' },
+  locationButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+  slider: { paddingHorizontal: SPACING.md },
+});
