@@ -19,7 +19,6 @@ import { describeAgreement } from '@/utils/match-reasons';
 
 const PROMPT_COUNT = 2;
 
-const SLEEP_PHRASES = { early: 'up early', normal: 'in between', late: 'up late' };
 const SMOKING_PHRASES = { no: 'doesn’t smoke', outside: 'smokes outside only', yes: 'smokes' };
 const SCALE_PHRASES = {
   cleanliness: { lower: 'is more relaxed about mess', higher: 'keeps things tidier' },
@@ -37,6 +36,13 @@ const CONFLICT_CATEGORIES: Partial<Record<Conflict, ScoreCategory>> = {
 
 export type ConversationPrompt = { icon: IconName; topic: string; question: string };
 
+function describeSleepDifference(viewer: ProfileFields, partner: ProfileFields): string {
+  if (viewer.sleep !== 'normal' && partner.sleep !== 'normal')
+    return `You’re up ${viewer.sleep}, ${partner.firstName}’s up ${partner.sleep}`;
+  const isPartnerEarlier = partner.sleep === 'early' || viewer.sleep === 'late';
+  return `${partner.firstName} goes to bed ${isPartnerEarlier ? 'earlier' : 'later'}`;
+}
+
 function describeDifference(
   category: ScoreCategory,
   viewer: ProfileFields,
@@ -47,7 +53,7 @@ function describeDifference(
   const { firstName } = partner;
   switch (category) {
     case 'sleep':
-      return `You’re ${SLEEP_PHRASES[viewer.sleep]}, ${firstName}’s ${SLEEP_PHRASES[fields.sleep]}`;
+      return describeSleepDifference(viewer, fields);
     case 'smoking':
       return `${firstName} ${SMOKING_PHRASES[fields.smoking]}`;
     case 'budget':

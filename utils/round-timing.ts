@@ -44,7 +44,7 @@ export function getCheckInPhase(event: ScheduledEvent, serverTime: number): Chec
   const isOpen = isCheckInOpen(schedule, serverTime);
   if (event.status === 'ended' || serverTime >= schedule.endsAt)
     return isOpen ? 'correctable' : 'closed';
-  return isOpen ? 'open' : 'notOpen';
+  return isOpen || event.status === 'live' ? 'open' : 'notOpen';
 }
 
 export function hasEventEnded(checkInPhase: CheckInPhase): boolean {

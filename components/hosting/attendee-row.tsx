@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import {
   type Attendance,
   type NamedAttendee,
@@ -58,9 +59,10 @@ export function AttendeeRow({ event, checkInPhase, attendee }: AttendeeRowProps)
   const clock = useClockSettings();
   const setAttendance = useSetAttendance(event.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const timePrefix = useIsCompactLayout() ? 'In at' : 'Checked in';
   const subtitle =
     state === 'checkedIn' && checkedInAt
-      ? `Checked in ${formatTime(checkedInAt, clock, event.timeZone)}`
+      ? `${timePrefix} ${formatTime(checkedInAt, clock, event.timeZone)}`
       : describeAttendance(attendee, checkInPhase);
 
   if (!canEditAttendance(checkInPhase))

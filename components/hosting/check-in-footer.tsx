@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 
 import { FirstRoundButton } from '@/components/hosting/first-round-button';
 import { Button } from '@/components/ui/button';
@@ -9,13 +9,18 @@ import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 function CheckInAction({ liveEvent }: { liveEvent: LiveEvent }) {
   const { event, round, roundPhase } = liveEvent;
   const router = useRouter();
+  const navigation = useNavigation();
   // dismissTo replaces this screen, so moving between the host's screens does not grow the stack.
   const openRounds = () => router.dismissTo(`/events/${event.id}/rounds`);
   const openSummary = () => router.dismissTo(`/events/${event.id}/summary`);
 
+  function openRoundsIfFocused() {
+    if (navigation.isFocused()) openRounds();
+  }
+
   switch (roundPhase) {
     case 'notStarted':
-      return <FirstRoundButton liveEvent={liveEvent} onStarted={openRounds} />;
+      return <FirstRoundButton liveEvent={liveEvent} onStarted={openRoundsIfFocused} />;
     case 'finished':
       return <Button {...EVENT_ACTION_LABELS.openSummary} onPress={openSummary} />;
     default:

@@ -43,7 +43,9 @@ export function MetProfilesScreen({ eventId }: { eventId: string }) {
         }
         renderItem={({ item, index }) => (
           <Column gap="lg">
-            {index === partnerCount && <SectionTitle>Also there</SectionTitle>}
+            {index === partnerCount && (
+              <SectionTitle>{partnerCount > 0 ? 'Also there' : 'Who came'}</SectionTitle>
+            )}
             <MetProfileCard eventId={eventId} profile={item} />
           </Column>
         )}

@@ -21,7 +21,7 @@ type NoteButtonProps = {
 
 function describeUnsentText(text: string, isOffline: boolean): string | undefined {
   if (getNoteError(text)) return 'Only on this phone until you shorten it';
-  return isOffline ? 'Saved on this phone until you reconnect' : undefined;
+  return isOffline ? 'Saved on this phone for now' : undefined;
 }
 
 function EmptyNoteButton({ profile, isSingleLine, onPress }: NoteButtonProps) {

@@ -15,6 +15,12 @@ export function useNoteDraft(userId: string): NoteDraft | undefined {
   return useSyncExternalStore(store.subscribe, () => store.getDraft(userId));
 }
 
+/** Signing out deletes the drafts. */
+export function useHasNoteDrafts(): boolean {
+  const store = useNoteDraftStore();
+  return useSyncExternalStore(store.subscribe, () => store.hasDrafts());
+}
+
 /**
  * Persists each change as a draft, which is sent on unmount. savedText is undefined until the
  * saved note loads. userId must stay constant while the component is mounted.

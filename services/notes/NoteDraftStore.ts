@@ -38,6 +38,10 @@ export class NoteDraftStore {
     this.notifyListeners();
   }
 
+  hasDrafts(): boolean {
+    return this.drafts.size > 0;
+  }
+
   getDraft(userId: string): NoteDraft | undefined {
     return this.drafts.get(userId);
   }

@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import { MINUTE_MS, SECOND_MS } from '@/server/src/shared/durations';
+import { ApiError } from '@/services/api/ApiErrors';
+import { createAttendee, createLiveEventApi, EVENT_PATH } from '@/tests/support/live-event-api';
+import { advanceTime, renderApp } from '@/tests/support/render-app';
+
+async function openRounds(roundFields = {}) {
+  const api = createLiveEventApi({
+    isHost: true,
+    attendees: ['Ana', 'Ben', 'Cy', 'Di'].map((name) =>
+      createAttendee(name, { state: 'checkedIn' }),
+    ),
+    round: {
+      remainingMs: MINUTE_MS,
+      pairs: [{ tableNumber: 1, userIds: ['user-ana', 'user-ben'] }],
+      unpairedUserIds: ['user-cy'],
+      ...roundFields,
+    },
+  });
+  const app = await renderApp({ path: `${EVENT_PATH}/rounds`, api });
+  await screen.findByText('Pairs by table');
+  return app;
+}
+
+function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+test('names the pairs, the unpaired attendee and the late arrival', async () => {
+  await openRounds();
+
+  expect(screen.getByText('Ana & Ben')).toBeVisible();
+  expect(screen.getByText('1 table · Cy sits this one out')).toBeVisible();
+  expect(screen.getByText('Di joins the next round')).toBeVisible();
+});
+
+test('starts one round when the response arrives between the taps of a double tap', async () => {
+  const { api, user } = await openRounds();
+
+  await user.press(getButton('Next round'));
+  await screen.findByRole('heading', { name: 'Round 2 of 10' });
+  await user.press(getButton('Next round'));
+  await advanceTime(3 * SECOND_MS);
+
+  expect(api.listRequests('post', `${EVENT_PATH}/rounds`)).toHaveLength(1);
+  expect(getButton('Next round')).toBeEnabled();
+});
+
+test('does not re-render the pairs on a countdown tick', async () => {
+  await openRounds();
+  await advanceTime(SECOND_MS);
+  const propsBeforeTicks = screen.getByText('Ana & Ben').props;
+
+  await advanceTime(4 * SECOND_MS);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('0:55');
+  expect(screen.getByText('Ana & Ben').props).toBe(propsBeforeTicks);
+});
+
+test('excludes a pause from the countdown', async () => {
+  const { user } = await openRounds();
+
+  await user.press(getButton('Pause'));
+  await advanceTime(20 * SECOND_MS);
+  await user.press(getButton('Resume'));
+  await screen.findByRole('button', { name: 'Pause' });
+  await advanceTime(5 * SECOND_MS);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('0:55');
+});
+
+test('saves roundCount and roundMinutes', async () => {
+  const { user } = await openRounds();
+
+  await user.press(getButton('Change the rounds'));
+  await user.press(getButton('Increase rounds'));
+  await user.press(getButton('Decrease round length'));
+  await user.press(getButton('Save'));
+
+  expect(await screen.findByText('11 rounds of 4 min')).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Round 1 of 11' })).toBeVisible();
+});
+
+test('offers Finish instead of Next round when no new pair remains', async () => {
+  await openRounds({ hasRemainingPairs: false });
+
+  expect(screen.getByText('No new pair remains')).toBeVisible();
+  expect(getButton('Finish')).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Next round' })).toBeNull();
+});
+
+test('shows the server message when a round is refused', async () => {
+  const { api, user } = await openRounds();
+  api.setHandler('post', '/events/{id}/rounds', () => {
+    throw new ApiError(409, { message: 'Check in at least two people first.' });
+  });
+
+  await user.press(getButton('Next round'));
+
+  expect(await screen.findByText('Check in at least two people first.')).toBeVisible();
+});
+
+test('leads to the summary after finishing early', async () => {
+  const { api, user } = await openRounds();
+  const summary = { attendedCount: 4, noShowCount: 2, roundCount: 1, mutualFollowCount: 3 };
+  api.setHandler('get', '/events/{id}/summary', () => summary);
+
+  await user.press(getButton(/^Finish early/));
+  await user.press(getButton('Finish now'));
+  await user.press(await screen.findByRole('button', { name: 'Summary' }));
+
+  expect(await screen.findByRole('heading', { name: '4 of 6 came' })).toBeVisible();
+  expect(screen.getByLabelText('Mutual follows: 3')).toBeVisible();
+});

@@ -1,0 +1,99 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/server/src/shared/durations';
+import { getAttendeeStatus } from '@/utils/attendee-status';
+import { formatCountdown, formatNameList } from '@/utils/format-live-event';
+import {
+  getCheckInPhase,
+  getRemainingMs,
+  getRoundPhase,
+  willEventEndFirst,
+} from '@/utils/round-timing';
+
+const EVENT = {
+  status: 'published',
+  startsAt: '2027-01-15T00:00:00Z',
+  endsAt: '2027-01-15T02:00:00Z',
+  roundMinutes: 5,
+};
+const ROUND = {
+  roundNumber: 3,
+  roundCount: 10,
+  serverTime: '2027-01-15T01:00:00Z',
+  durationMs: 5 * MINUTE_MS,
+  remainingMs: MINUTE_MS,
+  isPaused: false,
+  isFinished: false,
+  receivedAt: 0,
+};
+
+test.each([
+  ['notStarted', { roundNumber: 0 }, 10 * MINUTE_MS],
+  ['running', {}, MINUTE_MS - 1],
+  ['expired', {}, MINUTE_MS],
+  ['paused', { isPaused: true, roundNumber: 10 }, 10 * MINUTE_MS],
+  ['finished', { roundNumber: 10 }, MINUTE_MS],
+  ['finished', { isFinished: true }, 0],
+  ['finished', { isPaused: true }, HOUR_MS],
+])('getRoundPhase returns %s for %j after %i ms', (expectedPhase, roundFields, now) => {
+  expect(getRoundPhase(EVENT, { ...ROUND, ...roundFields }, now)).toBe(expectedPhase);
+});
+
+test('getRemainingMs does not grow when the phone clock moves backward', () => {
+  expect(getRemainingMs(ROUND, -HOUR_MS)).toBe(ROUND.remainingMs);
+});
+
+test.each([
+  ['notOpen', -30 * MINUTE_MS - 1],
+  ['open', -30 * MINUTE_MS],
+  ['correctable', 2 * HOUR_MS],
+  ['closed', 2 * HOUR_MS + DAY_MS],
+])('getCheckInPhase returns %s at %i ms from startsAt', (expectedPhase, offsetMs) => {
+  expect(getCheckInPhase(EVENT, Date.parse(EVENT.startsAt) + offsetMs)).toBe(expectedPhase);
+});
+
+test.each([
+  [false, 14],
+  [true, 15],
+])('willEventEndFirst returns %s for roundCount %i with an hour left', (expected, roundCount) => {
+  expect(willEventEndFirst(EVENT, { ...ROUND, roundCount }, 0)).toBe(expected);
+});
+
+test.each([
+  ['checkInNotOpen', { state: 'confirmed', checkInPhase: 'notOpen', roundPhase: 'notStarted' }],
+  ['notCheckedIn', { state: 'confirmed', pairs: [{}] }],
+  ['waitlisted', { state: 'waitlisted' }],
+  ['awaitingFirstRound', { roundPhase: 'notStarted' }],
+  ['awaitingNextRound', {}],
+  ['unpaired', { unpairedUserIds: ['user-maya'] }],
+  ['paired', { pairs: [{}] }],
+  ['departed', { state: 'departed', pairs: [{}] }],
+  ['finished', { state: 'departed', roundPhase: 'finished' }],
+  ['missed', { state: 'noShow', roundPhase: 'finished' }],
+  ['cancelled', { checkInPhase: 'cancelled', roundPhase: 'finished' }],
+])('getAttendeeStatus returns %s for %j', (expectedStatus, fields) => {
+  const { state = 'checkedIn', pairs = [], unpairedUserIds = [], ...phases } = fields;
+  const liveEvent = {
+    event: { rsvp: { state } },
+    round: { pairs, unpairedUserIds },
+    roundPhase: 'running',
+    checkInPhase: 'open',
+    ...phases,
+  };
+
+  expect(getAttendeeStatus(liveEvent)).toBe(expectedStatus);
+});
+
+test.each([
+  [0, '0:00'],
+  [1, '0:01'],
+  [59_001, '1:00'],
+  [600_000, '10:00'],
+])('formatCountdown rounds %i ms up to %s', (durationMs, expectedText) => {
+  expect(formatCountdown(durationMs)).toBe(expectedText);
+});
+
+test.each([
+  [['Ana'], 'Ana'],
+  [['Ana', 'Ben', 'Cy'], 'Ana, Ben and Cy'],
+])('formatNameList joins %j', (names, expectedText) => {
+  expect(formatNameList(names)).toBe(expectedText);
+});
