@@ -28,6 +28,11 @@ export class PageCollector<Item> {
 
   constructor(private readonly request: PageRequest) {}
 
+  /** addItem discards any item whose sortValue exceeds this one. */
+  getMaxSortValue(): number {
+    return this.entries[this.request.limit]?.sortValue ?? Infinity;
+  }
+
   addItem(item: Item, sortValue: number, id: string): void {
     const { cursor, limit } = this.request;
     if (cursor && !isAfter(sortValue, id, cursor)) return;

@@ -29,6 +29,7 @@ type Profile = Partial<ProfileFields>;
 type Points = number | undefined;
 
 const SCALE_SPAN = 4;
+const MAX_HOUSING_POINTS = SCORE_WEIGHTS.budget + SCORE_WEIGHTS.pets + SCORE_WEIGHTS.moveIn;
 
 function scoreScale(weight: number, first?: number, second?: number): Points {
   if (first === undefined || second === undefined) return undefined;
@@ -72,7 +73,7 @@ function scoreMoveIn(first: Profile, second: Profile): Points {
   return hasOverlap ? SCORE_WEIGHTS.moveIn : 0;
 }
 
-function scoreCategories(first: Profile, second: Profile): Record<ScoreCategory, Points> {
+function scoreLifestyle(first: Profile, second: Profile) {
   return {
     sleep: scoreSteps(SCORE_WEIGHTS.sleep, 'normal', first.sleep, second.sleep),
     cleanliness: scoreScale(SCORE_WEIGHTS.cleanliness, first.cleanliness, second.cleanliness),
@@ -80,6 +81,11 @@ function scoreCategories(first: Profile, second: Profile): Record<ScoreCategory,
     guests: scoreScale(SCORE_WEIGHTS.guests, first.guests, second.guests),
     noise: scoreScale(SCORE_WEIGHTS.noise, first.noise, second.noise),
     smoking: scoreSteps(SCORE_WEIGHTS.smoking, 'outside', first.smoking, second.smoking),
+  };
+}
+
+function scoreHousing(first: Profile, second: Profile) {
+  return {
     budget: scoreBudget(first, second),
     pets: scorePets(first, second),
     moveIn: scoreMoveIn(first, second),
@@ -92,7 +98,7 @@ function getEarnedPoints(points: Points, weight: number): number {
 }
 
 export function calculateScoreBreakdown(first: Profile, second: Profile): CategoryScore[] {
-  const points = scoreCategories(first, second);
+  const points = { ...scoreLifestyle(first, second), ...scoreHousing(first, second) };
   return SCORE_CATEGORIES.map((category) => ({
     category,
     weight: SCORE_WEIGHTS[category],
@@ -101,21 +107,37 @@ export function calculateScoreBreakdown(first: Profile, second: Profile): Catego
   }));
 }
 
+// The sums name each category, because Discover scores every nearby profile and a loop over keys
+// is slower.
+function sumLifestylePoints(first: Profile, second: Profile): number {
+  const points = scoreLifestyle(first, second);
+  return (
+    getEarnedPoints(points.sleep, SCORE_WEIGHTS.sleep) +
+    getEarnedPoints(points.cleanliness, SCORE_WEIGHTS.cleanliness) +
+    getEarnedPoints(points.social, SCORE_WEIGHTS.social) +
+    getEarnedPoints(points.guests, SCORE_WEIGHTS.guests) +
+    getEarnedPoints(points.noise, SCORE_WEIGHTS.noise) +
+    getEarnedPoints(points.smoking, SCORE_WEIGHTS.smoking)
+  );
+}
+
+function sumHousingPoints(first: Profile, second: Profile): number {
+  const points = scoreHousing(first, second);
+  return (
+    getEarnedPoints(points.budget, SCORE_WEIGHTS.budget) +
+    getEarnedPoints(points.pets, SCORE_WEIGHTS.pets) +
+    getEarnedPoints(points.moveIn, SCORE_WEIGHTS.moveIn)
+  );
+}
+
 /** Returns an integer from 0 to 100. */
 export function calculateCompatibilityScore(first: Profile, second: Profile): number {
-  const points = scoreCategories(first, second);
-  // Discover scores every nearby profile, and a loop over SCORE_CATEGORIES is much slower.
-  return Math.round(
-    getEarnedPoints(points.sleep, SCORE_WEIGHTS.sleep) +
-      getEarnedPoints(points.cleanliness, SCORE_WEIGHTS.cleanliness) +
-      getEarnedPoints(points.social, SCORE_WEIGHTS.social) +
-      getEarnedPoints(points.guests, SCORE_WEIGHTS.guests) +
-      getEarnedPoints(points.noise, SCORE_WEIGHTS.noise) +
-      getEarnedPoints(points.smoking, SCORE_WEIGHTS.smoking) +
-      getEarnedPoints(points.budget, SCORE_WEIGHTS.budget) +
-      getEarnedPoints(points.pets, SCORE_WEIGHTS.pets) +
-      getEarnedPoints(points.moveIn, SCORE_WEIGHTS.moveIn),
-  );
+  return Math.round(sumLifestylePoints(first, second) + sumHousingPoints(first, second));
+}
+
+/** Returns the score with full housing points, which is cheaper and never below the real score. */
+export function calculateScoreUpperBound(first: Profile, second: Profile): number {
+  return Math.round(sumLifestylePoints(first, second) + MAX_HOUSING_POINTS);
 }
 
 /** True when both budgets are visible, in one currency, and share at least one amount. */

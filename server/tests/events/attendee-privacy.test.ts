@@ -34,6 +34,23 @@ test('calculates strongMatchCount from visible fields only', async () => {
   expect((await fetchJson(createTestUser(server), event.path)).strongMatchCount).toBe(3);
 });
 
+test('includes mutual fields in the strongMatchCount of a mutual follow', async () => {
+  const { server, event, confirmedUsers } = await setUpFullEvent();
+  const viewer = createTestUser(server);
+  const fieldVisibility = { sleep: 'hidden', cleanliness: 'hidden', budget: 'mutual' };
+  await confirmedUsers[0].api.put('/me/privacy').send({ fieldVisibility }).expect(200);
+  await createMutualFollow(viewer, confirmedUsers[0]);
+
+  expect((await fetchJson(viewer, event.path)).strongMatchCount).toBe(4);
+});
+
+test('includes a paused attendee in strongMatchCount', async () => {
+  const { server, event, confirmedUsers } = await setUpFullEvent();
+  await confirmedUsers[0].api.put('/me/privacy').send({ isPaused: true }).expect(200);
+
+  expect((await fetchJson(createTestUser(server), event.path)).strongMatchCount).toBe(4);
+});
+
 test('returns the same event after an attendee blocks the viewer, so attendance stays private', async () => {
   const { server, event, confirmedUsers } = await setUpFullEvent();
   const viewer = createTestUser(server);

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import {
   calculateCompatibilityScore,
   calculateScoreBreakdown,
+  calculateScoreUpperBound,
 } from '../../src/shared/compatibility-score';
 import { redactProfile } from '../../src/shared/redaction';
 import {
@@ -89,6 +90,14 @@ test('equals the rounded sum of the breakdown', () => {
       0,
     );
     expect(calculateCompatibilityScore(viewer, other)).toBe(Math.round(total));
+  });
+});
+
+test('never exceeds calculateScoreUpperBound', () => {
+  assertProperty(profileArbitrary, redactedProfileArbitrary, (viewer, other) => {
+    expect(calculateCompatibilityScore(viewer, other)).toBeLessThanOrEqual(
+      calculateScoreUpperBound(viewer, other),
+    );
   });
 });
 

@@ -1,5 +1,9 @@
 import { mapPage, type Page, PageCollector, type PageRequest } from '../../lib/pagination';
-import { calculateCompatibilityScore, hasBudgetOverlap } from '../../shared/compatibility-score';
+import {
+  calculateCompatibilityScore,
+  calculateScoreUpperBound,
+  hasBudgetOverlap,
+} from '../../shared/compatibility-score';
 import { hasPetConflict } from '../../shared/conflicts';
 import type { Coordinates } from '../../shared/distance';
 import type { ProfileRole } from '../../shared/profile-fields';
@@ -45,6 +49,7 @@ export function listRankedProfiles(
 
   visitNearbyCandidates(context, viewer, origin, (candidate) => {
     if (!matchesFilters(candidate)) return;
+    if (-calculateScoreUpperBound(viewerCandidate, candidate) > collector.getMaxSortValue()) return;
     const score = calculateCompatibilityScore(viewerCandidate, candidate);
     collector.addItem(candidate.userId, -score, candidate.userId);
   });
