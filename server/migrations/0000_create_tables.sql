@@ -181,6 +181,7 @@ CREATE TABLE `sent_reminders` (
 	FOREIGN KEY (`event_id`) REFERENCES `events`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `sent_reminders_event` ON `sent_reminders` (`event_id`);--> statement-breakpoint
 CREATE TABLE `table_assignments` (
 	`event_id` text NOT NULL,
 	`round_number` integer NOT NULL,
@@ -205,6 +206,7 @@ CREATE TABLE `mail_outbox` (
 );
 --> statement-breakpoint
 CREATE INDEX `mail_outbox_next_attempt` ON `mail_outbox` (`next_attempt_at`);--> statement-breakpoint
+CREATE INDEX `mail_outbox_user` ON `mail_outbox` (`user_id`);--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`user_id` text NOT NULL,
 	`sequence` integer NOT NULL,

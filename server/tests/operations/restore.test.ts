@@ -89,7 +89,7 @@ test('restores an account that a console statement removed after the backup', as
   const server = await startServerWithBackups();
   const user = createTestUser(server);
   const backupPath = await server.createBackup();
-  openDatabaseConsole(server).exec('DELETE FROM users');
+  openDatabaseConsole(server).exec('UPDATE users SET email = NULL; DELETE FROM users');
   server.clock.advanceBy(HOUR_MS);
   await server.createBackup();
 

@@ -72,7 +72,10 @@ export const pendingAnnouncements = sqliteTable('pending_announcements', {
 export const sentReminders = sqliteTable(
   'sent_reminders',
   { userId: createUserIdColumn(), eventId: createEventIdColumn(), startsAt: integer().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.eventId, table.startsAt] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.eventId, table.startsAt] }),
+    index('sent_reminders_event').on(table.eventId),
+  ],
 );
 
 export const rounds = sqliteTable(

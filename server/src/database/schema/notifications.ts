@@ -39,5 +39,8 @@ export const mailOutbox = sqliteTable(
     nextAttemptAt: integer().notNull(),
     expiresAt: integer().notNull(),
   },
-  (table) => [index('mail_outbox_next_attempt').on(table.nextAttemptAt)],
+  (table) => [
+    index('mail_outbox_next_attempt').on(table.nextAttemptAt),
+    index('mail_outbox_user').on(table.userId),
+  ],
 );

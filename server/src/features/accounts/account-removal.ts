@@ -53,11 +53,17 @@ export function enforceBan(context: AppContext, userId: string): void {
 
 export function listPurgeableUsers({ database, clock }: AppContext): User[] {
   const isBanFinal = and(IS_BANNED_USER, lte(users.bannedAt, clock.now() - BAN_REVERSAL_PERIOD_MS));
+  // UNION ALL uses the two partial indexes, where UNION scans users twice.
   return database
     .select()
     .from(users)
     .where(IS_DELETED_USER)
-    .union(database.select().from(users).where(isBanFinal))
+    .unionAll(
+      database
+        .select()
+        .from(users)
+        .where(and(isBanFinal, eq(users.deleted, false))),
+    )
     .all();
 }
 

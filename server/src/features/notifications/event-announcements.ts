@@ -13,7 +13,7 @@ import { type EventRecord, findEvent } from '../events/event-records';
 import { createEventNotification } from './notification-delivery';
 
 // One batch blocks the event loop, so its size bounds the delay of other requests.
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 200;
 
 type Announcement = typeof pendingAnnouncements.$inferSelect;
 

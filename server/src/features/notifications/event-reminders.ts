@@ -11,10 +11,11 @@ type Reminder = typeof sentReminders.$inferSelect;
 
 export function listDueReminders({ database, clock }: AppContext): Reminder[] {
   const now = clock.now();
+  // CROSS JOIN makes events the outer loop. SQLite would otherwise scan every RSVP.
   return database
     .select({ userId: rsvps.userId, eventId: events.id, startsAt: events.startsAt })
     .from(events)
-    .innerJoin(rsvps, and(eq(rsvps.eventId, events.id), eq(rsvps.state, 'confirmed')))
+    .crossJoin(rsvps)
     .leftJoin(
       sentReminders,
       and(
@@ -25,6 +26,8 @@ export function listDueReminders({ database, clock }: AppContext): Reminder[] {
     )
     .where(
       and(
+        eq(rsvps.eventId, events.id),
+        eq(rsvps.state, 'confirmed'),
         eq(events.publicationState, 'published'),
         // The endsAt condition lets the events_ends index skip past events.
         gt(events.endsAt, now),
