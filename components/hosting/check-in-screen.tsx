@@ -7,7 +7,7 @@ import { CheckInFooter } from '@/components/hosting/check-in-footer';
 import { CheckInNotice } from '@/components/hosting/check-in-notice';
 import { type HostContentProps, HostScreen } from '@/components/hosting/host-screen';
 import { WaitlistRow } from '@/components/hosting/waitlist-row';
-import { CardSegment } from '@/components/notifications/card-segment';
+import { CardSegment } from '@/components/ui/card-segment';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
 import { useScrollProps } from '@/components/ui/screen';
@@ -133,5 +133,6 @@ export function CheckInScreen({ eventId }: { eventId: string }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 0 },
+  // The padding keeps the search field's focus ring inside the list.
+  list: { gap: 0, paddingTop: 1 },
 });

@@ -35,7 +35,9 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
 
   const text = describeNotification(notification, now, clock);
   const relativeTime = formatRelativeTime(createdAt, now, clock.timeZone);
-  const followButton = hasFollowButton && profile && <FollowButton profile={profile} isCompact />;
+  const followButton = hasFollowButton && profile && (
+    <FollowButton profile={profile} isCompact hasShortLabel />
+  );
 
   return (
     <View>

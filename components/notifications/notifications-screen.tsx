@@ -2,10 +2,10 @@ import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
-import { CardSegment } from '@/components/notifications/card-segment';
 import { NotificationRow } from '@/components/notifications/notification-row';
 import { NotificationSkeleton } from '@/components/notifications/notification-skeleton';
 import { Button } from '@/components/ui/button';
+import { CardSegment } from '@/components/ui/card-segment';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';

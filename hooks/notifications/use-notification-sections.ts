@@ -19,14 +19,15 @@ function listUnreadIds(data: NotificationsQuery['data']): string[] {
 }
 
 /** Marks every notification read while the screen is visible, loading the pages that hold any. */
-function useReadMarking({ data, isError, hasNextPage, fetchNextPage }: NotificationsQuery): void {
+function useReadMarking(query: NotificationsQuery): void {
+  const { data, isFetching, isError, hasNextPage, fetchNextPage } = query;
   const { mutate: markRead } = useMarkNotificationsRead();
   const isScreenFocused = useIsFocused();
   const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
   );
   const isOffline = useIsOffline();
-  const isEnabled = isScreenFocused && isInForeground && !isOffline && !isError;
+  const isEnabled = isScreenFocused && isInForeground && !isOffline && !isFetching && !isError;
 
   useEffect(() => {
     if (!isEnabled) return;

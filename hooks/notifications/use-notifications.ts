@@ -1,14 +1,9 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/hooks/app/use-session';
+import { invalidateChangedQueries } from '@/hooks/notifications/query-invalidation';
 import { queryKeys } from '@/hooks/query-keys';
 import { PAGED_QUERY_OPTIONS } from '@/hooks/query-options';
-import type { NotificationPage } from '@/services/api/generated/ApiSchema';
 
 export function useNotificationsQuery() {
   const api = useApi();
@@ -30,18 +25,6 @@ export function useMarkNotificationsRead() {
   return useMutation({
     mutationFn: (notificationIds: string[]) =>
       api.post('/notifications/read', { body: { notificationIds } }),
-    onSuccess({ unreadCount }, notificationIds) {
-      const markPageRead = (page: NotificationPage): NotificationPage => ({
-        ...page,
-        unreadCount,
-        items: page.items.map((item) =>
-          notificationIds.includes(item.id) ? { ...item, read: true } : item,
-        ),
-      });
-      queryClient.setQueryData<InfiniteData<NotificationPage>>(
-        queryKeys.notifications,
-        (data) => data && { ...data, pages: data.pages.map(markPageRead) },
-      );
-    },
+    onSuccess: () => invalidateChangedQueries(queryClient, queryKeys.notifications),
   });
 }

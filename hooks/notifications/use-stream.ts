@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useSession } from '@/hooks/app/use-session';
+import { invalidateChangedQueries } from '@/hooks/notifications/query-invalidation';
 import { queryKeys } from '@/hooks/query-keys';
 import type { StreamMessage } from '@/services/api/generated/ApiSchema';
 
@@ -38,7 +39,7 @@ export function useStream(): void {
     () =>
       pushGateway.onReceive((message) => {
         for (const queryKey of listStaleQueryKeys(message))
-          void queryClient.invalidateQueries({ queryKey });
+          void invalidateChangedQueries(queryClient, queryKey);
       }),
     [pushGateway, queryClient],
   );

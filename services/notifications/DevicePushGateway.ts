@@ -61,20 +61,23 @@ export class DevicePushGateway implements PushGateway {
   }
 
   connect(session: StoredSession, onUnauthorized: () => void): Unsubscribe {
-    let hasBackfillFailed = false;
+    let isBackfillDue = false;
 
-    const onMessage = (message: StreamMessage) => {
+    const handleMessage = async (message: StreamMessage) => {
       this.messageHandlers.callHandlers(message);
-      if (message.type === 'notification') {
-        void this.updateAlerts(session, (history) =>
+      if (message.type === 'notification')
+        await this.updateAlerts(session, (history) =>
           showNewAlerts(history, [message.notification]),
         );
-      }
-      if (message.type === 'ready' || (message.type === 'heartbeat' && hasBackfillFailed)) {
-        hasBackfillFailed = false;
-        this.backfillNotifications(session).catch(() => (hasBackfillFailed = true));
+      if (message.type === 'ready' || isBackfillDue) {
+        isBackfillDue = false;
+        await this.backfillNotifications(session);
       }
     };
+    // After a failure, the next message or heartbeat starts a backfill.
+    const onMessage = (message: StreamMessage) =>
+      void handleMessage(message).catch(() => (isBackfillDue = true));
+
     const { apiUrl } = this.options;
     return connectStream({ apiUrl, token: session.token, onMessage, onUnauthorized });
   }
