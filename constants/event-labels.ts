@@ -124,10 +124,10 @@ export const PARTICIPATION_LABELS = {
     secondaryAction: 'leaveWaitlist',
   },
   waitlistedWithCapacity: {
+    ...WAITLISTED,
     tone: 'event',
     icon: 'sparkles',
-    title: 'A seat is free',
-    message: 'First to take it gets it',
+    message: 'A seat is free. Whoever takes it first gets it',
     primaryAction: 'takeSeat',
     secondaryAction: 'leaveWaitlist',
   },

@@ -47,6 +47,7 @@ test('check 6: a cancellation 1 hour before the start promotes nobody', async ({
 
   const waitlistedPage = await openApp(attendees[4], event.path);
   await expect(waitlistedPage.getByText('3 of 4 going')).toBeVisible();
+  await expect(waitlistedPage.getByText('You’re #1 on the waitlist')).toBeVisible();
   await waitlistedPage.getByRole('button', { name: 'Take the seat' }).click();
   await expect(waitlistedPage.getByText('You’re going')).toBeVisible();
   await expect(waitlistedPage.getByText('4 of 4 going')).toBeVisible();
