@@ -12,7 +12,7 @@ const MAX_SHOWN_COUNT = 99;
 export function NotificationBell() {
   const router = useRouter();
   const { colors } = useTheme();
-  const unreadCount = useUnreadCount() ?? 0;
+  const unreadCount = useUnreadCount();
 
   return (
     <IconButton

@@ -14,9 +14,8 @@ export function useNotificationsQuery() {
   });
 }
 
-/** Returns undefined until the notifications have loaded. */
-export function useUnreadCount(): number | undefined {
-  return useNotificationsQuery().data?.pages[0]?.unreadCount;
+export function useUnreadCount(): number {
+  return useNotificationsQuery().data?.pages[0]?.unreadCount ?? 0;
 }
 
 export function useMarkNotificationsRead() {
