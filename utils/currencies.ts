@@ -6,9 +6,9 @@ export function getDefaultCurrency(regionCurrency: string | null | undefined): s
   return regionCurrency && regionCurrency in CURRENCIES ? regionCurrency : FALLBACK_CURRENCY;
 }
 
-/** "$", "CA$" or "CHF": what formatMoney puts before an amount. */
+/** "$", "CA$" or "CHF ": what formatMoney puts before an amount. */
 export function getCurrencySymbol(currency: string): string {
-  return formatMoney(0, currency).replace('0', '').trim();
+  return formatMoney(0, currency).replace('0', '');
 }
 
 /** Matches the code, name and symbols. selectedCode comes first if it matches. */

@@ -11,6 +11,7 @@ import { SCREEN_INSET } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/use-account';
 import { useSignOut } from '@/hooks/account/use-sign-in';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useTheme } from '@/hooks/app/use-theme';
 import { PROFILE_SECTIONS } from '@/utils/profile-form-values';
 
 function SignOutButton() {
@@ -41,6 +42,7 @@ export function OnboardingHeader({
   stepNumber: number;
   onBack: () => void;
 }) {
+  const { isDark } = useTheme();
   const stepCount = PROFILE_SECTIONS.length;
   const stepLabel = `Step ${stepNumber} of ${stepCount}`;
   useAnnouncement(stepLabel);
@@ -57,7 +59,7 @@ export function OnboardingHeader({
           stepCount={stepCount}
           stepNumber={stepNumber}
           height={6}
-          trackColor="surface"
+          trackColor={isDark ? 'borderStrong' : 'surface'}
         />
       </Column>
       <Text variant="label" maxFontSizeMultiplier={1.4}>

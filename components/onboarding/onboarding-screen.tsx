@@ -7,6 +7,7 @@ import { SubmitButton } from '@/components/profile-form/submit-button';
 import { SwitchField } from '@/components/profile-form/switch-field';
 import { FormBody } from '@/components/ui/form-body';
 import { RowGroup } from '@/components/ui/list-row';
+import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useInitialDraft, useOnboarding } from '@/hooks/profile-form/use-onboarding';
@@ -23,7 +24,7 @@ const HOLDER_TITLES = { ...SEEKER_TITLES, housing: 'Your place', location: 'Wher
 function OnboardingSteps({ initialDraft }: { initialDraft: ProfileDraft }) {
   const { profileForm, stepNumber, isLastStep, isSaving, completeStep, openPreviousStep } =
     useOnboarding(initialDraft);
-  const { form, section, scrollRef } = profileForm;
+  const { form, section, scrollRef, requestError } = profileForm;
   const role = useWatch({ control: form.control, name: 'role' });
   const titles = role === 'holder' ? HOLDER_TITLES : SEEKER_TITLES;
 
@@ -34,13 +35,16 @@ function OnboardingSteps({ initialDraft }: { initialDraft: ProfileDraft }) {
         key={section}
         scrollRef={scrollRef}
         footer={
-          <SubmitButton
-            profileForm={profileForm}
-            label={isLastStep ? 'Save and see my matches' : 'Continue'}
-            offlineAction={isLastStep ? 'save your profile' : undefined}
-            isLoading={isSaving}
-            onPress={() => void completeStep()}
-          />
+          <>
+            {isLastStep && <ErrorNotice error={requestError} />}
+            <SubmitButton
+              profileForm={profileForm}
+              label={isLastStep ? 'Save and see my matches' : 'Continue'}
+              offlineAction={isLastStep ? 'save your profile' : undefined}
+              isLoading={isSaving}
+              onPress={() => void completeStep()}
+            />
+          </>
         }
       >
         <Text role="heading" variant="title1">

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import { FONTS, SPACING } from '@/constants/theme';
+import { FONTS } from '@/constants/theme';
 import type { ProfileControl } from '@/hooks/profile-form/use-profile-form';
 import { getCurrencySymbol } from '@/utils/currencies';
 import { formatNumber } from '@/utils/format-number';
@@ -56,6 +56,6 @@ export function AmountField({ control, name, onBlur, ...fieldProps }: AmountFiel
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: 54, gap: SPACING.xxs },
-  amount: { fontFamily: FONTS.extraBold, fontSize: 20 },
+  box: { minHeight: 54, gap: 0 },
+  amount: { fontFamily: FONTS.extraBold, fontSize: 20, letterSpacing: 0 },
 });

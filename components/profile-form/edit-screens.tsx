@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionFields } from '@/components/profile-form/section-fields';
 import { SubmitButton } from '@/components/profile-form/submit-button';
 import { FormBody } from '@/components/ui/form-body';
+import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
@@ -33,7 +34,7 @@ type EditScreenProps = PropsWithChildren<{
 
 /** children sit between the header and the fields. */
 function EditScreen({ title, savedMessage, profileForm, children }: EditScreenProps) {
-  const { section, scrollRef } = profileForm;
+  const { section, scrollRef, requestError } = profileForm;
   const { hasUnsavedChanges, isSaving, saveProfile } = useProfileUpdate(profileForm, savedMessage);
 
   return (
@@ -44,13 +45,16 @@ function EditScreen({ title, savedMessage, profileForm, children }: EditScreenPr
         key={section}
         scrollRef={scrollRef}
         footer={
-          <SubmitButton
-            profileForm={profileForm}
-            label="Save"
-            offlineAction="save your changes"
-            isLoading={isSaving}
-            onPress={saveProfile}
-          />
+          <>
+            <ErrorNotice error={requestError} />
+            <SubmitButton
+              profileForm={profileForm}
+              label="Save"
+              offlineAction="save your changes"
+              isLoading={isSaving}
+              onPress={saveProfile}
+            />
+          </>
         }
       >
         <SectionFields profileForm={profileForm} />

@@ -42,7 +42,7 @@ function NeighborhoodHeading({ center }: { center: Coordinates | null }) {
     <Row gap="md">
       <IconTile icon="location" tone="accent" size={32} />
       <Text role="heading" variant="title3" style={layoutStyles.fill}>
-        {center ? (label ?? unlabeledTitle) : 'Tap the map to pick a spot'}
+        {center ? (label ?? unlabeledTitle) : 'Tap to pick a spot'}
       </Text>
     </Row>
   );

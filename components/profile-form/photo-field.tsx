@@ -79,7 +79,7 @@ function PhotoNotice({ photo }: { photo: ProfilePhoto }) {
 
 export function PhotoField({ control, photo }: PhotoFieldProps) {
   const hasPhoto = photo.photoUrl !== null;
-  const idleLabel = hasPhoto ? 'Change photo' : 'Add a photo';
+  const idleLabel = hasPhoto ? 'Change' : 'Add a photo';
 
   return (
     <>
@@ -91,6 +91,7 @@ export function PhotoField({ control, photo }: PhotoFieldProps) {
               isCompact
               variant="outlined"
               label={photo.isUploading ? 'Uploading…' : idleLabel}
+              aria-label={hasPhoto ? 'Change photo' : 'Add a photo'}
               icon={hasPhoto ? undefined : 'add'}
               offlineAction="upload a photo"
               isLoading={photo.isBusy}
@@ -106,7 +107,9 @@ export function PhotoField({ control, photo }: PhotoFieldProps) {
             )}
           </Row>
           <Text variant="footnote" color="textSecondary">
-            {hasPhoto ? 'Photo changes save right away.' : 'Optional. Helps people spot you.'}
+            {hasPhoto
+              ? 'Changes to your photo are saved right away.'
+              : 'Optional. It helps people recognize you at an event.'}
           </Text>
         </Column>
       </Row>

@@ -7,6 +7,11 @@ import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 import { NUMBER_RANGES } from '@/server/src/shared/limits';
 
+/** Indexed by value, from 0. Without it, screen readers speak a percentage. */
+const SPOKEN_VALUES = Array.from({ length: NUMBER_RANGES.radiusKm.max + 1 }, (_, value) =>
+  String(value),
+);
+
 type RadiusSliderProps = {
   radiusKm: number;
   onChange: (radiusKm: number) => void;
@@ -23,7 +28,9 @@ export function RadiusSlider({ radiusKm, onChange, onRelease }: RadiusSliderProp
         <Text variant="score">{radiusKm} km</Text>
       </Row>
       <Slider
-        accessibilityLabel="Search radius in kilometers"
+        accessibilityLabel="Search radius"
+        accessibilityUnits="kilometers"
+        accessibilityIncrements={SPOKEN_VALUES}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={radiusKm}

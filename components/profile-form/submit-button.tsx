@@ -1,22 +1,20 @@
 import { useFormState } from 'react-hook-form';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
 
-/** The form's main button, under the reason why it is disabled or its request failed. */
+/** The form's main button, under the reason why it is disabled. */
 export function SubmitButton({
   profileForm,
   ...buttonProps
 }: ButtonProps & { profileForm: ProfileForm }) {
-  const { form, section, requestError } = profileForm;
+  const { form, section } = profileForm;
   const { errors } = useFormState({ control: form.control });
   const hasBudgetError = section === 'housing' && Boolean(errors.budgetMin ?? errors.budgetMax);
 
   return (
     <>
-      <ErrorNotice error={requestError} />
       {hasBudgetError && (
         <Text variant="smallLabel" color="danger" align="center">
           Fix your budget to continue

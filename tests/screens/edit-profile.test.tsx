@@ -1,0 +1,181 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import { createOwnProfile } from '@/dev/in-memory-api/sample-records';
+import { ApiError } from '@/services/api/ApiErrors';
+import { renderApp } from '@/tests/support/render-app';
+
+const PHOTO_URL = '/photos/photo-1';
+
+async function openScreen(path, { profile = {}, adapters = {} } = {}) {
+  const api = createInMemoryApi({ ownProfile: createOwnProfile(profile) });
+  api.setHandler('put', '/me/photo', () =>
+    Object.assign(api.state.ownProfile, { photoUrl: PHOTO_URL }),
+  );
+  api.setHandler('delete', '/me/photo', () =>
+    Object.assign(api.state.ownProfile, { photoUrl: null }),
+  );
+  const pickPhoto = jest.fn(async () => ({ status: 'picked', formData: new FormData() }));
+  const app = await renderApp({ path, api, adapters: { pickPhoto, ...adapters } });
+  return {
+    ...app,
+    pressButton: async (name) => app.user.press(await screen.findByRole('button', { name })),
+    selectOption: async (name) => app.user.press(await screen.findByRole('radio', { name })),
+    enterText: async (label, text) => app.user.paste(await screen.findByLabelText(label), text),
+  };
+}
+
+describe('Edit profile', () => {
+  test('saves the changes of several sections and returns to Me with a toast', async () => {
+    const app = await openScreen('/me');
+    await app.pressButton('Edit profile');
+    await app.enterText('First name', 'Zoë');
+    await app.selectOption('Housing');
+    await app.enterText('Maximum', '1.500');
+
+    await app.pressButton('Save');
+
+    expect(await screen.findByText('Profile saved.')).toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/me');
+    expect(app.api.state.ownProfile).toEqual(
+      createOwnProfile({ firstName: 'Zoë', budgetMax: 1500 }),
+    );
+  });
+
+  test('saves while the unchanged dates are in the past', async () => {
+    const profile = { moveInFrom: '2020-01-01', moveInTo: '2020-02-01' };
+    const app = await openScreen('/settings/profile?section=housing', { profile });
+    await app.enterText('Minimum', '900');
+
+    await app.pressButton('Save');
+
+    expect(app.api.state.ownProfile).toMatchObject({ ...profile, budgetMin: 900 });
+  });
+
+  test('opens the room block when a new holder saves without it', async () => {
+    const app = await openScreen('/settings/profile');
+    await app.selectOption('I have a room');
+
+    await app.pressButton('Save');
+
+    expect(await screen.findByText('Choose the date your room is available.')).toBeVisible();
+  });
+
+  test('counts the bio in code points', async () => {
+    const app = await openScreen('/settings/profile');
+
+    await app.enterText('About you', 'Hi 🏠');
+
+    expect(screen.getByText('Optional · 4/300')).toBeVisible();
+  });
+
+  test('asks before discarding a change', async () => {
+    const app = await openScreen('/me');
+    await app.pressButton('Edit profile');
+    await app.enterText('First name', 'Zoë');
+
+    await app.pressButton('Back');
+    await app.pressButton('Keep editing');
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Zoë');
+  });
+
+  test('closes without asking when nothing changed', async () => {
+    const app = await openScreen('/me');
+    await app.pressButton('Edit profile');
+    await app.selectOption('Housing');
+    await app.enterText('Maximum', '1200');
+
+    await app.pressButton('Back');
+
+    expect(app.getPathname()).toBe('/me');
+  });
+});
+
+describe('photo', () => {
+  test('uploads a picked photo without Save', async () => {
+    const app = await openScreen('/settings/profile');
+
+    await app.pressButton('Add a photo');
+
+    expect(await screen.findByRole('button', { name: 'Change photo' })).toBeVisible();
+    expect(app.api.state.ownProfile.photoUrl).toBe(PHOTO_URL);
+  });
+
+  test('removes the photo', async () => {
+    const app = await openScreen('/settings/profile', { profile: { photoUrl: PHOTO_URL } });
+
+    await app.pressButton('Remove photo');
+
+    expect(await screen.findByRole('button', { name: 'Add a photo' })).toBeVisible();
+    expect(app.api.state.ownProfile.photoUrl).toBeNull();
+  });
+
+  test('retries a failed upload without opening the picker again', async () => {
+    const app = await openScreen('/settings/profile');
+    app.api.setHandler('put', '/me/photo', () => Promise.reject(new ApiError(500, {})));
+    await app.pressButton('Add a photo');
+
+    await app.pressButton('Retry');
+
+    expect(app.api.listRequests('put', '/me/photo')).toHaveLength(2);
+    expect(app.adapters.pickPhoto).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows a toast when the upload fails while another section is open', async () => {
+    const app = await openScreen('/settings/profile');
+    let rejectUpload;
+    app.api.setHandler(
+      'put',
+      '/me/photo',
+      () => new Promise((_, reject) => (rejectUpload = reject)),
+    );
+    await app.pressButton('Add a photo');
+    await screen.findByText('Uploading…');
+    await app.selectOption('Housing');
+
+    await act(async () => rejectUpload(new ApiError(500, {})));
+
+    expect(await screen.findByText('Your photo change wasn’t saved.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Photo access is off', async () => ({ status: 'denied' })],
+    ['We couldn’t open that photo', () => Promise.reject(new Error('Decoding failed'))],
+  ])('shows %j and uploads nothing', async (expectedTitle, pickPhoto) => {
+    const app = await openScreen('/settings/profile', { adapters: { pickPhoto } });
+
+    await app.pressButton('Add a photo');
+
+    expect(await screen.findByText(expectedTitle)).toBeVisible();
+    expect(app.api.listRequests('put', '/me/photo')).toEqual([]);
+  });
+});
+
+describe('Location and radius', () => {
+  async function changeRadius(radiusKm) {
+    const app = await openScreen('/me');
+    await app.pressButton(/^Location and radius/);
+    fireEvent(await screen.findByLabelText('Search radius'), 'valueChange', radiusKm);
+    return app;
+  }
+
+  test('changes only radiusKm and shows it on Me', async () => {
+    const app = await changeRadius(20);
+
+    await app.pressButton('Save');
+
+    const searchArea = { ...createOwnProfile().searchArea, radiusKm: 20 };
+    expect(await screen.findByText('Bed-Stuy · 20 km')).toBeVisible();
+    expect(app.api.state.ownProfile).toEqual(createOwnProfile({ searchArea }));
+  });
+
+  test('keeps the saved radius when the change is discarded', async () => {
+    const app = await changeRadius(20);
+
+    await app.pressButton('Back');
+    await app.pressButton('Discard changes');
+
+    expect(await screen.findByText('Bed-Stuy · 5 km')).toBeVisible();
+  });
+});

@@ -1,0 +1,71 @@
+import path from 'node:path';
+
+import { getNewYorkDate } from '../../../server/dev/seed/new-york-time';
+
+export const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../../assets/images/icon.png');
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function selectOption(page, groupName, name) {
+  return page.getByRole('radiogroup', { name: groupName }).getByRole('radio', { name }).click();
+}
+
+export async function pickDate(page, label, daysFromToday) {
+  await pressButton(page, new RegExp(`^${label},`));
+  await page.getByLabel('Picked date').fill(getNewYorkDate(Date.now(), daysFromToday));
+  await pressButton(page, 'Done');
+}
+
+export async function pickPhoto(page, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^(Add a|Change) photo$/);
+  await (await fileChooser).setFiles(file);
+}
+
+export async function fillBasics(page, roleLabel = 'I need a room') {
+  await page.getByRole('textbox', { name: 'First name' }).fill('Zoë');
+  await page.getByRole('textbox', { name: 'Birth year' }).fill('1998');
+  await page.getByRole('radio', { name: roleLabel }).click();
+  await page.getByRole('checkbox', { name: 'I’m 18 or older' }).click();
+  await page.getByRole('checkbox', { name: 'I accept the terms' }).click();
+}
+
+export async function fillLifestyle(page) {
+  await selectOption(page, 'Sleep schedule', 'Early bird');
+  await selectOption(page, 'Cleanliness', '4');
+  await selectOption(page, 'Social at home', '3');
+  await selectOption(page, 'Guests', '2');
+  await selectOption(page, 'Noise', '2');
+  await selectOption(page, 'Smoking', 'No');
+}
+
+export async function fillBudget(page, minText, maxText) {
+  await page.getByRole('textbox', { name: 'Minimum' }).fill(minText);
+  await page.getByRole('textbox', { name: 'Maximum' }).fill(maxText);
+  await page.getByRole('textbox', { name: 'Maximum' }).blur();
+}
+
+export async function fillHousing(page, minText = '800', maxText = '1200') {
+  await fillBudget(page, minText, maxText);
+  await pickDate(page, 'From', 24);
+  await pickDate(page, 'To', 66);
+  await page.getByRole('switch', { name: /happy to live with pets|Pets are allowed/ }).click();
+}
+
+export async function openHousingStep(page, roleLabel?) {
+  await fillBasics(page, roleLabel);
+  await pressButton(page, 'Continue');
+  await fillLifestyle(page);
+  await pressButton(page, 'Continue');
+}
+
+export async function completeOnboarding(page) {
+  await openHousingStep(page);
+  await fillHousing(page);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Use my location');
+  await page.getByRole('heading', { name: /^Near / }).waitFor();
+  await pressButton(page, 'Save and see my matches');
+}
