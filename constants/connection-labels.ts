@@ -4,7 +4,7 @@ export const CONNECTION_LABELS = {
     hint: { icon: 'person-add-outline', label: 'Contact details open when they follow back.' },
     emptyState: {
       title: 'You aren’t following anyone yet',
-      message: 'Follow people you’d like to live with, and they’ll be kept here.',
+      message: 'Follow people you’d like to live with, and they’ll show here.',
     },
   },
   followers: {

@@ -6,7 +6,7 @@ import type { IconLabel } from '@/constants/profile-labels';
 const BLOCK_EFFECTS: IconLabel[] = [
   { icon: 'eye-off', label: 'You won’t see each other in the app, or share a table at an event.' },
   { icon: 'person-remove', label: 'Any follows between you end.' },
-  { icon: 'notifications-off', label: 'We won’t tell them. You can unblock them in Me.' },
+  { icon: 'notifications-off', label: 'We won’t tell them. You can undo this later.' },
 ];
 
 export function BlockEffects() {

@@ -4,7 +4,7 @@ import { Avatar, getArchStyle } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Row } from '@/components/ui/layout';
+import { layoutStyles, Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
@@ -27,11 +27,13 @@ function BlockedProfileCard({ profile }: { profile: ProfileSummary }) {
 
   return (
     <Card style={styles.card}>
-      <Row gap="lg" wraps>
-        <Avatar profile={profile} width={AVATAR_WIDTH} />
-        <Text variant="title3" style={styles.name}>
-          {profile.firstName}
-        </Text>
+      <Row gap="md" justify="flex-end" wraps>
+        <Row gap="lg" style={styles.identity}>
+          <Avatar profile={profile} width={AVATAR_WIDTH} />
+          <Text variant="title3" style={layoutStyles.shrink}>
+            {profile.firstName}
+          </Text>
+        </Row>
         <Button
           label="Unblock"
           aria-label={`Unblock ${profile.firstName}`}
@@ -97,6 +99,6 @@ export function BlockedProfilesScreen() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg },
-  name: { flex: 1, minWidth: 80 },
+  identity: { flexGrow: 1, maxWidth: '100%' },
   hint: { paddingHorizontal: SPACING.xs },
 });

@@ -1,4 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Chip } from '@/components/ui/chip';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -15,23 +16,29 @@ export function ReportFields({ control, firstName }: ReportFieldsProps) {
     field: { value: quickReason, onChange: setQuickReason },
   } = useController({ control, name: 'quickReason', rules: { deps: 'details' } });
   const details = useWatch({ control, name: 'details' });
+  // On a small phone, only the text field fits between the sheet's title and the keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const lengthHint = `${countCodePoints(details)}/${getMaxDetailsLength(quickReason)}`;
 
   return (
     <>
-      <Text color="textSecondary">{firstName} won’t be told about your report.</Text>
-      <Row role="radiogroup" aria-label="Reason" gap="md" wraps>
-        {QUICK_REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            role="radio"
-            aria-checked={reason === quickReason}
-            label={reason}
-            isSelected={reason === quickReason}
-            onPress={() => setQuickReason(reason)}
-          />
-        ))}
-      </Row>
+      {!isKeyboardVisible && (
+        <>
+          <Text color="textSecondary">{firstName} won’t be told about your report.</Text>
+          <Row role="radiogroup" aria-label="Reason" gap="md" wraps>
+            {QUICK_REASONS.map((reason) => (
+              <Chip
+                key={reason}
+                role="radio"
+                aria-checked={reason === quickReason}
+                label={reason}
+                isSelected={reason === quickReason}
+                onPress={() => setQuickReason(reason)}
+              />
+            ))}
+          </Row>
+        </>
+      )}
       <FormTextField
         control={control}
         name="details"

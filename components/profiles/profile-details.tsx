@@ -16,9 +16,12 @@ import { findConflicts } from '@/server/src/shared/conflicts';
 import type { Profile } from '@/services/api/generated/ApiSchema';
 import { explainConflict } from '@/utils/conflict-explanations';
 
-type ProfileDetailsProps = Pick<ScrollViewProps, 'onScroll'> & { profile: Profile };
+type ProfileDetailsProps = Pick<ScrollViewProps, 'onScroll'> & {
+  profile: Profile;
+  sourceEventId?: string;
+};
 
-export function ProfileDetails({ profile, onScroll }: ProfileDetailsProps) {
+export function ProfileDetails({ profile, sourceEventId, onScroll }: ProfileDetailsProps) {
   const viewer = useOwnProfile();
   return (
     <>
@@ -39,7 +42,7 @@ export function ProfileDetails({ profile, onScroll }: ProfileDetailsProps) {
         <NoteCard profile={profile} />
       </ScreenScrollView>
       <ScreenFooter>
-        <FollowButton profile={profile} />
+        <FollowButton profile={profile} sourceEventId={sourceEventId} />
       </ScreenFooter>
       {profile.isMutual && <ContactTextInvitation />}
     </>

@@ -106,7 +106,7 @@ export function ProfilePreviewScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title="As others see you" />
+      <ScreenHeader title="Profile preview" />
       <View style={styles.audience}>
         <SegmentedControl
           label="Show my profile as seen by"

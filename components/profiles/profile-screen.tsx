@@ -21,9 +21,14 @@ import { useProfileQuery } from '@/hooks/profiles/use-profile';
 /** The scroll offset at which the name reaches the header. */
 const NAME_SCROLL_OFFSET = 64;
 
-type ProfileContentProps = { userId: string; onBlocked: (firstName: string) => void };
+type ProfileScreenProps = {
+  userId: string;
+  /** The event from which the profile was opened. A follow records it. */
+  sourceEventId?: string;
+};
+type ProfileContentProps = ProfileScreenProps & { onBlocked: (firstName: string) => void };
 
-function ProfileContent({ userId, onBlocked }: ProfileContentProps) {
+function ProfileContent({ userId, sourceEventId, onBlocked }: ProfileContentProps) {
   const query = useProfileQuery(userId);
   const profile = query.data;
   const hasBanner = useIsOffline() || query.isError;
@@ -45,6 +50,7 @@ function ProfileContent({ userId, onBlocked }: ProfileContentProps) {
         {(loadedProfile) => (
           <ProfileDetails
             profile={loadedProfile}
+            sourceEventId={sourceEventId}
             onScroll={({ nativeEvent }) =>
               setIsScrolled(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
             }
@@ -77,7 +83,7 @@ function BlockedContent({ firstName }: { firstName: string }) {
   );
 }
 
-export function ProfileScreen({ userId }: { userId: string }) {
+export function ProfileScreen({ userId, sourceEventId }: ProfileScreenProps) {
   const [blockedName, setBlockedName] = useState<string>();
   if (useOwnProfile().userId === userId) return <Redirect href="/settings/preview" />;
 
@@ -86,7 +92,7 @@ export function ProfileScreen({ userId }: { userId: string }) {
       {blockedName ? (
         <BlockedContent firstName={blockedName} />
       ) : (
-        <ProfileContent userId={userId} onBlocked={setBlockedName} />
+        <ProfileContent userId={userId} sourceEventId={sourceEventId} onBlocked={setBlockedName} />
       )}
     </Screen>
   );

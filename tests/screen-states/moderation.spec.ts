@@ -49,5 +49,6 @@ test('blocked people, listed and empty', async ({ server, openApp, captureScreen
   for (const firstName of firstNames)
     await page.getByRole('button', { name: `Unblock ${firstName}` }).click();
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+  await expect(page.getByText(/is unblocked/)).toHaveCount(0);
   await captureScreen(page, 'blocked-people-empty');
 });

@@ -85,10 +85,19 @@ describe('Profile Detail', () => {
     expect(api.listRequests('get', '/profiles')).toHaveLength(1);
   });
 
+  test('sends the sourceEventId of the route with a follow', async () => {
+    const { api, user } = await renderProfile({}, '/profiles/user-priya?sourceEventId=event-1');
+
+    await user.press(await screen.findByRole('button', { name: 'Follow Priya' }));
+    await screen.findByRole('button', { name: 'Following Priya' });
+
+    expect(api.listRequests('post', '/follows')[0].body.sourceEventId).toBe('event-1');
+  });
+
   test('redirects the signed-in userId to the preview', async () => {
     await renderProfile({}, '/profiles/user-maya');
 
-    expect(await screen.findByText('As others see you')).toBeVisible();
+    expect(await screen.findByText('Profile preview')).toBeVisible();
   });
 });
 
