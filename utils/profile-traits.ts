@@ -3,6 +3,11 @@ import { SCALE_VALUE_LABELS } from '@/constants/scale-value-labels';
 import type { ProfileFields } from '@/server/src/shared/profile-fields';
 
 const SCALE_CATEGORIES = ['cleanliness', 'noise', 'social', 'guests'] as const;
+// "In between" is clear only beside the other two options.
+const SLEEP_TRAITS = {
+  ...SLEEP_LABELS,
+  normal: { ...SLEEP_LABELS.normal, label: 'Regular hours' },
+};
 
 function describePets({ hasPet, acceptsPets }: ProfileFields): string {
   if (hasPet) return acceptsPets ? 'Has a pet' : 'Has a pet, no others';
@@ -12,7 +17,7 @@ function describePets({ hasPet, acceptsPets }: ProfileFields): string {
 /** Describes each lifestyle answer in a word or two. */
 export function listProfileTraits(profile: ProfileFields): IconLabel[] {
   return [
-    SLEEP_LABELS[profile.sleep],
+    SLEEP_TRAITS[profile.sleep],
     ...SCALE_CATEGORIES.map((category) => ({
       label: SCALE_VALUE_LABELS[category][profile[category] - 1] ?? '',
       icon: CATEGORY_LABELS[category].icon,

@@ -45,6 +45,15 @@ export function DeleteAccountScreen() {
       <FormBody
         footer={
           <>
+            <FormTextField
+              control={control}
+              name="confirmation"
+              label={`Type ${DELETION_CONFIRMATION} to confirm`}
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+              enterKeyHint="done"
+            />
             <ErrorNotice error={deletion.error} />
             <Button
               label="Delete my account"
@@ -64,15 +73,6 @@ export function DeleteAccountScreen() {
           <Text color="textSecondary">This removes {email} for good. It can’t be undone.</Text>
         </Column>
         <DeletionEffects />
-        <FormTextField
-          control={control}
-          name="confirmation"
-          label={`Type ${DELETION_CONFIRMATION} to confirm`}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
         <RowGroup>
           <ListRow
             title="Just need a break?"

@@ -56,7 +56,7 @@ export function MapSheet({ onHeightChange, onClose, children }: MapSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { maxHeight: '55%' },
+  container: { maxHeight: '55%', userSelect: 'none' },
   sheet: { gap: 0, paddingTop: 0 },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: SPACING.md },
   handleBar: { width: 40, height: 4, borderRadius: RADII.pill },

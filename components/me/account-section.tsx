@@ -7,12 +7,16 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account/use-account';
 import { useSignOut } from '@/hooks/account/use-sign-in';
+import { useHasNoteDrafts } from '@/hooks/notes/use-note-draft';
 
 export function AccountSection() {
   const router = useRouter();
   const { email } = useAccount();
   const signOut = useSignOut();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const signOutEffect = useHasNoteDrafts()
+    ? 'Some notes are only on this phone, and signing out deletes them.'
+    : 'Your profile and RSVPs stay.';
 
   return (
     <>
@@ -38,7 +42,7 @@ export function AccountSection() {
         <ConfirmDialog
           icon="log-out"
           title="Sign out?"
-          message={`Your profile and RSVPs stay. To come back, we’ll email a new code to ${email}.`}
+          message={`${signOutEffect} To come back, we’ll email a new code to ${email}.`}
           confirmButton={{ label: 'Yes, sign out', onPress: signOut }}
           cancelLabel="Stay signed in"
           onCancel={() => setIsConfirmingSignOut(false)}

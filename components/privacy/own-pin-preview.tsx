@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { ProfilePin } from '@/components/map/map-pins';
-import { Badge } from '@/components/ui/badge';
+import { Tag } from '@/components/ui/badge';
 import { Column } from '@/components/ui/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
@@ -40,9 +40,7 @@ export function OwnPinPreview({ hasPin }: { hasPin: boolean }) {
           markers={hasPin ? [marker] : []}
         />
       )}
-      {!hasPin && (
-        <Badge tone="neutral" background="surface" icon="eye-off" label="You have no pin" />
-      )}
+      {!hasPin && <Tag iconColor="textSecondary" icon="eye-off" label="You have no pin" />}
     </Column>
   );
 }

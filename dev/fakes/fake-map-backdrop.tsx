@@ -4,12 +4,14 @@ import { Defs, G, Path, Pattern, Rect, Svg, Text } from 'react-native-svg';
 
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
+import type { Coordinates } from '@/server/src/shared/distance';
 import { type MapCamera, projectPoint } from '@/utils/map-projection';
 
 // A sketch of Brooklyn. Its coordinates are screen offsets from this camera.
 const DRAWING_CAMERA = { lat: 40.777, lng: -74.008, zoom: 12.03 };
 const MIN_LABEL_ZOOM = 11.5;
 const LABEL_FONT_SIZE = 11;
+const LABEL_CLEARANCE = { x: 64, y: 30 };
 
 /** The first street grid also covers the rest of the world. */
 const STREET_GRIDS = [
@@ -60,9 +62,17 @@ type FakeMapBackdropProps = {
   width: number;
   height: number;
   hasLabels: boolean;
+  /** A label that one of these would overlap is not drawn. */
+  markers: Coordinates[];
 };
 
-export function FakeMapBackdrop({ camera, width, height, hasLabels }: FakeMapBackdropProps) {
+export function FakeMapBackdrop({
+  camera,
+  width,
+  height,
+  hasLabels,
+  markers,
+}: FakeMapBackdropProps) {
   const { colors } = useTheme();
   const patternId = useId();
   const scale = 2 ** (camera.zoom - DRAWING_CAMERA.zoom);
@@ -75,6 +85,14 @@ export function FakeMapBackdrop({ camera, width, height, hasLabels }: FakeMapBac
   };
   // Streets widen more slowly than the map zooms in.
   const strokeScale = Math.min(1, scale ** -0.6);
+  const markerPositions = markers.map((marker) => projectPoint(marker, DRAWING_CAMERA));
+  const uncoveredLabels = LABELS.filter((label) =>
+    markerPositions.every(
+      ({ x, y }) =>
+        Math.abs(label.x - x) * scale > LABEL_CLEARANCE.x ||
+        Math.abs(label.y - y) * scale > LABEL_CLEARANCE.y,
+    ),
+  );
 
   return (
     <Svg
@@ -125,7 +143,7 @@ export function FakeMapBackdrop({ camera, width, height, hasLabels }: FakeMapBac
       </G>
       {hasLabels &&
         camera.zoom >= MIN_LABEL_ZOOM &&
-        LABELS.map(({ text, ...position }) => (
+        uncoveredLabels.map(({ text, ...position }) => (
           <Text
             key={text}
             {...position}

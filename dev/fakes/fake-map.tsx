@@ -89,6 +89,7 @@ export function FakeMap({
         width={width}
         height={height}
         hasLabels={!isStatic}
+        markers={markers}
       />
       {circle && (
         <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>

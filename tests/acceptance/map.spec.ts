@@ -61,3 +61,18 @@ test('a double tap zooms in, and the wheel zooms out', async ({ server, openApp 
   await page.mouse.wheel(0, 240);
   await expect.poll(() => measureCircleRadius(page)).toBeLessThan(1.9 * initialRadius);
 });
+
+test('a downward drag closes the preview sheet', async ({ server, openApp }) => {
+  await server.createUser({ firstName: 'Priya' });
+  const page = await openApp(await server.createUser(), '/map');
+  await page.getByRole('button', { name: '1 person near' }).click();
+  const scoreRing = page.getByRole('img', { name: '100% match' });
+  await scoreRing.hover();
+  const { x, y } = await scoreRing.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x, y + 160, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('region', { name: 'Preview' })).toHaveCount(0);
+});

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
@@ -118,4 +119,16 @@ test('keeps the session when sign-out is cancelled', async () => {
   await user.press(screen.getByRole('button', { name: 'Stay signed in' }));
 
   expect(await adapters.tokenStore.readSession()).toEqual(SAMPLE_SESSION);
+});
+
+test('warns that sign-out deletes unsent notes', async () => {
+  const drafts = { 'user-priya': { text: 'Has a cat', shouldAppend: false } };
+  await AsyncStorage.setItem('housewarm/users/user-maya/note-drafts', JSON.stringify(drafts));
+  const api = createInMemoryApi();
+  api.setHandler('put', '/notes/{userId}', () => new Promise(() => {}));
+  const { user } = await renderApp({ path: '/me', api });
+
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(screen.getByText(/Some notes are only on this phone/)).toBeOnTheScreen();
 });
