@@ -1,15 +1,15 @@
 // Invented for the sample data. Some first names repeat on purpose.
 export const FIRST_NAMES = `
   Aaliyah, Mateo, Zoë, Kwame, Hannah, Yusuf, Mei, Diego, Imani, Eli, Søren, Fatima, Andre, Chloé,
-  Ravi, Naomi, Tomás, Keisha, Owen, 지우, Leila, Marcus, Inès, Dev, Tess, Oluwaseun, Clara, Hiro,
+  Ravi, Naomi, Tomás, Keisha, Owen, Jiwoo, Leila, Marcus, Inès, Dev, Tess, Oluwaseun, Clara, Hiro,
   Camila, Jonah, Nguyệt, Malik, Esther, Rafael, Anya, Sam, Nia, Łukasz, Grace, Omar, Yuki, Caleb,
-  Valentina, Arjun, Ruth, Jamal, Siobhán, Felix, Adaeze, Ben, 晓雯, Isaiah, Lucía, Kai, Miriam,
+  Valentina, Arjun, Ruth, Jamal, Siobhán, Felix, Adaeze, Ben, Xiaowen, Isaiah, Lucía, Kai, Miriam,
   Thiago, Wren, Tariq, Elena, Jordan, Ayşe, Darius, Nora, José, Tenzin, Bea, Дмитрий, Simone, Ethan,
   Anjali, Miles, Renée, Kofi, Lily, Alex, Noor, Gabriel, Hana, Desmond, Carmen, Jun, Talia, André,
   Maeve, Idris, Rosa, Quinn, ليلى, Nikhil, Jade, Emeka, Freya, Santiago, Mary Kate, Zain, Odette,
   Wes, Farah, Björn, Tamika, Leo, Shreya, D’Andre, Iris, Minh, נועה, Hugo, Zuri, Sam, Paloma, Ezra,
   Mina, Jean-Luc, Ada, Cyrus, Noemí, Rowan, Ελένη, Micah, Aiko, Joaquín, Dara, Alex, Lena, Tunde,
-  Vivian, Emil, अनन्या, Reggie, Marisol, Asher, Kiara, Jordan, Oona, Bilal, Celeste, Ian, Yesenia,
+  Vivian, Emil, Ananya, Reggie, Marisol, Asher, Kiara, Jordan, Oona, Bilal, Celeste, Ian, Yesenia,
   Hannah, Niko`
   .split(',')
   .map((firstName) => firstName.trim());
