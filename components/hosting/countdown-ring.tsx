@@ -14,6 +14,8 @@ export function CountdownRing({ round }: { round: RoundTiming }) {
   const { size, textVariant } = useIsCompactLayout() ? COMPACT_RING : REGULAR_RING;
   const isExpired = remainingMs === 0;
   const arcColor = round.isPaused ? 'borderStrong' : 'accent';
+  const caption =
+    round.roundNumber === 0 ? 'per round' : `left of ${formatCountdown(round.durationMs)}`;
   useAnnouncement(isExpired ? 'Time’s up' : undefined);
 
   return (
@@ -38,7 +40,7 @@ export function CountdownRing({ round }: { round: RoundTiming }) {
         color={isExpired ? 'accent' : 'textSecondary'}
         maxFontSizeMultiplier={1.3}
       >
-        {isExpired ? 'Time’s up' : `left of ${formatCountdown(round.durationMs)}`}
+        {isExpired ? 'Time’s up' : caption}
       </Text>
     </ProgressRing>
   );

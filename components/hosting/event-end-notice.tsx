@@ -18,7 +18,7 @@ export function EventEndNotice({ liveEvent: { event, round } }: { liveEvent: Liv
       tone="accent"
       icon="time"
       title={`Rounds stop at ${formatTime(event.endsAt, clock, event.timeZone)}`}
-      message="The event ends before the last round does."
+      message="Not all of them fit before the end."
       action={{ label: 'Extend', onPress: () => router.navigate(`/events/${event.id}/edit`) }}
     />
   );

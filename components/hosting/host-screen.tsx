@@ -1,12 +1,11 @@
 import { Redirect } from 'expo-router';
 import type { ComponentType } from 'react';
 
+import { HostSkeleton } from '@/components/hosting/host-skeleton';
 import { Badge } from '@/components/ui/badge';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
-import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
 import { combineQueries } from '@/hooks/live-event/combine-queries';
 import { type NamedAttendee, useAttendeesQuery } from '@/hooks/live-event/use-attendees';
@@ -31,17 +30,6 @@ function LoadedContent({ event, round, attendees, Content }: LoadedContentProps)
   useWakeLock(liveEvent);
   if (!useIsEventHost(event)) return <Redirect href={`/events/${event.id}`} />;
   return <Content liveEvent={liveEvent} attendees={attendees} />;
-}
-
-function HostSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={136} radius={RADII.card} />
-      <SkeletonBlock height={MIN_TOUCH_SIZE} />
-      <SkeletonBlock height={MIN_TOUCH_SIZE} />
-      <SkeletonBlock height={380} radius={RADII.card} />
-    </Skeleton>
-  );
 }
 
 /** Loads an event with its round and attendees, and renders Content for its host. */

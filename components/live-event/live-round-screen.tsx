@@ -44,7 +44,7 @@ function LiveRoundHeader({ event, round }: LiveRoundProps) {
   return (
     <ScreenHeader
       closeKind="minimize"
-      title={hasActiveRound ? formatRoundTitle(round) : undefined}
+      title={hasActiveRound ? formatRoundTitle(round) : 'Rounds'}
       titleVariant={useIsCompactLayout() ? 'headline' : 'title2'}
       trailing={<RoundBadge roundPhase={roundPhase} />}
     />
@@ -65,7 +65,12 @@ function LiveRoundContent({ event, round }: LiveRoundProps) {
   return (
     <>
       {table ? (
-        <TableView round={round} {...table} onEditNote={() => setNoteSubject(table.partner)} />
+        <TableView
+          eventId={event.id}
+          round={round}
+          {...table}
+          onEditNote={() => setNoteSubject(table.partner)}
+        />
       ) : (
         <AttendeeStatusView
           liveEvent={liveEvent}

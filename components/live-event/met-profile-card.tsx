@@ -30,7 +30,7 @@ export function MetProfileCard({ eventId, profile }: { eventId: string; profile:
       <Row gap="md">
         <Touchable
           accessibilityHint="Opens the profile"
-          onPress={() => router.navigate(`/profiles/${profile.userId}`)}
+          onPress={() => router.navigate(`/profiles/${profile.userId}?sourceEventId=${eventId}`)}
           style={styles.summary}
         >
           <Avatar profile={profile} width={AVATAR_WIDTH} />

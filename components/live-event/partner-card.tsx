@@ -15,7 +15,9 @@ import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-s
 import type { Profile } from '@/services/api/generated/ApiSchema';
 import { listConversationPrompts } from '@/utils/conversation-prompts';
 
-export function PartnerCard({ partner }: { partner: Profile }) {
+const MAX_LARGE_NAME_LENGTH = 10;
+
+export function PartnerCard({ eventId, partner }: { eventId: string; partner: Profile }) {
   const router = useRouter();
   const viewer = useOwnProfile();
 
@@ -23,7 +25,7 @@ export function PartnerCard({ partner }: { partner: Profile }) {
     <Card style={styles.card}>
       <Touchable
         accessibilityHint="Opens the profile"
-        onPress={() => router.navigate(`/profiles/${partner.userId}`)}
+        onPress={() => router.navigate(`/profiles/${partner.userId}?sourceEventId=${eventId}`)}
         style={styles.summary}
       >
         <Avatar profile={partner} width={48} />
@@ -31,7 +33,9 @@ export function PartnerCard({ partner }: { partner: Profile }) {
           <Text variant="footnote" color="textSecondary">
             You’re talking with
           </Text>
-          <Text variant="title2">{partner.firstName}</Text>
+          <Text variant={partner.firstName.length > MAX_LARGE_NAME_LENGTH ? 'title3' : 'title2'}>
+            {partner.firstName}
+          </Text>
         </Column>
         <ScoreRing score={calculateCompatibilityScore(viewer, partner)} />
       </Touchable>

@@ -16,7 +16,7 @@ function ExpiredCountdown() {
         Time’s up
       </Text>
       <Text variant="footnote" color="textSecondary" align="center">
-        Jot down a note. The next round is on its way.
+        The next round is on its way
       </Text>
     </Column>
   );

@@ -11,9 +11,13 @@ import type { RoundTiming } from '@/utils/round-timing';
 
 export type TableAssignment = { tableNumber: number; partner: Profile };
 
-type TableViewProps = TableAssignment & { round: RoundTiming; onEditNote: () => void };
+type TableViewProps = TableAssignment & {
+  eventId: string;
+  round: RoundTiming;
+  onEditNote: () => void;
+};
 
-export function TableView({ round, tableNumber, partner, onEditNote }: TableViewProps) {
+export function TableView({ eventId, round, tableNumber, partner, onEditNote }: TableViewProps) {
   const savedText = useSavedNoteText(partner.userId);
   useAnnouncement(`Round ${round.roundNumber}. Table ${tableNumber}, with ${partner.firstName}.`);
 
@@ -29,7 +33,7 @@ export function TableView({ round, tableNumber, partner, onEditNote }: TableView
       </WindowArtwork>
       <Column gap="lg">
         <RoundCountdown round={round} />
-        <PartnerCard partner={partner} />
+        <PartnerCard eventId={eventId} partner={partner} />
       </Column>
     </LiveRoundLayout>
   );

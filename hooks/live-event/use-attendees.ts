@@ -87,7 +87,12 @@ export function useSetAttendance(eventId: string) {
         `${attendee.displayName} wasn’t updated. ${getErrorMessage(error)}`,
         'alert-circle',
       ),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.event(eventId) }),
+    onSettled() {
+      // The count includes this mutation, so a queue of changes refetches once, after its last.
+      if (queryClient.isMutating({ mutationKey: queryKey }) > 1) return;
+      void queryClient.invalidateQueries({ queryKey });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.currentRound(eventId) });
+    },
   });
 
   return (attendee: NamedAttendee, attendance: Attendance) =>

@@ -6,6 +6,7 @@ import {
   broadcastRoundChange,
   createLiveEventApi,
   createTableFields,
+  EVENT_ID,
   EVENT_PATH,
 } from '@/tests/support/live-event-api';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
@@ -132,6 +133,17 @@ test('releases the wake lock and offers People I met when the last round expires
 
   expect(screen.getByRole('button', { name: 'People I met' })).toBeVisible();
   expect(releaseLock).toHaveBeenCalledTimes(1);
+});
+
+test('sends sourceEventId with a follow from the profile of the partner', async () => {
+  const { api, user } = await openLiveRound();
+  api.state.profiles = [{ ...THEO }];
+
+  await user.press(screen.getByRole('button', { name: /You’re talking with/ }));
+  await user.press(await screen.findByRole('button', { name: 'Follow Theo' }));
+  await advanceTime(0);
+
+  expect(api.listRequests('post', '/follows')[0].body.sourceEventId).toBe(EVENT_ID);
 });
 
 test('shows the attendee code before check-in', async () => {
