@@ -59,8 +59,8 @@ const searchAreaSchema = z
   })
   .transform(({ searchCenter, radiusKm }) => ({ searchArea: { ...searchCenter, radiusKm } }));
 
-const noRoomSchema = z.transform(() => ({ roomRent: null, roomAvailable: null }));
-const noConsentSchema = z.transform(() => ({}));
+const noRoomSchema = formValuesSchema.transform(() => ({ roomRent: null, roomAvailable: null }));
+const noConsentSchema = formValuesSchema.transform(() => ({}));
 
 function createNumberSchema(parseText: (text: string) => ParsedNumber) {
   return z.string().transform((text, context) => {

@@ -53,7 +53,6 @@ export function BasicsFields({ profileForm }: { profileForm: ProfileForm }) {
               label="Birth year"
               placeholder="YYYY"
               inputMode="numeric"
-              autoComplete="birthdate-year"
               textContentType="birthdateYear"
               enterKeyHint="done"
             />

@@ -86,11 +86,7 @@ export function EditProfileScreen({ initialSection }: { initialSection?: string 
 export function EditLocationScreen() {
   const profileForm = useSavedProfileForm('location');
   return (
-    <EditScreen
-      title="Location and radius"
-      savedMessage="Search area saved."
-      profileForm={profileForm}
-    />
+    <EditScreen title="Search area" savedMessage="Search area saved." profileForm={profileForm} />
   );
 }
 

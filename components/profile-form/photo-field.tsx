@@ -108,7 +108,7 @@ export function PhotoField({ control, photo }: PhotoFieldProps) {
           </Row>
           <Text variant="footnote" color="textSecondary">
             {hasPhoto
-              ? 'Changes to your photo are saved right away.'
+              ? 'Photo changes save right away.'
               : 'Optional. It helps people recognize you at an event.'}
           </Text>
         </Column>
