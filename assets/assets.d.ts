@@ -13,8 +13,3 @@ declare module '*.ttf' {
   const assetId: number;
   export default assetId;
 }
-
-declare module '*.svg' {
-  const assetId: number;
-  export default assetId;
-}

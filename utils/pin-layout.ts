@@ -13,7 +13,7 @@ export const MIN_PIN_DISTANCE = 60;
 const MIN_LABEL_DISTANCE = 50;
 const DISPLACEMENT_STEP = 10;
 /** Degrees clockwise from east, in order of preference. */
-const DIRECTIONS = [45, 135, 315, 225, 90, 270, 0, 180];
+const DIRECTIONS = [135, 45, 315, 225, 90, 270, 0, 180];
 
 function listOffsetsAround({ x, y }: ScreenOffset, distance: number): ScreenOffset[] {
   return DIRECTIONS.map((degrees) => ({

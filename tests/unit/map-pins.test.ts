@@ -63,7 +63,7 @@ describe('layOutPins', () => {
   });
 
   test('drops a pin far outside the viewport', () => {
-    expect(layOutPins([{ lat: 40.68, lng: -73.5 }], [], VIEWPORT)).toEqual([]);
+    expect(layOutPins([{ lat: 40.68, lng: -73.5 }], VIEWPORT)).toEqual([]);
   });
 });
 
