@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './tests/support/browser/chromium-path';
 
-export default defineConfig<{ shouldSaveScreenshots: boolean }>({
+export default defineConfig<{ hasSampleData: boolean; shouldSaveScreenshots: boolean }>({
   globalSetup: './tests/support/browser/global-setup.ts',
   testMatch: '*.spec.ts',
   fullyParallel: true,
@@ -41,5 +41,6 @@ export default defineConfig<{ shouldSaveScreenshots: boolean }>({
         shouldSaveScreenshots: true,
       },
     },
+    { name: 'bench', testDir: 'tests/bench', timeout: 900_000, use: { hasSampleData: true } },
   ],
 });
