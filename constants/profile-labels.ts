@@ -1,9 +1,7 @@
-import type { IconName } from '@/constants/icons';
+import type { IconLabel } from '@/constants/icons';
 import type { ScoreCategory } from '@/server/src/shared/compatibility-score';
 import type { Conflict } from '@/server/src/shared/conflicts';
 import type { ProfileRole, SleepSchedule, SmokingHabit } from '@/server/src/shared/profile-fields';
-
-export type IconLabel = { label: string; icon: IconName };
 
 export const PRIVATE_LABEL = 'Private';
 

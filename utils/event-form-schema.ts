@@ -8,7 +8,7 @@ import {
   type EventFields,
   type EventFormValues,
   type SavedEvent,
-  toFormValues,
+  toEventFormValues,
 } from '@/utils/event-form-values';
 import { getSchedule } from '@/utils/event-state';
 import {
@@ -27,7 +27,7 @@ function parseSchedule(values: EventFormValues, savedEvent?: SavedEvent): EventS
   function parseTime(field: keyof EventSchedule): number {
     const { timeZone } = values.pin;
     // The form holds neither seconds nor which occurrence of a repeated hour was saved.
-    if (savedEvent?.timeZone === timeZone && toFormValues(savedEvent)[field] === values[field])
+    if (savedEvent?.timeZone === timeZone && toEventFormValues(savedEvent)[field] === values[field])
       return Date.parse(savedEvent[field]);
     return values[field] === '' ? NaN : parseZonedDateTime(values[field], timeZone);
   }

@@ -31,7 +31,7 @@ const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 const SUGGESTED_START_TIME = '19:00';
 const WEEK_MS = 7 * DAY_MS;
 
-export function createEmptyFormValues(
+export function createEmptyEventValues(
   { lat, lng }: Coordinates,
   timeZone: string,
 ): EventFormValues {
@@ -49,7 +49,7 @@ export function createEmptyFormValues(
   };
 }
 
-export function toFormValues(event: SavedEvent): EventFormValues {
+export function toEventFormValues(event: SavedEvent): EventFormValues {
   const { lat, lng, timeZone } = event;
   return {
     title: event.title,
@@ -66,8 +66,8 @@ export function toFormValues(event: SavedEvent): EventFormValues {
 }
 
 /** Copies event to the first later week in which its weekday and local time are in the future. */
-export function copyToFormValues(event: SavedEvent, now: number): EventFormValues {
-  const values = toFormValues(event);
+export function copyEventFormValues(event: SavedEvent, now: number): EventFormValues {
+  const values = toEventFormValues(event);
   const elapsedMs =
     parseUtcDateTime(toZonedDateTime(now, event.timeZone)) - parseUtcDateTime(values.startsAt);
   const shiftMs = (Math.floor(Math.max(elapsedMs, 0) / WEEK_MS) + 1) * WEEK_MS;

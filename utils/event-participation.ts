@@ -10,7 +10,7 @@ import {
   getRemainingCapacity,
   getSchedule,
   hasAttended,
-  hasSeat,
+  isAdmitted,
   isWaitlisted,
 } from '@/utils/event-state';
 
@@ -29,7 +29,7 @@ function getHostParticipation(event: EventState, now: number): Participation {
 function getPublishedParticipation(event: EventState, now: number): Participation {
   const schedule = getSchedule(event);
   const hasCapacity = getRemainingCapacity(event) > 0;
-  if (hasSeat(event)) return isCheckInOpen(schedule, now) ? 'confirmedAtCheckIn' : 'confirmed';
+  if (isAdmitted(event)) return isCheckInOpen(schedule, now) ? 'confirmedAtCheckIn' : 'confirmed';
   if (!isWaitlisted(event)) return hasCapacity ? 'open' : 'full';
   // Before the cutoff the server fills each free seat at once, so this state implies the cutoff.
   if (hasCapacity) return 'waitlistedWithCapacity';
@@ -37,13 +37,13 @@ function getPublishedParticipation(event: EventState, now: number): Participatio
 }
 
 function getLiveParticipation(event: EventState): Participation {
-  if (hasSeat(event)) return 'confirmedWhileLive';
+  if (isAdmitted(event)) return 'confirmedWhileLive';
   return isWaitlisted(event) ? 'waitlistedWhileLive' : 'closed';
 }
 
 function getEndedParticipation(event: EventState): Participation {
   if (hasAttended(event)) return 'attended';
-  return hasSeat(event) || event.rsvp?.state === 'noShow' ? 'noShow' : 'ended';
+  return isAdmitted(event) || event.rsvp?.state === 'noShow' ? 'noShow' : 'ended';
 }
 
 function getParticipation(event: EventState, isHost: boolean, now: number): Participation {

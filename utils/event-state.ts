@@ -45,7 +45,7 @@ export function getRemainingCapacity({ capacity, confirmedCount }: EventState): 
   return Math.max(capacity - confirmedCount, 0);
 }
 
-export function hasSeat({ rsvp }: Pick<EventState, 'rsvp'>): boolean {
+export function isAdmitted({ rsvp }: Pick<EventState, 'rsvp'>): boolean {
   return ADMITTED_RSVP_STATES.some((state) => state === rsvp?.state);
 }
 
@@ -59,7 +59,7 @@ export function isWaitlisted({ rsvp }: Pick<EventState, 'rsvp'>): boolean {
 
 /** Returns what an RSVP request would do for a user who is not the host, if anything. */
 export function getRsvpAction(event: EventState): 'rsvp' | 'joinWaitlist' | 'takeSeat' | undefined {
-  if (event.status !== 'published' || hasSeat(event)) return undefined;
+  if (event.status !== 'published' || isAdmitted(event)) return undefined;
   if (getRemainingCapacity(event) > 0) return isWaitlisted(event) ? 'takeSeat' : 'rsvp';
   return isWaitlisted(event) ? undefined : 'joinWaitlist';
 }
@@ -70,7 +70,7 @@ export function applyRsvpChange<Event extends EventState>(
   rsvp: OwnRsvp,
   now: number,
 ): Event {
-  const admittedDelta = Number(hasSeat({ rsvp })) - Number(hasSeat(event));
+  const admittedDelta = Number(isAdmitted({ rsvp })) - Number(isAdmitted(event));
   const waitlistedDelta = Number(isWaitlisted({ rsvp })) - Number(isWaitlisted(event));
   const occupancy = {
     ...getSchedule(event),

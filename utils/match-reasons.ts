@@ -1,4 +1,5 @@
-import { CATEGORY_LABELS, type IconLabel, SLEEP_LABELS } from '@/constants/profile-labels';
+import type { IconLabel } from '@/constants/icons';
+import { CATEGORY_LABELS, SLEEP_LABELS } from '@/constants/profile-labels';
 import {
   calculateScoreBreakdown,
   type ScoreCategory,

@@ -2,7 +2,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import type { IconLabel } from '@/constants/profile-labels';
+import type { IconLabel } from '@/constants/icons';
 import { useAccount } from '@/hooks/account/use-account';
 
 const EFFECTS: IconLabel[] = [

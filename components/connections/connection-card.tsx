@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { ContactTextRow } from '@/components/connections/contact-text-row';
 import { FollowButton } from '@/components/connections/follow-button';
-import { IconFact } from '@/components/profiles/icon-fact';
 import { ProfileTint } from '@/components/profiles/profile-tint';
 import { Avatar, getArchStyle } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
+import { IconFact } from '@/components/ui/icon-fact';
 import { Column, Row } from '@/components/ui/layout';
 import { SCORE_RING_SIZE, ScoreRing } from '@/components/ui/score-ring';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectionCard, ConnectionSkeleton } from '@/components/connections/connection-card';
 import { ContactTextSheet } from '@/components/privacy/contact-text-sheet';
-import { IconFact } from '@/components/profiles/icon-fact';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconFact } from '@/components/ui/icon-fact';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';

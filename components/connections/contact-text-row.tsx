@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { IconLabel } from '@/constants/profile-labels';
+import type { IconLabel } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/theme';
 import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
 import { useTheme } from '@/hooks/app/use-theme';

@@ -11,8 +11,8 @@ import MapView, {
 
 import { getCircleStyle, getGoogleMapStyle } from '@/constants/map-style';
 import { DURATIONS_MS } from '@/constants/theme';
+import { useIsScreenReaderEnabled } from '@/hooks/app/use-screen-reader';
 import { useTheme } from '@/hooks/app/use-theme';
-import { useIsScreenReaderEnabled } from '@/hooks/map/use-screen-reader';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapMarker, MapSurfaceProps } from '@/services/device/MapSurface';
 import { calculateZoom, getFitRegion } from '@/utils/map-projection';

@@ -12,7 +12,7 @@ import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
 import type { Event } from '@/services/api/generated/ApiSchema';
 import { STATUS_BADGES } from '@/utils/event-badges';
-import { toFormValues } from '@/utils/event-form-values';
+import { toEventFormValues } from '@/utils/event-form-values';
 import { isEventOver } from '@/utils/event-state';
 
 function SavedEventForm({ event }: { event: Event }) {
@@ -22,7 +22,9 @@ function SavedEventForm({ event }: { event: Event }) {
   const [wasOver] = useState(isEventOver(event));
 
   if (isHost && !wasOver)
-    return <EventForm event={event} initialValues={toFormValues(event)} onFinished={closeScreen} />;
+    return (
+      <EventForm event={event} initialValues={toEventFormValues(event)} onFinished={closeScreen} />
+    );
   return (
     <ScreenScrollView>
       <EmptyState

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { CancelEventDialog } from '@/components/event-editor/cancel-event-dialog';
-import { ButtonPair } from '@/components/events/button-pair';
+import { ButtonPair } from '@/components/ui/button-pair';
 import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
 import type { Submission } from '@/hooks/events/use-event-form';
 import type { Event } from '@/services/api/generated/ApiSchema';

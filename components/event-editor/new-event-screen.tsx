@@ -10,7 +10,7 @@ import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useEventQuery } from '@/hooks/events/use-event';
 import type { Event } from '@/services/api/generated/ApiSchema';
-import { copyToFormValues, createEmptyFormValues } from '@/utils/event-form-values';
+import { copyEventFormValues, createEmptyEventValues } from '@/utils/event-form-values';
 
 type CopiedEventFormProps = { sourceEventId: string; onFinished: (event: Event) => void };
 
@@ -22,7 +22,7 @@ function CopiedEventForm({ sourceEventId, onFinished }: CopiedEventFormProps) {
     <QueryContent query={query} skeleton={<EditorSkeleton />}>
       {(sourceEvent) => (
         <EventForm
-          initialValues={copyToFormValues(sourceEvent, openedAt)}
+          initialValues={copyEventFormValues(sourceEvent, openedAt)}
           onFinished={onFinished}
         />
       )}
@@ -47,7 +47,7 @@ export function NewEventScreen({ sourceEventId }: { sourceEventId?: string }) {
         <CopiedEventForm sourceEventId={sourceEventId} onFinished={openEvent} />
       ) : (
         <EventForm
-          initialValues={createEmptyFormValues(searchArea, timeZone)}
+          initialValues={createEmptyEventValues(searchArea, timeZone)}
           onFinished={openEvent}
         />
       )}

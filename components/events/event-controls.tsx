@@ -1,4 +1,4 @@
-import { ButtonPair } from '@/components/events/button-pair';
+import { ButtonPair } from '@/components/ui/button-pair';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ScreenFooter } from '@/components/ui/screen';

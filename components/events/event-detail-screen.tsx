@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CapacityCard } from '@/components/events/capacity-card';
-import { CoverHeading, CoverLayout } from '@/components/events/cover-layout';
 import { EventActionList, EventFooter } from '@/components/events/event-controls';
 import { CancelRsvpDialog, DeleteDraftDialog } from '@/components/events/event-dialogs';
 import { EventFacts } from '@/components/events/event-facts';
 import { EventDetailSkeleton } from '@/components/events/event-skeletons';
 import { VenueMap } from '@/components/events/venue-map';
 import { Card } from '@/components/ui/card';
+import { CoverHeading, CoverLayout } from '@/components/ui/cover-layout';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { QueryBanner, QueryFailure } from '@/components/ui/query-content';

@@ -5,7 +5,7 @@ import { AttendeeSummary } from '@/components/events/attendee-summary';
 import { EventHeadline } from '@/components/events/event-headline';
 import { Badge } from '@/components/ui/badge';
 import { TouchableCard } from '@/components/ui/card';
-import { EventCover } from '@/components/ui/event-cover';
+import { EventCover, THUMBNAIL_POSITION } from '@/components/ui/event-cover';
 import { Column, Row } from '@/components/ui/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
@@ -14,8 +14,6 @@ import type { Event } from '@/services/api/generated/ApiSchema';
 import { getParticipationBadge } from '@/utils/event-badges';
 
 export const ROW_COVER_SIZE = { width: 84, height: 96 };
-/** A narrow crop at this position keeps the moon whole. */
-export const THUMBNAIL_POSITION = { left: '85%' };
 
 export function EventRow({ event }: { event: Event }) {
   const router = useRouter();

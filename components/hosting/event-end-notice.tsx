@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { Notice } from '@/components/ui/notice';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
-import { useClockValue } from '@/hooks/live-event/use-clock-value';
+import { useClockValue } from '@/hooks/app/use-clock-value';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 import { formatTime } from '@/utils/format-time';
 import { willEventEndFirst } from '@/utils/round-timing';

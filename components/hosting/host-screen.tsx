@@ -6,8 +6,8 @@ import { Badge } from '@/components/ui/badge';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { combineQueries } from '@/hooks/combine-queries';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
-import { combineQueries } from '@/hooks/live-event/combine-queries';
 import { type NamedAttendee, useAttendeesQuery } from '@/hooks/live-event/use-attendees';
 import {
   type LiveEvent,

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { CoverHeading, CoverLayout } from '@/components/events/cover-layout';
 import { AttendanceCard } from '@/components/hosting/attendance-card';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { CoverHeading, CoverLayout } from '@/components/ui/cover-layout';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/layout';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -15,8 +15,8 @@ import { Text } from '@/components/ui/text';
 import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { combineQueries } from '@/hooks/combine-queries';
 import { useEventQuery } from '@/hooks/events/use-event';
-import { combineQueries } from '@/hooks/live-event/combine-queries';
 import { useHostSummaryQuery } from '@/hooks/live-event/use-event-results';
 import {
   type LiveEvent,

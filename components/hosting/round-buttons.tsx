@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
 import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
-import { useClockValue } from '@/hooks/live-event/use-clock-value';
+import { useClockValue } from '@/hooks/app/use-clock-value';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 import { useRoundCommand } from '@/hooks/live-event/use-round';
 import { hasRoundJustStarted } from '@/utils/round-timing';

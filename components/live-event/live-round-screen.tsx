@@ -15,8 +15,8 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { RADII } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { combineQueries } from '@/hooks/combine-queries';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
-import { combineQueries } from '@/hooks/live-event/combine-queries';
 import {
   type LiveEvent,
   useFallbackRefetch,

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 
 import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
-import { CoverHeading, CoverLayout } from '@/components/events/cover-layout';
 import { MetProfileCard, MetProfileSkeleton } from '@/components/live-event/met-profile-card';
 import { Button } from '@/components/ui/button';
+import { CoverHeading, CoverLayout } from '@/components/ui/cover-layout';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';

@@ -1,7 +1,7 @@
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import type { IconLabel } from '@/constants/profile-labels';
+import type { IconLabel } from '@/constants/icons';
 
 const BLOCK_EFFECTS: IconLabel[] = [
   { icon: 'eye-off', label: 'You won’t see each other in the app, or share a table at an event.' },

@@ -9,7 +9,8 @@ import {
 import { Icon } from '@/components/ui/icon';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { type IconLabel, PRIVATE_LABEL } from '@/constants/profile-labels';
+import type { IconLabel } from '@/constants/icons';
+import { PRIVATE_LABEL } from '@/constants/profile-labels';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { Range } from '@/server/src/shared/limits';

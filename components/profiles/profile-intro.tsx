@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconFact } from '@/components/profiles/icon-fact';
 import { Avatar } from '@/components/ui/avatar';
+import { IconFact } from '@/components/ui/icon-fact';
 import { Column, Row } from '@/components/ui/layout';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { Text } from '@/components/ui/text';

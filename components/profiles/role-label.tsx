@@ -1,4 +1,4 @@
-import { IconFact } from '@/components/profiles/icon-fact';
+import { IconFact } from '@/components/ui/icon-fact';
 import { Text } from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/profile-labels';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';

@@ -8,6 +8,9 @@ import { hashId, selectByHash } from '@/utils/hashing';
 
 const COVERS = [cover0, cover1, cover2, cover3] as const;
 
+/** A narrow crop at this contentPosition keeps the artwork's moon whole. */
+export const THUMBNAIL_POSITION = { left: '85%' };
+
 export function EventCover({
   eventId,
   ...imageProps

@@ -4,7 +4,7 @@ import type {
   StreamMessage,
 } from '@/services/api/generated/ApiSchema';
 import type { StoredSession } from '@/services/device/Adapters';
-import { HandlerSet } from '@/services/notifications/HandlerSet';
+import { HandlerSet } from '@/services/HandlerSet';
 import type {
   AlertTarget,
   PushGateway,

@@ -1,7 +1,9 @@
-import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { usePendingChanges } from '@/hooks/app/use-pending-changes';
 import { useApi } from '@/hooks/app/use-session';
 import { useShowErrorToast } from '@/hooks/app/use-show-toast';
+import { cacheWriteResult } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import type { Privacy, PrivacyInput } from '@/services/api/generated/ApiSchema';
 
@@ -10,16 +12,10 @@ function applyPrivacyChanges(privacy: Privacy, changes: PrivacyInput): Privacy {
   return { ...privacy, ...changes, fieldVisibility };
 }
 
-/**
- * The saved settings with every pending change applied. The cache holds only what the server
- * confirmed, so a failed change rolls back without undoing any other.
- */
+/** The saved settings with every pending change applied. */
 export function usePrivacyQuery() {
   const api = useApi();
-  const pendingChanges = useMutationState({
-    filters: { mutationKey: queryKeys.privacy, status: 'pending' },
-    select: (mutation) => mutation.state.variables as PrivacyInput,
-  });
+  const pendingChanges = usePendingChanges<PrivacyInput>(queryKeys.privacy);
   return useQuery({
     queryKey: queryKeys.privacy,
     queryFn: () => api.get('/me/privacy'),
@@ -35,11 +31,7 @@ export function useUpdatePrivacy() {
     // Mutations that share a scope run one at a time, in order.
     scope: { id: 'privacy' },
     mutationFn: (changes: PrivacyInput) => api.put('/me/privacy', { body: changes }),
-    async onSuccess(privacy) {
-      // A read that started before this write would restore the old settings.
-      await queryClient.cancelQueries({ queryKey: queryKeys.privacy });
-      queryClient.setQueryData(queryKeys.privacy, privacy);
-    },
+    onSuccess: (privacy) => cacheWriteResult(queryClient, queryKeys.privacy, privacy),
     // The server may have saved a change whose response was lost.
     onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.privacy }),
   });

@@ -1,7 +1,9 @@
-import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { usePendingChanges } from '@/hooks/app/use-pending-changes';
 import { useApi } from '@/hooks/app/use-session';
 import { useShowToast } from '@/hooks/app/use-show-toast';
+import { cacheWriteResult } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import { MAX_PAGE_SIZE } from '@/server/src/shared/limits';
 import { getErrorMessage } from '@/services/api/ApiErrors';
@@ -40,17 +42,11 @@ function applyChange(attendees: Attendee[], change: AttendanceChange): Attendee[
   });
 }
 
-/**
- * The host's list with every pending change applied. The cache holds only what the server
- * confirmed, so a failed change rolls back without undoing any other.
- */
+/** The host's list with every pending change applied. */
 export function useAttendeesQuery(eventId: string) {
   const api = useApi();
   const queryKey = queryKeys.attendees(eventId);
-  const pendingChanges = useMutationState({
-    filters: { mutationKey: queryKey, status: 'pending' },
-    select: (mutation) => mutation.state.variables as AttendanceChange,
-  });
+  const pendingChanges = usePendingChanges<AttendanceChange>(queryKey);
   return useQuery({
     queryKey,
     queryFn: () => fetchAttendees(api, eventId),
@@ -74,14 +70,12 @@ export function useSetAttendance(eventId: string) {
         path: { id: eventId, userId: attendee.userId },
         body: { attendance },
       }),
-    async onSuccess(_, change) {
-      // A read that started before this write would restore the previous attendance.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<Attendee[]>(
+    onSuccess: (_, change) =>
+      cacheWriteResult<Attendee[]>(
+        queryClient,
         queryKey,
         (attendees) => attendees && applyChange(attendees, change),
-      );
-    },
+      ),
     onError: (error, { attendee }) =>
       showToast(
         `${attendee.displayName} wasn’t updated. ${getErrorMessage(error)}`,

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
-import { useClockValue } from '@/hooks/live-event/use-clock-value';
+import { useClockValue } from '@/hooks/app/use-clock-value';
 import type { ReceivedRound } from '@/hooks/live-event/use-round';
 import { queryKeys } from '@/hooks/query-keys';
 import { SECOND_MS } from '@/server/src/shared/durations';

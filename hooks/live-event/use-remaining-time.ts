@@ -1,4 +1,4 @@
-import { useClockValue } from '@/hooks/live-event/use-clock-value';
+import { useClockValue } from '@/hooks/app/use-clock-value';
 import { SECOND_MS } from '@/server/src/shared/durations';
 import { getRemainingMs, type RoundTiming } from '@/utils/round-timing';
 

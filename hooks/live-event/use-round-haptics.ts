@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
-import { useClockValue } from '@/hooks/live-event/use-clock-value';
+import { useClockValue } from '@/hooks/app/use-clock-value';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 import { isRoundEnding } from '@/utils/round-timing';
 

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/hooks/app/use-session';
+import { cacheWriteResult } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import type { ApiClient } from '@/services/api/ApiTypes';
 import type { Round } from '@/services/api/generated/ApiSchema';
@@ -50,9 +51,7 @@ export function useRoundCommand(eventId: string, onApplied?: () => void) {
   return useMutation({
     mutationFn: (command: RoundCommand) => sendCommand(api, eventId, command).then(addReceiptTime),
     async onSuccess(round) {
-      // A read that started before this write would restore the previous round.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, round);
+      await cacheWriteResult(queryClient, queryKey, round);
       onApplied?.();
     },
     onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.event(eventId) }),

@@ -1,7 +1,7 @@
 import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/hooks/app/use-session';
-import { findCachedRecord, updateCachedRecords } from '@/hooks/query-cache';
+import { cacheWriteResult, findCachedRecord, updateCachedRecords } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import type { MetProfile, Note } from '@/services/api/generated/ApiSchema';
 import type { JsonRecord } from '@/utils/json-records';
@@ -33,9 +33,7 @@ export async function cacheSavedNote(
   userId: string,
   note: Note,
 ): Promise<void> {
-  // A read that started before the write would restore the old text.
-  await queryClient.cancelQueries({ queryKey: queryKeys.note(userId) });
-  queryClient.setQueryData(queryKeys.note(userId), note);
+  await cacheWriteResult(queryClient, queryKeys.note(userId), note);
   updateCachedRecords(queryClient, (record) =>
     isMetProfile(record, userId) ? { ...record, note: note.text } : record,
   );

@@ -1,7 +1,9 @@
-import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { usePendingChanges } from '@/hooks/app/use-pending-changes';
 import { useApi } from '@/hooks/app/use-session';
 import { useShowErrorToast } from '@/hooks/app/use-show-toast';
+import { cacheWriteResult } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import type { NotificationSettings } from '@/services/api/generated/ApiSchema';
 
@@ -25,17 +27,13 @@ export function useUpdateNotificationSettings() {
     scope: { id: 'notification-settings' },
     mutationFn: (changes: SettingChanges) =>
       api.put('/me/notification-settings', { body: changes }),
-    onMutate: () => queryClient.cancelQueries({ queryKey: queryKeys.notificationSettings }),
-    onSuccess: (settings) => queryClient.setQueryData(queryKeys.notificationSettings, settings),
+    onSuccess: (settings) =>
+      cacheWriteResult(queryClient, queryKeys.notificationSettings, settings),
     onError: showErrorToast,
   });
 }
 
 /** The changes that the server has not confirmed yet. */
 export function usePendingSettingChanges(): SettingChanges {
-  const pendingChanges = useMutationState({
-    filters: { mutationKey: queryKeys.notificationSettings, status: 'pending' },
-    select: (mutation) => mutation.state.variables as SettingChanges,
-  });
-  return Object.assign({}, ...pendingChanges);
+  return Object.assign({}, ...usePendingChanges<SettingChanges>(queryKeys.notificationSettings));
 }

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/hooks/app/use-session';
-import { invalidateChangedQueries } from '@/hooks/notifications/query-invalidation';
+import { invalidateChangedQueries } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import { PAGED_QUERY_OPTIONS } from '@/hooks/query-options';
 

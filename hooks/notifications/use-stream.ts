@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useSession } from '@/hooks/app/use-session';
-import { invalidateChangedQueries } from '@/hooks/notifications/query-invalidation';
+import { invalidateChangedQueries } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
 import type { StreamMessage } from '@/services/api/generated/ApiSchema';
 

@@ -1,6 +1,7 @@
 import { ApiError } from '@/services/api/ApiErrors';
 import type { ApiClient } from '@/services/api/ApiTypes';
 import type { Note } from '@/services/api/generated/ApiSchema';
+import { HandlerSet } from '@/services/HandlerSet';
 import type { UserStorage } from '@/services/storage/UserStorage';
 import { getNoteError } from '@/utils/note-text';
 
@@ -22,20 +23,17 @@ type NoteDraftStoreOptions = {
 export class NoteDraftStore {
   private drafts = new Map<string, NoteDraft>();
   private readonly lockedUserIds = new Set<string>();
-  private readonly listeners = new Set<() => void>();
+  private readonly changeHandlers = new HandlerSet();
   private sendQueue = Promise.resolve();
 
   constructor(private readonly options: NoteDraftStoreOptions) {}
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = (handler: () => void) => this.changeHandlers.addHandler(handler);
 
   async loadDrafts(): Promise<void> {
     const storedDrafts = await this.options.storage.getJson<Record<string, NoteDraft>>(STORAGE_KEY);
     this.drafts = new Map([...Object.entries(storedDrafts ?? {}), ...this.drafts]);
-    this.notifyListeners();
+    this.changeHandlers.callHandlers();
   }
 
   hasDrafts(): boolean {
@@ -50,7 +48,7 @@ export class NoteDraftStore {
     if (draft) this.drafts.set(userId, draft);
     else this.drafts.delete(userId);
     void this.options.storage.setJson(STORAGE_KEY, Object.fromEntries(this.drafts));
-    this.notifyListeners();
+    this.changeHandlers.callHandlers();
   }
 
   /** Keeps a draft unsent while it is edited. Returns the function that unlocks and sends it. */
@@ -97,9 +95,5 @@ export class NoteDraftStore {
 
   private getUnlockedDraft(userId: string): NoteDraft | undefined {
     return this.lockedUserIds.has(userId) ? undefined : this.getDraft(userId);
-  }
-
-  private notifyListeners(): void {
-    for (const listener of this.listeners) listener();
   }
 }

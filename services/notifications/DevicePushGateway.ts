@@ -6,6 +6,7 @@ import { ApiError } from '@/services/api/ApiErrors';
 import type { ApiClient } from '@/services/api/ApiTypes';
 import type { EventSummary, StreamMessage } from '@/services/api/generated/ApiSchema';
 import type { Adapters, StoredSession } from '@/services/device/Adapters';
+import { HandlerSet, type Unsubscribe } from '@/services/HandlerSet';
 import {
   type AlertHistory,
   readAlertHistory,
@@ -22,9 +23,8 @@ import {
   registerBackfillTask,
   unregisterBackfillTask,
 } from '@/services/notifications/BackgroundBackfill';
-import { HandlerSet } from '@/services/notifications/HandlerSet';
 import * as LocalNotifications from '@/services/notifications/LocalNotifications';
-import type { PushGateway, Unsubscribe } from '@/services/notifications/PushGateway';
+import type { PushGateway } from '@/services/notifications/PushGateway';
 import { connectStream } from '@/services/notifications/StreamClient';
 
 const INSTALLATION_TOKEN_KEY = 'housewarm/installation-token';

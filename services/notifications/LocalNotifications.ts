@@ -5,11 +5,8 @@ import { z } from 'zod';
 
 import { ALERT_TITLES } from '@/constants/notification-labels';
 import { NOTIFICATION_TYPES } from '@/server/src/shared/notification-types';
-import type {
-  AlertTarget,
-  PushPermission,
-  Unsubscribe,
-} from '@/services/notifications/PushGateway';
+import type { Unsubscribe } from '@/services/HandlerSet';
+import type { AlertTarget, PushPermission } from '@/services/notifications/PushGateway';
 import {
   describeNotification,
   joinNotificationText,

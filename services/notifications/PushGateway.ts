@@ -4,14 +4,13 @@ import type {
   StreamMessage,
 } from '@/services/api/generated/ApiSchema';
 import type { StoredSession } from '@/services/device/Adapters';
+import type { Unsubscribe } from '@/services/HandlerSet';
 
 /** The system prompt can be shown only while the permission is 'undetermined'. */
 export type PushPermission = 'granted' | 'undetermined' | 'denied';
 
 /** What an alert is about. A reminder that the phone scheduled has no record, and so no id. */
 export type AlertTarget = Pick<NotificationRecord, 'type' | 'refId'> & { id?: string };
-
-export type Unsubscribe = () => void;
 
 export type PushGateway = {
   getPermission(): Promise<PushPermission>;

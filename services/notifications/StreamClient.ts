@@ -9,7 +9,7 @@ import {
 } from '@/server/src/shared/stream-protocol';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/ApiClient';
 import type { StreamMessage } from '@/services/api/generated/ApiSchema';
-import type { Unsubscribe } from '@/services/notifications/PushGateway';
+import type { Unsubscribe } from '@/services/HandlerSet';
 
 export const HEARTBEAT_TIMEOUT_MS = STREAM_HEARTBEAT_INTERVAL_MS + REQUEST_TIMEOUT_MS;
 export const MIN_RETRY_DELAY_MS = SECOND_MS;

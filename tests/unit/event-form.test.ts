@@ -1,14 +1,14 @@
 import { createEvent } from '@/dev/in-memory-api/sample-records';
 import { createEventFormSchema, getChangedFields } from '@/utils/event-form-schema';
 import {
-  copyToFormValues,
-  createEmptyFormValues,
+  copyEventFormValues,
+  createEmptyEventValues,
   suggestEnd,
-  toFormValues,
+  toEventFormValues,
 } from '@/utils/event-form-values';
 
 const SAVED_EVENT = createEvent({ startsAt: '2027-03-04T19:00-05:00' });
-const SAVED_VALUES = toFormValues(SAVED_EVENT);
+const SAVED_VALUES = toEventFormValues(SAVED_EVENT);
 
 function getFieldErrors(values, schema = createEventFormSchema()) {
   const issues = schema.safeParse(values).error?.issues ?? [];
@@ -18,14 +18,14 @@ function getFieldErrors(values, schema = createEventFormSchema()) {
 function getChanges(event, editedValues) {
   return getChangedFields(
     event,
-    createEventFormSchema(event).parse({ ...toFormValues(event), ...editedValues }),
+    createEventFormSchema(event).parse({ ...toEventFormValues(event), ...editedValues }),
   );
 }
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T12:00Z') }));
 
 test('reports every required field of an empty form at once', () => {
-  const fieldErrors = getFieldErrors(createEmptyFormValues(SAVED_EVENT, 'America/New_York'));
+  const fieldErrors = getFieldErrors(createEmptyEventValues(SAVED_EVENT, 'America/New_York'));
 
   expect(Object.keys(fieldErrors)).toEqual([
     'title',
@@ -88,7 +88,7 @@ test.each([
   ['2027-03-18T18:59-04:00', '2027-03-18'],
   ['2027-03-18T19:00-04:00', '2027-03-25'],
 ])('a copy made at %s keeps its weekday and local times on %s', (now, expectedDate) => {
-  expect(copyToFormValues(SAVED_EVENT, Date.parse(now))).toEqual({
+  expect(copyEventFormValues(SAVED_EVENT, Date.parse(now))).toEqual({
     ...SAVED_VALUES,
     startsAt: `${expectedDate}T19:00`,
     endsAt: `${expectedDate}T21:00`,

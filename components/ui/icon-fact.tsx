@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import type { IconLabel } from '@/constants/profile-labels';
+import type { IconLabel } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 
 /** A short fact after an icon. With accentColor it is bold. */

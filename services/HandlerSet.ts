@@ -1,6 +1,6 @@
-import type { Unsubscribe } from '@/services/notifications/PushGateway';
+export type Unsubscribe = () => void;
 
-export class HandlerSet<Value> {
+export class HandlerSet<Value = void> {
   private readonly handlers = new Set<(value: Value) => void>();
 
   addHandler(handler: (value: Value) => void): Unsubscribe {
