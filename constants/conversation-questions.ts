@@ -2,7 +2,7 @@ import type { IconName } from '@/constants/icons';
 import type { ScoreCategory } from '@/server/src/shared/compatibility-score';
 import type { Conflict } from '@/server/src/shared/conflicts';
 
-export type QuestionList = readonly [string, ...string[]];
+type QuestionList = readonly [string, ...string[]];
 
 export const CATEGORY_QUESTIONS: Record<ScoreCategory, QuestionList> = {
   sleep: [

@@ -10,7 +10,7 @@ const SCALE_STEPS = Array.from({ length: NUMBER_RANGES.scale.max }, (_, index) =
 
 export type StepChartData = { stepCount: number; profileIndex: number; viewerIndex?: number };
 /** The ranges are fractions of the chart's width. */
-export type RangeChartData = { profileRange: Range; viewerRange?: Range };
+type RangeChartData = { profileRange: Range; viewerRange?: Range };
 
 export type CategoryChartData =
   | ({ kind: 'steps' } & StepChartData)

@@ -34,7 +34,7 @@ const CONFLICT_CATEGORIES: Partial<Record<Conflict, ScoreCategory>> = {
   rentAboveBudget: 'budget',
 };
 
-export type ConversationPrompt = { icon: IconName; topic: string; question: string };
+type ConversationPrompt = { icon: IconName; topic: string; question: string };
 
 function describeSleepDifference(viewer: ProfileFields, partner: ProfileFields): string {
   if (viewer.sleep !== 'normal' && partner.sleep !== 'normal')

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/server/src/shared/durations';
 import { CHECK_IN_LEAD_MS } from '@/server/src/shared/event-status';
+import { padTwoDigits } from '@/utils/calendar-date';
 import type { EventTimes } from '@/utils/event-state';
 import { formatCount } from '@/utils/format-number';
 import { type ClockSettings, formatDate, formatTime } from '@/utils/format-time';
@@ -17,7 +18,7 @@ function splitDuration(durationMs: number) {
 /** "3:42" */
 export function formatCountdown(durationMs: number): string {
   const { minutes, seconds } = splitDuration(durationMs);
-  return `${minutes}:${String(seconds).padStart(2, '0')}`;
+  return `${minutes}:${padTwoDigits(seconds)}`;
 }
 
 /** "3 minutes 42 seconds left". A screen reader would speak "3:42" as a time of day. */

@@ -1,8 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/server/src/shared/durations';
+import { HOUR_MS, MINUTE_MS } from '@/server/src/shared/durations';
 import type { NotificationType } from '@/server/src/shared/notification-types';
 import { formatCount } from '@/utils/format-number';
 import { type ClockSettings, formatDate, formatTime } from '@/utils/format-time';
-import { getDateTimeFormat } from '@/utils/intl-formats';
+import { countCalendarDays } from '@/utils/zoned-time';
 
 const DAYS_PER_WEEK = 7;
 
@@ -21,17 +21,7 @@ export type NotificationContent = {
 };
 
 /** The parts of one message, in reading order. */
-export type NotificationText = { prefix?: string; emphasis: string; suffix: string };
-
-function getDayNumber(timestamp: number, timeZone: string): number {
-  const format = getDateTimeFormat({ month: 'numeric', day: 'numeric', year: 'numeric', timeZone });
-  const [month = NaN, day = NaN, year = NaN] = format.format(timestamp).split('/').map(Number);
-  return Date.UTC(year, month - 1, day) / DAY_MS;
-}
-
-function countCalendarDays(from: number, to: number, timeZone: string): number {
-  return getDayNumber(to, timeZone) - getDayNumber(from, timeZone);
-}
+type NotificationText = { prefix?: string; emphasis: string; suffix: string };
 
 /** "Sunday" within the coming week, and otherwise "Jan 23". */
 function formatEventDay({ startsAt, timeZone }: NotificationEvent, now: number): string {

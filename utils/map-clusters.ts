@@ -15,7 +15,7 @@ export type Cluster<Item> = Coordinates & {
   expansionZoom?: number;
 };
 
-export type ClusterIndex<Item> = Supercluster<{ item: Item; index: number }, object>;
+type ClusterIndex<Item> = Supercluster<{ item: Item; index: number }, object>;
 
 export function createClusterIndex<Item extends Coordinates>(items: Item[]): ClusterIndex<Item> {
   const clusterIndex: ClusterIndex<Item> = new Supercluster({

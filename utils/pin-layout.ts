@@ -38,7 +38,7 @@ function findNearestUnoccupied(
   }
 }
 
-export type Viewport = { camera: MapCamera; width: number; height: number };
+type Viewport = { camera: MapCamera; width: number; height: number };
 
 /**
  * Drops the pins that are more than half a screen outside viewport, and displaces each pin that

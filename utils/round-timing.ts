@@ -20,7 +20,7 @@ export type RoundTiming = {
   receivedAt: number;
 };
 
-export type ScheduledEvent = Pick<EventState, 'status' | 'startsAt' | 'endsAt'>;
+type ScheduledEvent = Pick<EventState, 'status' | 'startsAt' | 'endsAt'>;
 export type RoundPhase = 'notStarted' | 'running' | 'paused' | 'expired' | 'finished';
 /** 'correctable' lasts from endsAt until attendance becomes read-only. */
 export type CheckInPhase = 'draft' | 'cancelled' | 'notOpen' | 'open' | 'correctable' | 'closed';

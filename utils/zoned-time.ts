@@ -38,6 +38,11 @@ export function toZonedDate(timestamp: string | number, timeZone: string): strin
   return toZonedDateTime(timestamp, timeZone).slice(0, DATE_LENGTH);
 }
 
+/** Counts the midnights in timeZone between two timestamps. */
+export function countCalendarDays(from: number, to: number, timeZone: string): number {
+  return (Date.parse(toZonedDate(to, timeZone)) - Date.parse(toZonedDate(from, timeZone))) / DAY_MS;
+}
+
 /**
  * Returns NaN for a dateTime that a daylight-saving change skips, and the first occurrence of one
  * that it repeats.

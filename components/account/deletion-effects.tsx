@@ -1,9 +1,7 @@
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, layoutStyles, Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { IconList } from '@/components/ui/icon-list';
 import type { IconLabel } from '@/constants/icons';
-import { useAccount } from '@/hooks/account/use-account';
+import { useIsHost } from '@/hooks/account/use-account';
 
 const EFFECTS: IconLabel[] = [
   { icon: 'eye-off', label: 'Your profile disappears for everyone right away.' },
@@ -19,17 +17,10 @@ const HOST_EFFECT: IconLabel = {
 };
 
 export function DeletionEffects() {
-  const effects = useAccount().roles.includes('host') ? [...EFFECTS, HOST_EFFECT] : EFFECTS;
+  const effects = useIsHost() ? [...EFFECTS, HOST_EFFECT] : EFFECTS;
   return (
     <Card>
-      <Column gap="lg">
-        {effects.map(({ icon, label }) => (
-          <Row key={icon} gap="lg">
-            <IconTile icon={icon} tone="danger" />
-            <Text style={layoutStyles.fill}>{label}</Text>
-          </Row>
-        ))}
-      </Column>
+      <IconList items={effects} tone="danger" />
     </Card>
   );
 }

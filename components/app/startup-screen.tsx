@@ -1,22 +1,27 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { SignOutDialog } from '@/components/account/sign-out-dialog';
 import { Button } from '@/components/ui/button';
 import { layoutStyles } from '@/components/ui/layout';
 import { QueryFailure } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
-import { useSignOut } from '@/hooks/account/use-sign-in';
 import { useTheme } from '@/hooks/app/use-theme';
 
 /** Shown after sign-in until query, which every other screen needs, has data. */
 export function StartupScreen({ query }: { query: UseQueryResult }) {
   const { colors } = useTheme();
-  const signOut = useSignOut();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <Screen>
       {query.error ? (
         <QueryFailure query={query}>
-          <Button label="Sign out" variant="outlined" onPress={signOut} />
+          <Button
+            label="Sign out"
+            variant="outlined"
+            onPress={() => setIsConfirmingSignOut(true)}
+          />
         </QueryFailure>
       ) : (
         <ActivityIndicator
@@ -24,6 +29,12 @@ export function StartupScreen({ query }: { query: UseQueryResult }) {
           size="large"
           color={colors.primary}
           style={layoutStyles.fill}
+        />
+      )}
+      {isConfirmingSignOut && (
+        <SignOutDialog
+          message="Your profile and RSVPs stay."
+          onClose={() => setIsConfirmingSignOut(false)}
         />
       )}
     </Screen>

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { ContactTextRow } from '@/components/connections/contact-text-row';
 import { FollowButton } from '@/components/connections/follow-button';
 import { ProfileTint } from '@/components/profiles/profile-tint';
-import { Avatar, getArchStyle } from '@/components/ui/avatar';
+import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconFact } from '@/components/ui/icon-fact';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { SCORE_RING_SIZE, ScoreRing } from '@/components/ui/score-ring';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonBlock, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
@@ -68,14 +68,9 @@ export function ConnectionSkeleton() {
   return (
     <Skeleton repeatCount={4}>
       <Card style={styles.card}>
-        <Row gap="lg">
-          <SkeletonBlock height={AVATAR_WIDTH} style={getArchStyle(AVATAR_WIDTH)} />
-          <Column fills gap="lg">
-            <SkeletonBlock width="55%" height={20} />
-            <SkeletonBlock width="85%" height={12} />
-          </Column>
+        <SkeletonProfileRow avatarWidth={AVATAR_WIDTH}>
           <SkeletonBlock width={SCORE_RING_SIZE} height={SCORE_RING_SIZE} />
-        </Row>
+        </SkeletonProfileRow>
         <SkeletonBlock height={48} radius={RADII.input} />
       </Card>
     </Skeleton>

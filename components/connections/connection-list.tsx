@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { JoinEventButton } from '@/components/app/empty-state-buttons';
 import { ConnectionCard, ConnectionSkeleton } from '@/components/connections/connection-card';
 import { ContactTextSheet } from '@/components/privacy/contact-text-sheet';
 import { Button } from '@/components/ui/button';
@@ -53,12 +54,7 @@ function EmptySegment({ relationshipType }: SegmentProps) {
   return (
     <EmptyState {...CONNECTION_LABELS[relationshipType].emptyState}>
       <Button label="Browse matches" icon="compass-outline" onPress={() => router.navigate('/')} />
-      <Button
-        label="Join an event"
-        icon="calendar-outline"
-        variant="outlined"
-        onPress={() => router.navigate('/events')}
-      />
+      <JoinEventButton />
     </EmptyState>
   );
 }

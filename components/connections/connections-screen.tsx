@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ConnectionList } from '@/components/connections/connection-list';
 import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
 import { NotificationBell } from '@/components/notifications/notification-bell';
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenSubheader } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { CONNECTION_LABELS } from '@/constants/connection-labels';
-import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
 import { useConnectionCounts } from '@/hooks/connections/use-connections';
 import {
   RELATIONSHIP_TYPES,
@@ -34,20 +32,16 @@ export function ConnectionsScreen() {
       <TabHeader title="Connections">
         <NotificationBell />
       </TabHeader>
-      <View style={styles.segments}>
+      <ScreenSubheader>
         <SegmentedControl
           label="Connections"
           options={options}
           value={relationshipType}
           onChange={setSelectedType}
         />
-      </View>
+      </ScreenSubheader>
       <ConnectionList relationshipType={relationshipType} />
       <ContactTextInvitation />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
-});

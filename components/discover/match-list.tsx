@@ -1,5 +1,4 @@
-import { useRouter } from 'expo-router';
-
+import { JoinEventButton, WidenRadiusButton } from '@/components/app/empty-state-buttons';
 import { MatchCard } from '@/components/discover/match-card';
 import { MatchSkeleton } from '@/components/discover/match-skeleton';
 import { Button } from '@/components/ui/button';
@@ -10,20 +9,10 @@ import { type ProfileFilters, useRankedProfilesQuery } from '@/hooks/profiles/us
 import { flattenPages } from '@/hooks/query-options';
 
 function EmptyAreaState() {
-  const router = useRouter();
   return (
     <EmptyState title="No one in your area yet." message="Widen your radius or join an event">
-      <Button
-        label="Widen radius"
-        icon="resize"
-        onPress={() => router.navigate('/settings/location')}
-      />
-      <Button
-        label="Join an event"
-        icon="calendar-outline"
-        variant="outlined"
-        onPress={() => router.navigate('/events')}
-      />
+      <WidenRadiusButton />
+      <JoinEventButton />
     </EmptyState>
   );
 }

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { MATCH_AVATAR_WIDTH, MATCH_CARD_PADDING } from '@/components/discover/match-card';
-import { getArchStyle } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { SCORE_RING_SIZE } from '@/components/ui/score-ring';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonArch, SkeletonBlock } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 
 export function MatchSkeleton() {
@@ -13,7 +12,7 @@ export function MatchSkeleton() {
     <Skeleton repeatCount={4}>
       <Card style={styles.card}>
         <Row gap="lg" align="flex-start">
-          <SkeletonBlock height={MATCH_AVATAR_WIDTH} style={getArchStyle(MATCH_AVATAR_WIDTH)} />
+          <SkeletonArch width={MATCH_AVATAR_WIDTH} />
           <Column fills gap="lg" style={styles.lines}>
             <SkeletonBlock width="75%" height={20} />
             <SkeletonBlock width="55%" height={12} />

@@ -2,12 +2,13 @@ import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createVenueMarker, getVenueArea } from '@/components/events/venue-map';
+import { DeviceLocationButton } from '@/components/map/device-location-button';
 import { LocationFailureNotice } from '@/components/map/location-failure-notice';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useDeviceLocation } from '@/hooks/app/use-device-location';
 import { useNeighborhoodQuery } from '@/hooks/profiles/use-neighborhood';
@@ -72,15 +73,7 @@ export function VenuePickerSheet({ pin, onPick, onClose }: VenuePickerSheetProps
           markers={point ? [createVenueMarker(point)] : []}
           onPress={movePin}
         />
-        <Button
-          label="Use my location"
-          icon="navigate"
-          variant="outlined"
-          isCompact
-          isLoading={location.isLocating}
-          onPress={location.requestLocation}
-          style={styles.locationButton}
-        />
+        <DeviceLocationButton isLoading={location.isLocating} onPress={location.requestLocation} />
       </View>
       {location.failure ? (
         <LocationFailureNotice failure={location.failure} />
@@ -96,5 +89,4 @@ export function VenuePickerSheet({ pin, onPick, onClose }: VenuePickerSheetProps
 
 const styles = StyleSheet.create({
   map: { borderRadius: RADII.block, overflow: 'hidden' },
-  locationButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
 });

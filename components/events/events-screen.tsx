@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { WidenRadiusButton } from '@/components/app/empty-state-buttons';
 import { SearchAreaButton } from '@/components/app/search-area-button';
 import { EventList } from '@/components/events/event-list';
 import { NotificationBell } from '@/components/notifications/notification-bell';
@@ -12,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SCREEN_INSET, SPACING } from '@/constants/theme';
-import { useAccount } from '@/hooks/account/use-account';
+import { useAccount, useIsHost } from '@/hooks/account/use-account';
 import { useCurrentTime } from '@/hooks/app/use-current-time';
 import { useNearbyEventsQuery } from '@/hooks/events/use-nearby-events';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
@@ -26,7 +27,6 @@ const LIST_OPTIONS = [
 ] as const;
 
 function NearbyEventList() {
-  const router = useRouter();
   const query = useNearbyEventsQuery();
   const now = useCurrentTime(MINUTE_MS);
 
@@ -40,11 +40,7 @@ function NearbyEventList() {
           title="No events nearby yet"
           message="New ones show up here as hosts publish them. A wider radius may find one now."
         >
-          <Button
-            label="Widen radius"
-            icon="resize"
-            onPress={() => router.navigate('/settings/location')}
-          />
+          <WidenRadiusButton />
         </EmptyState>
       }
     />
@@ -76,7 +72,7 @@ function OwnEventList({ onBrowse }: { onBrowse: () => void }) {
 
 export function EventsScreen() {
   const router = useRouter();
-  const isHost = useAccount().roles.includes('host');
+  const isHost = useIsHost();
   const [listName, setListName] = useState<'nearby' | 'own'>('nearby');
 
   return (

@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { getArchStyle } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonBlock, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { RADII, SPACING } from '@/constants/theme';
 
 const ROW_COUNT = 8;
@@ -18,13 +16,7 @@ export function HostSkeleton() {
       </Card>
       <Card style={styles.card}>
         {Array.from({ length: ROW_COUNT }, (_, index) => (
-          <Row key={index} gap="lg">
-            <SkeletonBlock height={36} style={getArchStyle(36)} />
-            <Column fills gap="md">
-              <SkeletonBlock width="40%" height={16} />
-              <SkeletonBlock width="65%" height={12} />
-            </Column>
-          </Row>
+          <SkeletonProfileRow key={index} avatarWidth={36} />
         ))}
       </Card>
     </Skeleton>

@@ -5,14 +5,13 @@ import { AttendeeStatusView } from '@/components/live-event/attendee-status-view
 import { RoundBadge } from '@/components/live-event/round-badge';
 import { type TableAssignment, TableView } from '@/components/live-event/table-view';
 import { NoteSheet } from '@/components/notes/note-sheet';
-import { getArchStyle } from '@/components/ui/avatar';
 import { DarkPalette } from '@/components/ui/dark-palette';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonArch, SkeletonBlock } from '@/components/ui/skeleton';
 import { RADII } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { combineQueries } from '@/hooks/combine-queries';
@@ -97,7 +96,7 @@ function LiveRoundSkeleton() {
     <Skeleton>
       <SkeletonBlock height={4} />
       <Column gap="xl" align="center">
-        <SkeletonBlock height={188} style={getArchStyle(188)} />
+        <SkeletonArch width={188} />
         <SkeletonBlock width={160} height={72} radius={RADII.block} />
       </Column>
       <SkeletonBlock height={250} radius={RADII.card} />

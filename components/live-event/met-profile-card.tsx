@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { FollowButton } from '@/components/connections/follow-button';
 import { EditableNote } from '@/components/notes/note-card';
-import { Avatar, getArchStyle } from '@/components/ui/avatar';
+import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonBlock, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { CONFLICT_LABELS } from '@/constants/profile-labels';
@@ -61,14 +61,9 @@ export function MetProfileSkeleton() {
   return (
     <Skeleton repeatCount={5}>
       <Card style={styles.card}>
-        <Row gap="lg">
-          <SkeletonBlock height={AVATAR_WIDTH} style={getArchStyle(AVATAR_WIDTH)} />
-          <Column fills gap="md">
-            <SkeletonBlock width="55%" height={18} />
-            <SkeletonBlock width="85%" height={12} />
-          </Column>
+        <SkeletonProfileRow avatarWidth={AVATAR_WIDTH}>
           <SkeletonBlock width={96} height={MIN_TOUCH_SIZE} />
-        </Row>
+        </SkeletonProfileRow>
         <SkeletonBlock height={MIN_TOUCH_SIZE} radius={RADII.input} />
       </Card>
     </Skeleton>

@@ -2,14 +2,13 @@ import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { PREVIEW_AVATAR_WIDTH, ProfilePreview } from '@/components/map/profile-preview';
-import { getArchStyle } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Column, layoutStyles, Row } from '@/components/ui/layout';
+import { IconFact } from '@/components/ui/icon-fact';
+import { Column, layoutStyles } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryBanner } from '@/components/ui/query-content';
 import { ScreenScrollView } from '@/components/ui/screen';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
@@ -24,12 +23,7 @@ const MAX_SKELETON_ROW_COUNT = 4;
 
 function PinPrivacyNote() {
   return (
-    <Row gap="sm">
-      <Icon name="shield-checkmark-outline" size={14} color="textSecondary" />
-      <Text variant="footnote" color="textSecondary" style={layoutStyles.fill}>
-        Pins show a general area, never an address.
-      </Text>
-    </Row>
+    <IconFact icon="shield-checkmark-outline" label="Pins show a general area, never an address." />
   );
 }
 
@@ -38,13 +32,7 @@ function CellSkeleton({ profileCount }: { profileCount: number }) {
   return (
     <View style={[layoutStyles.shrink, { height: rowCount * SKELETON_ROW_HEIGHT }]}>
       <Skeleton repeatCount={rowCount}>
-        <Row gap="lg">
-          <SkeletonBlock height={PREVIEW_AVATAR_WIDTH} style={getArchStyle(PREVIEW_AVATAR_WIDTH)} />
-          <Column fills gap="md">
-            <SkeletonBlock width="45%" height={20} />
-            <SkeletonBlock width="70%" height={12} />
-          </Column>
-        </Row>
+        <SkeletonProfileRow avatarWidth={PREVIEW_AVATAR_WIDTH} />
       </Skeleton>
     </View>
   );

@@ -1,22 +1,16 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { SignOutDialog } from '@/components/account/sign-out-dialog';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account/use-account';
-import { useSignOut } from '@/hooks/account/use-sign-in';
-import { useHasNoteDrafts } from '@/hooks/notes/use-note-draft';
 
 export function AccountSection() {
   const router = useRouter();
   const { email } = useAccount();
-  const signOut = useSignOut();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
-  const signOutEffect = useHasNoteDrafts()
-    ? 'Some notes are only on this phone, and signing out deletes them.'
-    : 'Your profile and RSVPs stay.';
 
   return (
     <>
@@ -39,13 +33,9 @@ export function AccountSection() {
         Signed in as {email}
       </Text>
       {isConfirmingSignOut && (
-        <ConfirmDialog
-          icon="log-out"
-          title="Sign out?"
-          message={`${signOutEffect} To come back, we’ll email a new code to ${email}.`}
-          confirmButton={{ label: 'Yes, sign out', onPress: signOut }}
-          cancelLabel="Stay signed in"
-          onCancel={() => setIsConfirmingSignOut(false)}
+        <SignOutDialog
+          message={`Your profile and RSVPs stay. To come back, we’ll email a new code to ${email}.`}
+          onClose={() => setIsConfirmingSignOut(false)}
         />
       )}
     </>

@@ -3,9 +3,7 @@ import { useRouter } from 'expo-router';
 import { Notice } from '@/components/ui/notice';
 import { TextButton } from '@/components/ui/text-button';
 import { useChangePrivacy, usePrivacyQuery } from '@/hooks/account/use-privacy';
-import { useCurrentTime } from '@/hooks/app/use-current-time';
-import { MINUTE_MS } from '@/server/src/shared/durations';
-import { toCalendarDate } from '@/utils/calendar-date';
+import { useToday } from '@/hooks/app/use-current-time';
 
 export function PausedProfileNotice() {
   const privacy = usePrivacyQuery().data;
@@ -31,7 +29,7 @@ export function PausedProfileNotice() {
 
 export function ExpiredMoveInNotice({ moveInTo }: { moveInTo: string }) {
   const router = useRouter();
-  const today = toCalendarDate(new Date(useCurrentTime(MINUTE_MS)));
+  const today = useToday();
   if (moveInTo >= today) return null;
   return (
     <Notice

@@ -1,6 +1,4 @@
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, layoutStyles, Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { IconList } from '@/components/ui/icon-list';
 import type { IconLabel } from '@/constants/icons';
 
 const BLOCK_EFFECTS: IconLabel[] = [
@@ -10,14 +8,5 @@ const BLOCK_EFFECTS: IconLabel[] = [
 ];
 
 export function BlockEffects() {
-  return (
-    <Column gap="lg">
-      {BLOCK_EFFECTS.map(({ icon, label }) => (
-        <Row key={label} gap="lg">
-          <IconTile icon={icon} tone="neutral" />
-          <Text style={layoutStyles.fill}>{label}</Text>
-        </Row>
-      ))}
-    </Column>
-  );
+  return <IconList items={BLOCK_EFFECTS} tone="neutral" />;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Avatar, getArchStyle } from '@/components/ui/avatar';
+import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,7 +9,7 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useShowToast } from '@/hooks/app/use-show-toast';
@@ -53,10 +53,7 @@ function BlockedProfilesSkeleton() {
   return (
     <Skeleton repeatCount={3}>
       <Card style={styles.card}>
-        <Row gap="lg">
-          <SkeletonBlock height={AVATAR_WIDTH} style={getArchStyle(AVATAR_WIDTH)} />
-          <SkeletonBlock width="40%" height={18} />
-        </Row>
+        <SkeletonProfileRow avatarWidth={AVATAR_WIDTH} />
       </Card>
     </Skeleton>
   );

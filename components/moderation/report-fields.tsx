@@ -6,8 +6,8 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ReportForm } from '@/hooks/moderation/use-report-form';
-import { countCodePoints } from '@/server/src/shared/text';
 import { getMaxDetailsLength, QUICK_REASONS, requiresDetails } from '@/utils/report-form';
+import { formatTextLength } from '@/utils/text-length';
 
 type ReportFieldsProps = { control: ReportForm['control']; firstName: string };
 
@@ -18,7 +18,7 @@ export function ReportFields({ control, firstName }: ReportFieldsProps) {
   const details = useWatch({ control, name: 'details' });
   // On a small phone, only the text field fits between the sheet's title and the keyboard.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const lengthHint = `${countCodePoints(details)}/${getMaxDetailsLength(quickReason)}`;
+  const lengthHint = formatTextLength(details, getMaxDetailsLength(quickReason));
 
   return (
     <>

@@ -9,7 +9,7 @@ import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useTheme } from '@/hooks/app/use-theme';
 import { useNoteDraft } from '@/hooks/notes/use-note-draft';
 import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
-import { getNoteError } from '@/utils/note-text';
+import { getNoteError } from '@/utils/text-length';
 
 type NoteButtonProps = {
   profile: ProfileSummary;

@@ -6,8 +6,9 @@ import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { useSavedNoteText } from '@/hooks/notes/use-note';
 import { useNoteEditor } from '@/hooks/notes/use-note-draft';
+import { TEXT_LENGTHS } from '@/server/src/shared/limits';
 import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
-import { formatNoteLength, getNoteError } from '@/utils/note-text';
+import { formatTextLength, getNoteError } from '@/utils/text-length';
 
 type NoteSheetProps = PropsWithChildren<{ profile: ProfileSummary; onClose: () => void }>;
 
@@ -25,7 +26,7 @@ export function NoteSheet({ profile, onClose, children }: NoteSheetProps) {
       {children}
       <TextField
         label="Private note"
-        hint={`Only you see it · ${formatNoteLength(text)}`}
+        hint={`Only you see it · ${formatTextLength(text, TEXT_LENGTHS.note.max)}`}
         placeholder="What do you want to remember? It saves as you type."
         error={getNoteError(text)}
         value={text}

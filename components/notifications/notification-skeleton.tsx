@@ -1,16 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import { ARTWORK_WIDTH } from '@/components/notifications/notification-artwork';
-import { getArchStyle } from '@/components/ui/avatar';
 import { Column, Row } from '@/components/ui/layout';
 import { RowGroup } from '@/components/ui/list-row';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonArch, SkeletonBlock } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 
 function SkeletonRow() {
   return (
     <Row gap="xl" style={styles.row}>
-      <SkeletonBlock height={ARTWORK_WIDTH} style={getArchStyle(ARTWORK_WIDTH)} />
+      <SkeletonArch width={ARTWORK_WIDTH} />
       <Column fills gap="md">
         <SkeletonBlock width="90%" height={13} />
         <SkeletonBlock width="65%" height={13} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { SignOutDialog } from '@/components/account/sign-out-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { StepProgress } from '@/components/ui/step-progress';
@@ -9,26 +9,20 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { SCREEN_INSET } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/use-account';
-import { useSignOut } from '@/hooks/account/use-sign-in';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
 import { PROFILE_SECTIONS } from '@/utils/profile-form-values';
 
 function SignOutButton() {
   const { email } = useAccount();
-  const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <TextButton label="Sign out" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmDialog
-          icon="log-out"
-          title="Sign out?"
+        <SignOutDialog
           message={`You’re signed in as ${email}. Your answers so far won’t be kept.`}
-          confirmButton={{ label: 'Yes, sign out', onPress: signOut }}
-          cancelLabel="Stay signed in"
-          onCancel={() => setIsConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

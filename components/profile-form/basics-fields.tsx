@@ -9,18 +9,18 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { SPACING } from '@/constants/theme';
 import type { ProfileControl, ProfileForm } from '@/hooks/profile-form/use-profile-form';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
-import { countCodePoints, normalizeMultilineText } from '@/server/src/shared/text';
+import { formatTextLength, measureText } from '@/utils/text-length';
 
 function BioField({ control }: { control: ProfileControl }) {
-  const bioLength = countCodePoints(normalizeMultilineText(useWatch({ control, name: 'bio' })));
+  const bio = useWatch({ control, name: 'bio' });
   return (
     <FormTextField
       control={control}
       name="bio"
       label="About you"
-      hint={`Optional · ${bioLength}/${TEXT_LENGTHS.bio.max}`}
+      hint={`Optional · ${formatTextLength(bio, TEXT_LENGTHS.bio.max)}`}
       placeholder="What are you like to live with?"
-      isInvalid={bioLength > TEXT_LENGTHS.bio.max}
+      isInvalid={measureText(bio) > TEXT_LENGTHS.bio.max}
       multiline
     />
   );

@@ -1,15 +1,13 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SectionFields } from '@/components/profile-form/section-fields';
 import { SubmitButton } from '@/components/profile-form/submit-button';
 import { FormBody } from '@/components/ui/form-body';
 import { ErrorNotice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenSubheader } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
-import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { type ProfileForm, useProfileForm } from '@/hooks/profile-form/use-profile-form';
 import { useProfileUpdate } from '@/hooks/profile-form/use-profile-update';
@@ -71,14 +69,14 @@ export function EditProfileScreen({ initialSection }: { initialSection?: string 
 
   return (
     <EditScreen title="Edit profile" savedMessage="Profile saved." profileForm={profileForm}>
-      <View style={styles.sectionControl}>
+      <ScreenSubheader>
         <SegmentedControl
           label="Profile section"
           options={SECTION_OPTIONS}
           value={profileForm.section}
           onChange={profileForm.setSection}
         />
-      </View>
+      </ScreenSubheader>
     </EditScreen>
   );
 }
@@ -89,7 +87,3 @@ export function EditLocationScreen() {
     <EditScreen title="Search area" savedMessage="Search area saved." profileForm={profileForm} />
   );
 }
-
-const styles = StyleSheet.create({
-  sectionControl: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
-});

@@ -2,10 +2,10 @@ import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { DeviceLocationButton } from '@/components/map/device-location-button';
 import { LocationFailureNotice } from '@/components/map/location-failure-notice';
 import { CenterPin } from '@/components/map/map-pins';
 import { RadiusSlider } from '@/components/profile-form/radius-slider';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -97,14 +97,9 @@ export function LocationFields({ profileForm }: { profileForm: ProfileForm }) {
             markers={center ? [createCenterMarker(center)] : []}
             onPress={pickPoint}
           />
-          <Button
-            isCompact
-            variant="outlined"
-            label="Use my location"
-            icon="navigate"
+          <DeviceLocationButton
             isLoading={deviceLocation.isLocating}
             onPress={deviceLocation.requestLocation}
-            style={styles.locationButton}
           />
         </View>
         <View style={styles.slider}>
@@ -121,6 +116,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.md },
   heading: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
   map: { flexGrow: 1, minHeight: 200, borderRadius: RADII.block, overflow: 'hidden' },
-  locationButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
   slider: { paddingHorizontal: SPACING.md },
 });

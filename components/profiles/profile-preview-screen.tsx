@@ -11,12 +11,12 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { QueryContent } from '@/components/ui/query-content';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { Screen, ScreenScrollView, ScreenSubheader } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { PRIVATE_LABEL } from '@/constants/profile-labels';
-import { CARD_GAP, SCREEN_INSET, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { usePrivacyQuery } from '@/hooks/account/use-privacy';
 import { SCORE_CATEGORIES, type ScoreCategory } from '@/server/src/shared/compatibility-score';
@@ -107,14 +107,14 @@ export function ProfilePreviewScreen() {
   return (
     <Screen>
       <ScreenHeader title="Profile preview" />
-      <View style={styles.audience}>
+      <ScreenSubheader>
         <SegmentedControl
           label="Show my profile as seen by"
           options={AUDIENCE_OPTIONS}
           value={audience}
           onChange={setAudience}
         />
-      </View>
+      </ScreenSubheader>
       <QueryContent query={privacyQuery} skeleton={<ProfileSkeleton />}>
         {(privacy) => <ProfilePreview privacy={privacy} audience={audience} />}
       </QueryContent>
@@ -123,6 +123,5 @@ export function ProfilePreviewScreen() {
 }
 
 const styles = StyleSheet.create({
-  audience: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
   habits: { gap: SPACING.xs, paddingVertical: SPACING.lg },
 });

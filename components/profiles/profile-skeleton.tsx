@@ -1,8 +1,7 @@
 import { INTRO_AVATAR_WIDTH } from '@/components/profiles/profile-intro';
-import { getArchStyle } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonArch, SkeletonBlock } from '@/components/ui/skeleton';
 import { RADII } from '@/constants/theme';
 import { SCORE_CATEGORIES } from '@/server/src/shared/compatibility-score';
 
@@ -10,7 +9,7 @@ export function ProfileSkeleton() {
   return (
     <Skeleton>
       <Column gap="lg" align="center">
-        <SkeletonBlock height={INTRO_AVATAR_WIDTH} style={getArchStyle(INTRO_AVATAR_WIDTH)} />
+        <SkeletonArch width={INTRO_AVATAR_WIDTH} />
         <SkeletonBlock width="35%" height={26} />
         <SkeletonBlock width="65%" height={12} />
       </Column>

@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
 import { getErrorMessage } from '@/services/api/ApiErrors';
 
-export type NoticeProps = {
+type NoticeProps = {
   tone: Tone;
   icon: IconName;
   title: string;

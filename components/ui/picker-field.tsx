@@ -18,7 +18,7 @@ type PickerFieldProps = FieldProps & {
 };
 
 /** A field that opens a picker. */
-export function PickerField({ icon, valueText, onPress, ...fieldProps }: PickerFieldProps) {
+function PickerField({ icon, valueText, onPress, ...fieldProps }: PickerFieldProps) {
   const boxStyle = useInputBoxStyle({ isInvalid: Boolean(fieldProps.error) });
   const text = valueText ?? 'Choose';
 

@@ -1,12 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
-import { ScreenScrollView } from '@/components/ui/screen';
-import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
+import { ScreenScrollView, ScreenSubheader } from '@/components/ui/screen';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
@@ -44,13 +42,13 @@ export function QueryBanner({ query }: { query: QueryState }) {
   const hasServerError = query.error !== null && !(query.error instanceof OfflineError);
   if (!isOffline && !hasServerError) return null;
   return (
-    <View style={styles.banner}>
+    <ScreenSubheader>
       {isOffline ? (
         <OfflineNotice query={query} />
       ) : (
         <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />
       )}
-    </View>
+    </ScreenSubheader>
   );
 }
 
@@ -107,7 +105,3 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
-});

@@ -64,6 +64,11 @@ export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: 
   return <ScrollView {...useScrollProps(contentContainerStyle)} {...scrollViewProps} />;
 }
 
+/** Insets a control or banner that sits between the header and the scrolling content. */
+export function ScreenSubheader({ children }: PropsWithChildren) {
+  return <View style={styles.subheader}>{children}</View>;
+}
+
 /** Holds a screen's main action above the bottom safe area. */
 export function ScreenFooter({ style, ...viewProps }: ViewProps) {
   const { colors } = useTheme();
@@ -83,5 +88,6 @@ export function ScreenFooter({ style, ...viewProps }: ViewProps) {
 const styles = StyleSheet.create({
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   scrollContent: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: SCREEN_INSET },
+  subheader: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
   footer: { gap: SPACING.md, paddingTop: 10, paddingHorizontal: SCREEN_INSET, borderTopWidth: 1 },
 });

@@ -8,6 +8,8 @@ import {
 } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { getArchStyle } from '@/components/ui/avatar';
+import { Column, Row } from '@/components/ui/layout';
 import { CARD_GAP, DURATIONS_MS, RADII, SCREEN_INSET } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 
@@ -50,6 +52,27 @@ export function SkeletonBlock({ width, height, radius = RADII.pill, style }: Ske
     <View
       style={[{ width, height, borderRadius: radius, backgroundColor: colors.surfaceMuted }, style]}
     />
+  );
+}
+
+export function SkeletonArch({ width }: { width: number }) {
+  return <SkeletonBlock height={width} style={getArchStyle(width)} />;
+}
+
+/** An avatar beside a name and a line of detail. Its children follow at the right. */
+export function SkeletonProfileRow({
+  avatarWidth,
+  children,
+}: PropsWithChildren<{ avatarWidth: number }>) {
+  return (
+    <Row gap="lg">
+      <SkeletonArch width={avatarWidth} />
+      <Column fills gap="md">
+        <SkeletonBlock width="50%" height={18} />
+        <SkeletonBlock width="80%" height={12} />
+      </Column>
+      {children}
+    </Row>
   );
 }
 

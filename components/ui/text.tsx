@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/app/use-theme';
 const MAX_SCALED_FONT_SIZE = 44;
 export const MAX_FONT_SCALE = 2;
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

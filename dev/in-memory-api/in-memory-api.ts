@@ -21,7 +21,7 @@ import type {
 } from '@/services/api/generated/ApiSchema';
 
 /** The data as one signed-in user sees it. */
-export type ApiState = {
+type ApiState = {
   isHost: boolean;
   ownProfile: OwnProfile | null;
   privacy: Privacy;

@@ -21,3 +21,7 @@ export function useAccount(): Account {
   if (!data) throw new Error('useAccount was called before the account loaded');
   return data;
 }
+
+export function useIsHost(): boolean {
+  return useAccount().roles.includes('host');
+}

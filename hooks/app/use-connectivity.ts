@@ -15,7 +15,7 @@ export function useIsOffline(): boolean {
 }
 
 /** The API client reports the outcome to onlineManager, which refetches on reconnection. */
-export async function probeConnection(api: ApiClient): Promise<void> {
+async function probeConnection(api: ApiClient): Promise<void> {
   await api.get('/health').catch(() => undefined);
 }
 

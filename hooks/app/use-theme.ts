@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { type Colors, LIGHT_COLORS } from '@/constants/theme';
 
-export type Theme = { colors: Colors; isDark: boolean; isMotionReduced: boolean };
+type Theme = { colors: Colors; isDark: boolean; isMotionReduced: boolean };
 
 export const ThemeContext = createContext<Theme>({
   colors: LIGHT_COLORS,

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useAccount } from '@/hooks/account/use-account';
+import { useAccount, useIsHost } from '@/hooks/account/use-account';
 import { useApi } from '@/hooks/app/use-session';
 import { cacheSavedEvent, findCachedEvent, updateCachedEvent } from '@/hooks/events/event-cache';
 import { queryKeys } from '@/hooks/query-keys';
@@ -38,5 +38,5 @@ export function useUpdateEvent(eventId: string) {
 
 export function useIsEventHost(event: Pick<Event, 'hostId'>): boolean {
   const account = useAccount();
-  return account.roles.includes('host') && event.hostId === account.id;
+  return useIsHost() && event.hostId === account.id;
 }

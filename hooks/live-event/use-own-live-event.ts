@@ -1,4 +1,4 @@
-import { useAccount } from '@/hooks/account/use-account';
+import { useAccount, useIsHost } from '@/hooks/account/use-account';
 import { useCurrentTime } from '@/hooks/app/use-current-time';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
 import { flattenPages } from '@/hooks/query-options';
@@ -11,13 +11,14 @@ const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 /** Returns the event that the user hosts or attends now, from the opening of check-in to endsAt. */
 export function useOwnLiveEvent(): Event | undefined {
   const account = useAccount();
+  const isHost = useIsHost();
   const now = useCurrentTime(CLOCK_INTERVAL_MS);
   const openEvents = flattenPages(useOwnEventsQuery().data).filter(
     (event) => getCheckInPhase(event, now) === 'open',
   );
 
   return (
-    openEvents.find(({ hostId }) => hostId === account.id && account.roles.includes('host')) ??
+    openEvents.find(({ hostId }) => isHost && hostId === account.id) ??
     openEvents.find(({ rsvp }) => rsvp?.state === 'checkedIn') ??
     openEvents.find(({ rsvp }) => rsvp?.state === 'confirmed')
   );

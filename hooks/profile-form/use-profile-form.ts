@@ -3,12 +3,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { type Control, type Resolver, useForm } from 'react-hook-form';
 
 import { useProfilePhoto } from '@/hooks/account/use-profile-photo';
-import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useToday } from '@/hooks/app/use-current-time';
 import { useFormErrors } from '@/hooks/app/use-form-errors';
 import { useShowToast } from '@/hooks/app/use-show-toast';
-import { MINUTE_MS } from '@/server/src/shared/durations';
 import type { OwnProfile, ProfileInput } from '@/services/api/generated/ApiSchema';
-import { toCalendarDate } from '@/utils/calendar-date';
 import { createProfileSchema } from '@/utils/profile-form-schema';
 import {
   PROFILE_SECTIONS,
@@ -25,7 +23,7 @@ export type ProfileForm = ReturnType<typeof useProfileForm>;
 /** One form that shows one section at a time. savedProfile is undefined during onboarding. */
 export function useProfileForm(initialDraft: ProfileDraft, savedProfile?: OwnProfile) {
   const showToast = useShowToast();
-  const today = toCalendarDate(new Date(useCurrentTime(MINUTE_MS)));
+  const today = useToday();
   const [section, setSection] = useState(initialDraft.section);
 
   const resolver: Resolver<ProfileFormValues, unknown, ProfileInput> = (values, ...options) =>

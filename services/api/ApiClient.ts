@@ -12,7 +12,7 @@ import { IdempotencyKeys } from '@/services/api/IdempotencyKeys';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-export type ApiClientOptions = {
+type ApiClientOptions = {
   apiUrl: string;
   token?: string;
   httpAdapter?: AxiosAdapter;

@@ -3,7 +3,7 @@ import type { ApiClient } from '@/services/api/ApiTypes';
 import type { Note } from '@/services/api/generated/ApiSchema';
 import { HandlerSet } from '@/services/HandlerSet';
 import type { UserStorage } from '@/services/storage/UserStorage';
-import { getNoteError } from '@/utils/note-text';
+import { getNoteError } from '@/utils/text-length';
 
 const STORAGE_KEY = 'note-drafts';
 

@@ -1,4 +1,4 @@
-export function followUser(follower, followee) {
+function followUser(follower, followee) {
   return follower.api.post('/follows', { followeeId: followee.userId });
 }
 
