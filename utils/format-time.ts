@@ -37,13 +37,15 @@ export function formatTime(
   clock: ClockSettings,
   timeZone = clock.timeZone,
 ): string {
-  return getDateTimeFormat({
+  const text = getDateTimeFormat({
     hour: clock.uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: clock.uses24HourClock ? 'h23' : 'h12',
     timeZone,
     ...(timeZone !== clock.timeZone && { timeZoneName: 'short' }),
   }).format(new Date(timestamp));
+  // Hermes on Android treats h23 as h24. The no-break space keeps AM or PM on the line of its time.
+  return text.replace(/^24/, '00').replace(/\s([AP]M)\b/, '\u00a0$1');
 }
 
 /** "18:42" on the day of now, and "Jan 7, 18:42" on another day. */

@@ -1,3 +1,5 @@
+import { TIME_ZONE_ALIASES } from '@/constants/time-zone-aliases';
+
 // All user-facing text is English, so dates and numbers are too.
 const LOCALE = 'en-US';
 
@@ -12,9 +14,21 @@ function memoizeFormat<Options, Format>(createFormat: (options: Options) => Form
   };
 }
 
+/**
+ * Hermes throws for a timeZone that the system does not list, as iOS does for Asia/Kolkata. The
+ * zone's alias is used then, or else the phone's own zone.
+ */
+function createDateTimeFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(LOCALE, options);
+  } catch (error) {
+    if (!options.timeZone) throw error;
+    return createDateTimeFormat({ ...options, timeZone: TIME_ZONE_ALIASES[options.timeZone] });
+  }
+}
+
 export const getDateTimeFormat = memoizeFormat(
-  (options: Intl.DateTimeFormatOptions & { timeZone: string }) =>
-    new Intl.DateTimeFormat(LOCALE, options),
+  (options: Intl.DateTimeFormatOptions & { timeZone: string }) => createDateTimeFormat(options),
 );
 
 export const getNumberFormat = memoizeFormat(

@@ -29,8 +29,10 @@ export function toZonedDateTime(timestamp: string | number, timeZone: string): s
     hourCycle: 'h23',
     timeZone,
   }).format(new Date(timestamp));
-  const [month = NaN, day, year = NaN, hours, minutes] = text.split(/\D+/).map(Number);
-  return toUtcDateTime(Date.UTC(year, month - 1, day, hours, minutes));
+  const [month = NaN, day, year = NaN, hours = NaN, minutes] = text.split(/\D+/).map(Number);
+  // Despite hourCycle, Android can write midnight as 24, and iOS can apply its 12-hour setting.
+  const hourOfDay = /[ap]m/i.test(text) ? (hours % 12) + (/pm/i.test(text) ? 12 : 0) : hours % 24;
+  return toUtcDateTime(Date.UTC(year, month - 1, day, hourOfDay, minutes));
 }
 
 /** Returns YYYY-MM-DD. */

@@ -8,8 +8,8 @@ test('formatDate uses the date in the given time zone', () => {
   expect(formatDate(TIMESTAMP, CLOCK.timeZone, 'short')).toBe('Thu, Jan 14');
 });
 
-test('formatTime follows the 12-hour setting', () => {
-  expect(formatTime(TIMESTAMP, { ...CLOCK, uses24HourClock: false })).toMatch(/^7:00\sPM$/);
+test('formatTime follows the 12-hour setting, with a no-break space', () => {
+  expect(formatTime(TIMESTAMP, { ...CLOCK, uses24HourClock: false })).toBe('7:00\u00a0PM');
 });
 
 test('formatTime writes the first hour of a 24-hour day as 00', () => {
