@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '../support/browser/fixtures';
+import { createMutualFollow } from '../support/browser/follows';
 
 test('check 12: a deleted profile is absent from Discover, Map and Connections', async ({
   server,
@@ -9,10 +10,7 @@ test('check 12: a deleted profile is absent from Discover, Map and Connections',
   const owner = await server.createUser({ firstName: 'Priya' });
   const remainingUser = await server.createUser({ firstName: 'Noah' });
   const viewer = await server.createUser();
-  for (const user of [owner, remainingUser]) {
-    await user.api.post('/follows', { followeeId: viewer.userId });
-    await viewer.api.post('/follows', { followeeId: user.userId });
-  }
+  for (const user of [owner, remainingUser]) await createMutualFollow(user, viewer);
   expect((await viewer.api.get('/map')).cells).toMatchObject([{ profileCount: 2 }]);
 
   const ownerPage = await openApp(owner, '/me');

@@ -1,5 +1,5 @@
+import { pressButton, selectOption } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { pressButton, selectOption } from '../support/browser/onboarding';
 import { BROOKLYN_CENTER } from '../support/browser/request-bodies';
 
 test('editing the profile changes Me and the scores in Discover', async ({ server, openApp }) => {

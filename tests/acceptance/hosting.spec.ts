@@ -1,4 +1,4 @@
-import { pickDateTime, pressVenueMap } from '../support/browser/event-editor';
+import { pickDateTime, pressMap } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
@@ -14,7 +14,7 @@ test('a host in another time zone drafts, publishes, edits and cancels an event'
   await page.getByRole('button', { name: 'New event' }).click();
   await page.getByLabel('Title').fill('Summer Table Swap');
   await page.getByRole('button', { name: 'Drop pin' }).click();
-  await pressVenueMap(page);
+  await pressMap(page, 'Map for picking the venue', { x: 120, y: 160 });
   await page.getByRole('button', { name: 'Use this spot' }).click();
   await page.getByLabel('Venue name').fill('The Parlor Room');
   await page.getByLabel('Address').fill('412 Tompkins Ave');

@@ -1,12 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '../../server/src/shared/durations';
+import { getButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createOpenEvent, setAttendance, startRound } from '../support/browser/live-events';
 
 const COUNTDOWN_TOLERANCE_MS = 5 * SECOND_MS;
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function writeNote(page, text) {
   await getButton(page, /^Add a private note/).click();

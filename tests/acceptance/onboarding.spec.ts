@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../server/src/shared/durations';
+import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
   completeOnboarding,
@@ -6,7 +7,6 @@ import {
   fillHousing,
   openHousingStep,
   pickPhoto,
-  pressButton,
   SAMPLE_PHOTO_PATH,
 } from '../support/browser/onboarding';
 

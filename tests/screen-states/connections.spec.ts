@@ -30,23 +30,11 @@ test.describe('with sample data', () => {
   });
 });
 
-test('Connections loading, failed and empty', async ({
-  server,
-  openApp,
-  captureScreen,
-  failRequests,
-  suspendRequests,
-}) => {
-  const page = await openApp(await server.createUser(), null);
-  await suspendRequests(page, '/follows');
-  await page.goto('/connections');
-  await expect(page.getByRole('radio', { name: 'Mutual' })).toBeVisible();
-  await captureScreen(page, 'connections-loading');
-
-  await failRequests(page, '/follows');
-  await page.reload();
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'connections-error');
+test('Connections loading, failed and empty', async ({ captureScreen, captureLoadingAndError }) => {
+  const page = await captureLoadingAndError('connections', {
+    appPath: '/connections',
+    apiPath: '/follows',
+  });
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();

@@ -1,5 +1,5 @@
+import { pressButton, pressMap, selectOption } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { pressButton, selectOption } from '../support/browser/onboarding';
 
 test('Edit profile', async ({ server, openApp, captureScreen }) => {
   const user = await server.createUser({
@@ -25,9 +25,7 @@ test('Location and radius', async ({ server, openApp, captureScreen }) => {
   await captureScreen(page, 'edit-location');
 
   await page.context().setOffline(true);
-  await page
-    .getByRole('group', { name: 'Map for picking your search area' })
-    .click({ position: { x: 100, y: 150 } });
+  await pressMap(page, 'Map for picking your search area', { x: 100, y: 150 });
   await expect(page.getByRole('heading', { name: 'Spot picked' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
   await captureScreen(page, 'edit-location-offline');

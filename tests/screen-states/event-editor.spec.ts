@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../server/src/shared/durations';
-import { pressVenueMap } from '../support/browser/event-editor';
+import { pressMap } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 
 test('a new event, its errors and the venue picker', async ({ server, openApp, captureScreen }) => {
@@ -17,7 +17,7 @@ test('a new event, its errors and the venue picker', async ({ server, openApp, c
   await expect(page.getByText('Location access is off')).toBeVisible();
   await captureScreen(page, 'event-editor-location-denied');
 
-  await pressVenueMap(page);
+  await pressMap(page, 'Map for picking the venue', { x: 120, y: 160 });
   await expect(page.getByRole('button', { name: 'Use this spot' })).toBeEnabled();
   await captureScreen(page, 'event-editor-venue-picker');
 });

@@ -58,22 +58,10 @@ test.describe('with sample data', () => {
 });
 
 test('Events while loading, failed and empty', async ({
-  server,
-  openApp,
   captureScreen,
-  failRequests,
-  suspendRequests,
+  captureLoadingAndError,
 }) => {
-  const page = await openApp(await server.createUser(), null);
-  await suspendRequests(page, '/events');
-  await page.goto('/events');
-  await expect(page.getByRole('radio', { name: 'Nearby' })).toBeVisible();
-  await captureScreen(page, 'events-loading');
-
-  await failRequests(page, '/events');
-  await page.reload();
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'events-error');
+  const page = await captureLoadingAndError('events', { appPath: '/events' });
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();

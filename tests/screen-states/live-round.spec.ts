@@ -117,22 +117,11 @@ test('expired round with the longest name', async ({ server, openApp, captureScr
   await captureScreen(page, 'met-profiles-longest-name');
 });
 
-test('live round loading and error', async ({
-  server,
-  openApp,
-  captureScreen,
-  suspendRequests,
-  failRequests,
-}) => {
+test('live round loading and error', async ({ server, captureLoadingAndError }) => {
   const { event, attendees } = await createOpenEvent(server, ['Maya']);
-  const page = await openApp(attendees[0], null);
-  await suspendRequests(page, `${event.path}/rounds/current`);
-  await page.goto(`${event.path}/live`);
-  await expect(page.getByRole('button', { name: 'Close' })).toBeVisible();
-  await captureScreen(page, 'live-round-loading');
-
-  await failRequests(page, `${event.path}/rounds/current`);
-  await page.reload();
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'live-round-error');
+  await captureLoadingAndError('live-round', {
+    user: attendees[0],
+    appPath: `${event.path}/live`,
+    apiPath: `${event.path}/rounds/current`,
+  });
 });

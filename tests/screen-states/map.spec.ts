@@ -54,22 +54,10 @@ test('Map with one profile, loading and loaded', async ({
 });
 
 test('Map loading, failed, offline without a cache and empty', async ({
-  server,
-  openApp,
   captureScreen,
-  failRequests,
-  suspendRequests,
+  captureLoadingAndError,
 }) => {
-  const page = await openApp(await server.createUser(), null);
-  await suspendRequests(page, '/map');
-  await page.goto('/map');
-  await expect(page.getByRole('button', { name: 'Back to my search area' })).toBeVisible();
-  await captureScreen(page, 'map-loading');
-
-  await failRequests(page, '/map');
-  await page.reload();
-  await expect(page.getByText('Something went wrong on our side.')).toBeVisible();
-  await captureScreen(page, 'map-error');
+  const page = await captureLoadingAndError('map', { appPath: '/map' });
 
   await page.unrouteAll();
   await page.context().setOffline(true);

@@ -74,23 +74,8 @@ test('Privacy and its contact sheet', async ({ server, openApp, captureScreen })
   await captureScreen(page, 'privacy-fields-offline');
 });
 
-test('Privacy loading and failed', async ({
-  server,
-  openApp,
-  captureScreen,
-  failRequests,
-  suspendRequests,
-}) => {
-  const page = await openApp(await server.createUser(), null);
-  await suspendRequests(page, '/me/privacy');
-  await page.goto('/settings/privacy');
-  await expect(page.getByRole('heading', { name: 'Privacy' })).toBeVisible();
-  await captureScreen(page, 'privacy-loading');
-
-  await failRequests(page, '/me/privacy');
-  await page.reload();
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'privacy-error');
+test('Privacy loading and failed', async ({ captureLoadingAndError }) => {
+  await captureLoadingAndError('privacy', { appPath: '/settings/privacy', apiPath: '/me/privacy' });
 });
 
 test('Delete account, and its confirmation error', async ({ server, openApp, captureScreen }) => {

@@ -29,20 +29,11 @@ test('Notifications with the longest text', async ({ server, openApp, captureScr
   await captureScreen(page, 'notifications-longest-text');
 });
 
-test('Notifications loading', async ({ server, openApp, captureScreen, suspendRequests }) => {
-  const page = await openApp(await server.createUser(), null);
-  await suspendRequests(page, '/notifications');
-  await page.goto('/notifications');
-  await expect(page.getByRole('heading', { name: 'Notifications' })).toBeVisible();
-  await captureScreen(page, 'notifications-loading');
-});
-
-test('Notifications failed and empty', async ({ server, openApp, captureScreen, failRequests }) => {
-  const page = await openApp(await server.createUser(), null);
-  await failRequests(page, '/notifications');
-  await page.goto('/notifications');
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'notifications-error');
+test('Notifications loading, failed and empty', async ({
+  captureScreen,
+  captureLoadingAndError,
+}) => {
+  const page = await captureLoadingAndError('notifications', { appPath: '/notifications' });
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();

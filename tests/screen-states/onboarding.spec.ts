@@ -1,3 +1,4 @@
+import { pressButton, pressMap } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
   fillBasics,
@@ -7,7 +8,6 @@ import {
   openHousingStep,
   pickDate,
   pickPhoto,
-  pressButton,
   SAMPLE_PHOTO_PATH,
 } from '../support/browser/onboarding';
 
@@ -93,9 +93,7 @@ test('Housing and Location', async ({ server, openApp, captureScreen, failReques
   await expect(page.getByText('Location access is off')).toBeVisible();
   await captureScreen(page, 'onboarding-location-denied');
 
-  await page
-    .getByRole('group', { name: 'Map for picking your search area' })
-    .click({ position: { x: 235, y: 170 } });
+  await pressMap(page, 'Map for picking your search area', { x: 235, y: 170 });
   await expect(page.getByRole('heading', { name: /^Near / })).toBeVisible();
   await captureScreen(page, 'onboarding-location');
 

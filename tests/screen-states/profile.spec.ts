@@ -51,22 +51,11 @@ test('Profile Detail with conflicts', async ({ server, openApp, captureScreen })
 
 test('Profile Detail loading, failed and offline', async ({
   server,
-  openApp,
   captureScreen,
-  failRequests,
-  suspendRequests,
+  captureLoadingAndError,
 }) => {
   const path = `/profiles/${(await server.createUser({ firstName: 'Priya' })).userId}`;
-  const page = await openApp(await server.createUser(), null);
-  await suspendRequests(page, path);
-  await page.goto(path);
-  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
-  await captureScreen(page, 'profile-loading');
-
-  await failRequests(page, path);
-  await page.reload();
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'profile-error');
+  const page = await captureLoadingAndError('profile', { appPath: path });
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();

@@ -11,7 +11,7 @@ async function submitConfirmation(text, deleteAccount = () => {}) {
   const app = await renderApp({ path: PATH });
   app.api.setHandler('delete', '/me', deleteAccount);
   await app.user.paste(await screen.findByLabelText('Type DELETE to confirm'), text);
-  await app.user.press(screen.getByRole('button', { name: 'Delete my account' }));
+  await app.pressButton('Delete my account');
   return app;
 }
 

@@ -3,12 +3,10 @@ import { RefreshControl } from 'react-native';
 
 import { createInMemoryApi, createPage } from '@/dev/in-memory-api/in-memory-api';
 import { createProfile } from '@/dev/in-memory-api/sample-records';
-import { ApiError } from '@/services/api/ApiErrors';
-import { advanceTime, renderApp } from '@/tests/support/render-app';
+import { advanceTime, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 const PRIYA = createProfile();
 const NOAH = createProfile({ userId: 'user-noah', firstName: 'Noah' });
-const SERVER_ERROR = new ApiError(500, { message: 'Something went wrong on our side.' });
 
 function renderDiscover(listProfiles = () => createPage([PRIYA])) {
   const api = createInMemoryApi();

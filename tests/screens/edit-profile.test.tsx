@@ -16,13 +16,7 @@ async function openScreen(path, { profile = {}, adapters = {} } = {}) {
     Object.assign(api.state.ownProfile, { photoUrl: null }),
   );
   const pickPhoto = jest.fn(async () => ({ status: 'picked', formData: new FormData() }));
-  const app = await renderApp({ path, api, adapters: { pickPhoto, ...adapters } });
-  return {
-    ...app,
-    pressButton: async (name) => app.user.press(await screen.findByRole('button', { name })),
-    selectOption: async (name) => app.user.press(await screen.findByRole('radio', { name })),
-    enterText: async (label, text) => app.user.paste(await screen.findByLabelText(label), text),
-  };
+  return renderApp({ path, api, adapters: { pickPhoto, ...adapters } });
 }
 
 describe('Edit profile', () => {

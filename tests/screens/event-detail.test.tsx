@@ -19,8 +19,7 @@ async function renderDetail(overrides = {}, adapters = {}) {
   });
   const app = await renderApp({ path: `/events/${event.id}`, api, adapters });
   await screen.findByText(event.venueName);
-  const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, event, pressButton };
+  return { ...app, event };
 }
 
 test('an RSVP takes a seat, plays the success haptic and requests push permission', async () => {

@@ -26,28 +26,22 @@ async function renderEditor(path, { eventFields = {}, adapters = {} } = {}) {
     api,
     adapters: { DatePicker: FixedDatePicker, ...adapters },
   });
-  return {
-    ...app,
-    event,
-    pressButton: async (name) =>
-      app.user.press(await screen.findByRole('button', { name, disabled: false })),
-    fillField: async (label, text) => app.user.paste(await screen.findByLabelText(label), text),
-  };
+  return { ...app, event };
 }
 
 test('publishes a new event with its times in the zone of the picked venue', async () => {
-  const { api, pressButton, fillField } = await renderEditor('/events/new');
+  const { api, pressButton, enterText } = await renderEditor('/events/new');
   api.setHandler('get', '/neighborhood', () => ({
     ...SAMPLE_NEIGHBORHOOD,
     timeZone: 'America/Chicago',
   }));
 
-  await fillField('Title', ' Loop  Mixer ');
+  await enterText('Title', ' Loop  Mixer ');
   await pressButton('Drop pin');
   fireEvent.press(screen.getByLabelText('Map for picking the venue'), { lat: 41.88, lng: -87.63 });
   await pressButton('Use this spot');
-  await fillField('Venue name', 'The Annex');
-  await fillField('Address', '1 State St');
+  await enterText('Venue name', 'The Annex');
+  await enterText('Address', '1 State St');
   await pressButton(/^Starts/);
   await pressButton('Done');
   await pressButton('Increase capacity');
@@ -116,7 +110,7 @@ test.each([
 });
 
 test('a retry after a failed publish reuses the draft', async () => {
-  const { api, pressButton, fillField } = await renderEditor(COPY_PATH);
+  const { api, pressButton, enterText } = await renderEditor(COPY_PATH);
   const publishEvent = jest
     .fn(() => createEvent({ ...api.state.events[1], status: 'published' }))
     .mockImplementationOnce(() => {
@@ -126,7 +120,7 @@ test('a retry after a failed publish reuses the draft', async () => {
 
   await pressButton('Publish');
   await screen.findByText('Try again shortly.');
-  await fillField('Title', 'Second Attempt');
+  await enterText('Title', 'Second Attempt');
   await pressButton('Publish');
 
   expect(await screen.findByRole('heading', { name: 'Second Attempt' })).toBeVisible();
@@ -135,7 +129,7 @@ test('a retry after a failed publish reuses the draft', async () => {
 });
 
 test('an edited retry after a lost response replays the creation, then sends the edit', async () => {
-  const { api, pressButton, fillField, setConnected } = await renderEditor(COPY_PATH);
+  const { api, pressButton, enterText, setConnected } = await renderEditor(COPY_PATH);
   api.setHandler('post', '/events', ({ body }) => {
     if (api.state.events[1]) return api.state.events[1];
     api.state.events.push(
@@ -147,7 +141,7 @@ test('an edited retry after a lost response replays the creation, then sends the
   await pressButton('Save draft');
   await screen.findByText(/Reconnect and try again/);
   await setConnected(true);
-  await fillField('Title', 'Second Attempt');
+  await enterText('Title', 'Second Attempt');
   await pressButton('Save draft');
 
   expect(await screen.findByRole('heading', { name: 'Second Attempt' })).toBeVisible();
@@ -156,7 +150,7 @@ test('an edited retry after a lost response replays the creation, then sends the
 });
 
 test('shows a server field error once and keeps the typed text', async () => {
-  const { api, pressButton, fillField } = await renderEditor(EDIT_PATH);
+  const { api, pressButton, enterText } = await renderEditor(EDIT_PATH);
   const message = 'Use a different title.';
   api.setHandler('patch', '/events/{id}', () => {
     throw new ApiError(422, {
@@ -166,7 +160,7 @@ test('shows a server field error once and keeps the typed text', async () => {
     });
   });
 
-  await fillField('Title', 'Typed Title');
+  await enterText('Title', 'Typed Title');
   await pressButton('Save changes');
 
   expect(await screen.findByText(message)).toBeVisible();
@@ -174,9 +168,9 @@ test('shows a server field error once and keeps the typed text', async () => {
 });
 
 test('asks before closing with unsaved changes', async () => {
-  const { pressButton, fillField } = await renderEditor(EDIT_PATH);
+  const { pressButton, enterText } = await renderEditor(EDIT_PATH);
 
-  await fillField('Title', 'Typed Title');
+  await enterText('Title', 'Typed Title');
   await pressButton('Close');
   await pressButton('Keep editing');
 
@@ -184,10 +178,10 @@ test('asks before closing with unsaved changes', async () => {
 });
 
 test('cancelling the event closes the editor despite unsaved changes', async () => {
-  const { event, pressButton, fillField } = await renderEditor('/events/event-1');
+  const { event, pressButton, enterText } = await renderEditor('/events/event-1');
 
   await pressButton('Edit');
-  await fillField('Title', 'Typed Title');
+  await enterText('Title', 'Typed Title');
   await pressButton('Cancel event');
   await pressButton('Cancel and tell everyone');
 

@@ -1,12 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
 import { createPrivacy, createProfile } from '@/dev/in-memory-api/sample-records';
-import { ApiError } from '@/services/api/ApiErrors';
-import { advanceTime, renderApp } from '@/tests/support/render-app';
+import { advanceTime, readStoredText, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
-const SERVER_ERROR = new ApiError(500, { message: 'Something broke.' });
 const FOLLOWING_STATE = { isFollowing: true, isFollower: false, isMutual: false };
 const MUTUAL_FIELDS = {
   isFollowing: true,
@@ -15,7 +12,6 @@ const MUTUAL_FIELDS = {
   contactText: '555-0142',
   bio: 'For mutuals only',
 };
-const CACHE_WRITE_DELAY_MS = 3000;
 
 /** Opens the profile from Discover, so that two queries hold it. */
 async function openProfile(profileFields = {}) {
@@ -29,8 +25,8 @@ async function openProfile(profileFields = {}) {
   return app;
 }
 
-async function pressButton({ user }, name) {
-  await user.press(await screen.findByRole('button', { name }));
+async function toggleFollow(app, buttonName) {
+  await app.pressButton(buttonName);
   await advanceTime(0);
 }
 
@@ -43,16 +39,11 @@ function deferFollowResponses(api) {
   return responses;
 }
 
-async function readStoredData() {
-  await advanceTime(CACHE_WRITE_DELAY_MS);
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
 test('shows Following before the server responds', async () => {
   const app = await openProfile();
   deferFollowResponses(app.api);
 
-  await pressButton(app, 'Follow Priya');
+  await toggleFollow(app, 'Follow Priya');
 
   expect(screen.getByRole('button', { name: 'Following Priya' })).toBeVisible();
   expect(app.adapters.playHaptic.mock.calls).toEqual([['lightImpact']]);
@@ -62,7 +53,7 @@ test('requests the push permission after a follow', async () => {
   const app = await openProfile();
   expect(app.adapters.pushGateway.hasRequestedPermission).toBe(false);
 
-  await pressButton(app, 'Follow Priya');
+  await toggleFollow(app, 'Follow Priya');
 
   expect(app.adapters.pushGateway.hasRequestedPermission).toBe(true);
 });
@@ -70,7 +61,7 @@ test('requests the push permission after a follow', async () => {
 test('plays the success haptic when a follow becomes mutual', async () => {
   const app = await openProfile({ isFollower: true });
 
-  await pressButton(app, 'Follow back Priya');
+  await toggleFollow(app, 'Follow back Priya');
 
   expect(app.adapters.playHaptic).toHaveBeenLastCalledWith('success');
 });
@@ -78,8 +69,8 @@ test('plays the success haptic when a follow becomes mutual', async () => {
 test('keeps the state of the last press while an earlier request succeeds', async () => {
   const app = await openProfile();
   const responses = deferFollowResponses(app.api);
-  await pressButton(app, 'Follow Priya');
-  await pressButton(app, 'Following Priya');
+  await toggleFollow(app, 'Follow Priya');
+  await toggleFollow(app, 'Following Priya');
   expect(responses).toHaveLength(1);
 
   responses[0].resolve(FOLLOWING_STATE);
@@ -98,8 +89,8 @@ test.each([
     const app = await openProfile();
     const responses = deferFollowResponses(app.api);
     app.api.setHandler('get', '/profiles/{userId}', () => new Promise(() => {}));
-    await pressButton(app, 'Follow Priya');
-    await pressButton(app, 'Following Priya');
+    await toggleFollow(app, 'Follow Priya');
+    await toggleFollow(app, 'Following Priya');
 
     responses[0].resolve(isFollowAccepted ? FOLLOWING_STATE : Promise.reject(SERVER_ERROR));
     await advanceTime(10);
@@ -112,20 +103,20 @@ test.each([
 
 test('removes contactText before an unfollow is confirmed', async () => {
   const app = await openProfile(MUTUAL_FIELDS);
-  expect(await readStoredData()).toContain('555-0142');
+  expect(await readStoredText()).toContain('555-0142');
   deferFollowResponses(app.api);
 
-  await pressButton(app, 'Following Priya');
+  await toggleFollow(app, 'Following Priya');
 
   expect(screen.queryByText('555-0142')).toBeNull();
-  expect(await readStoredData()).not.toContain('555-0142');
+  expect(await readStoredText()).not.toContain('555-0142');
 });
 
 test('restores contactText and shows the error when an unfollow fails', async () => {
   const app = await openProfile(MUTUAL_FIELDS);
   app.api.isReachable = false;
 
-  await pressButton(app, 'Following Priya');
+  await toggleFollow(app, 'Following Priya');
 
   expect(await screen.findByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
   expect(screen.getByText('555-0142')).toBeVisible();
@@ -139,9 +130,9 @@ test.each([
   app.api.setHandler('get', '/profiles', () => Promise.reject(SERVER_ERROR));
   app.api.setHandler('get', '/profiles/{userId}', handleRefetch);
 
-  await pressButton(app, 'Following Priya');
+  await toggleFollow(app, 'Following Priya');
 
-  const storedData = await readStoredData();
+  const storedData = await readStoredText();
   expect(storedData).toContain('Priya');
   expect(storedData).not.toContain('For mutuals only');
 });

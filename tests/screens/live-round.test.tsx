@@ -161,7 +161,7 @@ describe('note', () => {
     await screen.findByText('New round: table 2, with Priya');
 
     await app.user.type(screen.getByLabelText('Private note'), ' owl');
-    await app.user.press(screen.getByRole('button', { name: 'Done' }));
+    await app.pressButton('Done');
     await advanceTime(0);
 
     expect(app.api.state.notesByUserId).toEqual({ 'user-theo': 'Night owl' });
@@ -172,8 +172,8 @@ describe('note', () => {
     const app = await openLiveRound();
     await app.setConnected(false);
     await typeNote(app, 'Cooks');
-    await app.user.press(screen.getByRole('button', { name: 'Done' }));
-    await app.user.press(screen.getByRole('button', { name: 'Close' }));
+    await app.pressButton('Done');
+    await app.pressButton('Close');
     expect(app.api.state.notesByUserId).toEqual({});
 
     await app.setConnected(true);

@@ -3,8 +3,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
 import { createEvent, createProfile } from '@/dev/in-memory-api/sample-records';
-import { ApiError } from '@/services/api/ApiErrors';
-import { renderApp } from '@/tests/support/render-app';
+import { renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 const CELL = {
   geohash5: 'dr5rm',
@@ -13,7 +12,6 @@ const CELL = {
   neighborhoodLabel: 'Bed-Stuy',
   profileCount: 1,
 };
-const SERVER_ERROR = new ApiError(500, { message: 'Something went wrong on our side.' });
 
 function createMapApi({ cells = [], events = [], profiles = [createProfile()] } = {}) {
   const api = createInMemoryApi({ events, profiles });

@@ -7,8 +7,8 @@ import { renderApp } from '@/tests/support/render-app';
 
 const rejectRequest = () => Promise.reject(new ApiError(429, { message: 'Try again later.' }));
 
-async function pressButtons({ user }, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
+async function pressButtons(app, ...names) {
+  for (const name of names) await app.pressButton(name);
 }
 
 async function openProfileMenu() {

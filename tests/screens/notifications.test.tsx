@@ -61,7 +61,7 @@ test('marks notifications read on open, and keeps them under New for that visit'
 test('clears the bell, and lists the notifications under Earlier on the next visit', async () => {
   const app = await renderApp({ api: createApi([createNotification()]) });
   await pressBell(app, 'Notifications, 1 unread');
-  await app.user.press(screen.getByRole('button', { name: 'Back' }));
+  await app.pressButton('Back');
 
   await pressBell(app, 'Notifications');
 
@@ -83,7 +83,7 @@ test.each([
 test('follows back from the row', async () => {
   const app = await openNotifications(createApi([createNotification({ type: 'newFollower' })]));
 
-  await app.user.press(screen.getByRole('button', { name: 'Follow back Priya' }));
+  await app.pressButton('Follow back Priya');
   await advanceTime(100);
 
   expect(screen.getByRole('button', { name: 'Following Priya' })).toBeVisible();
@@ -164,7 +164,7 @@ test('does not repeat a failed read request in a loop', async () => {
 test('leads to Events from the empty state', async () => {
   const app = await openNotifications(createApi([]));
 
-  await app.user.press(screen.getByRole('button', { name: 'Find an event' }));
+  await app.pressButton('Find an event');
 
   expect(app.getPathname()).toBe('/events');
 });

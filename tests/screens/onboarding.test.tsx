@@ -19,8 +19,6 @@ async function openOnboarding(adapters?) {
   await screen.findByText(/^Step \d of 4$/);
   return {
     ...app,
-    pressButton: async (name) => app.user.press(await screen.findByRole('button', { name })),
-    enterText: (label, text) => app.user.paste(screen.getByLabelText(label), text),
     getSavedBody: () => app.api.listRequests('put', '/me/profile').at(-1)?.body,
   };
 }

@@ -3,11 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { FakeMap } from '@/dev/fakes/fake-map';
 import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
 import { SAMPLE_NEIGHBORHOOD } from '@/dev/in-memory-api/sample-records';
-import { ApiError } from '@/services/api/ApiErrors';
-import { advanceTime, renderApp } from '@/tests/support/render-app';
+import { advanceTime, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 const RESPONSE_DELAY_MS = 2000;
-const SERVER_ERROR = new ApiError(500, { message: 'Something went wrong on our side.' });
 
 async function renderPrivacy(api = createInMemoryApi()) {
   const app = await renderApp({ path: '/settings/privacy', api });
@@ -31,7 +29,7 @@ const getRadio = (name) => screen.getByRole('radio', { name });
 
 async function enterContactText(text, api = createInMemoryApi()) {
   const app = await renderPrivacy(api);
-  await app.user.press(screen.getByRole('button', { name: /Contact for mutuals/ }));
+  await app.pressButton(/Contact for mutuals/);
   await app.user.paste(screen.getByLabelText('How to reach you'), text);
   return app;
 }

@@ -13,9 +13,13 @@ import {
 import { REQUEST_TIMEOUT_MS } from '@/services/api/ApiClient';
 import { ApiError } from '@/services/api/ApiErrors';
 import { MAX_CACHE_LENGTH } from '@/services/storage/QueryPersistence';
-import { advanceTime, renderApp } from '@/tests/support/render-app';
+import {
+  advanceTime,
+  PERSISTENCE_DELAY_MS,
+  readStoredText,
+  renderApp,
+} from '@/tests/support/render-app';
 
-const PERSISTENCE_DELAY_MS = 3000;
 const STALE_AFTER_MS = 20_000;
 const OFFLINE_BANNER = /^Offline – last updated .*\d:\d\d/;
 const SECOND_SESSION = { token: 'second-token', userId: 'user-noah' };
@@ -23,10 +27,6 @@ const UNAUTHORIZED_ERROR = new ApiError(401, { code: 'UNAUTHORIZED', message: 'S
 const PUBLIC_ROUTES = ['+not-found', 'sign-in/code', 'sign-in/email', 'welcome'];
 
 const createApi = () => createInMemoryApi({ profiles: [createProfile()] });
-
-async function readStoredText() {
-  return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat().join();
-}
 
 /** Renders Discover with one profile, and waits until its cache is stored and stale. */
 async function renderCachedDiscover() {
@@ -48,19 +48,15 @@ async function restartApp({ api, adapters, unmount }) {
   return renderApp({ api, adapters: { tokenStore: { ...adapters.tokenStore, readSession } } });
 }
 
-async function openTab({ user }, name) {
-  await user.press(await screen.findByRole('tab', { name }));
-}
-
 async function revisitDiscover(app) {
-  await openTab(app, 'Me');
-  await openTab(app, 'Discover');
+  await app.openTab('Me');
+  await app.openTab('Discover');
 }
 
 async function switchToSecondUser(app) {
-  await openTab(app, 'Me');
-  await app.user.press(await screen.findByRole('button', { name: 'Sign out' }));
-  await app.user.press(screen.getByRole('button', { name: 'Yes, sign out' }));
+  await app.openTab('Me');
+  await app.pressButton('Sign out');
+  await app.pressButton('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign in with email' });
 
   app.api.state.ownProfile = createOwnProfile({ userId: SECOND_SESSION.userId, firstName: 'Noah' });
@@ -68,7 +64,7 @@ async function switchToSecondUser(app) {
   app.api.setHandler('get', '/profiles', () => new Promise(() => {}));
   act(() => router.navigate('/sign-in/code?email=noah@example.com'));
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), SAMPLE_SIGN_IN_CODE);
-  await openTab(app, 'Discover');
+  await app.openTab('Discover');
 }
 
 /** Switches users while the first user's Discover request is unanswered. */

@@ -7,9 +7,9 @@ const CODE_PATH = '/sign-in/code?email=maya@example.com';
 
 async function submitEmail(email) {
   const app = await renderApp({ session: null });
-  await app.user.press(await screen.findByRole('button', { name: 'Sign in with email' }));
+  await app.pressButton('Sign in with email');
   await app.user.paste(await screen.findByLabelText('Email'), email);
-  await app.user.press(screen.getByRole('button', { name: 'Send code' }));
+  await app.pressButton('Send code');
   return app;
 }
 

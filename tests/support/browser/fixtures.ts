@@ -7,6 +7,7 @@ import { TestServer } from './test-server';
 const API_URL_STORAGE_KEY = 'housewarm.dev.apiUrl';
 const SESSION_STORAGE_KEY = 'housewarm.dev.session';
 const HOT_RELOAD_PATHS = ['/hot', '/message'];
+const SERVER_ERROR_MESSAGE = 'Something went wrong on our side. Try again.';
 
 /** The storage is written once, so a sign-out persists across reloads. */
 function createStorageState(appUrl, apiUrl, user) {
@@ -75,7 +76,7 @@ export const test = baseTest.extend({
       return page.route(matchApiPath(server, apiPath), (route) =>
         route.fulfill({
           status: 500,
-          json: { code: 'INTERNAL_ERROR', message: 'Something went wrong on our side. Try again.' },
+          json: { code: 'INTERNAL_ERROR', message: SERVER_ERROR_MESSAGE },
         }),
       );
     });
@@ -88,6 +89,30 @@ export const test = baseTest.extend({
 
   captureScreen: async ({ shouldSaveScreenshots }, provideFixture) => {
     await provideFixture(shouldSaveScreenshots ? saveScreenshots : assertAccessibility);
+  },
+
+  /**
+   * Captures "<name>-loading" and "<name>-error" for the screen at appPath, and returns its page.
+   * Requests to apiPath keep failing until page.unrouteAll() is called.
+   */
+  captureLoadingAndError: async (
+    { server, openApp, captureScreen, failRequests, suspendRequests },
+    provideFixture,
+  ) => {
+    await provideFixture(async (name, { user, appPath, apiPath = appPath }) => {
+      const page = await openApp(user ?? (await server.createUser()), null);
+      await suspendRequests(page, apiPath);
+      await page.goto(appPath);
+      // The startup screen has no button, so this waits for the screen itself.
+      await expect(page.getByRole('button').first()).toBeVisible();
+      await captureScreen(page, `${name}-loading`);
+
+      await failRequests(page, apiPath);
+      await page.reload();
+      await expect(page.getByText(SERVER_ERROR_MESSAGE)).toBeVisible();
+      await captureScreen(page, `${name}-error`);
+      return page;
+    });
   },
 });
 

@@ -1,21 +1,12 @@
 import path from 'node:path';
 
 import { getNewYorkDate } from '../../../server/dev/seed/new-york-time';
+import { pickDateTime, pressButton, selectOption } from './controls';
 
 export const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../../assets/images/icon.png');
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function selectOption(page, groupName, name) {
-  return page.getByRole('radiogroup', { name: groupName }).getByRole('radio', { name }).click();
-}
-
-export async function pickDate(page, label, daysFromToday) {
-  await pressButton(page, new RegExp(`^${label},`));
-  await page.getByLabel('Picked date').fill(getNewYorkDate(Date.now(), daysFromToday));
-  await pressButton(page, 'Done');
+export function pickDate(page, label, daysFromToday) {
+  return pickDateTime(page, label, getNewYorkDate(Date.now(), daysFromToday));
 }
 
 export async function pickPhoto(page, file) {
