@@ -10,8 +10,10 @@ import { AppearanceProvider } from '@/components/app/appearance-provider';
 import { RootNavigator } from '@/components/app/root-navigator';
 import { SessionProvider } from '@/components/app/session-provider';
 import { NoteDraftProvider } from '@/components/notes/note-draft-provider';
+import { ModalQueueProvider } from '@/components/ui/modal-queue';
 import { ToastHost } from '@/components/ui/toast-host';
 import { FONTS } from '@/constants/theme';
+import { useConnectivityMonitor } from '@/hooks/app/use-connectivity';
 
 const FONT_ASSETS = {
   [FONTS.title]: frauncesBold,
@@ -23,6 +25,7 @@ const FONT_ASSETS = {
 
 export function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  useConnectivityMonitor();
   if (!areFontsLoaded && !fontError) return null;
 
   return (
@@ -31,7 +34,9 @@ export function RootLayout() {
         <ToastHost>
           <SessionProvider>
             <NoteDraftProvider>
-              <RootNavigator />
+              <ModalQueueProvider>
+                <RootNavigator />
+              </ModalQueueProvider>
             </NoteDraftProvider>
           </SessionProvider>
         </ToastHost>

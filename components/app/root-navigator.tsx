@@ -8,7 +8,6 @@ import { NotificationDelivery } from '@/components/notifications/notification-de
 import { DURATIONS_MS } from '@/constants/theme';
 import { useAccountQuery } from '@/hooks/account/use-account';
 import { useOwnProfileQuery } from '@/hooks/account/use-own-profile';
-import { useConnectivityMonitor } from '@/hooks/app/use-connectivity';
 import { useSession } from '@/hooks/app/use-session';
 import { useSignedOutCleanup } from '@/hooks/app/use-signed-out-cleanup';
 import { useTheme } from '@/hooks/app/use-theme';
@@ -56,7 +55,6 @@ export function RootNavigator() {
   const hasProfile = accountQuery.data?.hasProfile === true;
   const isHost = accountQuery.data?.roles.includes('host') === true;
   const profileQuery = useOwnProfileQuery({ enabled: hasProfile });
-  useConnectivityMonitor();
   useSignedOutCleanup();
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { RootSiblingParent } from 'react-native-root-siblings';
 
 import { layoutStyles } from '@/components/ui/layout';
+import { useIsModalVisible } from '@/components/ui/modal-queue';
 import { useTopInset } from '@/components/ui/screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useTheme } from '@/hooks/app/use-theme';
@@ -19,9 +20,11 @@ export function ModalLayer({ label, justify, onClose, children }: ModalLayerProp
   const { colors } = useTheme();
   const paddingTop = useTopInset();
   const isOffline = useIsOffline();
+  const isVisible = useIsModalVisible();
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, useRef } from 'react';
 import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import Toast from 'react-native-root-toast';
 
@@ -30,7 +31,8 @@ export function ToastHost({ children }: PropsWithChildren) {
       </Row>,
       {
         duration: DURATIONS_MS.toast,
-        position: -BOTTOM_OFFSET,
+        // The library avoids only a keyboard that opens after the toast does.
+        position: KeyboardController.isVisible() ? Toast.positions.TOP : -BOTTOM_OFFSET,
         opacity: 1,
         shadow: false,
         backgroundColor: colors.textPrimary,

@@ -3,9 +3,10 @@ import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useApi } from '@/hooks/app/use-session';
+import { useAdapters } from '@/hooks/app/use-adapters';
 import { SECOND_MS } from '@/server/src/shared/durations';
-import type { ApiClient } from '@/services/api/ApiTypes';
+import { createApiClient } from '@/services/api/ApiClient';
+import type { Adapters } from '@/services/device/Adapters';
 
 const RECONNECTION_PROBE_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -15,33 +16,43 @@ export function useIsOffline(): boolean {
 }
 
 /** The API client reports the outcome to onlineManager, which refetches on reconnection. */
-async function probeConnection(api: ApiClient): Promise<void> {
+async function probeConnection({ apiUrl, httpAdapter }: Adapters): Promise<void> {
+  const api = createApiClient({
+    apiUrl,
+    httpAdapter,
+    onReachabilityChange: (isReachable) => onlineManager.setOnline(isReachable),
+  });
   await api.get('/health').catch(() => undefined);
 }
 
-/** Feeds the phone's network and foreground state to TanStack Query. Mount it once. */
+/**
+ * Feeds the phone's network and foreground state to TanStack Query. It must outlive each session:
+ * on iOS, expo-network never emits again once its last listener has been removed.
+ */
 export function useConnectivityMonitor(): void {
-  const api = useApi();
+  const adapters = useAdapters();
   const isOffline = useIsOffline();
 
   useEffect(() => {
     const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) void probeConnection(api);
+      if (isConnected) void probeConnection(adapters);
       else onlineManager.setOnline(false);
     });
     return () => subscription.remove();
-  }, [api]);
+  }, [adapters]);
 
   useEffect(() => {
     if (!isOffline) return;
-    const timer = setInterval(() => void probeConnection(api), RECONNECTION_PROBE_INTERVAL_MS);
+    const timer = setInterval(() => void probeConnection(adapters), RECONNECTION_PROBE_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [api, isOffline]);
+  }, [adapters, isOffline]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      // A request that the system suspended times out on resumption, even with a working network.
+      if (state === 'active') void probeConnection(adapters);
+    });
     return () => subscription.remove();
-  }, []);
+  }, [adapters]);
 }

@@ -12,6 +12,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('@/components/ui/modal-queue', () => ({ useIsModalVisible: () => true }));
 jest.useFakeTimers();
 
 const nativePicker = jest.mocked(

@@ -1,0 +1,99 @@
+import { act, screen } from '@testing-library/react-native';
+import { addNetworkStateListener } from 'expo-network';
+import { router } from 'expo-router';
+import { AppState } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import Toast from 'react-native-root-toast';
+
+import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import {
+  createPrivacy,
+  createProfile,
+  SAMPLE_SIGN_IN_CODE,
+} from '@/dev/in-memory-api/sample-records';
+import { advanceTime, renderApp } from '@/tests/support/render-app';
+
+const INVITATION_TITLE = 'You have a mutual follow';
+const STALE_AFTER_MS = 20_000;
+
+beforeEach(() => jest.clearAllMocks());
+
+async function emitAppState(state) {
+  for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+    if (eventName === 'change') await act(async () => listener(state));
+  }
+  await advanceTime(10);
+}
+
+async function resumeApp() {
+  await emitAppState('background');
+  await emitAppState('active');
+}
+
+async function openProfile() {
+  const api = createInMemoryApi({
+    profiles: [createProfile({ isFollowing: true })],
+    privacy: createPrivacy({ contactText: '' }),
+  });
+  const app = await renderApp({ path: '/profiles/user-priya', api });
+  await screen.findByRole('heading', { name: 'Priya' });
+  return app;
+}
+
+test('defers a second modal until the first has closed', async () => {
+  const { api, pressButton } = await openProfile();
+  await pressButton('Add a private note about Priya');
+  await advanceTime(STALE_AFTER_MS);
+  api.state.profiles = [createProfile({ isFollowing: true, isFollower: true, isMutual: true })];
+  await resumeApp();
+  await screen.findByText('Follows you');
+  await advanceTime(1000);
+  expect(screen.queryByText(INVITATION_TITLE)).toBeNull();
+
+  await pressButton('Done');
+
+  expect(await screen.findByText(INVITATION_TITLE)).toBeVisible();
+});
+
+test('hides a modal while another screen covers its own', async () => {
+  const { pressButton } = await openProfile();
+  await pressButton('More options');
+
+  act(() => router.navigate('/notifications'));
+  await advanceTime(0);
+
+  expect(screen.UNSAFE_getByProps({ transparent: true }).props.visible).toBe(false);
+});
+
+test('shows a toast at the top while the keyboard is open', async () => {
+  const showToast = jest.spyOn(Toast, 'show');
+  const { user, setConnected } = await openProfile();
+  await setConnected(false);
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+
+  await user.press(screen.getByText('Following'));
+
+  expect(showToast.mock.lastCall[1].position).toBe(Toast.positions.TOP);
+});
+
+test('keeps one network listener across a sign-in', async () => {
+  const { enterText } = await renderApp({
+    path: '/sign-in/code?email=maya@example.com',
+    session: null,
+  });
+
+  await enterText('Sign-in code', SAMPLE_SIGN_IN_CODE);
+  await screen.findByRole('heading', { name: 'Discover' });
+
+  expect(addNetworkStateListener).toHaveBeenCalledTimes(1);
+});
+
+test('leaves the offline state as soon as the app returns to the foreground', async () => {
+  const { api, setConnected } = await openProfile();
+  await setConnected(false);
+  api.isReachable = true;
+
+  await resumeApp();
+
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
