@@ -5,7 +5,7 @@ import { DARK_COLORS, RADII, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { API_URL_KEY } from '@/dev/browser-adapters';
 import { TEST_LOGINS } from '@/server/dev/test-logins';
 import { createApiClient } from '@/services/api/ApiClient';
-import { getErrorMessage } from '@/services/api/ApiErrors';
+import { ApiError, getErrorMessage } from '@/services/api/ApiErrors';
 import type { Adapters } from '@/services/device/Adapters';
 
 const PATH_POLL_INTERVAL_MS = 200;
@@ -15,6 +15,7 @@ async function signInAs({ apiUrl, tokenStore }: Adapters, email: string): Promis
   const api = createApiClient({ apiUrl });
   await api.post('/auth/code', { body: { email } });
   const codeResponse = await fetch(`${apiUrl}/dev/sign-in-codes/${email}`);
+  if (!codeResponse.ok) throw new ApiError(codeResponse.status, await codeResponse.json());
   const { code } = (await codeResponse.json()) as { code: string };
   const { token, userId } = await api.post('/auth/verify', { body: { email, code } });
   await tokenStore.writeSession({ token, userId });

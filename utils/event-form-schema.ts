@@ -35,13 +35,13 @@ function parseSchedule(values: EventFormValues, savedEvent?: SavedEvent): EventS
   return { startsAt: parseTime('startsAt'), endsAt: parseTime('endsAt') };
 }
 
-function validateSchedule(values: EventFormValues, savedEvent?: SavedEvent): FieldErrors {
+function validateSchedule(
+  values: EventFormValues,
+  now: number,
+  savedEvent?: SavedEvent,
+): FieldErrors {
   const schedule = parseSchedule(values, savedEvent);
-  const fieldErrors = validateEventSchedule(
-    schedule,
-    Date.now(),
-    savedEvent && getSchedule(savedEvent),
-  );
+  const fieldErrors = validateEventSchedule(schedule, now, savedEvent && getSchedule(savedEvent));
   for (const field of SCHEDULE_FIELDS) {
     if (Number.isNaN(schedule[field]))
       fieldErrors[field] = values[field] === '' ? MISSING_TIME_MESSAGE : SKIPPED_TIME_MESSAGE;
@@ -62,7 +62,7 @@ function toEventFields(values: EventFormValues, savedEvent?: SavedEvent): EventF
 }
 
 /** The steppers keep the numbers within NUMBER_RANGES. */
-export function createEventFormSchema(savedEvent?: SavedEvent, confirmedCount = 0) {
+export function createEventFormSchema(now: number, savedEvent?: SavedEvent, confirmedCount = 0) {
   return z
     .object({
       title: createSingleLineSchema(TEXT_LENGTHS.title, 'Give your event a title.'),
@@ -80,20 +80,23 @@ export function createEventFormSchema(savedEvent?: SavedEvent, confirmedCount = 
     })
     .superRefine((values, context) =>
       addFieldIssues(context, {
-        ...validateSchedule(values, savedEvent),
+        ...validateSchedule(values, now, savedEvent),
         ...validateEventCapacity(values.capacity, confirmedCount),
       }),
     )
     .transform((values) => toEventFields(values, savedEvent));
 }
 
+/** A field in unconfirmedFields counts as changed, because its value on the server is unknown. */
 export function getChangedFields(
   savedFields: EventFields,
   fields: EventFields,
+  unconfirmedFields: Partial<EventFields> = {},
 ): Partial<EventFields> {
   return Object.fromEntries(
     Object.entries(fields).filter(
-      ([name, value]) => value !== savedFields[name as keyof EventFields],
+      ([name, value]) =>
+        name in unconfirmedFields || value !== savedFields[name as keyof EventFields],
     ),
   );
 }

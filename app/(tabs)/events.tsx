@@ -1,1 +1,8 @@
-export { EventsScreen as default } from '@/components/events/events-screen';
+import { useLocalSearchParams } from 'expo-router';
+
+import { EventsScreen } from '@/components/events/events-screen';
+
+export default function EventsRoute() {
+  const { list } = useLocalSearchParams<{ list?: string }>();
+  return <EventsScreen listName={list === 'own' ? 'own' : 'nearby'} />;
+}

@@ -6,6 +6,7 @@ import { useAdapters } from '@/hooks/app/use-adapters';
 import { SessionContext, type SessionScope } from '@/hooks/app/use-session';
 import { createApiClient } from '@/services/api/ApiClient';
 import { createQueryClient } from '@/services/api/QueryClientFactory';
+import { ServerClock } from '@/services/api/ServerClock';
 import type { Adapters, StoredSession } from '@/services/device/Adapters';
 import { createPersistOptions } from '@/services/storage/QueryPersistence';
 import { clearUserData, UserStorage } from '@/services/storage/UserStorage';
@@ -21,6 +22,7 @@ function createSessionScope(
 ): SessionScope {
   const { apiUrl, httpAdapter, tokenStore } = adapters;
   const storage = new UserStorage(session?.userId ?? 'signed-out');
+  const serverClock = new ServerClock();
   let isCurrentScope = true;
 
   async function replaceSession(nextSession: StoredSession | null): Promise<void> {
@@ -38,12 +40,14 @@ function createSessionScope(
     httpAdapter,
     token: session?.token,
     onReachabilityChange: (isReachable) => onlineManager.setOnline(isReachable),
+    onServerTime: (serverTime) => serverClock.setTime(serverTime),
     onUnauthorized: session ? () => void replaceSession(null) : undefined,
   });
   return {
     session,
     api,
     storage,
+    serverClock,
     startSession: replaceSession,
     endSession: () => replaceSession(null),
   };

@@ -26,10 +26,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   };
 
   function selectTab(routeName: string) {
+    const route = state.routes.find(({ name }) => name === routeName);
     // A list listens to tabPress, and scrolls to its top when its own tab is pressed again.
-    const target = state.routes.find((route) => route.name === routeName)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(routeName);
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    navigation.navigate(routeName, route?.params);
   }
 
   return (

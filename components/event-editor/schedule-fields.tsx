@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/layout';
 import { DateField } from '@/components/ui/picker-field';
 import { Text } from '@/components/ui/text';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
-import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useServerTime } from '@/hooks/app/use-current-time';
 import type { EventFormControl } from '@/hooks/events/use-event-form';
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import { formatFormDateTime, suggestEnd, suggestStart } from '@/utils/event-form-values';
@@ -16,7 +16,7 @@ type ScheduleFieldsProps = { control: EventFormControl; hasStarted: boolean };
 
 export function ScheduleFields({ control, hasStarted }: ScheduleFieldsProps) {
   const clock = useClockSettings();
-  const now = useCurrentTime(MINUTE_MS);
+  const now = useServerTime(MINUTE_MS);
   const { timeZone } = useWatch({ control, name: 'pin' });
   const start = useController({ control, name: 'startsAt' });
   const end = useController({ control, name: 'endsAt' });

@@ -15,7 +15,7 @@ import { QueryBanner, QueryFailure } from '@/components/ui/query-content';
 import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
 import { SCREEN_INSET } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
-import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useServerTime } from '@/hooks/app/use-current-time';
 import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
 import { useEventActions } from '@/hooks/events/use-event-actions';
@@ -30,7 +30,7 @@ const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 type EventDetailProps = { query: ReturnType<typeof useEventQuery>; fetchedEvent: Event };
 
 function EventDetail({ query, fetchedEvent }: EventDetailProps) {
-  const now = useCurrentTime(CLOCK_INTERVAL_MS);
+  const now = useServerTime(CLOCK_INTERVAL_MS);
   const event = getCurrentEvent(fetchedEvent, now);
   const participation = describeParticipation(event, useIsEventHost(event), now);
   const actions = useEventActions(event);

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { WidenRadiusButton } from '@/components/app/empty-state-buttons';
@@ -14,7 +13,7 @@ import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SCREEN_INSET, SPACING } from '@/constants/theme';
 import { useAccount, useIsHost } from '@/hooks/account/use-account';
-import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useServerTime } from '@/hooks/app/use-current-time';
 import { useNearbyEventsQuery } from '@/hooks/events/use-nearby-events';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
 import { flattenPages } from '@/hooks/query-options';
@@ -28,7 +27,7 @@ const LIST_OPTIONS = [
 
 function NearbyEventList() {
   const query = useNearbyEventsQuery();
-  const now = useCurrentTime(MINUTE_MS);
+  const now = useServerTime(MINUTE_MS);
 
   return (
     <EventList
@@ -50,7 +49,7 @@ function NearbyEventList() {
 function OwnEventList({ onBrowse }: { onBrowse: () => void }) {
   const account = useAccount();
   const query = useOwnEventsQuery();
-  const now = useCurrentTime(MINUTE_MS);
+  const now = useServerTime(MINUTE_MS);
 
   return (
     <EventList
@@ -70,10 +69,11 @@ function OwnEventList({ onBrowse }: { onBrowse: () => void }) {
   );
 }
 
-export function EventsScreen() {
+/** The selected list is a route parameter, so a link to /events always opens Nearby. */
+export function EventsScreen({ listName }: { listName: 'nearby' | 'own' }) {
   const router = useRouter();
   const isHost = useIsHost();
-  const [listName, setListName] = useState<'nearby' | 'own'>('nearby');
+  const selectList = (list: typeof listName) => router.setParams({ list });
 
   return (
     <Screen>
@@ -87,7 +87,7 @@ export function EventsScreen() {
             label="Events to show"
             options={LIST_OPTIONS}
             value={listName}
-            onChange={setListName}
+            onChange={selectList}
           />
         </Column>
         {isHost && (
@@ -105,7 +105,7 @@ export function EventsScreen() {
       {listName === 'nearby' ? (
         <NearbyEventList />
       ) : (
-        <OwnEventList onBrowse={() => setListName('nearby')} />
+        <OwnEventList onBrowse={() => selectList('nearby')} />
       )}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { EventRow } from '@/components/events/event-row';
 import { Button } from '@/components/ui/button';
 import { useScrollProps } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useServerTime } from '@/hooks/app/use-current-time';
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import type { Event } from '@/services/api/generated/ApiSchema';
 import { getCurrentEvent } from '@/utils/event-state';
@@ -13,7 +13,7 @@ import { describeEvents } from '@/utils/format-map';
 
 export function EventsPreview({ events }: { events: Event[] }) {
   const router = useRouter();
-  const now = useCurrentTime(MINUTE_MS);
+  const now = useServerTime(MINUTE_MS);
   const scrollProps = useScrollProps();
   const onlyEvent = events.length === 1 ? events[0] : undefined;
 

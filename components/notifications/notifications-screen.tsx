@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader, TabHeader } from '@/components/ui/screen-header';
 import { SectionTitle } from '@/components/ui/section-title';
 import { SPACING } from '@/constants/theme';
-import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useServerTime } from '@/hooks/app/use-current-time';
 import { useNotificationSections } from '@/hooks/notifications/use-notification-sections';
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import type { NotificationRecord } from '@/services/api/generated/ApiSchema';
@@ -44,7 +44,7 @@ function NoNotificationsState() {
 
 export function NotificationsScreen() {
   const { query, newItems, earlierItems } = useNotificationSections();
-  const now = useCurrentTime(MINUTE_MS);
+  const now = useServerTime(MINUTE_MS);
   const rows = [
     ...createSectionRows(newItems, { isNew: true }),
     ...createSectionRows(earlierItems, { isNew: false }),

@@ -49,9 +49,11 @@ export function PagedList<Item>({
     setIsRefreshing(false);
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
-      void query.fetchNextPage();
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isError) return;
+    // fetchNextPage would cancel a running refetch, and leave the loaded pages out of date.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -63,7 +65,7 @@ export function PagedList<Item>({
           keyExtractor={getKey}
           initialNumToRender={5}
           windowSize={7}
-          onEndReached={loadNextPage}
+          onEndReached={() => void loadNextPage()}
           ListEmptyComponent={emptyState}
           ListFooterComponent={
             query.isFetchingNextPage ? (

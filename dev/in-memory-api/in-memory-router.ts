@@ -26,6 +26,8 @@ type RecordedRequest = {
 /** An axios adapter that answers from handlers typed by the generated API types. */
 export class InMemoryRouter {
   isReachable = true;
+  /** The server's clock minus the phone's. */
+  clockOffsetMs = 0;
   private readonly routes: Route[] = [];
   private readonly requests: RecordedRequest[] = [];
 
@@ -44,15 +46,22 @@ export class InMemoryRouter {
   }
 
   readonly httpAdapter: AxiosAdapter = async (config) => {
-    const response = { config, headers: {}, statusText: '' };
-    const abortion = new Promise((_, reject) => config.signal?.addEventListener?.('abort', reject));
+    const createResponse = (status: number, body: unknown) => ({
+      config,
+      status,
+      statusText: '',
+      headers: { date: new Date(Date.now() + this.clockOffsetMs).toUTCString() },
+      data: JSON.stringify(body),
+    });
+    const abortPromise = new Promise((_, reject) =>
+      config.signal?.addEventListener?.('abort', reject),
+    );
     try {
-      const body = await Promise.race([this.handleRequest(config), abortion]);
-      return { ...response, status: 200, data: JSON.stringify(body) };
+      return createResponse(200, await Promise.race([this.handleRequest(config), abortPromise]));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { status, code, message, fieldErrors } = error;
-      return { ...response, status, data: JSON.stringify({ code, message, fieldErrors }) };
+      return createResponse(status, { code, message, fieldErrors });
     }
   };
 

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
+import { useSession } from '@/hooks/app/use-session';
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import { toCalendarDate } from '@/utils/calendar-date';
 
@@ -19,6 +20,13 @@ export function useCurrentTime(intervalMs: number): number {
   }, [intervalMs]);
 
   return currentTime;
+}
+
+/** Like useCurrentTime, by the server's clock, which decides the status of an event. */
+export function useServerTime(intervalMs: number): number {
+  const { serverClock } = useSession();
+  const offsetMs = useSyncExternalStore(serverClock.subscribe, () => serverClock.getOffsetMs());
+  return useCurrentTime(intervalMs) + offsetMs;
 }
 
 /** Returns the phone's date as YYYY-MM-DD. */

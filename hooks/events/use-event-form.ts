@@ -2,10 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type Control, useForm, useFormState } from 'react-hook-form';
 
+import { useServerTime } from '@/hooks/app/use-current-time';
 import { useFormErrors } from '@/hooks/app/use-form-errors';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { usePublishEvent } from '@/hooks/events/use-event-lifecycle';
 import { useSaveEvent } from '@/hooks/events/use-save-event';
+import { MINUTE_MS } from '@/server/src/shared/durations';
 import type { Event } from '@/services/api/generated/ApiSchema';
 import { createEventFormSchema } from '@/utils/event-form-schema';
 import type { EventFields, EventFormValues } from '@/utils/event-form-values';
@@ -24,12 +26,13 @@ export type Submission = 'save' | 'publish';
 
 export function useEventForm({ event, initialValues, onFinished }: EventFormOptions) {
   const showToast = useShowToast();
+  const now = useServerTime(MINUTE_MS);
   const { savedEvent, saveEvent } = useSaveEvent(event);
   const { mutateAsync: publishEvent } = usePublishEvent();
   const [submission, setSubmission] = useState<Submission | null>(null);
   const [finishedEvent, setFinishedEvent] = useState<Event | null>(null);
   const form = useForm<EventFormValues, unknown, EventFields>({
-    resolver: zodResolver(createEventFormSchema(savedEvent, event?.confirmedCount)),
+    resolver: zodResolver(createEventFormSchema(now, savedEvent, event?.confirmedCount)),
     defaultValues: initialValues,
     shouldFocusError: false,
   });

@@ -1,7 +1,7 @@
-import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
-import { useApi } from '@/hooks/app/use-session';
+import { useApi, useSession } from '@/hooks/app/use-session';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { invalidateEvents, updateCachedEvent } from '@/hooks/events/event-cache';
 import { useRequestPushPermission } from '@/hooks/notifications/use-push-permission';
@@ -9,16 +9,23 @@ import { queryKeys } from '@/hooks/query-keys';
 import type { Event, Rsvp } from '@/services/api/generated/ApiSchema';
 import { applyRsvpChange, getRemainingCapacity } from '@/utils/event-state';
 
-function cacheRsvp(queryClient: QueryClient, eventId: string, rsvp: Rsvp): void {
-  updateCachedEvent(queryClient, eventId, (event) => applyRsvpChange(event, rsvp, Date.now()));
-  // A mutual follow's sharedEvent depends on the user's own RSVPs.
-  void queryClient.invalidateQueries({ queryKey: queryKeys.profiles });
+function useCacheRsvp(): (eventId: string, rsvp: Rsvp) => void {
+  const queryClient = useQueryClient();
+  const { serverClock } = useSession();
+  return (eventId, rsvp) => {
+    updateCachedEvent(queryClient, eventId, (event) =>
+      applyRsvpChange(event, rsvp, serverClock.getTime()),
+    );
+    // A mutual follow's sharedEvent depends on the user's own RSVPs.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.profiles });
+  };
 }
 
 /** Takes a seat, or joins the waitlist if none is free by the time the request arrives. */
 export function useCreateRsvp(event: Event) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const cacheRsvp = useCacheRsvp();
   const { playHaptic } = useAdapters();
   const showToast = useShowToast();
   const requestPushPermission = useRequestPushPermission();
@@ -28,7 +35,7 @@ export function useCreateRsvp(event: Event) {
     onSuccess(rsvp, eventAtRequest) {
       const isUnexpectedlyWaitlisted =
         rsvp.state === 'waitlisted' && getRemainingCapacity(eventAtRequest) > 0;
-      cacheRsvp(queryClient, eventAtRequest.id, rsvp);
+      cacheRsvp(eventAtRequest.id, rsvp);
       playHaptic(isUnexpectedlyWaitlisted ? 'warning' : 'success');
       if (isUnexpectedlyWaitlisted)
         showToast('The last seat just went. You’re on the waitlist.', 'hourglass');
@@ -53,9 +60,10 @@ export function useCancelRsvp(eventId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
 
+  const cacheRsvp = useCacheRsvp();
   return useMutation({
     mutationFn: () => api.delete('/events/{id}/rsvp', { path: { id: eventId } }),
-    onSuccess: (rsvp) => cacheRsvp(queryClient, eventId, rsvp),
+    onSuccess: (rsvp) => cacheRsvp(eventId, rsvp),
     onSettled: () => invalidateEvents(queryClient),
   });
 }

@@ -17,8 +17,10 @@ export function useSaveEvent(initialEvent: Event | undefined) {
   const queryClient = useQueryClient();
   const [savedEvent, setSavedEvent] = useState(initialEvent);
   const unconfirmedDraftRef = useRef<EventFields | null>(null);
+  const unconfirmedChangesRef = useRef<Partial<EventFields>>({});
 
   function storeEvent(event: Event): Event {
+    unconfirmedChangesRef.current = {};
     setSavedEvent(event);
     cacheSavedEvent(queryClient, event);
     return event;
@@ -36,8 +38,9 @@ export function useSaveEvent(initialEvent: Event | undefined) {
 
   async function saveEvent(fields: EventFields): Promise<Event> {
     const event = savedEvent ?? storeEvent(await createDraft(fields));
-    const changes = getChangedFields(event, fields);
+    const changes = getChangedFields(event, fields, unconfirmedChangesRef.current);
     if (Object.keys(changes).length === 0) return event;
+    unconfirmedChangesRef.current = changes;
     return storeEvent(await api.patch('/events/{id}', { path: { id: event.id }, body: changes }));
   }
 

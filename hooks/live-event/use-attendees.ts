@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { usePendingChanges } from '@/hooks/app/use-pending-changes';
-import { useApi } from '@/hooks/app/use-session';
+import { useApi, useSession } from '@/hooks/app/use-session';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { cacheWriteResult } from '@/hooks/query-cache';
 import { queryKeys } from '@/hooks/query-keys';
@@ -56,7 +56,7 @@ export function useAttendeesQuery(eventId: string) {
 
 /** Saves a change in the background, and shows a toast that names the attendee if it fails. */
 export function useSetAttendance(eventId: string) {
-  const api = useApi();
+  const { api, serverClock } = useSession();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const queryKey = queryKeys.attendees(eventId);
@@ -90,5 +90,5 @@ export function useSetAttendance(eventId: string) {
   });
 
   return (attendee: NamedAttendee, attendance: Attendance) =>
-    mutate({ attendee, attendance, changedAt: new Date().toISOString() });
+    mutate({ attendee, attendance, changedAt: new Date(serverClock.getTime()).toISOString() });
 }

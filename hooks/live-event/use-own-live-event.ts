@@ -1,5 +1,5 @@
 import { useAccount, useIsHost } from '@/hooks/account/use-account';
-import { useCurrentTime } from '@/hooks/app/use-current-time';
+import { useServerTime } from '@/hooks/app/use-current-time';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
 import { flattenPages } from '@/hooks/query-options';
 import { SECOND_MS } from '@/server/src/shared/durations';
@@ -12,7 +12,7 @@ const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 export function useOwnLiveEvent(): Event | undefined {
   const account = useAccount();
   const isHost = useIsHost();
-  const now = useCurrentTime(CLOCK_INTERVAL_MS);
+  const now = useServerTime(CLOCK_INTERVAL_MS);
   const openEvents = flattenPages(useOwnEventsQuery().data).filter(
     (event) => getCheckInPhase(event, now) === 'open',
   );

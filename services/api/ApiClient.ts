@@ -17,6 +17,8 @@ type ApiClientOptions = {
   token?: string;
   httpAdapter?: AxiosAdapter;
   onReachabilityChange?: (isReachable: boolean) => void;
+  /** Receives the Date header of each response, in epoch milliseconds. */
+  onServerTime?: (serverTime: number) => void;
   onUnauthorized?: () => void;
 };
 
@@ -42,6 +44,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     try {
       const response = await axios.request({ ...config, signal: controller.signal });
       options.onReachabilityChange?.(true);
+      const serverTime = Date.parse(String(response.headers.date));
+      if (!Number.isNaN(serverTime)) options.onServerTime?.(serverTime);
       return response;
     } catch {
       options.onReachabilityChange?.(false);

@@ -2,8 +2,10 @@ import { randomUUID } from 'expo-crypto';
 
 type Write = { method: string; url: string; body?: unknown };
 
+/** A block removes follows, so /blocks and /follows count as one collection. */
 function getCollectionName(url: string): string | undefined {
-  return url.split('/')[1];
+  const name = url.split('/')[1];
+  return name === 'blocks' ? 'follows' : name;
 }
 
 /**

@@ -80,6 +80,39 @@ test('appends the next page, and lists a repeated profile once', async () => {
   expect(screen.getAllByText('Priya')).toHaveLength(1);
 });
 
+test('completes a running refetch before it loads the next page', async () => {
+  const firstPage = { items: [PRIYA], nextCursor: 'page-2' };
+  const { api } = await renderDiscover(() => firstPage);
+  await screen.findByText('Priya');
+  api.setHandler('get', '/profiles', async ({ query }) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return query.cursor
+      ? createPage([NOAH])
+      : { ...firstPage, items: [createProfile({ firstName: 'Amara' })] };
+  });
+
+  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advanceTime(100);
+  fireEvent(screen.getByText('Priya'), 'endReached');
+  await advanceTime(3000);
+
+  expect(screen.getByText('Amara')).toBeVisible();
+  expect(screen.getByText('Noah')).toBeVisible();
+});
+
+test('shows no unfiltered results under a filter that is selected offline', async () => {
+  const { api, user, setConnected } = await renderDiscover();
+  await screen.findByText('Priya');
+  await setConnected(false);
+  api.isReachable = true;
+  api.setHandler('get', '/profiles', () => new Promise(() => {}));
+
+  await user.press(screen.getByRole('checkbox', { name: 'Pets' }));
+
+  expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  expect(screen.queryByText('Priya')).toBeNull();
+});
+
 describe('pull to refresh', () => {
   async function refreshWith(listProfiles) {
     const { api } = await renderDiscover();

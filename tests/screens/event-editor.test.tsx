@@ -149,6 +149,26 @@ test('an edited retry after a lost response replays the creation, then sends the
   expect(secondRequest).toEqual(firstRequest);
 });
 
+test('sends a field that is changed back after the response to its edit was lost', async () => {
+  const { api, event, pressButton, enterText, setConnected } = await renderEditor(EDIT_PATH);
+  const originalTitle = event.title;
+  api.setHandler('patch', '/events/{id}', ({ body }) => {
+    Object.assign(event, body);
+    if (body.title !== originalTitle) throw new Error('Connection reset');
+    return event;
+  });
+  await enterText('Title', 'Second Thoughts');
+  await pressButton('Save changes');
+  await screen.findByText(/Reconnect and try again/);
+  await setConnected(true);
+
+  await enterText('Title', originalTitle);
+  await pressButton('Save changes');
+
+  await screen.findByText('Changes saved');
+  expect(event.title).toBe(originalTitle);
+});
+
 test('shows a server field error once and keeps the typed text', async () => {
   const { api, pressButton, enterText } = await renderEditor(EDIT_PATH);
   const message = 'Use a different title.';

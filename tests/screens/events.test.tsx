@@ -145,3 +145,24 @@ test('removes an event from the list when its detail responds 404', async () => 
 
   expect(await screen.findByText('No events nearby yet')).toBeVisible();
 });
+
+test('Find another event leads from an event in My events to Nearby', async () => {
+  const rsvp = { state: 'confirmed', waitlistPos: null };
+  const app = await renderEvents({ events: createEvents({ status: 'cancelled', rsvp }) });
+  await app.selectOption('My events');
+  await app.pressButton(/Event 0/);
+
+  await app.pressButton('Find another event');
+
+  expect(await screen.findByRole('radio', { name: 'Nearby' })).toBeChecked();
+});
+
+test('keeps My events selected across a tab switch', async () => {
+  const app = await renderEvents();
+  await app.selectOption('My events');
+
+  await app.openTab('Discover');
+  await app.openTab('Events');
+
+  expect(await screen.findByRole('radio', { name: 'My events' })).toBeChecked();
+});

@@ -207,6 +207,22 @@ describe('banner', () => {
     expect(app.getPathname()).toBe(expectedPath);
   });
 
+  test('appears by the server clock when the phone clock is behind', async () => {
+    const event = {
+      status: 'published',
+      startsAt: new Date(Date.now() + 33 * MINUTE_MS).toISOString(),
+    };
+    const api = createLiveEventApi({
+      event,
+      round: { roundNumber: 0 },
+      serverOffsetMs: 5 * MINUTE_MS,
+    });
+
+    await renderApp({ api });
+
+    expect(await screen.findByText(/Live now/)).toBeVisible();
+  });
+
   test('appears when check-in opens and disappears at endsAt', async () => {
     const event = { status: 'published', startsAt: new Date(Date.now() + HOUR_MS).toISOString() };
     await renderApp({ api: createLiveEventApi({ event, round: { roundNumber: 0 } }) });

@@ -93,7 +93,7 @@ export function createLiveEventApi({
     const attendee = attendees.find(({ userId }) => userId === path.userId);
     attendee.state = attendance === 'absent' ? 'confirmed' : attendance;
   });
-  return Object.assign(api, { updateRound });
+  return Object.assign(api, { updateRound, clockOffsetMs: serverOffsetMs });
 }
 
 /** Changes the round on the server and delivers the stream's message about it. */

@@ -7,10 +7,11 @@ import {
   toEventFormValues,
 } from '@/utils/event-form-values';
 
+const NOW = Date.parse('2027-01-08T12:00Z');
 const SAVED_EVENT = createEvent({ startsAt: '2027-03-04T19:00-05:00' });
 const SAVED_VALUES = toEventFormValues(SAVED_EVENT);
 
-function getFieldErrors(values, schema = createEventFormSchema()) {
+function getFieldErrors(values, schema = createEventFormSchema(NOW)) {
   const issues = schema.safeParse(values).error?.issues ?? [];
   return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
 }
@@ -18,11 +19,9 @@ function getFieldErrors(values, schema = createEventFormSchema()) {
 function getChanges(event, editedValues) {
   return getChangedFields(
     event,
-    createEventFormSchema(event).parse({ ...toEventFormValues(event), ...editedValues }),
+    createEventFormSchema(NOW, event).parse({ ...toEventFormValues(event), ...editedValues }),
   );
 }
-
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T12:00Z') }));
 
 test('reports every required field of an empty form at once', () => {
   const fieldErrors = getFieldErrors(createEmptyEventValues(SAVED_EVENT, 'America/New_York'));
@@ -54,7 +53,7 @@ test('rejects an end before the start', () => {
 test('rejects a capacity below confirmedCount', () => {
   const fieldErrors = getFieldErrors(
     { ...SAVED_VALUES, capacity: 9 },
-    createEventFormSchema(SAVED_EVENT, 10),
+    createEventFormSchema(NOW, SAVED_EVENT, 10),
   );
 
   expect(fieldErrors).toEqual({ capacity: expect.stringContaining('10 people') });
