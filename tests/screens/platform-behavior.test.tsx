@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
@@ -77,12 +77,12 @@ test('shows a toast at the top while the keyboard is open', async () => {
 });
 
 test('keeps one network listener across a sign-in', async () => {
-  const { enterText } = await renderApp({
+  await renderApp({
     path: '/sign-in/code?email=maya@example.com',
     session: null,
   });
 
-  await enterText('Sign-in code', SAMPLE_SIGN_IN_CODE);
+  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), SAMPLE_SIGN_IN_CODE);
   await screen.findByRole('heading', { name: 'Discover' });
 
   expect(addNetworkStateListener).toHaveBeenCalledTimes(1);
