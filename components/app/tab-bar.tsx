@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
@@ -34,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <Row role="tablist" style={[styles.bar, barStyle]}>
-      {TABS.map(({ routeName, label, icon }) => {
+      {TABS.map(({ routeName, label, icon }, index) => {
         const isSelected = routeName === selectedRouteName;
         return (
           <Touchable
@@ -42,6 +42,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
+            // iOS has no trait for the tab role.
+            accessibilityHint={Platform.select({ ios: `Tab ${index + 1} of ${TABS.length}` })}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => selectTab(routeName)}
             style={styles.tab}
           >

@@ -10,6 +10,7 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { RADII } from '@/constants/theme';
 import { useAdapters } from '@/hooks/app/use-adapters';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useDeviceLocation } from '@/hooks/app/use-device-location';
 import { useNeighborhoodQuery } from '@/hooks/profiles/use-neighborhood';
 import type { Coordinates } from '@/server/src/shared/distance';
@@ -32,6 +33,8 @@ export function VenuePickerSheet({ pin, onPick, onClose }: VenuePickerSheetProps
   const mapRef = useRef<MapSurfaceHandle>(null);
   const [point, setPoint] = useState<Coordinates | null>(pin.isPicked ? pin : null);
   const { data: neighborhood, error, isLoading, refetch } = useNeighborhoodQuery(point);
+  const areaLabel = neighborhood && `Near ${neighborhood.neighborhoodLabel}`;
+  useAnnouncement(areaLabel);
   const location = useDeviceLocation((devicePoint) => {
     setPoint(devicePoint);
     mapRef.current?.showArea(getVenueArea(devicePoint));
@@ -78,8 +81,8 @@ export function VenuePickerSheet({ pin, onPick, onClose }: VenuePickerSheetProps
       {location.failure ? (
         <LocationFailureNotice failure={location.failure} />
       ) : (
-        <Text color="textSecondary" align="center" aria-live="polite">
-          {neighborhood ? `Near ${neighborhood.neighborhoodLabel}` : 'Tap the map to drop the pin.'}
+        <Text color="textSecondary" align="center">
+          {areaLabel ?? 'Tap the map to drop the pin.'}
         </Text>
       )}
       {!neighborhood && <ErrorNotice error={error} onRetry={() => void refetch()} />}

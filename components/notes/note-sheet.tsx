@@ -1,9 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
+import { DURATIONS_MS } from '@/constants/theme';
 import { useSavedNoteText } from '@/hooks/notes/use-note';
 import { useNoteEditor } from '@/hooks/notes/use-note-draft';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
@@ -16,6 +18,13 @@ type NoteSheetProps = PropsWithChildren<{ profile: ProfileSummary; onClose: () =
 export function NoteSheet({ profile, onClose, children }: NoteSheetProps) {
   const savedText = useSavedNoteText(profile.userId);
   const { text, setText } = useNoteEditor(profile.userId, savedText);
+  const inputRef = useRef<TextInput>(null);
+
+  // With autoFocus, Android opens no keyboard: the modal's window cannot take focus yet.
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), DURATIONS_MS.sheet);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <BottomSheet
@@ -25,6 +34,7 @@ export function NoteSheet({ profile, onClose, children }: NoteSheetProps) {
     >
       {children}
       <TextField
+        ref={inputRef}
         label="Private note"
         hint={`Only you see it · ${formatTextLength(text, TEXT_LENGTHS.note.max)}`}
         placeholder="What do you want to remember? It saves as you type."
@@ -32,7 +42,6 @@ export function NoteSheet({ profile, onClose, children }: NoteSheetProps) {
         value={text}
         onChangeText={setText}
         multiline
-        autoFocus
         style={styles.input}
       />
     </BottomSheet>

@@ -4,6 +4,7 @@ import { StyleSheet, Text, type ViewStyle } from 'react-native';
 import { Svg } from 'react-native-svg';
 
 import { AvatarMotif } from '@/components/ui/avatar-motif';
+import { DECORATIVE_TEXT_PROPS } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { AVATAR_PALETTES } from '@/constants/avatar-palettes';
 import { FONTS, SPACING } from '@/constants/theme';
@@ -81,6 +82,7 @@ export function Avatar({ profile, width, isCircle, style }: AvatarProps) {
         </Svg>
       )}
       <Text
+        {...DECORATIVE_TEXT_PROPS}
         allowFontScaling={false}
         style={[styles.initial, { fontSize: width * 0.52, color: palette.initial }]}
       >

@@ -7,7 +7,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenFooter, useScrollProps } from '@/components/ui/screen';
-import { CARD_GAP, SPACING } from '@/constants/theme';
+import { CARD_GAP } from '@/constants/theme';
+
+// The library measures from the caret, or on iOS from the top of a field that just took focus.
+const FOCUSED_FIELD_CLEARANCE = 60;
 
 type FormBodyProps = PropsWithChildren<{
   footer: ReactNode;
@@ -25,7 +28,7 @@ export function FormBody({ footer, scrollRef, children }: FormBodyProps) {
     <>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + SPACING.xxl}
+        bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         {...scrollProps}
         keyboardDismissMode="interactive"
       >

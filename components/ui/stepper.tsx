@@ -25,12 +25,14 @@ export function Stepper({
 }: StepperProps) {
   const boxStyle = useInputBoxStyle({ isInvalid: Boolean(fieldProps.error) });
   const unitSuffix = unit ? ` ${unit}` : '';
+  const valueText = `${value}${unitSuffix}`;
 
   function renderStepButton(verb: string, icon: 'remove' | 'add', nextValue: number) {
     const isOutOfRange = nextValue < range.min || nextValue > range.max;
     return (
       <Touchable
         aria-label={`${verb} ${fieldProps.label.toLowerCase()}`}
+        accessibilityValue={{ text: valueText }}
         haptic="selection"
         isDisabled={isOutOfRange}
         offlineAction={offlineAction}
@@ -46,8 +48,8 @@ export function Stepper({
     <Field hint={`${range.min}–${range.max}${unitSuffix}`} {...fieldProps}>
       <View style={[boxStyle, styles.box]}>
         {renderStepButton('Decrease', 'remove', value - 1)}
-        <Text variant="headline" align="center" aria-live="polite" style={layoutStyles.fill}>
-          {`${value}${unitSuffix}`}
+        <Text variant="headline" align="center" style={layoutStyles.fill}>
+          {valueText}
         </Text>
         {renderStepButton('Increase', 'add', value + 1)}
       </View>

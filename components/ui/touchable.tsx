@@ -48,15 +48,15 @@ function OfflineControl({
 }: TouchableProps) {
   const showToast = useShowToast();
   const message = `You’re offline. Reconnect to ${offlineAction}.`;
+  const { flexDirection, alignItems, justifyContent, gap } = StyleSheet.flatten([style]);
   // A disabled element receives no presses, so the element that handles them is a separate one.
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
-      style={style}
+      style={[style, styles.offlineContainer]}
       onPress={() => showToast(message, 'cloud-offline-outline')}
     >
-      {children}
       <View
         accessible
         role={role}
@@ -64,8 +64,10 @@ function OfflineControl({
         aria-checked={props['aria-checked']}
         aria-disabled
         accessibilityHint={message}
-        style={styles.disabledElement}
-      />
+        style={[styles.disabledElement, { flexDirection, alignItems, justifyContent, gap }]}
+      >
+        {children}
+      </View>
     </Pressable>
   );
 }
@@ -110,5 +112,6 @@ export function Touchable(props: TouchableProps) {
 const styles = StyleSheet.create({
   scaled: { transform: [{ scale: 0.97 }] },
   dimmed: { opacity: 0.7 },
-  disabledElement: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+  offlineContainer: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'center' },
+  disabledElement: { pointerEvents: 'none' },
 });

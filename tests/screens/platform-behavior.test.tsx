@@ -76,6 +76,16 @@ test('shows a toast at the top while the keyboard is open', async () => {
   expect(showToast.mock.lastCall[1].position).toBe(Toast.positions.TOP);
 });
 
+test('exposes an offline control and its text as one accessibility element', async () => {
+  const { setConnected } = await openProfile();
+
+  await setConnected(false);
+
+  expect(screen.getByRole('button', { name: 'Following Priya', disabled: true })).toContainElement(
+    screen.getByText('Following'),
+  );
+});
+
 test('keeps one network listener across a sign-in', async () => {
   await renderApp({
     path: '/sign-in/code?email=maya@example.com',
