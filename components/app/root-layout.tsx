@@ -30,7 +30,8 @@ export function RootLayout() {
 
   return (
     <AppearanceProvider>
-      <KeyboardProvider>
+      {/* Preloading can flash the keyboard over the splash screen on iOS. */}
+      <KeyboardProvider preload={false}>
         <ToastHost>
           <SessionProvider>
             <NoteDraftProvider>

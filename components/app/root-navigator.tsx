@@ -69,13 +69,15 @@ export function RootNavigator() {
   return (
     <>
       <Stack
-        screenOptions={{
+        screenOptions={({ route }) => ({
           headerShown: false,
+          // From iOS 26 a swipe anywhere goes back, which conflicts with the map and the slider.
+          ...(route.name === 'settings/location' && { fullScreenGestureEnabled: false }),
           ...(isMotionReduced && {
             animation: 'fade',
             animationDuration: DURATIONS_MS.reducedMotionFade,
           }),
-        }}
+        })}
       >
         {renderRoutes(SIGNED_OUT_ROUTES, !isSignedIn)}
         {renderRoutes(ONBOARDING_ROUTES, isSignedIn && !hasProfile)}

@@ -1,4 +1,5 @@
-import { Fragment, useEffect, useImperativeHandle, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
@@ -78,6 +79,10 @@ export function NativeMap({
   const mapRef = useRef<MapView>(null);
   const widthRef = useRef(0);
   const markerPressedAtRef = useRef(-Infinity);
+  // Android detaches a covered map, which then keeps every marker that is removed meanwhile. So the
+  // map unmounts instead, and mounts again at restoredRegion.
+  const isMapMounted = useIsFocused() || Platform.OS !== 'android';
+  const [restoredRegion, setRestoredRegion] = useState<Region>();
 
   const duration = isMotionReduced ? 0 : DURATIONS_MS.sheet;
   useImperativeHandle(ref, () => ({
@@ -106,7 +111,10 @@ export function NativeMap({
     const longitudeDelta = region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0);
     onZoomChange?.(calculateZoom(longitudeDelta, widthRef.current));
     onCenterChange?.(toCoordinates(region));
+    if (Platform.OS === 'android' && !isStatic) setRestoredRegion({ ...region, longitudeDelta });
   }
+
+  if (!isMapMounted) return null;
 
   return (
     <View
@@ -118,7 +126,7 @@ export function NativeMap({
     >
       <MapView
         ref={mapRef}
-        initialRegion={getFitRegion(initialArea)}
+        initialRegion={restoredRegion ?? getFitRegion(initialArea)}
         mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         customMapStyle={getGoogleMapStyle(colors)}

@@ -4,6 +4,7 @@ import { SearchAreaButton } from '@/components/app/search-area-button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { CARD_GAP, MIN_TOUCH_SIZE, RADII, SCREEN_INSET } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { MapContent } from '@/services/api/generated/ApiSchema';
 import { formatProfileCount } from '@/utils/format-map';
@@ -26,10 +27,11 @@ type MapHeaderProps = { content: MapContent | undefined; isLoading: boolean };
 /** The search area, and a legend with the counts. */
 export function MapHeader({ content, isLoading }: MapHeaderProps) {
   const { colors } = useTheme();
+  const isCompactLayout = useIsCompactLayout();
   const pillStyle = [styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }];
 
   return (
-    <Row gap="sm" justify="space-between" style={styles.header}>
+    <Row gap="sm" justify="space-between" wraps={isCompactLayout} style={styles.header}>
       <SearchAreaButton />
       {content && (
         <Row accessible gap="md" style={pillStyle}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { AccessibilityInfo, Platform, Text } from 'react-native';
@@ -9,6 +10,8 @@ import { ThemeContext } from '@/hooks/app/use-theme';
 
 // The library's JavaScript runs unchanged. Only its native module is absent.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 
 const AREA = { lat: 40.68, lng: -73.94, radiusKm: 5 };
 const MAP_PRESS = { nativeEvent: { coordinate: { latitude: 40.7, longitude: -73.9 } } };
@@ -31,6 +34,11 @@ function getMapView() {
   return screen.UNSAFE_getByType(MapView);
 }
 
+function setScreenFocused(isFocused) {
+  jest.mocked(useIsFocused).mockReturnValue(isFocused);
+  screen.rerender(createMap({}));
+}
+
 function pressMarker(id) {
   const event = { stopPropagation: jest.fn() };
   fireEvent.press(screen.getByText(id), event);
@@ -39,6 +47,7 @@ function pressMarker(id) {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.mocked(useIsFocused).mockReturnValue(true);
 });
 
 test('centers the content of a marker on its coordinates', async () => {
@@ -157,4 +166,27 @@ test('styles both map providers from the dark palette', async () => {
 
   expect(getMapView().props.userInterfaceStyle).toBe('dark');
   expect(getMapView().props.customMapStyle[0].stylers).toEqual([{ color: DARK_COLORS.mapLand }]);
+});
+
+test('unmounts the map of an unfocused screen on Android only', async () => {
+  await renderMap({});
+
+  setScreenFocused(false);
+
+  expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(
+    Platform.select({ android: 0, ios: 1 }),
+  );
+});
+
+test('passes the last region as initialRegion after a refocus on Android only', async () => {
+  const region = { latitude: 41, longitude: -74, latitudeDelta: 0.2, longitudeDelta: 0.1 };
+  await renderMap({});
+  fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { width: 390 } } });
+  fireEvent(getMapView(), 'regionChangeComplete', region);
+
+  setScreenFocused(false);
+  setScreenFocused(true);
+
+  const expectedLatitude = Platform.select({ android: region.latitude, ios: AREA.lat });
+  expect(getMapView().props.initialRegion.latitude).toBe(expectedLatitude);
 });
