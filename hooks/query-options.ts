@@ -1,7 +1,9 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import type { Page } from '@/services/api/ApiTypes';
+
+export type PagedQuery = UseInfiniteQueryResult<InfiniteData<unknown>>;
 
 /** For useInfiniteQuery. pageParam is the cursor of the page to fetch. */
 export const PAGED_QUERY_OPTIONS = {

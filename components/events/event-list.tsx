@@ -1,4 +1,3 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { EventRow } from '@/components/events/event-row';
@@ -7,12 +6,13 @@ import { FeaturedEventCard } from '@/components/events/featured-event-card';
 import { Column } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { SectionTitle } from '@/components/ui/section-title';
+import type { PagedQuery } from '@/hooks/query-options';
 import type { Event } from '@/services/api/generated/ApiSchema';
 import type { EventListItem } from '@/utils/event-sections';
 import { isEventActive } from '@/utils/event-state';
 
 type EventListProps = {
-  query: UseInfiniteQueryResult;
+  query: PagedQuery;
   items: EventListItem<Event>[];
   /** The first event that is not cancelled gets the large card. */
   hasFeaturedCard?: boolean;

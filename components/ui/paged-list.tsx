@@ -1,17 +1,17 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, type FlatListProps, RefreshControl } from 'react-native';
 
 import { QueryContent } from '@/components/ui/query-content';
 import { useScrollProps } from '@/components/ui/screen';
 import { useTheme } from '@/hooks/app/use-theme';
+import type { PagedQuery } from '@/hooks/query-options';
 
 type PagedListProps<Item> = Pick<
   FlatListProps<Item>,
   'renderItem' | 'ListHeaderComponent' | 'contentContainerStyle' | 'initialNumToRender'
 > & {
-  query: UseInfiniteQueryResult;
+  query: PagedQuery;
   items: Item[];
   getKey: (item: Item) => string;
   skeleton: ReactNode;
@@ -51,9 +51,12 @@ export function PagedList<Item>({
 
   async function loadNextPage() {
     if (!query.hasNextPage || query.isFetchingNextPage || query.isError) return;
-    // fetchNextPage would cancel a running refetch, and leave the loaded pages out of date.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
+    const pageCount = query.data?.pages.length;
+    // Cancelling a running refetch would leave the loaded pages out of date. Without cancelRefetch
+    // the call only joins that refetch, so a second call loads the page.
+    const result = await query.fetchNextPage({ cancelRefetch: false });
+    if (result.isSuccess && result.data.pages.length === pageCount)
+      await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

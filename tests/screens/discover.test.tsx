@@ -97,7 +97,7 @@ test('completes a running refetch before it loads the next page', async () => {
   await advanceTime(3000);
 
   expect(screen.getByText('Amara')).toBeVisible();
-  expect(screen.getByText('Noah')).toBeVisible();
+  expect(await screen.findByText('Noah')).toBeVisible();
 });
 
 test('shows no unfiltered results under a filter that is selected offline', async () => {
