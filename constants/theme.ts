@@ -79,7 +79,7 @@ export const DARK_COLORS: Colors = {
   scrim: '#000000A6',
 };
 
-/** Pairs of a container colour and the colour of the text or icon on it. */
+/** Pairs of a container color and the color of the text or icon on it. */
 export const TONES = {
   neutral: { container: 'surfaceMuted', content: 'textSecondary' },
   accent: { container: 'accentContainer', content: 'onAccentContainer' },

@@ -78,12 +78,12 @@ export function copyEventFormValues(event: SavedEvent, now: number): EventFormVa
   };
 }
 
-export function suggestStart(now: number, timeZone: string): string {
+export function suggestStartsAt(now: number, timeZone: string): string {
   return `${toZonedDate(now + WEEK_MS, timeZone)}T${SUGGESTED_START_TIME}`;
 }
 
 /** Returns the end that keeps the duration of schedule when its start moves to nextStartsAt. */
-export function suggestEnd(
+export function suggestEndsAt(
   { startsAt, endsAt }: Pick<EventFormValues, 'startsAt' | 'endsAt'>,
   nextStartsAt: string,
 ): string {

@@ -31,7 +31,7 @@ function getPublishedParticipation(event: EventState, now: number): Participatio
   const hasCapacity = getRemainingCapacity(event) > 0;
   if (isAdmitted(event)) return isCheckInOpen(schedule, now) ? 'confirmedAtCheckIn' : 'confirmed';
   if (!isWaitlisted(event)) return hasCapacity ? 'open' : 'full';
-  // Before the cutoff the server fills each free seat at once, so this state implies the cutoff.
+  // Before the cutoff the server promotes at once, so remaining capacity implies the cutoff.
   if (hasCapacity) return 'waitlistedWithCapacity';
   return isPastPromotionCutoff(schedule.startsAt, now) ? 'waitlistedPastCutoff' : 'waitlisted';
 }

@@ -34,7 +34,7 @@ export function isEventOver({ status }: Pick<EventState, 'status'>): boolean {
   return status === 'ended' || status === 'cancelled';
 }
 
-/** Advances status to now. A phone clock that is behind the server's never moves it back. */
+/** Advances status to now, and never returns an earlier status than the server sent. */
 export function getCurrentEvent<Event extends EventState>(event: Event, now: number): Event {
   if (!isEventActive(event)) return event;
   const status = getEventStatus({ ...getSchedule(event), publicationState: 'published' }, now);

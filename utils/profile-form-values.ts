@@ -70,7 +70,7 @@ export const profileDraftSchema = z.object({
 });
 export type ProfileDraft = z.infer<typeof profileDraftSchema>;
 
-export function createEmptyFormValues(currency: string): ProfileFormValues {
+export function createEmptyProfileValues(currency: string): ProfileFormValues {
   return {
     firstName: '',
     birthYear: '',
@@ -99,10 +99,10 @@ export function createEmptyFormValues(currency: string): ProfileFormValues {
   };
 }
 
-export function toFormValues(profile: SavedProfile): ProfileFormValues {
+export function toProfileFormValues(profile: SavedProfile): ProfileFormValues {
   // Parsing drops the profile's other fields, such as photoUrl.
   return formValuesSchema.parse({
-    ...createEmptyFormValues(profile.currency),
+    ...createEmptyProfileValues(profile.currency),
     ...profile,
     birthYear: String(profile.birthYear),
     roomRent: profile.roomRent === null ? '' : formatNumber(profile.roomRent),

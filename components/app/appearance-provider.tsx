@@ -21,7 +21,7 @@ function useIsMotionReduced(): boolean {
   return isMotionReduced;
 }
 
-/** Provides the phone's colour scheme, Reduce Motion setting, time zone and hour format. */
+/** Provides the phone's color scheme, Reduce Motion setting, time zone and hour format. */
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const isDark = useColorScheme() === 'dark';
   const isMotionReduced = useIsMotionReduced();

@@ -15,7 +15,7 @@ import { useTheme } from '@/hooks/app/use-theme';
 // A route that is in none of these lists would be open to everyone.
 const SIGNED_OUT_ROUTES = ['welcome', 'sign-in/email', 'sign-in/code'];
 const ONBOARDING_ROUTES = ['onboarding'];
-const MEMBER_ROUTES = [
+const SIGNED_IN_ROUTES = [
   '(tabs)',
   'notifications',
   'profiles/[userId]',
@@ -81,7 +81,7 @@ export function RootNavigator() {
       >
         {renderRoutes(SIGNED_OUT_ROUTES, !isSignedIn)}
         {renderRoutes(ONBOARDING_ROUTES, isSignedIn && !hasProfile)}
-        {renderRoutes(MEMBER_ROUTES, hasProfile)}
+        {renderRoutes(SIGNED_IN_ROUTES, hasProfile)}
         {renderRoutes(HOST_ROUTES, hasProfile && isHost)}
       </Stack>
       {hasProfile && <NotificationDelivery />}

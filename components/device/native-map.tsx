@@ -41,7 +41,7 @@ function NativeMarker({ marker, hasTitle, onPress }: NativeMarkerProps) {
   const markerRef = useRef<MarkerHandle>(null);
 
   // Android shows a bitmap of the content. tracksViewChanges, which is on by default, renews it
-  // for a few frames after a layout change and then stops, so it misses a change of colour.
+  // for a few frames after a layout change and then stops, so it misses a change of color.
   useEffect(() => {
     if (Platform.OS === 'android') markerRef.current?.redraw();
   }, [marker.content, colors]);

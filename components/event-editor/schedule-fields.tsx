@@ -9,7 +9,7 @@ import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useServerTime } from '@/hooks/app/use-current-time';
 import type { EventFormControl } from '@/hooks/events/use-event-form';
 import { MINUTE_MS } from '@/server/src/shared/durations';
-import { formatFormDateTime, suggestEnd, suggestStart } from '@/utils/event-form-values';
+import { formatFormDateTime, suggestEndsAt, suggestStartsAt } from '@/utils/event-form-values';
 import { formatZoneCity, toZonedDate } from '@/utils/zoned-time';
 
 type ScheduleFieldsProps = { control: EventFormControl; hasStarted: boolean };
@@ -21,12 +21,12 @@ export function ScheduleFields({ control, hasStarted }: ScheduleFieldsProps) {
   const start = useController({ control, name: 'startsAt' });
   const end = useController({ control, name: 'endsAt' });
   const schedule = { startsAt: start.field.value, endsAt: end.field.value };
-  const pickerStart = schedule.startsAt || suggestStart(now, timeZone);
+  const pickerStart = schedule.startsAt || suggestStartsAt(now, timeZone);
   const pickerProps = { mode: 'datetime', minimumDate: toZonedDate(now, timeZone) } as const;
 
   function moveSchedule(startsAt: string) {
     start.field.onChange(startsAt);
-    end.field.onChange(suggestEnd(schedule, startsAt));
+    end.field.onChange(suggestEndsAt(schedule, startsAt));
   }
 
   return (
@@ -49,7 +49,7 @@ export function ScheduleFields({ control, hasStarted }: ScheduleFieldsProps) {
         <DateField
           {...pickerProps}
           label="Ends"
-          value={schedule.endsAt || suggestEnd(schedule, pickerStart)}
+          value={schedule.endsAt || suggestEndsAt(schedule, pickerStart)}
           valueText={formatFormDateTime(schedule.endsAt, clock)}
           error={end.fieldState.error?.message}
           onChange={end.field.onChange}

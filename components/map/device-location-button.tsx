@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { SPACING } from '@/constants/theme';
 
-/** Lies over the top right corner of a map on which the user picks a point. */
+/** Overlays the top right corner of a map on which the user picks a point. */
 export function DeviceLocationButton(buttonProps: Pick<ButtonProps, 'isLoading' | 'onPress'>) {
   return (
     <Button

@@ -72,7 +72,7 @@ function createEventMarker(
   };
 }
 
-/** The center and the radius label give way to pins. */
+/** Omits the center marker or the radius label when a pin would overlap it. */
 function createSearchAreaMarkers(area: MapArea, pins: MapMarker[], zoom: number): MapMarker[] {
   const markers: MapMarker[] = [];
   if (!isPointCovered(area, pins, zoom)) {

@@ -11,7 +11,7 @@ import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { type ProfileForm, useProfileForm } from '@/hooks/profile-form/use-profile-form';
 import { useProfileUpdate } from '@/hooks/profile-form/use-profile-update';
-import { type ProfileSection, toFormValues } from '@/utils/profile-form-values';
+import { type ProfileSection, toProfileFormValues } from '@/utils/profile-form-values';
 
 const SECTION_OPTIONS: SegmentOption<ProfileSection>[] = [
   { value: 'basics', label: 'Basics' },
@@ -21,7 +21,7 @@ const SECTION_OPTIONS: SegmentOption<ProfileSection>[] = [
 
 function useSavedProfileForm(section: ProfileSection): ProfileForm {
   const profile = useOwnProfile();
-  return useProfileForm({ section, values: toFormValues(profile) }, profile);
+  return useProfileForm({ section, values: toProfileFormValues(profile) }, profile);
 }
 
 type EditScreenProps = PropsWithChildren<{

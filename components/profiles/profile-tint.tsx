@@ -5,7 +5,7 @@ import { getAvatarPalette } from '@/components/ui/avatar';
 import { RADII } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 
-/** The background of a profile card: a diagonal fade from the colour of the user's avatar. */
+/** The background of a profile card: a diagonal fade from the color of the user's avatar. */
 export function ProfileTint({ userId }: { userId: string }) {
   const { isDark } = useTheme();
   const palette = getAvatarPalette(userId);

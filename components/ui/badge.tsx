@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/app/use-theme';
 
 export type BadgeProps = { label: string; tone: Tone; icon?: IconName; background?: ColorName };
 
-/** A state in words on a container colour, such as "4 seats left". */
+/** A state in words on a container color, such as "4 seats left". */
 export function Badge({ label, tone, icon, background }: BadgeProps) {
   const { colors } = useTheme();
   const { container, content } = TONES[tone];

@@ -21,7 +21,7 @@ type FormBodyProps = PropsWithChildren<{
 export function FormBody({ footer, scrollRef, children }: FormBodyProps) {
   const scrollProps = useScrollProps();
   const [footerHeight, setFooterHeight] = useState(0);
-  // The keyboard covers the bottom safe area, so the footer sinks by the padding it has for that.
+  // The keyboard covers the bottom safe area, so the footer moves down by its safe-area padding.
   const openedOffset = Math.max(useSafeAreaInsets().bottom - CARD_GAP, 0);
 
   return (

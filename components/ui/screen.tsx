@@ -46,7 +46,7 @@ export function Screen({
   );
 }
 
-/** The insets, gaps and keyboard behaviour of a screen's ScrollView or FlatList. */
+/** The insets, gaps and keyboard behavior of a screen's ScrollView or FlatList. */
 export function useScrollProps(contentContainerStyle?: ScrollViewProps['contentContainerStyle']) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;

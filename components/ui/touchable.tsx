@@ -72,7 +72,7 @@ function OfflineControl({
   );
 }
 
-/** The base of every control: press feedback, haptics and the offline behaviour. */
+/** The base of every control: press feedback, haptics and the offline behavior. */
 export function Touchable(props: TouchableProps) {
   const {
     onPress,

@@ -21,7 +21,7 @@ function useCacheRsvp(): (eventId: string, rsvp: Rsvp) => void {
   };
 }
 
-/** Takes a seat, or joins the waitlist if none is free by the time the request arrives. */
+/** The RSVP is confirmed, or waitlisted if no capacity remains when the request arrives. */
 export function useCreateRsvp(event: Event) {
   const api = useApi();
   const queryClient = useQueryClient();

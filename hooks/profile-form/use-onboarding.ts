@@ -10,7 +10,7 @@ import type { ProfileInput } from '@/services/api/generated/ApiSchema';
 import type { UserStorage } from '@/services/storage/UserStorage';
 import { getDefaultCurrency } from '@/utils/currencies';
 import {
-  createEmptyFormValues,
+  createEmptyProfileValues,
   PROFILE_SECTIONS,
   type ProfileDraft,
   profileDraftSchema,
@@ -24,7 +24,7 @@ async function readDraft(storage: UserStorage): Promise<ProfileDraft> {
     await storage.getJson(ONBOARDING_DRAFT_KEY),
   ).data;
   const currency = getDefaultCurrency(getLocales()[0]?.currencyCode);
-  return storedDraft ?? { section: 'basics', values: createEmptyFormValues(currency) };
+  return storedDraft ?? { section: 'basics', values: createEmptyProfileValues(currency) };
 }
 
 /** Returns the stored draft, an empty one if none is readable, or undefined while reading. */

@@ -22,7 +22,7 @@ async function renderDetail(overrides = {}, adapters = {}) {
   return { ...app, event };
 }
 
-test('an RSVP takes a seat, plays the success haptic and requests push permission', async () => {
+test('an RSVP is confirmed, plays the success haptic and requests push permission', async () => {
   const adapters = { playHaptic: jest.fn(), pushGateway: new FakePushGateway() };
   const { pressButton } = await renderDetail({}, adapters);
 
@@ -34,7 +34,7 @@ test('an RSVP takes a seat, plays the success haptic and requests push permissio
   expect(adapters.pushGateway.hasRequestedPermission).toBe(true);
 });
 
-test('explains a waitlisted result when the cached event had a free seat', async () => {
+test('explains a waitlisted result when the cached event had remaining capacity', async () => {
   const { event, pressButton } = await renderDetail({ confirmedCount: 23 });
   event.confirmedCount = 24;
 
@@ -44,7 +44,7 @@ test('explains a waitlisted result when the cached event had a free seat', async
   expect(screen.getByText(/The last seat just went/)).toBeOnTheScreen();
 });
 
-test('keeps the seat when the confirmation is declined', async () => {
+test('keeps the RSVP when the confirmation is declined', async () => {
   const { event, pressButton } = await renderDetail(CONFIRMED);
 
   await pressButton('Cancel RSVP');
@@ -80,7 +80,7 @@ test('shows a 409 inline and refetches the event', async () => {
   expect(screen.getByText('This event was cancelled.')).toBeVisible();
 });
 
-test('shows the seat, and no error, after an RSVP whose response was lost', async () => {
+test('shows the confirmed state, and no error, after an RSVP whose response was lost', async () => {
   const { api, event, pressButton, setConnected } = await renderDetail();
   api.setHandler('post', '/events/{id}/rsvp', () => {
     applyRsvp(event);

@@ -65,7 +65,7 @@ test('shows a refused RSVP under the featured card', async () => {
   expect(await screen.findByText('RSVPs closed when this event started.')).toBeVisible();
 });
 
-test('groups My events by the user’s part in each', async () => {
+test('groups My events by status, hostId and RSVP state', async () => {
   const hostId = SAMPLE_SESSION.userId;
   const { user } = await renderEvents({
     isHost: true,

@@ -1,7 +1,12 @@
 import { createOwnProfile } from '@/dev/in-memory-api/sample-records';
-import { toFormValues } from '@/utils/profile-form-values';
+import { toProfileFormValues } from '@/utils/profile-form-values';
 
 /** The values of a profile form in which every step is valid. */
 export function createFormValues(overrides = {}) {
-  return { ...toFormValues(createOwnProfile()), isAdult: true, acceptsTerms: true, ...overrides };
+  return {
+    ...toProfileFormValues(createOwnProfile()),
+    isAdult: true,
+    acceptsTerms: true,
+    ...overrides,
+  };
 }

@@ -3,7 +3,7 @@ import { createEventFormSchema, getChangedFields } from '@/utils/event-form-sche
 import {
   copyEventFormValues,
   createEmptyEventValues,
-  suggestEnd,
+  suggestEndsAt,
   toEventFormValues,
 } from '@/utils/event-form-values';
 
@@ -94,8 +94,8 @@ test.each([
   });
 });
 
-test('suggestEnd keeps the duration across midnight', () => {
+test('suggestEndsAt keeps the duration across midnight', () => {
   const schedule = { startsAt: '2027-03-04T19:00', endsAt: '2027-03-04T22:30' };
 
-  expect(suggestEnd(schedule, '2027-03-31T22:00')).toBe('2027-04-01T01:30');
+  expect(suggestEndsAt(schedule, '2027-03-31T22:00')).toBe('2027-04-01T01:30');
 });

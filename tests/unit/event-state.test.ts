@@ -25,7 +25,7 @@ function createFullEvent(rsvpState, overrides = {}) {
   });
 }
 
-function describeAt(hours, event, isHost = false) {
+function describeParticipationAt(hours, event, isHost = false) {
   const now = getTimeAfterStart(hours);
   return describeParticipation(getCurrentEvent(event, now), isHost, now);
 }
@@ -37,14 +37,11 @@ test.each([
   ['live', -1, 'live'],
   ['draft', 1, 'draft'],
   ['cancelled', 3, 'cancelled'],
-] as const)(
-  'a %s event, %d h after its start by the phone’s clock, is %s',
-  (status, hours, expectedStatus) => {
-    expect(
-      getCurrentEvent(createFullEvent(null, { status }), getTimeAfterStart(hours)).status,
-    ).toBe(expectedStatus);
-  },
-);
+] as const)('a %s event, %d h after its start, is %s', (status, hours, expectedStatus) => {
+  expect(getCurrentEvent(createFullEvent(null, { status }), getTimeAfterStart(hours)).status).toBe(
+    expectedStatus,
+  );
+});
 
 test.each([
   [null, -5, 'This event is full', 'joinWaitlist', undefined],
@@ -60,7 +57,10 @@ test.each([
   ['checkedIn', 2, 'You were there', 'openMetProfiles', undefined],
   ['departed', 2, 'You were there', 'openMetProfiles', undefined],
 ])('RSVP state %s, %d h after the start, reads "%s"', (rsvpState, hours, ...expectedValues) => {
-  const { title, primaryAction, secondaryAction } = describeAt(hours, createFullEvent(rsvpState));
+  const { title, primaryAction, secondaryAction } = describeParticipationAt(
+    hours,
+    createFullEvent(rsvpState),
+  );
 
   expect([title, primaryAction, secondaryAction]).toEqual(expectedValues);
 });
@@ -71,12 +71,16 @@ test.each([
   [1, 'openRounds'],
   [2, 'hostAgain'],
 ])('the host’s primary action %d h after the start is %s', (hours, expectedAction) => {
-  expect(describeAt(hours, createFullEvent(null), true).primaryAction).toBe(expectedAction);
+  expect(describeParticipationAt(hours, createFullEvent(null), true).primaryAction).toBe(
+    expectedAction,
+  );
 });
 
 test('the host can correct attendance until 24 h after the end', () => {
-  expect(describeAt(25.9, createFullEvent(null), true).otherActions).toContain('correctAttendance');
-  expect(describeAt(26, createFullEvent(null), true).otherActions).not.toContain(
+  expect(describeParticipationAt(25.9, createFullEvent(null), true).otherActions).toContain(
+    'correctAttendance',
+  );
+  expect(describeParticipationAt(26, createFullEvent(null), true).otherActions).not.toContain(
     'correctAttendance',
   );
 });

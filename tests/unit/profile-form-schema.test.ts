@@ -2,9 +2,9 @@ import { createOwnProfile } from '@/dev/in-memory-api/sample-records';
 import { createFormValues } from '@/tests/support/profile-form';
 import { createProfileSchema } from '@/utils/profile-form-schema';
 import {
-  createEmptyFormValues,
+  createEmptyProfileValues,
   SECTION_FIELD_NAMES,
-  toFormValues,
+  toProfileFormValues,
 } from '@/utils/profile-form-values';
 
 const TODAY = '2027-01-08';
@@ -26,7 +26,7 @@ test('assigns every field to exactly one section', () => {
 });
 
 test('preselects no role or lifestyle answer', () => {
-  const { errors } = parseValues(createEmptyFormValues('USD'));
+  const { errors } = parseValues(createEmptyProfileValues('USD'));
 
   expect(Object.keys(errors)).toEqual(
     expect.arrayContaining(['role', ...SECTION_FIELD_NAMES.lifestyle]),
@@ -59,7 +59,7 @@ test.each([
 
 test('reports budgetMin above budgetMax while other fields are empty', () => {
   const { errors } = parseValues({
-    ...createEmptyFormValues('USD'),
+    ...createEmptyProfileValues('USD'),
     budgetMin: '1.5k',
     budgetMax: '1,000',
   });
@@ -88,7 +88,7 @@ test('returns a saved profile unchanged, past dates included', () => {
   });
   const { userId, photoUrl, searchArea, ...expectedFields } = savedProfile;
 
-  const { data } = parseValues(toFormValues(savedProfile), savedProfile);
+  const { data } = parseValues(toProfileFormValues(savedProfile), savedProfile);
 
   expect(data).toEqual({
     ...expectedFields,
