@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
   track: { padding: TRACK_PADDING, borderRadius: MIN_TOUCH_SIZE / 2 },
   segment: {
     flexGrow: 1,
-    minWidth: '33%',
+    // Yoga resolves a percentage against the track's parent, which would wrap the third segment.
+    minWidth: 64,
     minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
     alignItems: 'center',
     justifyContent: 'center',

@@ -55,7 +55,12 @@ export function BottomSheet({
     <ModalLayer label={title} justify="flex-end" onClose={onClose}>
       <Animated.View style={[...sheetStyle, { paddingBottom }]}>
         <Row style={styles.section}>
-          <Text role="heading" variant="title2" style={layoutStyles.fill}>
+          <Text
+            role="heading"
+            variant="title2"
+            maxFontSizeMultiplier={1.3}
+            style={layoutStyles.fill}
+          >
             {title}
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />

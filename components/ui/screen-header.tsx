@@ -37,7 +37,13 @@ export function ScreenHeader({
         <IconButton {...CLOSE_BUTTONS[closeKind]} onPress={onClose ?? closeScreen} />
       </Row>
       {title ? (
-        <Text role="heading" variant={titleVariant} align="center" style={layoutStyles.shrink}>
+        <Text
+          role="heading"
+          variant={titleVariant}
+          maxFontSizeMultiplier={1.4}
+          align="center"
+          style={layoutStyles.shrink}
+        >
           {title}
         </Text>
       ) : null}
