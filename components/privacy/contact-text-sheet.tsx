@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
@@ -34,6 +35,8 @@ export function ContactTextSheet({
     defaultValues: { contactText: privacy?.contactText ?? '' },
   });
   const { isDirty } = useFormState({ control });
+  // On a small phone, message would push the field behind the keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const submitForm = handleSubmit(
     (changes) => privacyUpdate.mutate(changes, { onSuccess: onClose }),
@@ -63,7 +66,7 @@ export function ContactTextSheet({
         </>
       }
     >
-      <Text color="textSecondary">{message}</Text>
+      {!isKeyboardVisible && <Text color="textSecondary">{message}</Text>}
       <FormTextField
         control={control}
         name="contactText"

@@ -22,7 +22,12 @@ export function FormCard({ ref, title, icon, description, trailing, children }: 
       <Card style={styles.card}>
         <Row gap="md">
           <IconTile icon={icon} tone="accent" size={32} />
-          <Text role="heading" variant="title3" style={layoutStyles.fill}>
+          <Text
+            role="heading"
+            variant="title3"
+            maxFontSizeMultiplier={1.5}
+            style={layoutStyles.fill}
+          >
             {title}
           </Text>
           {trailing}

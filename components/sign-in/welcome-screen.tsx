@@ -40,7 +40,9 @@ export function WelcomeScreen() {
           />
           <Row gap="md">
             <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
-            <Text variant="title2">Housewarm</Text>
+            <Text variant="title2" maxFontSizeMultiplier={1.3}>
+              Housewarm
+            </Text>
           </Row>
         </View>
         <Column gap="md" style={styles.pitch}>
