@@ -16,6 +16,49 @@ const TABS = [
   { routeName: 'me', label: 'Me', icon: 'person-circle' },
 ] as const;
 
+type TabButtonProps = (typeof TABS)[number] &
+  Pick<BottomTabBarProps, 'navigation'> & { index: number; isSelected: boolean };
+
+function TabButton({ routeName, label, icon, index, isSelected, navigation }: TabButtonProps) {
+  const { colors } = useTheme();
+
+  function selectTab() {
+    const route = navigation.getState().routes.find(({ name }) => name === routeName);
+    // A list listens to tabPress, and scrolls to its top when its own tab is pressed again.
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    navigation.navigate(routeName, route?.params);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      // iOS has no trait for the tab role.
+      accessibilityHint={Platform.select({ ios: `Tab ${index + 1} of ${TABS.length}` })}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, { backgroundColor: isSelected ? colors.accent : colors.surface }]}>
+        <Icon
+          name={isSelected ? icon : `${icon}-outline`}
+          size={22}
+          color={isSelected ? 'onAccent' : 'textSecondary'}
+        />
+      </View>
+      <Text
+        variant="tabLabel"
+        color={isSelected ? 'textPrimary' : 'textSecondary'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const selectedRouteName = state.routes[state.index]?.name;
@@ -25,52 +68,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     borderColor: colors.border,
   };
 
-  function selectTab(routeName: string) {
-    const route = state.routes.find(({ name }) => name === routeName);
-    // A list listens to tabPress, and scrolls to its top when its own tab is pressed again.
-    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
-    navigation.navigate(routeName, route?.params);
-  }
-
   return (
     <Row role="tablist" style={[styles.bar, barStyle]}>
-      {TABS.map(({ routeName, label, icon }, index) => {
-        const isSelected = routeName === selectedRouteName;
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            // iOS has no trait for the tab role.
-            accessibilityHint={Platform.select({ ios: `Tab ${index + 1} of ${TABS.length}` })}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => selectTab(routeName)}
-            style={styles.tab}
-          >
-            <View
-              style={[
-                styles.pill,
-                { backgroundColor: isSelected ? colors.accent : colors.surface },
-              ]}
-            >
-              <Icon
-                name={isSelected ? icon : `${icon}-outline`}
-                size={22}
-                color={isSelected ? 'onAccent' : 'textSecondary'}
-              />
-            </View>
-            <Text
-              variant="tabLabel"
-              color={isSelected ? 'textPrimary' : 'textSecondary'}
-              maxFontSizeMultiplier={1.3}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab, index) => (
+        <TabButton
+          key={tab.routeName}
+          {...tab}
+          index={index}
+          isSelected={tab.routeName === selectedRouteName}
+          navigation={navigation}
+        />
+      ))}
     </Row>
   );
 }

@@ -50,6 +50,7 @@ export function MatchList({
       emptyState={
         hasFilters ? <NoResultsState onClearFilters={onClearFilters} /> : <EmptyAreaState />
       }
+      initialNumToRender={3}
       scrollResetKey={JSON.stringify(filters)}
     />
   );

@@ -9,6 +9,7 @@ import { EventDetailSkeleton } from '@/components/events/event-skeletons';
 import { VenueMap } from '@/components/events/venue-map';
 import { Card } from '@/components/ui/card';
 import { CoverHeading, CoverLayout } from '@/components/ui/cover-layout';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { QueryBanner, QueryFailure } from '@/components/ui/query-content';
@@ -62,7 +63,9 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
         {!isEventOver(event) && <CapacityCard event={event} />}
         <EventActionList participation={participation} actions={actions} />
         <Card style={styles.map}>
-          <VenueMap center={event} />
+          <DeferredContent>
+            <VenueMap center={event} />
+          </DeferredContent>
         </Card>
       </Column>
       {actions.openDialog === 'cancelRsvp' && (

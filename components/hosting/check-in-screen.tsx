@@ -102,6 +102,7 @@ function CheckInContent({ liveEvent, attendees }: HostContentProps) {
         sections={sections}
         keyExtractor={(attendee) => attendee.userId}
         stickySectionHeadersEnabled={false}
+        initialNumToRender={7}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyState {...EMPTY_STATES[isSearching ? 'search' : segment]} />}
         renderSectionHeader={({ section }) =>

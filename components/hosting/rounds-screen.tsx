@@ -94,6 +94,7 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
             />
           </View>
         )}
+        initialNumToRender={4}
         ListHeaderComponent={header}
         ListFooterComponent={actionList}
         ListFooterComponentStyle={styles.actionList}

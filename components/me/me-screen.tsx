@@ -9,6 +9,7 @@ import { OwnProfileCard } from '@/components/me/own-profile-card';
 import { ExpiredMoveInNotice, PausedProfileNotice } from '@/components/me/profile-notices';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { NotificationSettingsSection } from '@/components/notifications/notification-settings-section';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { QueryBanner } from '@/components/ui/query-content';
 import { Screen, useScrollProps } from '@/components/ui/screen';
@@ -66,8 +67,10 @@ export function MeScreen() {
         <ExpiredMoveInNotice moveInTo={profile.moveInTo} />
         <SettingsLinks />
         <NotificationSettingsSection />
-        <DataSection />
-        <AccountSection />
+        <DeferredContent>
+          <DataSection />
+          <AccountSection />
+        </DeferredContent>
       </ScrollView>
     </Screen>
   );

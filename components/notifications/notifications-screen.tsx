@@ -70,7 +70,7 @@ export function NotificationsScreen() {
         )}
         skeleton={<NotificationSkeleton />}
         emptyState={<NoNotificationsState />}
-        initialNumToRender={10}
+        initialNumToRender={8}
         contentContainerStyle={styles.list}
       />
       <ContactTextInvitation />

@@ -7,6 +7,7 @@ import { NoteCard } from '@/components/notes/note-card';
 import { HousingSummary } from '@/components/profiles/housing-summary';
 import { ProfileIntro } from '@/components/profiles/profile-intro';
 import { ScoreBreakdown } from '@/components/profiles/score-breakdown';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { Notice } from '@/components/ui/notice';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { CONFLICT_LABELS } from '@/constants/profile-labels';
@@ -39,7 +40,9 @@ export function ProfileDetails({ profile, sourceEventId, onScroll }: ProfileDeta
           />
         ))}
         <ScoreBreakdown viewer={viewer} profile={profile} />
-        <NoteCard profile={profile} />
+        <DeferredContent>
+          <NoteCard profile={profile} />
+        </DeferredContent>
       </ScreenScrollView>
       <ScreenFooter>
         <FollowButton profile={profile} sourceEventId={sourceEventId} />
