@@ -3,6 +3,10 @@ CREATE TABLE `account_deletions` (
 	`deleted_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `vacuum_requests` (
+	`due_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `banned_emails` (
 	`email_hmac` text PRIMARY KEY NOT NULL
 );
@@ -221,6 +225,7 @@ CREATE TABLE `notifications` (
 	FOREIGN KEY (`actor_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `notifications_created` ON `notifications` (`created_at`);--> statement-breakpoint
 CREATE INDEX `notifications_actor` ON `notifications` (`actor_id`) WHERE actor_id IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `neighborhood_labels` (
 	`geohash5` text PRIMARY KEY NOT NULL,

@@ -1,5 +1,5 @@
 -- profile_changes feeds the candidate index, so that it also follows edits made in the console.
-CREATE TRIGGER users_update_logs_change AFTER UPDATE OF is_banned, deleted, photo_id ON users
+CREATE TRIGGER users_update_logs_change AFTER UPDATE OF is_banned, deleted ON users
 BEGIN
   INSERT INTO profile_changes (user_id) VALUES (NEW.id);
 END;

@@ -4,7 +4,12 @@ import type { AppContext } from '../features/app-context';
 import { MINUTE_MS, SECOND_MS } from '../shared/durations';
 import { enforceBans, purgeAccounts } from './account-jobs';
 import { deleteExpiredRows } from './cleanup-job';
-import { announceEvents, deliverQueuedMail, sendDueReminders } from './notification-jobs';
+import {
+  announceEvents,
+  deleteExpiredNotifications,
+  deliverQueuedMail,
+  sendDueReminders,
+} from './notification-jobs';
 
 type Job = {
   run(context: AppContext, signal?: AbortSignal): void | Promise<void>;
@@ -18,6 +23,7 @@ const JOBS: Job[] = [
   { run: sendDueReminders, intervalMs: 15 * SECOND_MS },
   { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },
   { run: deleteExpiredRows, intervalMs: MINUTE_MS },
+  { run: deleteExpiredNotifications, intervalMs: MINUTE_MS },
   { run: purgeAccounts, intervalMs: MINUTE_MS },
 ];
 

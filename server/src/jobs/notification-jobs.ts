@@ -7,6 +7,7 @@ import {
   findPendingAnnouncement,
 } from '../features/notifications/event-announcements';
 import { listDueReminders, sendReminder } from '../features/notifications/event-reminders';
+import { deleteExpiredNotificationBatch } from '../features/notifications/notification-retention';
 
 export async function announceEvents(context: AppContext, signal?: AbortSignal): Promise<void> {
   while (!signal?.aborted) {
@@ -35,4 +36,11 @@ export async function deliverQueuedMail(context: AppContext, signal?: AbortSigna
     await deliverMail(context, mail);
     await yieldToEventLoop();
   }
+}
+
+export async function deleteExpiredNotifications(
+  context: AppContext,
+  signal?: AbortSignal,
+): Promise<void> {
+  while (!signal?.aborted && deleteExpiredNotificationBatch(context) > 0) await yieldToEventLoop();
 }

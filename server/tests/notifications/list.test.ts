@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { DAY_MS } from '../../src/shared/durations';
 import { createPublishedEvent } from '../support/test-events';
 import { startTestServer } from '../support/test-server';
 import { createTestUser, fetchJson } from '../support/test-users';
@@ -50,4 +51,18 @@ test('ignores notificationIds of another user', async () => {
     .expect(200);
 
   expect((await fetchJson(user, '/notifications')).unreadCount).toBe(3);
+});
+
+test('deletes a notification 90 days after createdAt, and keeps a later one', async () => {
+  const server = await startTestServer();
+  const { email } = createTestUser(server);
+  await createPublishedEvent(server, { title: 'Earlier' });
+  server.clock.advanceBy(1);
+  await createPublishedEvent(server, { title: 'Later' });
+
+  server.clock.advanceBy(90 * DAY_MS - 1);
+  await server.runJobs();
+
+  const { items } = await fetchJson(createTestUser(server, { email }), '/notifications');
+  expect(items.map(({ event }) => event.title)).toEqual(['Later']);
 });

@@ -5,3 +5,6 @@ export const accountDeletions = sqliteTable('account_deletions', {
   userIdHash: text().primaryKey(),
   deletedAt: integer().notNull(),
 });
+
+/** One row for each purge since the last VACUUM. */
+export const vacuumRequests = sqliteTable('vacuum_requests', { dueAt: integer().notNull() });

@@ -20,6 +20,7 @@ export const notifications = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.sequence] }),
+    index('notifications_created').on(table.createdAt),
     index('notifications_actor')
       .on(table.actorId)
       .where(sql`actor_id IS NOT NULL`),

@@ -1,3 +1,6 @@
+import { lte } from 'drizzle-orm';
+
+import { vacuumRequests } from '../../database/schema/account-deletions';
 import { MINUTE_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
 
@@ -5,26 +8,22 @@ import type { AppContext } from '../app-context';
 // the unused part of other pages. Only VACUUM removes those. It blocks every request while it
 // rewrites the file, so the purges within this delay share one run.
 const VACUUM_DELAY_MS = 45 * MINUTE_MS;
-const UNSCHEDULED = 0;
 
-/** The header field user_version holds the due time, in minutes since the Unix epoch. */
-function getDueMinute({ database }: AppContext): number {
-  return database.$client.pragma('user_version', { simple: true }) as number;
+/** Call it in the transaction that deletes the rows, so that a crash cannot lose the request. */
+export function scheduleVacuum({ database, clock }: AppContext): void {
+  database
+    .insert(vacuumRequests)
+    .values({ dueAt: clock.now() + VACUUM_DELAY_MS })
+    .run();
 }
 
-function setDueMinute({ database }: AppContext, dueMinute: number): void {
-  database.$client.pragma(`user_version = ${dueMinute}`);
-}
-
-/** Call it in the transaction that deletes the rows, so that a crash cannot lose the schedule. */
-export function scheduleVacuum(context: AppContext): void {
-  if (getDueMinute(context) !== UNSCHEDULED) return;
-  setDueMinute(context, Math.floor((context.clock.now() + VACUUM_DELAY_MS) / MINUTE_MS));
-}
-
-export function runDueVacuum(context: AppContext): void {
-  const dueMinute = getDueMinute(context);
-  if (dueMinute === UNSCHEDULED || context.clock.now() < dueMinute * MINUTE_MS) return;
-  context.database.$client.exec('VACUUM');
-  setDueMinute(context, UNSCHEDULED);
+export function runDueVacuum({ database, clock }: AppContext): void {
+  const dueRequest = database
+    .select()
+    .from(vacuumRequests)
+    .where(lte(vacuumRequests.dueAt, clock.now()))
+    .get();
+  if (!dueRequest) return;
+  database.$client.exec('VACUUM');
+  database.delete(vacuumRequests).run();
 }
