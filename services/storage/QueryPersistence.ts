@@ -20,6 +20,7 @@ export const CACHE_LIFETIME_MS = 14 * DAY_MS;
 export const MAX_CACHE_LENGTH = 600_000;
 
 const CACHE_KEY = 'query-cache';
+const SERIALIZATION_DELAY_MS = 250;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -38,7 +39,10 @@ function removeFetchError(query: PersistedQuery): PersistedQuery {
 }
 
 /** Keeps the most recently updated queries that fit in MAX_CACHE_LENGTH. */
-function serializeCache(client: PersistedClient): string {
+async function serializeCache(client: PersistedClient): Promise<string> {
+  // The persister calls this as soon as a new screen starts a fetch, ahead of its first frame.
+  await new Promise((resolve) => setTimeout(resolve, SERIALIZATION_DELAY_MS));
+
   const queriesByPriority = client.clientState.queries
     .map(removeFetchError)
     .sort((first, second) => getPriority(second) - getPriority(first));
