@@ -1,10 +1,11 @@
-// Exports the release bundles, and fails if one contains a module from a dev/ directory.
+// Exports the release bundles, and fails if one is too large or has a module from a dev/ directory.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = 'dist';
+const MAX_BUNDLE_BYTES = 5_500_000;
 // A source map lists each module by its path from the project root.
 const ENTRY_MODULE = '/index.tsx';
 const DEV_MODULE_PATTERN = /^\/(server\/)?dev\//;
@@ -34,7 +35,13 @@ function checkBundle(platform, bundlePath) {
   if (devModules.length > 0) {
     throw new Error(`the ${platform} bundle contains dev modules: ${devModules.join(', ')}`);
   }
-  const sizeMegabytes = (statSync(bundlePath).size / 1e6).toFixed(2);
+  const { size } = statSync(bundlePath);
+  if (size > MAX_BUNDLE_BYTES) {
+    throw new Error(
+      `the ${platform} bundle must be at most ${MAX_BUNDLE_BYTES} bytes, received ${size}`,
+    );
+  }
+  const sizeMegabytes = (size / 1e6).toFixed(2);
   console.log(`${platform}: ${sizeMegabytes} MB, ${sources.length} modules, none from dev/`);
 }
 
