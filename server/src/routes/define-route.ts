@@ -60,5 +60,5 @@ export function defineRoute<
   Body extends z.ZodType = never,
   Response extends z.ZodType = z.ZodVoid,
 >(route: Route<RouteAccess, Params, Query, Body, Response>): Route {
-  return route as unknown as Route;
+  return route;
 }

@@ -1,6 +1,6 @@
 import type { AppContext } from '../features/app-context';
 import { listNearbyEvents, listOwnEvents } from '../features/events/event-lists';
-import { getVisibleEvent, type EventRecord } from '../features/events/event-records';
+import { type EventRecord, getVisibleEvent } from '../features/events/event-records';
 import { getEventView } from '../features/events/event-view';
 import { cancelRsvp, createRsvp } from '../features/rsvps/rsvp-changes';
 import { findRsvpView, type RsvpView } from '../features/rsvps/rsvp-records';

@@ -7,7 +7,6 @@ import {
   type ProfileSummary,
 } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
-import { listAdmittedUserIds } from '../rsvps/rsvp-records';
 
 // A smaller count could identify an attendee.
 const MIN_VISIBLE_STRONG_MATCH_COUNT = 3;
@@ -34,11 +33,9 @@ function countStrongMatches(context: AppContext, viewer: Viewer, userIds: string
 export function summarizeAttendees(
   context: AppContext,
   viewer: Viewer,
-  eventId: string,
+  admittedIds: string[],
 ): AttendeeSummary {
-  const userIds = listAdmittedUserIds(context, eventId).filter(
-    (userId) => userId !== viewer.userId,
-  );
+  const userIds = admittedIds.filter((userId) => userId !== viewer.userId);
   const strongMatchCount = countStrongMatches(context, viewer, userIds);
   return {
     strongMatchCount: strongMatchCount >= MIN_VISIBLE_STRONG_MATCH_COUNT ? strongMatchCount : null,

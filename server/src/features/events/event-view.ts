@@ -3,19 +3,19 @@ import { calculateDistanceKm, getDistanceBand } from '../../shared/distance';
 import { getEventStatus } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
 import type { Viewer } from '../profiles/viewer';
-import { findRsvpView, getOccupancy } from '../rsvps/rsvp-records';
+import { findRsvpView, getAdmissions } from '../rsvps/rsvp-records';
 import { summarizeAttendees } from './attendee-summary';
 import { type EventRecord, getVisibleEvent } from './event-records';
 import { createEventSummary } from './event-summary';
 
 export function createEventView(context: AppContext, viewer: Viewer, event: EventRecord) {
-  const { confirmedCount, waitlistCount } = getOccupancy(context, event);
+  const { admittedIds, waitlistCount } = getAdmissions(context, event.id);
   return {
-    confirmedCount,
+    confirmedCount: admittedIds.length,
     waitlistCount,
     ...event,
     ...createEventSummary(context, event),
-    ...summarizeAttendees(context, viewer, event.id),
+    ...summarizeAttendees(context, viewer, admittedIds),
     endsAt: formatTimestamp(event.endsAt),
     createdAt: formatTimestamp(event.createdAt),
     status: getEventStatus(event, context.clock.now()),

@@ -1,5 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
+import { aggregateIds } from '../../database/aggregate-ids';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { rounds, tableAssignments } from '../../database/schema/events';
 import { getEventStatus } from '../../shared/event-status';
@@ -21,11 +22,8 @@ const selectRounds = definePreparedQuery((database) =>
 
 const selectTables = definePreparedQuery((database) => {
   const { eventId, roundNumber, tableNumber, userId } = tableAssignments;
-  const userIds = sql`group_concat(${userId} ORDER BY ${userId})`.mapWith((list: string) =>
-    list.split(','),
-  );
   return database
-    .select({ roundNumber, tableNumber, userIds })
+    .select({ roundNumber, tableNumber, userIds: aggregateIds(userId) })
     .from(tableAssignments)
     .where(eq(eventId, sql.placeholder('eventId')))
     .groupBy(roundNumber, tableNumber)

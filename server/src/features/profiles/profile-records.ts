@@ -40,8 +40,8 @@ export type ProfileRecord = {
   privacy: Privacy;
 };
 
-function buildRecordQuery(database: Database) {
-  return database
+const selectRecord = definePreparedQuery((database) =>
+  database
     .select({
       userId: users.id,
       photoId: users.photoId,
@@ -54,13 +54,8 @@ function buildRecordQuery(database: Database) {
     .innerJoin(profiles, eq(profiles.userId, users.id))
     .innerJoin(searchAreas, eq(searchAreas.userId, users.id))
     .innerJoin(privacySettings, eq(privacySettings.userId, users.id))
-    .leftJoin(neighborhoodLabels, eq(neighborhoodLabels.geohash5, searchAreas.geohash5));
-}
-
-type RecordRow = ReturnType<ReturnType<typeof buildRecordQuery>['all']>[number];
-
-const selectRecord = definePreparedQuery((database) =>
-  buildRecordQuery(database).where(and(eq(users.id, sql.placeholder('userId')), IS_ACTIVE_USER)),
+    .leftJoin(neighborhoodLabels, eq(neighborhoodLabels.geohash5, searchAreas.geohash5))
+    .where(and(eq(users.id, sql.placeholder('userId')), IS_ACTIVE_USER)),
 );
 
 const selectProfileId = definePreparedQuery((database) =>
@@ -74,24 +69,22 @@ export function getPhotoUrl(photoId: string | null): string | null {
   return photoId === null ? null : `/photos/${photoId}`;
 }
 
-function createRecord(row: RecordRow): ProfileRecord {
-  const { userId, photoId, profile, searchArea, storedLabel, privacy } = row;
-  const neighborhoodLabel = storedLabel ?? getDefaultNeighborhoodLabel(searchArea.geohash5);
-  return {
-    userId,
-    fields: { photoUrl: getPhotoUrl(photoId), ...profile },
-    searchArea: { neighborhoodLabel, ...searchArea },
-    privacy,
-  };
-}
-
 /** Returns undefined for a user who is unknown, deleted, banned or has no profile yet. */
 export function findProfileRecord(
   { database }: DatabaseContext,
   userId: string,
 ): ProfileRecord | undefined {
   const row = selectRecord(database).get({ userId });
-  return row && createRecord(row);
+  if (!row) return undefined;
+
+  const { photoId, profile, searchArea, storedLabel, privacy } = row;
+  const neighborhoodLabel = storedLabel ?? getDefaultNeighborhoodLabel(searchArea.geohash5);
+  return {
+    userId: row.userId,
+    fields: { photoUrl: getPhotoUrl(photoId), ...profile },
+    searchArea: { neighborhoodLabel, ...searchArea },
+    privacy,
+  };
 }
 
 export function hasProfile({ database }: DatabaseContext, userId: string): boolean {

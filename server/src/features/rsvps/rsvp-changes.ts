@@ -38,11 +38,13 @@ function assertRsvpsOpen({ clock }: AppContext, event: EventRecord): void {
   }
 }
 
+function listBannedAttendees({ database }: AppContext, eventId: string): { userId: string }[] {
+  return selectNewlyBannedAttendees(database).all({ eventId });
+}
+
 /** Frees the seats of banned users, then fills free seats from the head of the waitlist. */
 export function promoteWaitlistedRsvps(context: AppContext, event: EventRecord): void {
-  for (const { userId } of selectNewlyBannedAttendees(context.database).all({
-    eventId: event.id,
-  })) {
+  for (const { userId } of listBannedAttendees(context, event.id)) {
     setRsvpState(context, event.id, userId, 'cancelled');
   }
 
@@ -65,21 +67,23 @@ export function createRsvp(context: AppContext, event: EventRecord, userId: stri
   }
   assertRsvpsOpen(context, event);
 
-  promoteWaitlistedRsvps(context, event);
+  for (const attendee of listBannedAttendees(context, event.id)) {
+    releaseRsvp(context, event, attendee.userId);
+  }
+
+  const occupancy = getOccupancy(context, event);
   const currentState = findRsvp(context, event.id, userId)?.state ?? 'cancelled';
-  const nextState = getStateAfterRsvp(
-    currentState,
-    getOccupancy(context, event),
-    context.clock.now(),
-  );
+  const nextState = getStateAfterRsvp(currentState, occupancy, context.clock.now());
   if (nextState === currentState) return;
   setRsvpState(context, event.id, userId, nextState);
   sendEventUpdate(context, event.id, [event.hostId]);
-  if (nextState === 'confirmed') sendWaitlistUpdate(context, event.id);
+  if (nextState === 'confirmed' && occupancy.waitlistCount > 0) {
+    sendWaitlistUpdate(context, event.id);
+  }
 }
 
 /** Cancels the RSVP whatever the time, and passes the seat on. */
-export function releaseRsvp(context: AppContext, event: EventRecord, userId: string): void {
+function releaseRsvp(context: AppContext, event: EventRecord, userId: string): void {
   setRsvpState(context, event.id, userId, 'cancelled');
   promoteWaitlistedRsvps(context, event);
   sendEventUpdate(context, event.id, [event.hostId]);

@@ -1,5 +1,6 @@
-import { and, count, eq, gt, inArray, max, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, sql } from 'drizzle-orm';
 
+import { aggregateIds } from '../../database/aggregate-ids';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { rsvps } from '../../database/schema/events';
 import { getEventStatus } from '../../shared/event-status';
@@ -31,23 +32,25 @@ const selectAdmitted = definePreparedQuery((database) =>
   database.select().from(rsvps).where(IS_ADMITTED).orderBy(rsvps.userId),
 );
 
-const selectAdmittedUserIds = definePreparedQuery((database) =>
-  database.select({ userId: rsvps.userId }).from(rsvps).where(IS_ADMITTED).orderBy(rsvps.userId),
-);
-
 const selectWaitlist = definePreparedQuery((database) =>
   database.select().from(rsvps).where(IS_WAITLISTED).orderBy(rsvps.waitlistPos),
 );
 
-const selectConfirmedCount = definePreparedQuery((database) =>
-  database.select({ value: count() }).from(rsvps).where(IS_ADMITTED),
+// waitlistPos has no gaps, so its maximum is the count, which the index gives without a scan.
+const WAITLIST_COUNT = sql<number>`(SELECT coalesce(max(${rsvps.waitlistPos}), 0) FROM ${rsvps} WHERE ${IS_WAITLISTED})`;
+
+const selectCounts = definePreparedQuery((database) =>
+  database
+    .select({ confirmedCount: count(), waitlistCount: WAITLIST_COUNT })
+    .from(rsvps)
+    .where(IS_ADMITTED),
 );
 
-const selectLastWaitlistPos = definePreparedQuery((database) =>
+const selectAdmissions = definePreparedQuery((database) =>
   database
-    .select({ value: max(rsvps.waitlistPos) })
+    .select({ admittedIds: aggregateIds(rsvps.userId), waitlistCount: WAITLIST_COUNT })
     .from(rsvps)
-    .where(IS_WAITLISTED),
+    .where(IS_ADMITTED),
 );
 
 const closeWaitlistGap = definePreparedQuery((database) =>
@@ -111,10 +114,8 @@ export function listAdmittedRsvps({ database }: AppContext, eventId: string): Rs
   return selectAdmitted(database).all({ eventId });
 }
 
-export function listAdmittedUserIds({ database }: AppContext, eventId: string): string[] {
-  return selectAdmittedUserIds(database)
-    .all({ eventId })
-    .map((rsvp) => rsvp.userId);
+export function getAdmissions({ database }: AppContext, eventId: string) {
+  return selectAdmissions(database).get({ eventId }) ?? { admittedIds: [], waitlistCount: 0 };
 }
 
 export function listWaitlistedRsvps({ database }: AppContext, eventId: string): RsvpRecord[] {
@@ -125,17 +126,12 @@ export function listActiveRsvps(context: AppContext, eventId: string): RsvpRecor
   return [...listAdmittedRsvps(context, eventId), ...listWaitlistedRsvps(context, eventId)];
 }
 
-function countWaitlisted({ database }: AppContext, eventId: string): number {
-  return selectLastWaitlistPos(database).get({ eventId })?.value ?? 0;
+function countRsvps({ database }: AppContext, eventId: string) {
+  return selectCounts(database).get({ eventId }) ?? { confirmedCount: 0, waitlistCount: 0 };
 }
 
 export function getOccupancy(context: AppContext, event: EventRecord): EventOccupancy {
-  return {
-    startsAt: event.startsAt,
-    capacity: event.capacity,
-    confirmedCount: selectConfirmedCount(context.database).get({ eventId: event.id })?.value ?? 0,
-    waitlistCount: countWaitlisted(context, event.id),
-  };
+  return { startsAt: event.startsAt, capacity: event.capacity, ...countRsvps(context, event.id) };
 }
 
 /** The only writer of RSVP rows. It keeps waitlistPos at 1..n without gaps. */
@@ -154,7 +150,7 @@ export function setRsvpState(
     eventId,
     userId,
     state,
-    waitlistPos: state === 'waitlisted' ? countWaitlisted(context, eventId) + 1 : null,
+    waitlistPos: state === 'waitlisted' ? countRsvps(context, eventId).waitlistCount + 1 : null,
     checkedInAt: hasArrived ? (previousRsvp?.checkedInAt ?? clock.now()) : null,
     updatedAt: clock.now(),
   });
