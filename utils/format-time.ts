@@ -6,6 +6,17 @@ type Timestamp = string | number;
 /** The phone's time zone and 12- or 24-hour setting. */
 export type ClockSettings = { timeZone: string; uses24HourClock: boolean };
 
+/** Converts a calendar of expo-localization. */
+export function toClockSettings(calendar: {
+  timeZone: string | null;
+  uses24hourClock: boolean | null;
+}): ClockSettings {
+  return {
+    timeZone: calendar.timeZone ?? 'UTC',
+    uses24HourClock: calendar.uses24hourClock ?? false,
+  };
+}
+
 const DATE_STYLES = {
   /** "Jan 14" */
   day: { month: 'short', day: 'numeric' },

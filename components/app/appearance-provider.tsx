@@ -7,6 +7,7 @@ import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
 import { ClockSettingsContext } from '@/hooks/app/use-clock-settings';
 import { ThemeContext } from '@/hooks/app/use-theme';
+import { toClockSettings } from '@/utils/format-time';
 
 function useIsMotionReduced(): boolean {
   const [isMotionReduced, setIsMotionReduced] = useState(false);
@@ -25,7 +26,7 @@ function useIsMotionReduced(): boolean {
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const isDark = useColorScheme() === 'dark';
   const isMotionReduced = useIsMotionReduced();
-  const [{ timeZone, uses24hourClock }] = useCalendars();
+  const [calendar] = useCalendars();
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const navigationTheme = isDark ? DarkTheme : DefaultTheme;
 
@@ -41,11 +42,7 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
           colors: { ...navigationTheme.colors, background: colors.background },
         }}
       >
-        <ClockSettingsContext
-          value={{ timeZone: timeZone ?? 'UTC', uses24HourClock: uses24hourClock ?? false }}
-        >
-          {children}
-        </ClockSettingsContext>
+        <ClockSettingsContext value={toClockSettings(calendar)}>{children}</ClockSettingsContext>
       </ThemeProvider>
     </ThemeContext>
   );

@@ -76,7 +76,7 @@ function BlockActions({
         isLoading={block.isPending}
         onPress={() => block.mutate()}
       />
-      <Button label="Not now" variant="outlined" onPress={onCancel} />
+      <Button label="Not now" variant="outlined" isDisabled={block.isPending} onPress={onCancel} />
     </Column>
   );
 }

@@ -34,8 +34,13 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { colors } = useTheme();
+
+  // A request that has been sent cannot be withdrawn, so the dialog stays open for its outcome.
+  function cancelUnlessPending() {
+    if (!confirmButton.isLoading) onCancel();
+  }
   return (
-    <ModalLayer label={title} justify="center" onClose={onCancel}>
+    <ModalLayer label={title} justify="center" onClose={cancelUnlessPending}>
       <Animated.View style={[styles.dialog, { backgroundColor: colors.surface }, FADE_ANIMATION]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Column gap="md" align="center">
@@ -54,7 +59,12 @@ export function ConfirmDialog({
           <ErrorNotice error={error} />
           <Column gap="md">
             <Button {...confirmButton} />
-            <Button label={cancelLabel} variant="outlined" onPress={onCancel} />
+            <Button
+              label={cancelLabel}
+              variant="outlined"
+              isDisabled={confirmButton.isLoading}
+              onPress={onCancel}
+            />
           </Column>
         </ScrollView>
       </Animated.View>

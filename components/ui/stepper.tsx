@@ -11,18 +11,10 @@ type StepperProps = FieldProps & {
   value: number;
   range: Range;
   unit?: string;
-  offlineAction?: string;
   onChange: (value: number) => void;
 };
 
-export function Stepper({
-  value,
-  range,
-  unit,
-  offlineAction,
-  onChange,
-  ...fieldProps
-}: StepperProps) {
+export function Stepper({ value, range, unit, onChange, ...fieldProps }: StepperProps) {
   const boxStyle = useInputBoxStyle({ isInvalid: Boolean(fieldProps.error) });
   const unitSuffix = unit ? ` ${unit}` : '';
   const valueText = `${value}${unitSuffix}`;
@@ -35,7 +27,6 @@ export function Stepper({
         accessibilityValue={{ text: valueText }}
         haptic="selection"
         isDisabled={isOutOfRange}
-        offlineAction={offlineAction}
         onPress={() => onChange(nextValue)}
         style={styles.button}
       >

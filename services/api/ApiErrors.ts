@@ -21,7 +21,7 @@ export class ApiError extends Error {
 /** No response arrived: there is no network, or the request timed out. */
 export class OfflineError extends Error {
   constructor() {
-    super('You’re offline. Reconnect and try again.');
+    super('We lost the connection. Try again when you’re online.');
   }
 }
 

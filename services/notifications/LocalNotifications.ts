@@ -12,6 +12,7 @@ import {
   joinNotificationText,
   type NotificationContent,
 } from '@/utils/format-notification';
+import { toClockSettings } from '@/utils/format-time';
 
 const ANDROID_CHANNEL_ID = 'activity';
 
@@ -57,8 +58,7 @@ export async function requestPermission(): Promise<boolean> {
 }
 
 function createContent(alert: Alert, alertTime: number): Notifications.NotificationContentInput {
-  const [{ timeZone, uses24hourClock }] = getCalendars();
-  const clock = { timeZone: timeZone ?? 'UTC', uses24HourClock: uses24hourClock ?? false };
+  const clock = toClockSettings(getCalendars()[0]);
   return {
     title: ALERT_TITLES[alert.type],
     body: joinNotificationText(describeNotification(alert, alertTime, clock)),

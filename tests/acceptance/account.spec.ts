@@ -55,7 +55,9 @@ test('a write whose response was lost has no second effect when retried', async 
   }
   await page.route(`${server.url}/me/privacy`, dropResponse);
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('You’re offline. Reconnect and try again.')).toBeVisible();
+  await expect(
+    page.getByText('We lost the connection. Try again when you’re online.'),
+  ).toBeVisible();
   await page.unrouteAll();
   await user.api.put('/me/privacy', { contactText: 'second value' });
 

@@ -54,6 +54,17 @@ test('keeps the RSVP when the confirmation is declined', async () => {
   expect(event.rsvp?.state).toBe('confirmed');
 });
 
+test('disables Keep my seat while the cancellation is pending', async () => {
+  const { api, pressButton } = await renderDetail(CONFIRMED);
+  api.setHandler('delete', '/events/{id}/rsvp', () => new Promise(() => {}));
+
+  await pressButton('Cancel RSVP');
+  await pressButton('Give up my seat');
+  await advanceTime(100);
+
+  expect(screen.getByRole('button', { name: 'Keep my seat' })).toBeDisabled();
+});
+
 test('leaves the waitlist after confirmation', async () => {
   const { pressButton } = await renderDetail({
     rsvp: { state: 'waitlisted', waitlistPos: 1 },
@@ -89,11 +100,11 @@ test('shows the confirmed state, and no error, after an RSVP whose response was 
   });
 
   await pressButton('RSVP');
-  await screen.findByText(/Reconnect and try again/);
+  await screen.findByText(/We lost the connection/);
   await setConnected(true);
 
   expect(await screen.findByText('You’re going')).toBeVisible();
-  expect(screen.queryByText(/Reconnect and try again/)).toBeNull();
+  expect(screen.queryByText(/We lost the connection/)).toBeNull();
 });
 
 test('closes RSVPs at startsAt while the screen is open', async () => {

@@ -139,7 +139,7 @@ test('an edited retry after a lost response replays the creation, then sends the
   });
 
   await pressButton('Save draft');
-  await screen.findByText(/Reconnect and try again/);
+  await screen.findByText(/We lost the connection/);
   await setConnected(true);
   await enterText('Title', 'Second Attempt');
   await pressButton('Save draft');
@@ -159,7 +159,7 @@ test('sends a field that is changed back after the response to its edit was lost
   });
   await enterText('Title', 'Second Thoughts');
   await pressButton('Save changes');
-  await screen.findByText(/Reconnect and try again/);
+  await screen.findByText(/We lost the connection/);
   await setConnected(true);
 
   await enterText('Title', originalTitle);

@@ -118,7 +118,9 @@ test('restores contactText and shows the error when an unfollow fails', async ()
 
   await toggleFollow(app, 'Following Priya');
 
-  expect(await screen.findByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('We lost the connection. Try again when you’re online.'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('555-0142')).toBeVisible();
 });
 
