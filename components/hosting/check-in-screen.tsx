@@ -102,7 +102,7 @@ function CheckInContent({ liveEvent, attendees }: HostContentProps) {
         sections={sections}
         keyExtractor={(attendee) => attendee.userId}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={7}
+        initialNumToRender={8}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyState {...EMPTY_STATES[isSearching ? 'search' : segment]} />}
         renderSectionHeader={({ section }) =>
