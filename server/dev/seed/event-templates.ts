@@ -55,8 +55,8 @@ export const UPCOMING_TEMPLATES = {
     },
     dayOffset: 2,
     hour: 19,
-    generatedRsvpCount: 16,
-    attendeeNames: ['holder', 'amara', 'luis', 'seeker'],
+    generatedRsvpCount: 15,
+    attendeeNames: ['holder', 'sofia', 'amara', 'luis', 'seeker'],
   },
   waitlisted: {
     fields: {

@@ -20,7 +20,7 @@ import {
 } from './sample-events';
 import { createSampleId } from './sample-ids';
 
-const LIVE_EVENT_ID = createSampleId(LIVE_TEMPLATE.fields.title);
+const LIVE_EVENT_ID = createSampleId('live event');
 const INITIAL_ROUND_NUMBER = 3;
 const ABSENT_COUNT = 3;
 const START_TIME_STEP_MS = 15 * MINUTE_MS;

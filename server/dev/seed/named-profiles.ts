@@ -67,7 +67,7 @@ export const NAMED_PROFILES = {
     email: 'sofia@example.com',
     firstName: 'Sofia',
     birthYear: 1996,
-    bio: 'Book editor. I host one long dinner a month and wash up after it.',
+    bio: 'Book editor. I host one long dinner a month and do all the dishes.',
     sleep: 'normal',
     cleanliness: 3,
     social: 4,
@@ -116,6 +116,9 @@ export const NAMED_PROFILES = {
     role: 'holder',
     bio: 'Conservator of old maps, with a bright back room on the top floor of a brownstone. It has two windows, a deep closet and a radiator that sings in January. I cook on Sundays, call my mother on Mondays and am asleep by eleven. Looking for someone who will water the ferns while I travel for work trips.',
     sleep: 'normal',
+    cleanliness: 2,
+    social: 1,
+    noise: 1,
     roomRent: 1475,
     searchArea: PARK_SLOPE,
     privacy: {

@@ -9,11 +9,17 @@ import { createSampleHistory } from './sample-history';
 import { createSampleId } from './sample-ids';
 import { storeSampleLabels } from './sample-neighborhoods';
 import { renderSamplePhoto } from './sample-photos';
-import { findNamedUserId, insertGeneratedUsers, insertMissingNamedUsers } from './sample-users';
+import {
+  findNamedUserId,
+  getNamedUserId,
+  insertGeneratedUsers,
+  insertMissingNamedUsers,
+} from './sample-users';
 import { getCyclicItem } from './seeded-random';
 
 const PHOTO_COUNT = 14;
 const USERS_PER_PHOTO = 7;
+const HOLDER_PHOTO_INDEX = 17;
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 const HOST_IDLE_TIMEOUT_MS = MINUTE_MS;
 
@@ -21,6 +27,7 @@ async function insertSeedData(context: AppContext): Promise<void> {
   const photos = await Promise.all(
     Array.from({ length: PHOTO_COUNT }, (_value, index) => renderSamplePhoto(index)),
   );
+  const holderPhoto = await renderSamplePhoto(HOLDER_PHOTO_INDEX);
   context.transactions.run(() => {
     storeSampleLabels(context);
     insertMissingNamedUsers(context);
@@ -29,6 +36,8 @@ async function insertSeedData(context: AppContext): Promise<void> {
       const userId = getCyclicItem(userIds, index * USERS_PER_PHOTO);
       savePhoto(context, userId, createSampleId(`photo ${index}`), jpeg);
     }
+    const holderId = getNamedUserId(context, 'holder');
+    savePhoto(context, holderId, createSampleId('holder photo'), holderPhoto);
     createSampleHistory(context);
     // The history's mail would have been delivered days ago.
     context.database.delete(mailOutbox).run();
