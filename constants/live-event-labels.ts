@@ -42,7 +42,7 @@ export const ATTENDEE_STATUS_LABELS = {
     icon: 'walk',
     title: 'You’ve left for the evening',
     message:
-      'Still here? Ask the host to check you back in. People I met opens after the last round.',
+      'Still here? Ask the host to check you back in. You’ll see who you met after the last round.',
   },
   finished: {
     icon: 'sparkles',
@@ -52,7 +52,7 @@ export const ATTENDEE_STATUS_LABELS = {
   missed: {
     icon: 'moon',
     title: 'The rounds are over',
-    message: 'You weren’t checked in. If you came, the host can correct that for a day afterwards.',
+    message: 'You weren’t checked in. If you came, the host can correct that within 24 hours.',
   },
   cancelled: {
     icon: 'close-circle',

@@ -62,7 +62,7 @@ export function describeNotification(
     case 'eventCancelled':
       return { emphasis: title, suffix: ` on ${day} was cancelled by the host.` };
     case 'eventChanged':
-      return { emphasis: title, suffix: ` has moved. It’s now ${start}, at ${venueName}.` };
+      return { emphasis: title, suffix: ` has changed. It’s ${start}, at ${venueName}.` };
     case 'eventReminder':
       return Date.parse(event.startsAt) > now
         ? { emphasis: title, suffix: ` starts ${start}, at ${venueName}.` }

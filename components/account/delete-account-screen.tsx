@@ -76,7 +76,7 @@ export function DeleteAccountScreen() {
         <RowGroup>
           <ListRow
             title="Just need a break?"
-            subtitle="Pause your profile instead, and keep everything."
+            subtitle="Pause your profile and lose nothing."
             icon="pause"
             tone="accent"
             onPress={() => router.replace('/settings/privacy')}

@@ -13,7 +13,7 @@ const EFFECTS: IconLabel[] = [
 ];
 const HOST_EFFECT: IconLabel = {
   icon: 'calendar',
-  label: 'Events you host are cancelled, and their guests are told.',
+  label: 'Events you host are cancelled, and we tell their attendees.',
 };
 
 export function DeletionEffects() {

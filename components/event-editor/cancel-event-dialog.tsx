@@ -15,7 +15,7 @@ export function CancelEventDialog({ event, onCancelled, onClose }: CancelEventDi
   const consequence =
     rsvpCount > 0
       ? `We’ll tell the ${formatCount(rsvpCount, 'person', 'people')} with an RSVP.`
-      : 'Nobody has an RSVP yet.';
+      : 'No one has an RSVP yet.';
 
   function reportCancellation(cancelledEvent: Event) {
     onClose();

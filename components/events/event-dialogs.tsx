@@ -18,7 +18,7 @@ const CANCELLATION_TEXTS = {
   leaveWaitlist: {
     icon: 'hourglass',
     title: 'Leave the waitlist?',
-    message: 'If you join again, you start at the end of the line.',
+    message: 'If you join again, you’ll be last in line.',
     confirmLabel: 'Give up my place',
     cancelLabel: 'Keep my place',
   },
@@ -60,7 +60,7 @@ export function DeleteDraftDialog({ event, onClose }: EventDialogProps) {
     <ConfirmDialog
       icon="trash"
       title="Delete this draft?"
-      message="Nobody else has seen it. This can’t be undone."
+      message="No one else has seen it. This can’t be undone."
       confirmButton={{
         label: 'Delete',
         variant: 'danger',

@@ -60,7 +60,7 @@ function OwnEventList({ onBrowse }: { onBrowse: () => void }) {
           icon="ticket"
           tone="event"
           title="Nothing planned yet"
-          message="Your events stay here, before and after the evening."
+          message="Events you join show up here, and stay after they end so you can find who you met."
         >
           <Button label="See nearby events" onPress={onBrowse} />
         </EmptyState>

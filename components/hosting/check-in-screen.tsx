@@ -21,7 +21,7 @@ const SEGMENTS = ['admitted', 'present', 'absent'] as const;
 type Segment = (typeof SEGMENTS)[number];
 
 const OPEN_SEGMENT_LABELS = { admitted: 'All', present: 'Here', absent: 'Not here' };
-const ENDED_SEGMENT_LABELS = { admitted: 'All', present: 'Came', absent: 'No-show' };
+const ENDED_SEGMENT_LABELS = { admitted: 'All', present: 'Came', absent: 'No-shows' };
 
 const EMPTY_STATES = {
   admitted: { icon: 'ticket', title: 'No RSVPs yet', message: 'People appear here as they RSVP.' },

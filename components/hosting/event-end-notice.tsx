@@ -17,8 +17,8 @@ export function EventEndNotice({ liveEvent: { event, round } }: { liveEvent: Liv
     <Notice
       tone="accent"
       icon="time"
-      title={`Rounds stop at ${formatTime(event.endsAt, clock, event.timeZone)}`}
-      message="Not all of them fit before the end."
+      title={`Event ends at ${formatTime(event.endsAt, clock, event.timeZone)}`}
+      message="Not every round will fit."
       action={{ label: 'Extend', onPress: () => router.navigate(`/events/${event.id}/edit`) }}
     />
   );

@@ -57,7 +57,7 @@ function SummaryContent({ event, round, summary }: SummaryContentProps) {
         <CoverHeading
           overline={formatEventCaption(event)}
           title={isFinished ? 'How it went' : 'So far'}
-          description="Mutual follows keep counting as people follow each other back."
+          description="More mutual follows may still come in."
         />
         <AttendanceCard
           title="Attendance"

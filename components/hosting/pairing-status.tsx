@@ -28,7 +28,7 @@ export function PairingStatus({ liveEvent: { round }, attendees }: HostContentPr
         <Notice
           tone="accent"
           icon="checkmark-done"
-          title="No new pair remains"
+          title="No new pairs left"
           message="Finish the rounds, or check in someone new."
         />
       )}

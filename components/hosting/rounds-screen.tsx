@@ -69,7 +69,7 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
           icon="flag"
           tone="event"
           title="Finish early"
-          subtitle="Opens People I met for everyone"
+          subtitle="Lets everyone see who they met"
           offlineAction="finish the rounds"
           onPress={confirmFinish}
         />

@@ -87,9 +87,7 @@ export function CellPreview({ cell }: { cell: MapCell }) {
             </Touchable>
           )}
           skeleton={<CellSkeleton profileCount={cell.profileCount} />}
-          emptyState={
-            <Text color="textSecondary">No one shows here any more. Try another pin.</Text>
-          }
+          emptyState={<Text color="textSecondary">No one is here anymore. Try another pin.</Text>}
         />
       )}
     </>

@@ -20,7 +20,6 @@ export function MapStatus({ query }: { query: UseQueryResult<MapContent> }) {
             tone="event"
             icon="map"
             title="No pins here yet"
-            message="People and events nearby show up as they join."
             action={{ label: 'Widen radius', onPress: () => router.navigate('/settings/location') }}
           />
         </View>

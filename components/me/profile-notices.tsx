@@ -36,7 +36,7 @@ export function ExpiredMoveInNotice({ moveInTo }: { moveInTo: string }) {
       tone="accent"
       icon="calendar"
       title="Your move-in dates have passed"
-      message="Still looking? New dates improve your matches."
+      message="New dates improve your matches."
       trailing={
         <TextButton
           label="Update"

@@ -17,7 +17,7 @@ export function PushPermissionNotice() {
         tone="accent"
         icon="notifications"
         title="Get alerts on this phone"
-        message="Hear when a seat opens up or plans change."
+        message="Know as soon as a seat opens up."
         action={{ label: 'Turn on', onPress: requestPermission }}
       />
     );

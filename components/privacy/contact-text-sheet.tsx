@@ -23,7 +23,7 @@ type ContactTextSheetProps = { title?: string; message?: string; onClose: () => 
 /** Edits and saves the text that mutual follows see. */
 export function ContactTextSheet({
   title = 'Contact for mutuals',
-  message = 'Only people you follow who follow you back see this. Leave it empty to share nothing.',
+  message = 'Someone sees this only if you follow each other. Leave it empty to share nothing.',
   onClose,
 }: ContactTextSheetProps) {
   const { playHaptic } = useAdapters();

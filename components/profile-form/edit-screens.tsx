@@ -84,6 +84,10 @@ export function EditProfileScreen({ initialSection }: { initialSection?: string 
 export function EditLocationScreen() {
   const profileForm = useSavedProfileForm('location');
   return (
-    <EditScreen title="Search area" savedMessage="Search area saved." profileForm={profileForm} />
+    <EditScreen
+      title="Location and radius"
+      savedMessage="Location and radius saved."
+      profileForm={profileForm}
+    />
   );
 }

@@ -111,7 +111,7 @@ function PetsCard({ profileForm, isHolder }: HousingCardProps) {
           name="acceptsPets"
           title={isHolder ? 'Pets are allowed' : 'I’m happy to live with pets'}
           titleVariant="input"
-          subtitle={acceptsPets ? undefined : 'While off, pet owners match you less.'}
+          subtitle={acceptsPets ? undefined : 'Turn on to match better with pet owners.'}
         />
       </View>
     </FormCard>

@@ -54,7 +54,7 @@ export function EmailScreen() {
       >
         <Column gap="xxl">
           <SignInIntro icon="mail" title="What’s your email?">
-            We’ll send you a code, so there’s no password to remember. Nobody else sees your
+            We’ll send you a code, so there’s no password to remember. No one else sees your
             address.
           </SignInIntro>
           <FormTextField

@@ -29,7 +29,7 @@ export function ResendCodeButton({ email, onResent }: { email: string; onResent:
 
   return (
     <TextButton
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds}s` : 'Send a new code'}
       isDisabled={remainingSeconds > 0 || codeRequest.isPending}
       offlineAction="get a new code"
       onPress={resendCode}

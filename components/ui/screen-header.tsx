@@ -7,6 +7,8 @@ import { Text } from '@/components/ui/text';
 import { CARD_GAP, MIN_TOUCH_SIZE, SCREEN_INSET, type TextVariant } from '@/constants/theme';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
 
+const BADGE_WIDTH = 72;
+
 const CLOSE_BUTTONS = {
   back: { icon: 'chevron-back', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
@@ -31,9 +33,11 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps) {
   const closeScreen = useCloseScreen();
+  // Equal widths center the title.
+  const sideStyle = { minWidth: trailing ? BADGE_WIDTH : MIN_TOUCH_SIZE };
   return (
     <Row gap="md" justify="space-between" style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={sideStyle}>
         <IconButton {...CLOSE_BUTTONS[closeKind]} onPress={onClose ?? closeScreen} />
       </Row>
       {title ? (
@@ -47,7 +51,7 @@ export function ScreenHeader({
           {title}
         </Text>
       ) : null}
-      <Row gap="md" justify="flex-end" style={styles.side}>
+      <Row gap="md" justify="flex-end" style={sideStyle}>
         {trailing}
       </Row>
     </Row>
@@ -70,6 +74,4 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE, marginBottom: CARD_GAP, paddingHorizontal: SCREEN_INSET },
-  // Equal widths center the title, and fit a badge or two icon buttons.
-  side: { minWidth: 72 },
 });

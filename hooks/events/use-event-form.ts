@@ -52,7 +52,7 @@ export function useEventForm({ event, initialValues, onFinished }: EventFormOpti
       const storedEvent = await saveEvent(fields);
       form.resetDefaultValues(submittedValues);
       if (nextSubmission === 'publish') return setFinishedEvent(await publishEvent(storedEvent.id));
-      showToast(storedEvent.status === 'draft' ? 'Draft saved' : 'Changes saved');
+      showToast(storedEvent.status === 'draft' ? 'Draft saved.' : 'Changes saved.');
       setFinishedEvent(storedEvent);
     });
   }

@@ -42,7 +42,7 @@ export function useDeleteDraft(eventId: string) {
     // Refetching the draft itself would show a 404 while its screen closes.
     async onSuccess() {
       await queryClient.invalidateQueries({ queryKey: queryKeys.ownEvents });
-      showToast('Draft deleted', 'trash');
+      showToast('Draft deleted.', 'trash');
     },
   });
 }

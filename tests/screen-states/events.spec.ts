@@ -50,7 +50,7 @@ test.describe('with sample data', () => {
 
     await captureEventDetails(page, captureScreen, [
       ['Tompkins Ave Table Swap', 'Happening now', 'host-live'],
-      ['Bed-Stuy Roommate Night', 'Guest list', 'host-published'],
+      ['Bed-Stuy Roommate Night', 'Attendee list', 'host-published'],
       ['Grad Student Roommate Night', 'Delete draft', 'host-draft'],
       ['Brownstone Roommate Night', 'Thanks for hosting', 'host-ended'],
     ]);

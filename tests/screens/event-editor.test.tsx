@@ -87,7 +87,7 @@ test('sends only the changed fields', async () => {
   await screen.findByRole('button', { name: 'Use my location', disabled: false });
   await pressButton('Use this spot');
   await pressButton('Save changes');
-  await screen.findByText('Changes saved');
+  await screen.findByText('Changes saved.');
 
   expect(api.listRequests('patch', '/events/event-1').map(({ body }) => body)).toEqual([
     FAKE_DEVICE_LOCATION,
@@ -165,7 +165,7 @@ test('sends a field that is changed back after the response to its edit was lost
   await enterText('Title', originalTitle);
   await pressButton('Save changes');
 
-  await screen.findByText('Changes saved');
+  await screen.findByText('Changes saved.');
   expect(event.title).toBe(originalTitle);
 });
 

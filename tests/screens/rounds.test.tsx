@@ -85,7 +85,7 @@ test('saves roundCount and roundMinutes', async () => {
 test('offers Finish instead of Next round when no new pair remains', async () => {
   await openRounds({ hasRemainingPairs: false });
 
-  expect(screen.getByText('No new pair remains')).toBeVisible();
+  expect(screen.getByText('No new pairs left')).toBeVisible();
   expect(getButton('Finish')).toBeEnabled();
   expect(screen.queryByRole('button', { name: 'Next round' })).toBeNull();
 });

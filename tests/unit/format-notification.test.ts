@@ -32,7 +32,7 @@ describe('describeNotification', () => {
     ['newFollower', 'Priya followed you.'],
     ['mutual', 'You and Priya follow each other. Contact details are now open.'],
     ['eventCancelled', 'Spare Room Social on Sunday was cancelled by the host.'],
-    ['eventChanged', 'Spare Room Social has moved. It’s now Sunday at 19:00, at Lantern Hall.'],
+    ['eventChanged', 'Spare Room Social has changed. It’s Sunday at 19:00, at Lantern Hall.'],
     ['eventReminder', 'Spare Room Social starts Sunday at 19:00, at Lantern Hall.'],
   ])('describes %s', (type, expectedMessage) => {
     expect(formatMessage(type)).toBe(expectedMessage);

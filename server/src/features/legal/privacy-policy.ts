@@ -18,7 +18,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'People who are signed in always see your first name and whether you have or need a room. For everything else on your profile you choose: everyone, only people you follow who follow you back, or nobody. What you hide has no effect on anyone else’s scores, search results or seating.',
         'Your contact details show only to people you follow who follow you back. No other member or host sees your email address or your notes. The staff who run Housewarm can reach what’s stored, to handle reports and your requests.',
-        'Only the host and your mutual follows can see that you’re going to an event. Everyone else sees totals without names. At the event, each partner sees your profile, and people who checked in can see afterwards who else came.',
+        'Only the host and your mutual follows can see that you’re going to an event. Everyone else sees totals without names. At the event, each partner sees your profile, and people who checked in can see afterward who else came.',
         'When you block someone, we don’t tell them, and you disappear for each other. A host still sees everyone on the list for their own event.',
       ],
     },
