@@ -11,7 +11,7 @@ export function getCurrencySymbol(currency: string): string {
   return formatMoney(0, currency).replace('0', '');
 }
 
-/** Matches the code, name and symbols. selectedCode comes first if it matches. */
+/** Matches the code, name and symbols. selectedCode comes first, and the rest sort by name. */
 export function searchCurrencies(searchText: string, selectedCode: string) {
   const terms = splitSearchTerms(searchText);
   const matches = Object.entries(CURRENCIES)
@@ -19,7 +19,8 @@ export function searchCurrencies(searchText: string, selectedCode: string) {
       const searchableText = normalizeSearchText([code, name, ...symbols].join(' '));
       return terms.every((term) => searchableText.includes(term));
     })
-    .map(([code, { name }]) => ({ code, name }));
+    .map(([code, { name }]) => ({ code, name }))
+    .sort((first, second) => first.name.localeCompare(second.name));
   return [
     ...matches.filter(({ code }) => code === selectedCode),
     ...matches.filter(({ code }) => code !== selectedCode),

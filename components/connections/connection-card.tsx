@@ -22,15 +22,17 @@ const AVATAR_WIDTH = 56;
 const COMPACT_AVATAR_WIDTH = 44;
 
 function ConnectionSource({ connection }: { connection: Connection }) {
+  const isCompactLayout = useIsCompactLayout();
   if (!connection.sourceEvent) {
     const label = connection.isFollowing ? 'Found in Discover' : 'Found you in Discover';
     return <IconFact icon="compass" label={label} />;
   }
   const { startsAt, timeZone, neighborhoodLabel } = connection.sourceEvent;
+  const dateLabel = `Met ${formatDate(startsAt, timeZone, 'day')}`;
   return (
     <IconFact
       icon="ticket"
-      label={`Met ${formatDate(startsAt, timeZone, 'day')} in ${neighborhoodLabel}`}
+      label={isCompactLayout ? dateLabel : `${dateLabel} in ${neighborhoodLabel}`}
       accentColor="eventAccent"
     />
   );

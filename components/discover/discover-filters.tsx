@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { ROLE_LABELS } from '@/constants/profile-labels';
 import { SCREEN_INSET, SPACING } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import type { ProfileFilters } from '@/hooks/profiles/use-ranked-profiles';
 
 const ANY_ROLE_LABEL = 'Any role';
@@ -27,6 +28,7 @@ type DiscoverFiltersProps = {
 
 export function DiscoverFilters({ filters, onChange }: DiscoverFiltersProps) {
   const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <View>
@@ -44,13 +46,14 @@ export function DiscoverFilters({ filters, onChange }: DiscoverFiltersProps) {
         />
         {TOGGLE_FILTERS.map(({ name, label, icon }) => {
           const isOn = filters[name] === true;
+          const stateIcon = isOn ? 'checkmark' : icon;
           return (
             <Chip
               key={name}
               role="checkbox"
               aria-checked={isOn}
               label={label}
-              icon={isOn ? 'checkmark' : icon}
+              icon={isCompactLayout ? undefined : stateIcon}
               isSelected={isOn}
               // An undefined filter has the same query key as the unfiltered list.
               onPress={() => onChange({ ...filters, [name]: isOn ? undefined : true })}

@@ -44,6 +44,8 @@ function SharedEventStrip({ event }: { event: EventSummary }) {
 export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Profile }) {
   const router = useRouter();
   const isCompactLayout = useIsCompactLayout();
+  const conflicts = findConflicts(viewer, profile);
+  const reasons = listMatchReasons(viewer, profile).slice(0, REASON_COUNT);
 
   const facts = (
     <Row gap="md" justify="space-between" wraps>
@@ -74,21 +76,21 @@ export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Pr
           </Column>
         </Row>
         {isCompactLayout && facts}
-        <Row gap="sm" wraps>
-          {findConflicts(viewer, profile).map((conflict) => (
-            <Badge
-              key={conflict}
-              tone="danger"
-              icon="alert-circle"
-              label={CONFLICT_LABELS[conflict]}
-            />
-          ))}
-          {listMatchReasons(viewer, profile)
-            .slice(0, REASON_COUNT)
-            .map((reason) => (
+        {conflicts.length + reasons.length > 0 && (
+          <Row gap="sm" wraps>
+            {conflicts.map((conflict) => (
+              <Badge
+                key={conflict}
+                tone="danger"
+                icon="alert-circle"
+                label={CONFLICT_LABELS[conflict]}
+              />
+            ))}
+            {reasons.map((reason) => (
               <Tag key={reason.label} {...reason} />
             ))}
-        </Row>
+          </Row>
+        )}
       </Column>
       {profile.sharedEvent && <SharedEventStrip event={profile.sharedEvent} />}
     </TouchableCard>

@@ -96,6 +96,6 @@ export function BlockedProfilesScreen() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg },
-  identity: { flexGrow: 1, maxWidth: '100%' },
+  identity: { flexGrow: 1, flexBasis: '60%' },
   hint: { paddingHorizontal: SPACING.xs },
 });

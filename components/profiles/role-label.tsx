@@ -1,10 +1,12 @@
 import { IconFact } from '@/components/ui/icon-fact';
 import { Text } from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/profile-labels';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
 import { formatRent } from '@/utils/format-profile';
 
 export function RoleLabel({ profile }: { profile: VisibleProfileFields }) {
+  const separator = useIsCompactLayout() ? ' for\u00a0' : ' · ';
   if (profile.role === 'seeker') {
     return (
       <Text variant="footnote" color="textSecondary">
@@ -13,6 +15,6 @@ export function RoleLabel({ profile }: { profile: VisibleProfileFields }) {
     );
   }
   const rent = formatRent(profile);
-  const label = rent ? `${ROLE_LABELS.holder} · ${rent}` : ROLE_LABELS.holder;
+  const label = rent ? ROLE_LABELS.holder + separator + rent : ROLE_LABELS.holder;
   return <IconFact icon="key" label={label} accentColor="personAccent" />;
 }

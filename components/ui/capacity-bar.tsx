@@ -5,6 +5,8 @@ import { type ColorName, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 
 const MAX_SEATS_PER_ROW = 30;
+const MAX_TALL_SEATS_PER_ROW = 17;
+const MAX_SEAT_WIDTH = 25;
 
 type CapacityBarProps = { capacity: number; takenCount: number; color?: ColorName };
 
@@ -13,6 +15,8 @@ export function CapacityBar({ capacity, takenCount, color = 'eventAccent' }: Cap
   const { colors } = useTheme();
   const rowCount = Math.ceil(capacity / MAX_SEATS_PER_ROW);
   const columnCount = Math.ceil(capacity / rowCount);
+  // Fewer seats are wider, and need more height to keep the arch shape.
+  const height = columnCount > MAX_TALL_SEATS_PER_ROW ? 17 : 27;
 
   function getSeatStyle(seatIndex: number) {
     if (seatIndex < takenCount)
@@ -28,7 +32,7 @@ export function CapacityBar({ capacity, takenCount, color = 'eventAccent' }: Cap
           {Array.from({ length: columnCount }, (_, columnIndex) => (
             <View
               key={columnIndex}
-              style={[styles.seat, getSeatStyle(rowIndex * columnCount + columnIndex)]}
+              style={[styles.seat, { height }, getSeatStyle(rowIndex * columnCount + columnIndex)]}
             />
           ))}
         </Row>
@@ -41,11 +45,10 @@ const styles = StyleSheet.create({
   row: { gap: 3 },
   seat: {
     flex: 1,
-    maxWidth: 14,
-    height: 17,
+    maxWidth: MAX_SEAT_WIDTH,
     borderWidth: 1,
     borderRadius: SPACING.xxs,
-    borderTopLeftRadius: 7,
-    borderTopRightRadius: 7,
+    borderTopLeftRadius: MAX_SEAT_WIDTH / 2,
+    borderTopRightRadius: MAX_SEAT_WIDTH / 2,
   },
 });

@@ -41,7 +41,11 @@ export function CoverLayout({
   return (
     <View style={[layoutStyles.fill, { backgroundColor }]}>
       <FocusedStatusBar isOverDarkContent />
-      <EventCover eventId={eventId} style={[styles.cover, { height: coverHeight + RADII.sheet }]} />
+      <EventCover
+        eventId={eventId}
+        contentPosition={{ top: '75%' }}
+        style={[styles.cover, { height: coverHeight + RADII.sheet }]}
+      />
       <Column justify="flex-end" style={{ minHeight: headerHeight }}>
         <ScreenHeader trailing={headerTrailing} />
       </Column>

@@ -35,7 +35,7 @@ export function EmptyState({ title, message, icon, tone = 'accent', children }: 
           style={[styles.image, { width: imageWidth }]}
         />
       )}
-      <Column gap="xs" style={styles.content}>
+      <Column gap="xs" style={styles.texts}>
         <Text role="heading" variant="title2" align="center">
           {title}
         </Text>
@@ -43,7 +43,7 @@ export function EmptyState({ title, message, icon, tone = 'accent', children }: 
           {message}
         </Text>
       </Column>
-      <Column gap="lg" style={styles.content}>
+      <Column gap="lg" style={styles.buttons}>
         {children}
       </Column>
     </Column>
@@ -53,5 +53,6 @@ export function EmptyState({ title, message, icon, tone = 'accent', children }: 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingVertical: SPACING.md },
   image: { maxWidth: '100%', aspectRatio: 300 / 244 },
-  content: { width: '100%', maxWidth: 300 },
+  texts: { width: '100%', maxWidth: 340 },
+  buttons: { width: '100%', maxWidth: 300 },
 });

@@ -7,6 +7,7 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ScreenScrollView, ScreenSubheader } from '@/components/ui/screen';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useCurrentTime } from '@/hooks/app/use-current-time';
 import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
@@ -25,7 +26,7 @@ function OfflineNotice({ query }: { query: QueryState }) {
   // dataUpdatedAt is 0 without data, and for placeholder data.
   const title = query.dataUpdatedAt
     ? `Offline – last updated ${formatUpdateTime(query.dataUpdatedAt, now, clock)}`
-    : 'Offline – this loads when you reconnect';
+    : 'Offline – reconnect to load this';
   return (
     <Notice
       tone="offline"
@@ -68,14 +69,18 @@ function describeFailure(error: unknown, isOffline: boolean) {
 
 /** Fills the screen when a query failed and has no cached data. */
 export function QueryFailure({ query, children }: { query: QueryState; children?: ReactNode }) {
+  const closeScreen = useCloseScreen();
   const failure = describeFailure(query.error, useIsOffline());
+  const isUnavailable = isResourceUnavailable(query.error);
   useAnnouncement(`${failure.title}. ${failure.message}`);
   return (
     <ScreenScrollView>
       <EmptyState {...failure}>
+        {isUnavailable && <Button label="Go back" onPress={closeScreen} />}
         <Button
           label="Retry"
           icon="refresh"
+          variant={isUnavailable ? 'outlined' : 'filled'}
           isLoading={query.isFetching}
           onPress={() => void query.refetch()}
         />

@@ -98,8 +98,11 @@ test('Event Detail while loading and when missing', async ({
   await expect(page.getByText('This event isn’t available.')).toBeVisible();
   await captureScreen(page, 'event-detail-missing');
 
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
+
   await suspendRequests(page, draft.path);
-  await page.reload();
+  await page.goto(draft.path);
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await captureScreen(page, 'event-detail-loading');
 });
