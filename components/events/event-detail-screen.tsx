@@ -5,6 +5,7 @@ import { CapacityCard } from '@/components/events/capacity-card';
 import { EventActionList, EventFooter } from '@/components/events/event-controls';
 import { CancelRsvpDialog, DeleteDraftDialog } from '@/components/events/event-dialogs';
 import { EventFacts } from '@/components/events/event-facts';
+import { EventFormatCard } from '@/components/events/event-format-card';
 import { EventDetailSkeleton } from '@/components/events/event-skeletons';
 import { VenueMap } from '@/components/events/venue-map';
 import { Card } from '@/components/ui/card';
@@ -33,7 +34,8 @@ type EventDetailProps = { query: ReturnType<typeof useEventQuery>; fetchedEvent:
 function EventDetail({ query, fetchedEvent }: EventDetailProps) {
   const now = useServerTime(CLOCK_INTERVAL_MS);
   const event = getCurrentEvent(fetchedEvent, now);
-  const participation = describeParticipation(event, useIsEventHost(event), now);
+  const isHost = useIsEventHost(event);
+  const participation = describeParticipation(event, isHost, now);
   const actions = useEventActions(event);
   const { refetch } = query;
 
@@ -67,6 +69,7 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
             <VenueMap center={event} />
           </DeferredContent>
         </Card>
+        {isEventActive(event) && !isHost && <EventFormatCard roundMinutes={event.roundMinutes} />}
       </Column>
       {actions.openDialog === 'cancelRsvp' && (
         <CancelRsvpDialog event={event} onClose={actions.closeDialog} />

@@ -124,6 +124,27 @@ test('a free seat after the cutoff, and leaving the waitlist', async ({
   await captureScreen(page, 'event-detail-leave-dialog');
 });
 
+test('the event format, and cancelling an RSVP', async ({ server, openApp, captureScreen }) => {
+  const event = await server.createEvent({ roundMinutes: 7 });
+  const [attendee] = await server.createAttendees(event, ['Maya']);
+  const page = await openApp(attendee, event.path);
+  await expect(page.getByText('for 7 minutes a round')).toBeVisible();
+  await page.getByText('Follow the people you liked.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-detail-format');
+
+  await page.getByRole('button', { name: 'Cancel RSVP' }).click();
+  await expect(page.getByText('Cancel your RSVP?')).toBeVisible();
+  await captureScreen(page, 'event-detail-cancel-dialog');
+});
+
+test('deleting a draft', async ({ server, openApp, captureScreen }) => {
+  const draft = await server.createEvent({ isPublished: false });
+  const page = await openApp(draft.host, draft.path);
+  await page.getByRole('button', { name: 'Delete draft' }).click();
+  await expect(page.getByText('Delete this draft?')).toBeVisible();
+  await captureScreen(page, 'event-detail-delete-dialog');
+});
+
 test('the longest texts, from another time zone', async ({ server, openApp, captureScreen }) => {
   const longestFields = {
     title: 'An Extraordinarily Neighborly Evening '.repeat(3).slice(0, 80),
