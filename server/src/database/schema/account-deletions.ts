@@ -6,5 +6,5 @@ export const accountDeletions = sqliteTable('account_deletions', {
   deletedAt: integer().notNull(),
 });
 
-/** One row for each purge since the last VACUUM. */
+/** Holds one row from a purge until the VACUUM that follows it. */
 export const vacuumRequests = sqliteTable('vacuum_requests', { dueAt: integer().notNull() });

@@ -1,5 +1,3 @@
-import { lte } from 'drizzle-orm';
-
 import { vacuumRequests } from '../../database/schema/account-deletions';
 import { MINUTE_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
@@ -9,21 +7,21 @@ import type { AppContext } from '../app-context';
 // rewrites the file, so the purges within this delay share one run.
 const VACUUM_DELAY_MS = 45 * MINUTE_MS;
 
-/** Call it in the transaction that deletes the rows, so that a crash cannot lose the request. */
-export function scheduleVacuum({ database, clock }: AppContext): void {
-  database
-    .insert(vacuumRequests)
-    .values({ dueAt: clock.now() + VACUUM_DELAY_MS })
-    .run();
+function findVacuumRequest({ database }: AppContext): { dueAt: number } | undefined {
+  return database.select().from(vacuumRequests).get();
 }
 
-export function runDueVacuum({ database, clock }: AppContext): void {
-  const dueRequest = database
-    .select()
-    .from(vacuumRequests)
-    .where(lte(vacuumRequests.dueAt, clock.now()))
-    .get();
-  if (!dueRequest) return;
+/** Call it in the transaction that deletes the rows, so that a crash cannot lose the request. */
+export function scheduleVacuum(context: AppContext): void {
+  if (findVacuumRequest(context)) return;
+  const dueAt = context.clock.now() + VACUUM_DELAY_MS;
+  context.database.insert(vacuumRequests).values({ dueAt }).run();
+}
+
+export function runDueVacuum(context: AppContext): void {
+  const { database, clock } = context;
+  const request = findVacuumRequest(context);
+  if (!request || clock.now() < request.dueAt) return;
   database.$client.exec('VACUUM');
   database.delete(vacuumRequests).run();
 }
