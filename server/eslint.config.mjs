@@ -47,6 +47,7 @@ export default defineConfig(
   {
     plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'simple-import-sort/imports': 'error',
       '@typescript-eslint/no-unused-vars': [

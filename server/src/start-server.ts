@@ -12,7 +12,7 @@ const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 // Longer than a reverse proxy's usual 60 s, so the proxy never reuses a connection as it closes.
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 
-export type RunningServer = {
+type RunningServer = {
   port: number;
   /** Refuses new connections, and resolves once the requests in flight have finished. */
   stop(): Promise<void>;

@@ -21,7 +21,7 @@ const EVENT_DURATION_MS = 2 * HOUR_MS;
 const ROUND_SETTINGS = { roundMinutes: 5, roundCount: 12 };
 export const ROUND_INTERVAL_MS = (ROUND_SETTINGS.roundMinutes + 1) * MINUTE_MS;
 
-export type EventOccurrence = EventTemplate & { id: string; startsAt: number };
+type EventOccurrence = EventTemplate & { id: string; startsAt: number };
 
 /** Returns a context whose clock is fixed at epochMs. */
 export function fixClock(context: AppContext, epochMs: number): AppContext {

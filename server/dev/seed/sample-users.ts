@@ -22,7 +22,7 @@ const PROFILE_SEED = 11216;
 const GENERATED_EMAILS = FIRST_NAMES.map((_firstName, index) => `sample-${index}@example.com`);
 
 /** Returns the user id. */
-export function insertSampleUser(
+function insertSampleUser(
   context: AppContext,
   { email, profile, privacy }: SampleProfile & { email: string },
 ): string {

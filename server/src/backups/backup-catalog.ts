@@ -13,7 +13,7 @@ export const PARTIAL_SUFFIX = '.partial';
 
 const BACKUP_NAME_PATTERN = /^housewarm-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z$/;
 
-export type Backup = { path: string; createdAt: number; isComplete: boolean };
+type Backup = { path: string; createdAt: number; isComplete: boolean };
 
 /** The name holds the UTC time, such as housewarm-2027-01-08T031500Z. */
 export function getBackupPath(backupDirectory: string, createdAt: number): string {

@@ -5,7 +5,7 @@ import type { Express } from 'express';
 /**
  * Returns the createServer options that construct messages with the app's own prototypes. Express
  * otherwise replaces the prototype of each message, which makes V8 allocate new hidden classes for
- * every request.
+ * every request. docs/performance.md gives the cost in memory and CPU time.
  */
 export function createMessageClasses(expressApp: Express): ServerOptions {
   class AppRequest extends IncomingMessage {}

@@ -1,11 +1,11 @@
 /** A position in a list that ascends by sortValue, then by id. */
-export type SortKey = { sortValue: number; id: string };
+type SortKey = { sortValue: number; id: string };
 export type PageRequest = { cursor?: SortKey; limit: number };
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 export const CURSOR_PATTERN = /^-?\d{1,16}_[\w-]{0,64}$/;
 
-export function formatCursor({ sortValue, id }: SortKey): string {
+function formatCursor({ sortValue, id }: SortKey): string {
   return `${sortValue}_${id}`;
 }
 

@@ -9,7 +9,7 @@ export function sendJson(socket: WebSocket, message: unknown): void {
   else socket.send(JSON.stringify(message));
 }
 
-export type Subscriber<Message> = { socket: WebSocket; sendMessage(message: Message): void };
+type Subscriber<Message> = { socket: WebSocket; sendMessage(message: Message): void };
 
 /** The authenticated WebSocket connections, by user id. */
 export class SocketRegistry<Message> {

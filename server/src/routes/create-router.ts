@@ -18,8 +18,9 @@ function parseInput<Output>(schema: z.ZodType<Output> | undefined, input: unknow
   if (result.success) return result.data;
 
   const fieldErrors: FieldErrors = {};
-  for (const issue of result.error.issues)
+  for (const issue of result.error.issues) {
     fieldErrors[issue.path.join('.') || 'body'] ??= issue.message;
+  }
   throw createValidationError(fieldErrors);
 }
 

@@ -6,7 +6,7 @@ import type { Viewer } from '../features/profiles/viewer';
 import type { WriteOnce } from '../middleware/idempotency';
 import type { RateLimitName } from '../middleware/rate-limit';
 
-export type Access = 'public' | 'user' | 'host';
+type Access = 'public' | 'user' | 'host';
 
 export type SignedInInput = {
   session: Session;

@@ -55,7 +55,7 @@ test('ends every session of a deleted user', async () => {
   expect((await secondSession.api.get('/me')).status).toBe(401);
 });
 
-test('passes the seat of a deleted user to the waitlist', async () => {
+test('promotes from the waitlist when a confirmed user is deleted', async () => {
   const server = await startTestServer();
   const event = await createPublishedEvent(server, { capacity: 4 });
   const attendees = await createAttendees(server, event, 5);

@@ -21,7 +21,7 @@ function deleteProfileRow(server, { userId }) {
   openDatabaseConsole(server).prepare('DELETE FROM profiles WHERE user_id = ?').run(userId);
 }
 
-test('passes on the seat of a user who is marked deleted', async () => {
+test('promotes from the waitlist when a confirmed user is marked deleted', async () => {
   const server = await startTestServer();
   const event = await createPublishedEvent(server, { capacity: 4 });
   const attendees = await createAttendees(server, event, 6);

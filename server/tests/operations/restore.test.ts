@@ -66,7 +66,7 @@ test('serves the photo that was current at the time of the backup', async () => 
   expect(await downloadPhoto(restoredUser, photoUrl)).toEqual(expectedJpeg);
 });
 
-test('erases an account whose deletion a later backup records, and frees its seat', async () => {
+test('erases an account whose deletion a later backup records, and cancels its RSVP', async () => {
   const server = await startServerWithBackups();
   const event = await createPublishedEvent(server, { capacity: 4 });
   const [deletedUser, ...otherAttendees] = await createAttendees(server, event, 5);

@@ -1,4 +1,4 @@
-export const TEST_START_TIME = Date.parse('2027-01-08T18:00:00Z');
+const TEST_START_TIME = Date.parse('2027-01-08T18:00:00Z');
 
 export class FakeClock {
   constructor(private currentTime = TEST_START_TIME) {}

@@ -47,8 +47,9 @@ export function createTestUser({ context, url }, options = {}) {
   return context.transactions.run(() => {
     const userId = findOrCreateUser(context, email).id;
     if (hasProfile) saveProfile(context, userId, createProfileInput(profileFields));
-    if (isHost)
+    if (isHost) {
       context.database.$client.prepare('UPDATE users SET is_host = 1 WHERE id = ?').run(userId);
+    }
     const token = createSession(context, userId);
     return { userId, email, token, api: supertest.agent(url).auth(token, { type: 'bearer' }) };
   });

@@ -14,7 +14,7 @@ import { scheduleVacuum } from './vacuum-schedule';
 
 const BAN_REVERSAL_PERIOD_MS = 14 * DAY_MS;
 
-/** Frees the user's seats and cancels, with notice, the events that the user hosts. */
+/** Cancels the user's RSVPs, and the active events that the user hosts. */
 function withdrawFromEvents(context: AppContext, userId: string): void {
   releaseUserRsvps(context, userId);
   for (const event of listHostedEvents(context, userId)) {
@@ -69,7 +69,7 @@ export function listPurgeableUsers({ database, clock }: AppContext): User[] {
 
 export function purgeUser(context: AppContext, user: User): void {
   const { database } = context;
-  // An account that an admin marked as deleted still has its seats and events.
+  // An account that an admin marked as deleted still has its RSVPs and events.
   deleteAccount(context, user.id);
   if (user.isBanned) {
     database.insert(bannedEmails).values({ emailHmac: user.emailHmac }).onConflictDoNothing().run();

@@ -41,8 +41,9 @@ export function findOrCreateUser(context: AppContext, email: string): User {
   if (existingUser && !existingUser.deleted) return existingUser;
 
   // An account that an admin marked as deleted holds its address until the purge.
-  if (existingUser)
+  if (existingUser) {
     database.update(users).set({ email: null }).where(eq(users.id, existingUser.id)).run();
+  }
   return database
     .insert(users)
     .values({

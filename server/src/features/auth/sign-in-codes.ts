@@ -24,7 +24,7 @@ const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
 const RESEND_INTERVAL_MS = SIGN_IN_CODE_RESEND_SECONDS * SECOND_MS;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
-export type CodeCheckResult = 'valid' | 'incorrect' | 'expired';
+type CodeCheckResult = 'valid' | 'incorrect' | 'expired';
 
 function calculateCodeHmac({ hmacSecret }: AppContext, email: string, code: string): string {
   return calculateHmac(hmacSecret, `${email} ${code}`);

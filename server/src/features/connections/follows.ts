@@ -29,8 +29,9 @@ export function followUser(context: AppContext, viewer: Viewer, input: FollowInp
   const { database, clock } = context;
   const { followeeId } = input;
   const followerId = viewer.userId;
-  if (followeeId === followerId)
+  if (followeeId === followerId) {
     throw createValidationError({ followeeId: 'You can’t follow yourself.' });
+  }
   getAccessibleRecord(context, viewer, followeeId);
 
   const sourceEventId = getVerifiedSourceEventId(context, followerId, input);

@@ -7,7 +7,7 @@ import { profiles } from '../../database/schema/profiles';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 
-export type Follow = { userId: string; sourceEventId: string | null; createdAt: number };
+type Follow = { userId: string; sourceEventId: string | null; createdAt: number };
 
 export type Relationships = {
   /** By followee id. Deleted and banned users are omitted. */

@@ -14,7 +14,7 @@ import type { Viewer } from '../profiles/viewer';
 import { type Candidate, createCandidate } from './candidate';
 import { visitNearbyCandidates } from './nearby-candidates';
 
-export type ProfileFilters = {
+type ProfileFilters = {
   role?: ProfileRole;
   hasBudgetOverlap?: boolean;
   isPetCompatible?: boolean;

@@ -55,7 +55,7 @@ export function findEventSummary(context: AppContext, eventId: string): EventSum
   return event && createEventSummary(context, event);
 }
 
-/** Finds the next event at which both users have a seat. */
+/** Finds the next event to which both users are admitted. */
 export function findNextSharedEvent(
   context: AppContext,
   userId: string,

@@ -6,7 +6,7 @@ import { sendEventUpdate } from '../events/event-updates';
 import { findRsvp, getOccupancy, listAdmittedRsvps, setRsvpState } from '../rsvps/rsvp-records';
 
 export const ATTENDANCE_VALUES = ['absent', 'checkedIn', 'departed'] as const;
-export type Attendance = (typeof ATTENDANCE_VALUES)[number];
+type Attendance = (typeof ATTENDANCE_VALUES)[number];
 
 export function assertCheckInOpen({ clock }: AppContext, event: EventRecord): void {
   assertNotCancelled(event);

@@ -15,7 +15,7 @@ export type PairingAttendee = {
   unpairedRoundCount: number;
 };
 
-export type RoundPairs = { pairs: [string, string][]; unpairedUserIds: string[] };
+type RoundPairs = { pairs: [string, string][]; unpairedUserIds: string[] };
 
 // Each weight exceeds the largest possible total of the weights below it, so the matching
 // optimizes them in strict order: priority, then conflicts, then score.

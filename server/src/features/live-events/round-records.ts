@@ -10,7 +10,7 @@ import type { EventRecord } from '../events/event-records';
 export type RoundRecord = typeof rounds.$inferSelect;
 
 /** One table in one round. A null tableNumber groups the round's unpaired attendees. */
-export type RoundTable = { roundNumber: number; tableNumber: number | null; userIds: string[] };
+type RoundTable = { roundNumber: number; tableNumber: number | null; userIds: string[] };
 
 const selectRounds = definePreparedQuery((database) =>
   database

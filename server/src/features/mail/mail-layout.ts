@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-export type MailContent = {
+type MailContent = {
   subject: string;
   heading: string;
   introduction: string;

@@ -5,7 +5,7 @@ import type { NotificationType } from '../../shared/notification-types';
 import { getUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
 
-export type NotificationSettings = {
+type NotificationSettings = {
   newEvent: boolean;
   eventReminder: boolean;
   newFollower: boolean;

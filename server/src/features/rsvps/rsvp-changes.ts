@@ -42,7 +42,7 @@ function listBannedAttendees({ database }: AppContext, eventId: string): { userI
   return selectNewlyBannedAttendees(database).all({ eventId });
 }
 
-/** Frees the seats of banned users, then fills free seats from the head of the waitlist. */
+/** Cancels the RSVPs of banned users, then fills the remaining capacity from the waitlist. */
 export function promoteWaitlistedRsvps(context: AppContext, event: EventRecord): void {
   for (const { userId } of listBannedAttendees(context, event.id)) {
     setRsvpState(context, event.id, userId, 'cancelled');
@@ -82,7 +82,7 @@ export function createRsvp(context: AppContext, event: EventRecord, userId: stri
   }
 }
 
-/** Cancels the RSVP whatever the time, and passes the seat on. */
+/** Cancels the RSVP even after startsAt, and promotes from the waitlist. */
 function releaseRsvp(context: AppContext, event: EventRecord, userId: string): void {
   setRsvpState(context, event.id, userId, 'cancelled');
   promoteWaitlistedRsvps(context, event);

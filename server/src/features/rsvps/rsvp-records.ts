@@ -14,7 +14,7 @@ import {
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 
-export type RsvpRecord = typeof rsvps.$inferSelect;
+type RsvpRecord = typeof rsvps.$inferSelect;
 export type RsvpView = { state: RsvpState; waitlistPos: number | null };
 
 const IS_FOR_EVENT = eq(rsvps.eventId, sql.placeholder('eventId'));
@@ -46,6 +46,7 @@ const selectCounts = definePreparedQuery((database) =>
     .where(IS_ADMITTED),
 );
 
+// selectCounts with the ids, for a view that lists many events and reads their attendees.
 const selectAdmissions = definePreparedQuery((database) =>
   database
     .select({ admittedIds: aggregateIds(rsvps.userId), waitlistCount: WAITLIST_COUNT })
