@@ -41,7 +41,7 @@ export function EventList({ query, items, hasFeaturedCard = false, emptyState }:
       )}
       skeleton={<EventListSkeleton hasFeaturedCard={hasFeaturedCard} />}
       emptyState={emptyState}
-      initialNumToRender={4}
+      initialNumToRender={hasFeaturedCard ? 4 : 5}
     />
   );
 }
