@@ -36,7 +36,7 @@ export function getNextOccurrence(
   const now = context.clock.now();
   const hostId = getNamedUserId(context, 'host');
   for (let occurrenceIndex = 0; ; occurrenceIndex += 1) {
-    const id = createSampleId(`${template.fields.title} ${occurrenceIndex}`);
+    const id = createSampleId(`${template.fields.title}.${occurrenceIndex}`);
     const event = findEvent(context, id);
     if (!event || (event.startsAt > now && event.hostId === hostId)) {
       return { ...template, id, startsAt: getNewYorkTime(now, template.dayOffset, template.hour) };

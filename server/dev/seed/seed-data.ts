@@ -19,7 +19,7 @@ import { getCyclicItem } from './seeded-random';
 
 const PHOTO_COUNT = 14;
 const USERS_PER_PHOTO = 7;
-const HOLDER_PHOTO_INDEX = 17;
+const HOLDER_PHOTO_INDEX = 57;
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 const HOST_IDLE_TIMEOUT_MS = MINUTE_MS;
 
