@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ContactTextRow } from '@/components/connections/contact-text-row';
 import { FollowButton } from '@/components/connections/follow-button';
+import { ProfileName } from '@/components/profiles/profile-name';
 import { ProfileTint } from '@/components/profiles/profile-tint';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
@@ -10,7 +11,6 @@ import { IconFact } from '@/components/ui/icon-fact';
 import { Column } from '@/components/ui/layout';
 import { SCORE_RING_SIZE, ScoreRing } from '@/components/ui/score-ring';
 import { Skeleton, SkeletonBlock, SkeletonProfileRow } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
@@ -52,7 +52,7 @@ export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
       >
         <Avatar profile={connection} width={avatarWidth} />
         <Column fills gap="xxs">
-          <Text variant="title2">{connection.firstName}</Text>
+          <ProfileName firstName={connection.firstName} />
           <ConnectionSource connection={connection} />
         </Column>
         <ScoreRing score={calculateCompatibilityScore(viewer, connection)} />

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { ProfileFact } from '@/components/profiles/profile-fact';
+import { ProfileName } from '@/components/profiles/profile-name';
 import { ProfileTint } from '@/components/profiles/profile-tint';
 import { RoleLabel } from '@/components/profiles/role-label';
 import { Avatar } from '@/components/ui/avatar';
@@ -67,7 +68,7 @@ export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Pr
           <Column fills gap="md">
             <Row gap="md">
               <Column fills gap="xxs">
-                <Text variant="title2">{profile.firstName}</Text>
+                <ProfileName firstName={profile.firstName} />
                 <RoleLabel profile={profile} />
               </Column>
               <ScoreRing score={calculateCompatibilityScore(viewer, profile)} />

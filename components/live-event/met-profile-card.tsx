@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { FollowButton } from '@/components/connections/follow-button';
 import { EditableNote } from '@/components/notes/note-card';
+import { ProfileName } from '@/components/profiles/profile-name';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -35,7 +36,7 @@ export function MetProfileCard({ eventId, profile }: { eventId: string; profile:
         >
           <Avatar profile={profile} width={AVATAR_WIDTH} />
           <Column fills>
-            <Text variant="title3">{profile.firstName}</Text>
+            <ProfileName firstName={profile.firstName} isSmall />
             <Text variant="footnote" color="textSecondary">
               <Text variant="smallLabel" color="personAccent">
                 {`${calculateCompatibilityScore(viewer, profile)}% match`}

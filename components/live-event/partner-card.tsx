@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { ProfileName } from '@/components/profiles/profile-name';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -14,8 +15,6 @@ import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import type { Profile } from '@/services/api/generated/ApiSchema';
 import { listConversationPrompts } from '@/utils/conversation-prompts';
-
-const MAX_LARGE_NAME_LENGTH = 10;
 
 export function PartnerCard({ eventId, partner }: { eventId: string; partner: Profile }) {
   const router = useRouter();
@@ -33,9 +32,7 @@ export function PartnerCard({ eventId, partner }: { eventId: string; partner: Pr
           <Text variant="footnote" color="textSecondary">
             You’re talking with
           </Text>
-          <Text variant={partner.firstName.length > MAX_LARGE_NAME_LENGTH ? 'title3' : 'title2'}>
-            {partner.firstName}
-          </Text>
+          <ProfileName firstName={partner.firstName} />
         </Column>
         <ScoreRing score={calculateCompatibilityScore(viewer, partner)} />
       </Touchable>

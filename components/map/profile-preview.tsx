@@ -1,3 +1,4 @@
+import { ProfileName } from '@/components/profiles/profile-name';
 import { RoleLabel } from '@/components/profiles/role-label';
 import { Avatar } from '@/components/ui/avatar';
 import { Column, Row } from '@/components/ui/layout';
@@ -22,7 +23,7 @@ export function ProfilePreview({ profile, details, isInList }: ProfilePreviewPro
     <Row gap="lg">
       <Avatar profile={profile} width={isInList ? 48 : PREVIEW_AVATAR_WIDTH} />
       <Column fills>
-        <Text variant={isInList ? 'title3' : 'title2'}>{profile.firstName}</Text>
+        <ProfileName firstName={profile.firstName} isSmall={isInList} />
         <RoleLabel profile={profile} />
         <Text variant="footnote" color="textSecondary">
           {details.filter(Boolean).join(' · ')}

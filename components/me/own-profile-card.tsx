@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { ProfileFact } from '@/components/profiles/profile-fact';
+import { ProfileName } from '@/components/profiles/profile-name';
 import { RoleLabel } from '@/components/profiles/role-label';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
@@ -36,7 +37,7 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
       <Row gap="lg">
         <Avatar profile={profile} width={56} />
         <Column fills gap="xxs">
-          <Text variant="title2">{profile.firstName}</Text>
+          <ProfileName firstName={profile.firstName} />
           <RoleLabel profile={profile} />
         </Column>
         {!isCompactLayout && editButton}
