@@ -28,9 +28,13 @@ export function PagedList<Item>({
   skeleton,
   emptyState,
   scrollResetKey,
+  renderItem,
+  ListHeaderComponent,
   contentContainerStyle,
-  ...listProps
+  initialNumToRender = 5,
 }: PagedListProps<Item>) {
+  // query is a new object after every status change. The list depends only on these fields.
+  const { data, hasNextPage, isFetchingNextPage, isError, fetchNextPage, refetch } = query;
   const { colors } = useTheme();
   const scrollProps = useScrollProps(contentContainerStyle);
   const listRef = useRef<FlatList<Item>>(null);
@@ -45,18 +49,18 @@ export function PagedList<Item>({
 
   async function refreshList() {
     setIsRefreshing(true);
-    await query.refetch();
+    await refetch();
     setIsRefreshing(false);
   }
 
   async function loadNextPage() {
-    if (!query.hasNextPage || query.isFetchingNextPage || query.isError) return;
-    const pageCount = query.data?.pages.length;
+    if (!hasNextPage || isFetchingNextPage || isError) return;
+    const pageCount = data?.pages.length;
     // Cancelling a running refetch would leave the loaded pages out of date. Without cancelRefetch
     // the call only joins that refetch, so a second call loads the page.
-    const result = await query.fetchNextPage({ cancelRefetch: false });
+    const result = await fetchNextPage({ cancelRefetch: false });
     if (result.isSuccess && result.data.pages.length === pageCount)
-      await query.fetchNextPage({ cancelRefetch: false });
+      await fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -66,12 +70,14 @@ export function PagedList<Item>({
           ref={listRef}
           data={uniqueItems}
           keyExtractor={getKey}
-          initialNumToRender={5}
+          renderItem={renderItem}
+          initialNumToRender={initialNumToRender}
           windowSize={7}
           onEndReached={() => void loadNextPage()}
+          ListHeaderComponent={ListHeaderComponent}
           ListEmptyComponent={emptyState}
           ListFooterComponent={
-            query.isFetchingNextPage ? (
+            isFetchingNextPage ? (
               <ActivityIndicator aria-label="Loading more" color={colors.primary} />
             ) : null
           }
@@ -85,7 +91,6 @@ export function PagedList<Item>({
             />
           }
           {...scrollProps}
-          {...listProps}
         />
       )}
     </QueryContent>
