@@ -4,17 +4,29 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
-import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useIsCompactLayout, useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
+
+const MAX_LABEL_LENGTH_WITH_RADIUS = 11;
+
+/** Returns as much of "Bed-Stuy · 5 km" as fits a header. */
+function useButtonLabel(neighborhoodLabel: string, radiusKm: number): string {
+  const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
+  if (isCompactLayout) return `${radiusKm} km`;
+  if (isNarrowLayout || neighborhoodLabel.length > MAX_LABEL_LENGTH_WITH_RADIUS)
+    return neighborhoodLabel;
+  return `${neighborhoodLabel} · ${radiusKm} km`;
+}
 
 /** Shows the saved neighborhood and radius in a tab's header, and opens their editor. */
 export function SearchAreaButton() {
   const router = useRouter();
-  const isCompactLayout = useIsCompactLayout();
   const { neighborhoodLabel, radiusKm } = useOwnProfile().searchArea;
+  const label = useButtonLabel(neighborhoodLabel, radiusKm);
   return (
     <Chip
       icon="location"
-      label={isCompactLayout ? `${radiusKm} km` : `${neighborhoodLabel} · ${radiusKm} km`}
+      label={label}
       aria-label={`Search area: ${radiusKm} km around ${neighborhoodLabel}`}
       onPress={() => router.navigate('/settings/location')}
       style={styles.button}

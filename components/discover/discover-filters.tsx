@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { ROLE_LABELS } from '@/constants/profile-labels';
 import { SCREEN_INSET, SPACING } from '@/constants/theme';
-import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
 import type { ProfileFilters } from '@/hooks/profiles/use-ranked-profiles';
 
 const ANY_ROLE_LABEL = 'Any role';
@@ -28,7 +28,7 @@ type DiscoverFiltersProps = {
 
 export function DiscoverFilters({ filters, onChange }: DiscoverFiltersProps) {
   const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
-  const isCompactLayout = useIsCompactLayout();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <View>
@@ -53,7 +53,7 @@ export function DiscoverFilters({ filters, onChange }: DiscoverFiltersProps) {
               role="checkbox"
               aria-checked={isOn}
               label={label}
-              icon={isCompactLayout ? undefined : stateIcon}
+              icon={isNarrowLayout ? undefined : stateIcon}
               isSelected={isOn}
               // An undefined filter has the same query key as the unfiltered list.
               onPress={() => onChange({ ...filters, [name]: isOn ? undefined : true })}

@@ -14,7 +14,7 @@ import { ScoreRing } from '@/components/ui/score-ring';
 import { Text } from '@/components/ui/text';
 import { CONFLICT_LABELS } from '@/constants/profile-labels';
 import { RADII, SPACING } from '@/constants/theme';
-import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useIsCompactLayout, useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
 import { useTheme } from '@/hooks/app/use-theme';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import { findConflicts } from '@/server/src/shared/conflicts';
@@ -45,6 +45,7 @@ function SharedEventStrip({ event }: { event: EventSummary }) {
 export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Profile }) {
   const router = useRouter();
   const isCompactLayout = useIsCompactLayout();
+  const avatarWidth = useIsNarrowLayout() ? 68 : MATCH_AVATAR_WIDTH;
   const conflicts = findConflicts(viewer, profile);
   const reasons = listMatchReasons(viewer, profile).slice(0, REASON_COUNT);
 
@@ -64,7 +65,7 @@ export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Pr
       <ProfileTint userId={profile.userId} />
       <Column gap="lg" style={styles.content}>
         <Row gap="lg">
-          <Avatar profile={profile} width={isCompactLayout ? 56 : MATCH_AVATAR_WIDTH} />
+          <Avatar profile={profile} width={isCompactLayout ? 56 : avatarWidth} />
           <Column fills gap="md">
             <Row gap="md">
               <Column fills gap="xxs">

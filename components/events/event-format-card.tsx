@@ -6,14 +6,14 @@ import type { IconLabel } from '@/constants/icons';
 
 export function EventFormatCard({ roundMinutes }: { roundMinutes: number }) {
   const steps: IconLabel[] = [
-    { icon: 'hand-left', label: 'Check in with the host when you arrive.' },
+    { icon: 'hand-left', label: 'Check in with the host.' },
     {
       icon: 'swap-horizontal',
-      label: `Talk with someone new for ${roundMinutes} minutes a round. Your phone shows your table.`,
+      label: `Meet someone new every ${roundMinutes}\u00a0minutes. Your phone shows your table.`,
     },
     {
       icon: 'heart',
-      label: 'Follow the people you liked. If it’s mutual, you can swap contact details.',
+      label: 'Follow the people you liked. If it’s mutual, swap contact details.',
     },
   ];
 

@@ -13,7 +13,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { CONFLICT_LABELS } from '@/constants/profile-labels';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
-import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useIsCompactLayout, useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import { findConflicts } from '@/server/src/shared/conflicts';
 import type { MetProfile } from '@/services/api/generated/ApiSchema';
@@ -24,6 +24,7 @@ export function MetProfileCard({ eventId, profile }: { eventId: string; profile:
   const router = useRouter();
   const viewer = useOwnProfile();
   const isCompactLayout = useIsCompactLayout();
+  const separator = useIsNarrowLayout() && !isCompactLayout ? '\n' : ' · ';
   const followButton = <FollowButton profile={profile} sourceEventId={eventId} isCompact />;
 
   return (
@@ -41,7 +42,7 @@ export function MetProfileCard({ eventId, profile }: { eventId: string; profile:
               <Text variant="smallLabel" color="personAccent">
                 {`${calculateCompatibilityScore(viewer, profile)}% match`}
               </Text>
-              {profile.roundNumber !== null && ` · Round\u00a0${profile.roundNumber}`}
+              {profile.roundNumber !== null && `${separator}Round\u00a0${profile.roundNumber}`}
             </Text>
             {findConflicts(viewer, profile).map((conflict) => (
               <Text key={conflict} variant="badge" color="danger">

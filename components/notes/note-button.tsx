@@ -11,6 +11,8 @@ import { useNoteDraft } from '@/hooks/notes/use-note-draft';
 import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
 import { getNoteError } from '@/utils/text-length';
 
+const MAX_LINE_COUNT = 5;
+
 type NoteButtonProps = {
   profile: ProfileSummary;
   savedText: string | undefined;
@@ -80,7 +82,7 @@ export function NoteButton(props: NoteButtonProps) {
       <Column fills>
         <Text
           variant={isSingleLine ? 'input' : 'footnote'}
-          numberOfLines={isSingleLine ? 1 : undefined}
+          numberOfLines={isSingleLine ? 1 : MAX_LINE_COUNT}
         >
           {text}
         </Text>

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
 import { useAdapters } from '@/hooks/app/use-adapters';
+import { useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
 import type { DatePickerProps } from '@/services/device/Adapters';
 
 type PickerFieldProps = FieldProps & {
@@ -20,6 +21,7 @@ type PickerFieldProps = FieldProps & {
 /** A field that opens a picker. */
 function PickerField({ icon, valueText, onPress, ...fieldProps }: PickerFieldProps) {
   const boxStyle = useInputBoxStyle({ isInvalid: Boolean(fieldProps.error) });
+  const hasIcon = !useIsNarrowLayout() || valueText === undefined;
   const text = valueText ?? 'Choose';
 
   function openPicker() {
@@ -30,7 +32,7 @@ function PickerField({ icon, valueText, onPress, ...fieldProps }: PickerFieldPro
   return (
     <Field {...fieldProps}>
       <Touchable aria-label={`${fieldProps.label}, ${text}`} onPress={openPicker} style={boxStyle}>
-        <Icon name={icon} color="textSecondary" />
+        {hasIcon && <Icon name={icon} color="textSecondary" />}
         <Text
           variant="input"
           color={valueText ? 'textPrimary' : 'textSecondary'}

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import Toast from 'react-native-root-toast';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
 import { layoutStyles, Row } from '@/components/ui/layout';
@@ -11,12 +12,13 @@ import { DURATIONS_MS, RADII, SCREEN_INSET, SHADOWS, SPACING } from '@/constants
 import { type ShowToast, ShowToastContext } from '@/hooks/app/use-show-toast';
 import { useTheme } from '@/hooks/app/use-theme';
 
-// Clears the tab bar and a one-button footer.
-const BOTTOM_OFFSET = 104;
+// Clears the tab bar with the live banner, and a footer with a notice.
+const BOTTOM_OFFSET = 136;
 
 /** Shows one toast at a time over its children. */
 export function ToastHost({ children }: PropsWithChildren) {
   const { colors } = useTheme();
+  const bottomOffset = BOTTOM_OFFSET + useSafeAreaInsets().bottom;
   const visibleToastRef = useRef<unknown>(null);
 
   const showToast: ShowToast = (message, icon = 'checkmark-circle') => {
@@ -32,7 +34,7 @@ export function ToastHost({ children }: PropsWithChildren) {
       {
         duration: DURATIONS_MS.toast,
         // The library avoids only a keyboard that opens after the toast does.
-        position: KeyboardController.isVisible() ? Toast.positions.TOP : -BOTTOM_OFFSET,
+        position: KeyboardController.isVisible() ? Toast.positions.TOP : -bottomOffset,
         opacity: 1,
         shadow: false,
         backgroundColor: colors.textPrimary,

@@ -1,9 +1,19 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 350;
+const MIN_WIDE_WIDTH = 380;
+
+function useScaledWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
 
 /** True on a narrow phone or with large system text, where side-by-side content should stack. */
 export function useIsCompactLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return useScaledWidth() < MIN_REGULAR_WIDTH;
+}
+
+/** Also true on 360 and 375 pt phones, where a row fits only without its optional parts. */
+export function useIsNarrowLayout(): boolean {
+  return useScaledWidth() < MIN_WIDE_WIDTH;
 }

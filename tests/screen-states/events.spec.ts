@@ -128,7 +128,7 @@ test('the event format, and cancelling an RSVP', async ({ server, openApp, captu
   const event = await server.createEvent({ roundMinutes: 7 });
   const [attendee] = await server.createAttendees(event, ['Maya']);
   const page = await openApp(attendee, event.path);
-  await expect(page.getByText('for 7 minutes a round')).toBeVisible();
+  await expect(page.getByText('every 7 minutes')).toBeVisible();
   await page.getByText('Follow the people you liked.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-detail-format');
 

@@ -26,3 +26,9 @@ test.each([
 test('lists the selected currency first', () => {
   expect(searchCurrencies('', 'JPY')[0]).toEqual({ code: 'JPY', name: 'Japanese Yen' });
 });
+
+test('sorts the currencies after selectedCode by name', () => {
+  const names = searchCurrencies('', 'JPY').map(({ name }) => name);
+
+  expect(names.slice(1, 3)).toEqual(['Afghan Afghani', 'Albanian Lek']);
+});
