@@ -40,7 +40,13 @@ export function Chip({
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={15} color={contentColor} />}
-      <Text variant="label" color={contentColor} numberOfLines={1} style={layoutStyles.shrink}>
+      <Text
+        variant="label"
+        color={contentColor}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.6}
+        style={layoutStyles.shrink}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={15} color={contentColor} />}
