@@ -3,7 +3,6 @@ import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import Toast from 'react-native-root-toast';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
 import { layoutStyles, Row } from '@/components/ui/layout';
@@ -18,7 +17,6 @@ const BOTTOM_OFFSET = 136;
 /** Shows one toast at a time over its children. */
 export function ToastHost({ children }: PropsWithChildren) {
   const { colors } = useTheme();
-  const bottomOffset = BOTTOM_OFFSET + useSafeAreaInsets().bottom;
   const visibleToastRef = useRef<unknown>(null);
 
   const showToast: ShowToast = (message, icon = 'checkmark-circle') => {
@@ -34,7 +32,7 @@ export function ToastHost({ children }: PropsWithChildren) {
       {
         duration: DURATIONS_MS.toast,
         // The library avoids only a keyboard that opens after the toast does.
-        position: KeyboardController.isVisible() ? Toast.positions.TOP : -bottomOffset,
+        position: KeyboardController.isVisible() ? Toast.positions.TOP : -BOTTOM_OFFSET,
         opacity: 1,
         shadow: false,
         backgroundColor: colors.textPrimary,
