@@ -10,8 +10,7 @@ const CANCELLATION_TEXTS = {
   cancelRsvp: {
     icon: 'ticket',
     title: 'Cancel your RSVP?',
-    message:
-      'Your seat goes to someone else. You can RSVP again, but the event may be full by then.',
+    message: 'Your seat goes to someone else. You can RSVP again if there’s still room.',
     confirmLabel: 'Give up my seat',
     cancelLabel: 'Keep my seat',
   },
@@ -60,7 +59,7 @@ export function DeleteDraftDialog({ event, onClose }: EventDialogProps) {
     <ConfirmDialog
       icon="trash"
       title="Delete this draft?"
-      message="No one else has seen it. This can’t be undone."
+      message="No one else has seen it, and you won’t be able to get it back."
       confirmButton={{
         label: 'Delete',
         variant: 'danger',

@@ -60,7 +60,7 @@ function OwnEventList({ onBrowse }: { onBrowse: () => void }) {
           icon="ticket"
           tone="event"
           title="Nothing planned yet"
-          message="Events you join show up here, and stay after they end so you can find who you met."
+          message="Events you join show up here."
         >
           <Button label="See nearby events" onPress={onBrowse} />
         </EmptyState>
