@@ -42,6 +42,7 @@ describe('Edit profile', () => {
     await app.enterText('Minimum', '900');
 
     await app.pressButton('Save');
+    await screen.findByText('No one in your area yet.');
 
     expect(app.api.state.ownProfile).toMatchObject({ ...profile, budgetMin: 900 });
   });
