@@ -30,7 +30,7 @@ function BlockedProfileCard({ profile }: { profile: ProfileSummary }) {
       <Row gap="md" justify="flex-end" wraps>
         <Row gap="lg" style={styles.identity}>
           <Avatar profile={profile} width={AVATAR_WIDTH} />
-          <Text variant="title3" style={layoutStyles.shrink}>
+          <Text variant="headline" align="left" style={layoutStyles.shrink}>
             {profile.firstName}
           </Text>
         </Row>
