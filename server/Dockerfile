@@ -28,5 +28,4 @@ USER node
 EXPOSE 4000
 HEALTHCHECK --start-period=30s --timeout=10s \
     CMD ["node", "-e", "fetch('http://127.0.0.1:4000/health').then(({ ok }) => process.exit(ok ? 0 : 1))"]
-# The heap limits equal those of the start script in package.json.
-CMD ["node", "--max-old-space-size=512", "--max-semi-space-size=8", "dist/index.js"]
+CMD ["node", "dist/index.js"]

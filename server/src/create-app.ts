@@ -16,6 +16,9 @@ import { createRequestLogger } from './middleware/request-logger';
 import { API_ROUTES } from './routes/api-routes';
 import { createRouter } from './routes/create-router';
 
+// Each compressed response holds a chunk, 16 kB by default, until a full garbage collection.
+const COMPRESSION_CHUNK_BYTES = 4096;
+
 export type AppDependencies = {
   config: Config;
   database: Database;
@@ -44,7 +47,8 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
   expressApp.set('trust proxy', config.trustedProxyCount);
   // Every response has Cache-Control: no-store, so no client would send an ETag back.
   expressApp.set('etag', false);
-  expressApp.use(createRequestLogger(logger), helmet(), compression());
+  expressApp.use(createRequestLogger(logger), helmet());
+  expressApp.use(compression({ chunkSize: COMPRESSION_CHUNK_BYTES }));
   expressApp.use(createRouter(API_ROUTES, context, config.rateLimits));
   expressApp.use(handleUnknownRoute, handleError);
   return { expressApp, context };

@@ -12,6 +12,8 @@ export const DATABASE_FILE_NAME = 'housewarm.db';
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 // The driver is synchronous, so waiting for another process's write lock blocks every request.
 const BUSY_TIMEOUT_MS = 200;
+// The operating system caches the file too, so the driver's default of 16 MB only adds to RSS.
+const PAGE_CACHE_KIBIBYTES = 4096;
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
@@ -25,6 +27,7 @@ export function openDatabase(dataDirectory: string): Database {
   // The driver's default under WAL, NORMAL, can lose commits on power failure.
   client.pragma('synchronous = FULL');
   client.pragma('secure_delete = ON');
+  client.pragma(`cache_size = -${PAGE_CACHE_KIBIBYTES}`);
   client.function(
     'distance_km',
     { deterministic: true },

@@ -5,7 +5,8 @@ import { MAX_PHOTO_MEGAPIXELS } from '../../shared/limits';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_SIDE_PIXELS = 800;
-const JPEG_QUALITY = 82;
+// optimiseCoding buffers the whole image, and the allocator of each thread retains that memory.
+const JPEG_OPTIONS = { quality: 82, optimiseCoding: false };
 
 // The operation cache would hold decoded uploads in memory, and no upload is decoded twice.
 sharp.cache(false);
@@ -34,7 +35,7 @@ export async function encodePhoto(upload: Buffer): Promise<Buffer> {
     .autoOrient()
     .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch(throwUnreadablePhotoError);
 }
