@@ -1,6 +1,6 @@
+import { BROOKLYN_CENTER } from '../../server/tests/support/test-inputs';
 import { pressButton, selectOption } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { BROOKLYN_CENTER } from '../support/browser/request-bodies';
 
 test('editing the profile changes Me and the scores in Discover', async ({ server, openApp }) => {
   await server.createUser({ firstName: 'Noah' });

@@ -1,8 +1,8 @@
 import { KM_PER_LATITUDE_DEGREE } from '../../server/src/shared/distance';
 import { HOUR_MS } from '../../server/src/shared/durations';
 import { STREAM_PATH } from '../../server/src/shared/stream-protocol';
+import { BROOKLYN_CENTER } from '../../server/tests/support/test-inputs';
 import { expect, test } from '../support/browser/fixtures';
-import { BROOKLYN_CENTER } from '../support/browser/request-bodies';
 
 /** Returns once the stream is ready, with the array that collects the messages it receives. */
 async function navigateAndConnect(page, path) {

@@ -1,6 +1,6 @@
 import { TEST_EMAILS } from '../../server/dev/test-logins';
+import { BROOKLYN_CENTER } from '../../server/tests/support/test-inputs';
 import { expect, test } from '../support/browser/fixtures';
-import { BROOKLYN_CENTER } from '../support/browser/request-bodies';
 
 test.describe('with sample data', () => {
   test.use({ hasSampleData: true });

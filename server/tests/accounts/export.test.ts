@@ -2,9 +2,10 @@ import { expect, test } from 'vitest';
 
 import { blockUser, reportUser } from '../support/profile-requests';
 import { createSocialScenario } from '../support/social-scenario';
+import { BROOKLYN_CENTER } from '../support/test-inputs';
 import { downloadPhoto } from '../support/test-photos';
 import { startTestServer } from '../support/test-server';
-import { BROOKLYN_CENTER, createTestUser, createTestUsers, fetchJson } from '../support/test-users';
+import { createTestUser, createTestUsers, fetchJson } from '../support/test-users';
 
 test('exports the account, profile, photo and activity', async () => {
   const scenario = await createSocialScenario(await startTestServer(), { firstName: 'Zoë' });

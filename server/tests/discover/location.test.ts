@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 import { KM_PER_LATITUDE_DEGREE } from '../../src/shared/distance';
 import { fetchUserIds, updatePrivacy } from '../support/profile-requests';
 import { createPublishedEvent } from '../support/test-events';
+import { BROOKLYN_CENTER } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
 import {
-  BROOKLYN_CENTER,
   createMutualFollow,
   createTestUser,
   createTestUsers,

@@ -12,11 +12,10 @@ import {
 } from '../support/profile-arbitraries';
 import { blockUser, followUser, updatePrivacy } from '../support/profile-requests';
 import { calculateReferenceScore } from '../support/reference-score';
+import { BROOKLYN_CENTER, createProfileInput } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
 import {
-  BROOKLYN_CENTER,
   createMutualFollow,
-  createProfileInput,
   createTestUser,
   createTestUsers,
   fetchJson,

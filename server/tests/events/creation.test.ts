@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { createDraftEvent, createEventInput, createPublishedEvent } from '../support/test-events';
+import { createDraftEvent, createPublishedEvent } from '../support/test-events';
+import { createEventInput } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
 import { createTestUser, fetchJson } from '../support/test-users';
 

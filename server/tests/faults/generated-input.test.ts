@@ -12,7 +12,7 @@ import {
 import { createSampleData } from '../support/sample-data';
 import { createValidArbitrary, listMalformedArbitraries } from '../support/schema-arbitraries';
 import { requestCode } from '../support/sign-in';
-import { createEventInput } from '../support/test-events';
+import { createEventInput } from '../support/test-inputs';
 import { createImage } from '../support/test-photos';
 import { startTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-users';

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/shared/durations';
 import { openDatabaseConsole } from '../support/database-console';
-import { createEventInput, createPublishedEvent } from '../support/test-events';
+import { createPublishedEvent } from '../support/test-events';
+import { createEventInput } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
 import { createTestUser, fetchJson } from '../support/test-users';
 

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { API_ROUTES } from '../../src/routes/api-routes';
 import { API_OPERATIONS, fillPath } from '../support/access-levels';
-import { createAttendees, createEventInput, createPublishedEvent } from '../support/test-events';
+import { createAttendees, createPublishedEvent } from '../support/test-events';
+import { createEventInput } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-users';
 

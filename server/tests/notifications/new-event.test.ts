@@ -3,13 +3,9 @@ import { expect, test } from 'vitest';
 import { openDatabaseConsole } from '../support/database-console';
 import { cancelEvent } from '../support/event-scenarios';
 import { createDraftEvent, createPublishedEvent } from '../support/test-events';
+import { BROOKLYN_CENTER } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
-import {
-  BROOKLYN_CENTER,
-  createTestUser,
-  createTestUsers,
-  fetchNotificationTypes,
-} from '../support/test-users';
+import { createTestUser, createTestUsers, fetchNotificationTypes } from '../support/test-users';
 import { getVenuePoint } from '../support/venue-points';
 
 const MULTIPLE_BATCH_USER_COUNT = 1100;

@@ -15,9 +15,9 @@ import {
   fetchAllResponses,
   listPathsShowingSubject,
 } from '../support/social-scenario';
+import { BROOKLYN_CENTER, createProfileInput } from '../support/test-inputs';
 import { uploadPhoto } from '../support/test-photos';
 import { startTestServer } from '../support/test-server';
-import { BROOKLYN_CENTER, createProfileInput } from '../support/test-users';
 
 const [MIN_LAT, MIN_LNG, MAX_LAT, MAX_LNG] = ngeohash.decode_bbox(
   ngeohash.encode(BROOKLYN_CENTER.lat, BROOKLYN_CENTER.lng, 6),

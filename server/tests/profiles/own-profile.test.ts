@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { ROOM_FIELDS, sendProfile, updatePrivacy } from '../support/profile-requests';
+import { createProfileInput } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
-import { createProfileInput, createTestUser, fetchJson } from '../support/test-users';
+import { createTestUser, fetchJson } from '../support/test-users';
 
 async function createNewUser() {
   return createTestUser(await startTestServer(), { hasProfile: false });

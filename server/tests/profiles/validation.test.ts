@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/shared/durations';
 import { ROOM_FIELDS, sendProfile } from '../support/profile-requests';
+import { BROOKLYN_CENTER } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
-import { BROOKLYN_CENTER, createTestUser, fetchJson } from '../support/test-users';
+import { createTestUser, fetchJson } from '../support/test-users';
 
 const ZOD_DEFAULT_MESSAGE = /invalid|expected|too (big|small)/i;
 

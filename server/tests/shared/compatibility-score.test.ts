@@ -15,7 +15,7 @@ import {
   replaceFields,
 } from '../support/profile-arbitraries';
 import { calculateReferenceScore } from '../support/reference-score';
-import { createProfileInput } from '../support/test-users';
+import { createProfileInput } from '../support/test-inputs';
 
 const redactedProfileArbitrary = fc
   .tuple(profileArbitrary, fc.oneof(fc.constant({}), fieldVisibilityArbitrary))

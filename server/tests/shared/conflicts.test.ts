@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { findConflicts } from '../../src/shared/conflicts';
 import { isStrongMatch } from '../../src/shared/strong-match';
 import { ROOM_FIELDS } from '../support/profile-requests';
-import { createProfileInput } from '../support/test-users';
+import { createProfileInput } from '../support/test-inputs';
 
 test.each([
   [['pets'], 'an unaccepted pet', { hasPet: true }, { acceptsPets: false }],

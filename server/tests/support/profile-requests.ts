@@ -1,4 +1,5 @@
-import { createProfileInput, fetchJson } from './test-users';
+import { createProfileInput } from './test-inputs';
+import { fetchJson } from './test-users';
 
 export const ROOM_FIELDS = { role: 'holder', roomRent: 1100, roomAvailable: '2099-02-01' };
 

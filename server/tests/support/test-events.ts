@@ -1,22 +1,5 @@
-import { DAY_MS, HOUR_MS } from '../../src/shared/durations';
-import { BROOKLYN_CENTER, createTestUser, createTestUsers } from './test-users';
-
-/** Options other than startsInMs are event fields. The event lasts two hours. */
-export function createEventInput({ clock }, { startsInMs = 3 * DAY_MS, ...eventFields } = {}) {
-  const startsAt = clock.now() + startsInMs;
-  return {
-    title: 'Roommate Night',
-    description: 'Swap tables and leave with a shortlist.',
-    venueName: 'The Parlor Room',
-    venueAddress: '412 Tompkins Ave',
-    ...BROOKLYN_CENTER,
-    startsAt: new Date(startsAt).toISOString(),
-    endsAt: new Date(startsAt + 2 * HOUR_MS).toISOString(),
-    capacity: 4,
-    roundMinutes: 5,
-    ...eventFields,
-  };
-}
+import { createEventInput } from './test-inputs';
+import { createTestUser, createTestUsers } from './test-users';
 
 /** Returns the event's fields, plus its host and its request path. */
 export async function createDraftEvent(server, options = {}) {

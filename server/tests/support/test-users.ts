@@ -5,36 +5,7 @@ import supertest from 'supertest';
 import { findOrCreateUser } from '../../src/features/accounts/users';
 import { createSession } from '../../src/features/auth/sessions';
 import { saveProfile } from '../../src/features/profiles/own-profile';
-
-export const BROOKLYN_CENTER = { lat: 40.6872, lng: -73.9418 };
-
-export function createProfileInput(overrides = {}) {
-  return {
-    firstName: 'Maya',
-    birthYear: 1998,
-    role: 'seeker',
-    bio: '',
-    sleep: 'normal',
-    cleanliness: 3,
-    social: 3,
-    smoking: 'no',
-    guests: 3,
-    noise: 3,
-    budgetMin: 800,
-    budgetMax: 1200,
-    currency: 'USD',
-    moveInFrom: '2099-02-01',
-    moveInTo: '2099-03-15',
-    hasPet: false,
-    acceptsPets: true,
-    roomRent: null,
-    roomAvailable: null,
-    searchArea: { ...BROOKLYN_CENTER, radiusKm: 5 },
-    acceptsTerms: true,
-    showOnMap: true,
-    ...overrides,
-  };
-}
+import { createProfileInput } from './test-inputs';
 
 /** Creates a signed-in user. Options other than email, isHost and hasProfile are profile fields. */
 export function createTestUser({ context, url }, options = {}) {

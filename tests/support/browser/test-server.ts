@@ -6,8 +6,9 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 
 import { MovableClock } from '../../../server/dev/movable-clock';
+import { createEventInput } from '../../../server/tests/support/test-inputs';
 import { createApiClient } from './api-client';
-import { createEventBody, createProfileBody } from './request-bodies';
+import { createProfileBody } from './profile-body';
 import { startServerProcess } from './server-process';
 
 /** One test's own server process, data directory, SMTP server and clock. */
@@ -83,7 +84,10 @@ export class TestServer {
   async createEvent(options = {}) {
     const { host: existingHost, isPublished = true, ...fields } = options;
     const host = existingHost ?? (await this.createUser({ firstName: 'Dana', isHost: true }));
-    const draft = await host.api.post('/events', createEventBody(this.getTime(), fields));
+    const draft = await host.api.post(
+      '/events',
+      createEventInput({ clock: { now: () => this.getTime() } }, fields),
+    );
     const eventPath = `/events/${draft.id}`;
     const event = isPublished ? await host.api.post(`${eventPath}/publish`) : draft;
     return { ...event, host, path: eventPath };

@@ -1,11 +1,8 @@
-import { getNewYorkDate } from '../../../server/dev/seed/new-york-time';
-import { DAY_MS, HOUR_MS } from '../../../server/src/shared/durations';
+import { DAY_MS, HOUR_MS } from '../../src/shared/durations';
 
 export const BROOKLYN_CENTER = { lat: 40.6872, lng: -73.9418 };
 
-export function createProfileBody(now, overrides = {}) {
-  const moveInFrom = getNewYorkDate(now, 24);
-  const isHolder = overrides.role === 'holder';
+export function createProfileInput(overrides = {}) {
   return {
     firstName: 'Maya',
     birthYear: 1998,
@@ -20,12 +17,12 @@ export function createProfileBody(now, overrides = {}) {
     budgetMin: 800,
     budgetMax: 1200,
     currency: 'USD',
-    moveInFrom,
-    moveInTo: getNewYorkDate(now, 66),
+    moveInFrom: '2099-02-01',
+    moveInTo: '2099-03-15',
     hasPet: false,
     acceptsPets: true,
-    roomRent: isHolder ? 1000 : null,
-    roomAvailable: isHolder ? moveInFrom : null,
+    roomRent: null,
+    roomAvailable: null,
     searchArea: { ...BROOKLYN_CENTER, radiusKm: 5 },
     acceptsTerms: true,
     showOnMap: true,
@@ -33,17 +30,19 @@ export function createProfileBody(now, overrides = {}) {
   };
 }
 
-export function createEventBody(now, { startsInMs = 3 * DAY_MS, ...overrides } = {}) {
+/** Options other than startsInMs are event fields. The event lasts two hours. */
+export function createEventInput({ clock }, { startsInMs = 3 * DAY_MS, ...eventFields } = {}) {
+  const startsAt = clock.now() + startsInMs;
   return {
     title: 'Roommate Night',
     description: 'Swap tables and leave with a shortlist.',
     venueName: 'The Parlor Room',
     venueAddress: '412 Tompkins Ave',
     ...BROOKLYN_CENTER,
-    startsAt: new Date(now + startsInMs).toISOString(),
-    endsAt: new Date(now + startsInMs + 2 * HOUR_MS).toISOString(),
+    startsAt: new Date(startsAt).toISOString(),
+    endsAt: new Date(startsAt + 2 * HOUR_MS).toISOString(),
     capacity: 4,
     roundMinutes: 5,
-    ...overrides,
+    ...eventFields,
   };
 }
