@@ -1,12 +1,27 @@
+import path from 'node:path';
+
 import eslint from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import typescriptEslint from 'typescript-eslint';
 
+import { assertFeaturesListed } from './eslint-feature-check.mjs';
 import { HERMES_RULES } from './eslint-hermes-rules.mjs';
+import { SERVER_FEATURES } from './feature-order.mjs';
 
 /** A layer imports only itself and the layers after it. The files directly in src/ come first. */
-const LAYERS = ['routes', 'middleware', 'jobs', 'features', 'database', 'lib', 'shared'];
+const LAYERS = [
+  'pages',
+  'routes',
+  'middleware',
+  'jobs',
+  'user-data',
+  'features',
+  'database',
+  'lib',
+  'shared',
+];
+const TOP_MODULES = ['config', 'create-app', 'start-server', 'backups', 'dev', 'tests', 'bench'];
 
 function restrictImports(files, regex, message) {
   return {
@@ -15,23 +30,31 @@ function restrictImports(files, regex, message) {
   };
 }
 
+function matchDirectories(names) {
+  return `^(\\.\\./)+(${names.join('|')})(/|$)`;
+}
+
+function listModulesAbove(layer) {
+  return [...TOP_MODULES, ...LAYERS.slice(0, LAYERS.indexOf(layer))];
+}
+
 function restrictLayerImports(layer, index) {
-  const higherModules = [
-    'config',
-    'create-app',
-    'start-server',
-    'backups',
-    'dev',
-    'tests',
-    'bench',
-    ...LAYERS.slice(0, index),
-  ];
   return restrictImports(
     [`src/${layer}/**`],
-    `^(\\.\\./)+(${higherModules.join('|')})(/|$)`,
+    matchDirectories(listModulesAbove(layer)),
     `${layer}/ may import only ${LAYERS.slice(index).join(', ')}.`,
   );
 }
+
+function restrictFeatureImports(feature, index) {
+  return restrictImports(
+    [`src/features/${feature}/**`],
+    matchDirectories([...listModulesAbove('features'), ...SERVER_FEATURES.slice(0, index)]),
+    `${feature}/ may import only lower layers, and the features after it in feature-order.mjs.`,
+  );
+}
+
+assertFeaturesListed(SERVER_FEATURES, [path.join(import.meta.dirname, 'src/features')]);
 
 export default defineConfig(
   globalIgnores(['dist', '.dev-data']),
@@ -72,6 +95,7 @@ export default defineConfig(
     'src/ may not import dev/, tests/ or bench/.',
   ),
   LAYERS.map(restrictLayerImports),
+  SERVER_FEATURES.map(restrictFeatureImports),
   restrictImports(
     ['src/shared/**'],
     '^(?!\\./)',

@@ -1,4 +1,4 @@
-import type { EventInput } from '../../src/features/events/event-editing';
+import type { EventInput } from '../../src/features/event-editor/event-editing';
 import type { ProfileName } from './named-profiles';
 
 export type EventTemplate = {

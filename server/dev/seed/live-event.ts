@@ -13,7 +13,7 @@ import { getEventStatus } from '../../src/shared/event-status';
 import { LIVE_TEMPLATE } from './event-templates';
 import {
   checkInAttendees,
-  fixClock,
+  createFixedClockContext,
   publishSampleEvent,
   ROUND_INTERVAL_MS,
   startRounds,
@@ -35,10 +35,13 @@ export function resetLiveEvent(context: AppContext): void {
   const occurrence = { ...LIVE_TEMPLATE, id: LIVE_EVENT_ID, startsAt };
   // The event has already started, so its newEvent notifications are neither sent nor kept.
   const silentContext = { ...context, sockets: new SocketRegistry<StreamMessage>() };
-  const event = publishSampleEvent(fixClock(silentContext, startsAt - DAY_MS), occurrence);
+  const event = publishSampleEvent(
+    createFixedClockContext(silentContext, startsAt - DAY_MS),
+    occurrence,
+  );
   database.delete(notifications).where(eq(notifications.refId, LIVE_EVENT_ID)).run();
   checkInAttendees(context, event, ABSENT_COUNT);
-  startRounds(fixClock(context, firstRoundStartsAt), event, INITIAL_ROUND_NUMBER);
+  startRounds(createFixedClockContext(context, firstRoundStartsAt), event, INITIAL_ROUND_NUMBER);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../src/features/app-context';
-import { createEvent } from '../../src/features/events/event-editing';
-import { publishEvent } from '../../src/features/events/event-lifecycle';
+import { createEvent } from '../../src/features/event-editor/event-editing';
+import { publishEvent } from '../../src/features/event-editor/event-lifecycle';
 import {
   type EventRecord,
   findEvent,
@@ -24,7 +24,7 @@ export const ROUND_INTERVAL_MS = (ROUND_SETTINGS.roundMinutes + 1) * MINUTE_MS;
 type EventOccurrence = EventTemplate & { id: string; startsAt: number };
 
 /** Returns a context whose clock is fixed at epochMs. */
-export function fixClock(context: AppContext, epochMs: number): AppContext {
+export function createFixedClockContext(context: AppContext, epochMs: number): AppContext {
   return { ...context, clock: { now: () => epochMs } };
 }
 
@@ -87,7 +87,7 @@ export function checkInAttendees(
   const arrivedIds = confirmedIds.filter((userId) => !absentIds.includes(userId));
   for (const [index, userId] of arrivedIds.entries()) {
     setAttendance(
-      fixClock(context, event.startsAt - index * MINUTE_MS),
+      createFixedClockContext(context, event.startsAt - index * MINUTE_MS),
       event,
       userId,
       'checkedIn',
@@ -99,7 +99,11 @@ export function checkInAttendees(
 export function startRounds(context: AppContext, event: EventRecord, roundCount: number): void {
   const firstStartsAt = context.clock.now();
   for (let index = 0; index < roundCount; index += 1) {
-    startRound(fixClock(context, firstStartsAt + index * ROUND_INTERVAL_MS), event, index + 1);
+    startRound(
+      createFixedClockContext(context, firstStartsAt + index * ROUND_INTERVAL_MS),
+      event,
+      index + 1,
+    );
   }
 }
 

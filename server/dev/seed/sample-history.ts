@@ -1,8 +1,8 @@
 import { notifications } from '../../src/database/schema/notifications';
 import type { AppContext } from '../../src/features/app-context';
 import { followUser } from '../../src/features/connections/follows';
-import { updateEvent } from '../../src/features/events/event-editing';
-import { cancelEvent } from '../../src/features/events/event-lifecycle';
+import { updateEvent } from '../../src/features/event-editor/event-editing';
+import { cancelEvent } from '../../src/features/event-editor/event-lifecycle';
 import type { EventRecord } from '../../src/features/events/event-records';
 import { saveNote } from '../../src/features/notes/notes';
 import { listDueReminders, sendReminder } from '../../src/features/notifications/event-reminders';
@@ -19,8 +19,8 @@ import {
 import type { ProfileName } from './named-profiles';
 import {
   checkInAttendees,
+  createFixedClockContext,
   createSampleDraft,
-  fixClock,
   getNextOccurrence,
   publishSampleEvent,
   startRounds,
@@ -64,7 +64,7 @@ function createFollows(context: AppContext, pairs: FollowPair[], sourceEventId?:
 }
 
 function rewindClock(context: AppContext, durationMs: number): AppContext {
-  return fixClock(context, context.clock.now() - durationMs);
+  return createFixedClockContext(context, context.clock.now() - durationMs);
 }
 
 function publishBackdatedEvent(
@@ -77,13 +77,13 @@ function publishBackdatedEvent(
 
 function createPastEvent(context: AppContext): EventRecord {
   const event = publishBackdatedEvent(context, PAST_TEMPLATE, 14 * DAY_MS);
-  const reminderContext = fixClock(context, event.startsAt - REMINDER_LEAD_MS);
+  const reminderContext = createFixedClockContext(context, event.startsAt - REMINDER_LEAD_MS);
   for (const reminder of listDueReminders(reminderContext)) sendReminder(reminderContext, reminder);
 
   checkInAttendees(context, event, NO_SHOW_COUNT);
-  startRounds(fixClock(context, event.startsAt), event, event.roundCount);
+  startRounds(createFixedClockContext(context, event.startsAt), event, event.roundCount);
 
-  const endContext = fixClock(context, event.endsAt);
+  const endContext = createFixedClockContext(context, event.endsAt);
   const seeker = loadViewer(context, getNamedUserId(context, 'seeker'));
   for (const [name, text] of SEEKER_NOTES) {
     saveNote(endContext, seeker, getNamedUserId(context, name), text);

@@ -1,5 +1,5 @@
 import { events } from '../../src/database/schema/events';
-import { mailOutbox } from '../../src/database/schema/notifications';
+import { mailOutbox } from '../../src/database/schema/mail';
 import type { AppContext } from '../../src/features/app-context';
 import { savePhoto } from '../../src/features/photos/profile-photos';
 import { MINUTE_MS, SECOND_MS } from '../../src/shared/durations';

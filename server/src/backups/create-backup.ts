@@ -2,13 +2,14 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getPhotoDirectory } from '../config';
-import { DATABASE_FILE_NAME } from '../database/connection';
+import { type Database, DATABASE_FILE_NAME, openDatabase } from '../database/connection';
 import { findPhotoFile, writePhotoFile } from '../features/photos/photo-files';
+import { USER_DATA_DECLARATIONS } from '../user-data/declarations';
+import { deleteTransientRows } from '../user-data/transient-rows';
 import { deleteExpiredBackups, getBackupPath, PARTIAL_SUFFIX } from './backup-catalog';
 import { accessDatabaseFile, assertIntegrity } from './database-file';
 
 type BackupOptions = { dataDirectory: string; backupDirectory: string; now: number };
-type PhotoReference = { userId: string; photoId: string };
 
 /** VACUUM INTO reads one snapshot, blocks no writer, and copies no deleted content. */
 function copyDatabase(dataDirectory: string, outputDirectory: string): void {
@@ -18,29 +19,36 @@ function copyDatabase(dataDirectory: string, outputDirectory: string): void {
   accessDatabaseFile(outputDirectory, assertIntegrity);
 }
 
-/** Copies exactly the photos that the database in outputDirectory refers to. */
-async function copyPhotos(dataDirectory: string, outputDirectory: string): Promise<void> {
+/** Copies exactly the photos that snapshot refers to. */
+async function copyPhotos(
+  snapshot: Database,
+  dataDirectory: string,
+  outputDirectory: string,
+): Promise<void> {
   const source = { photoDirectory: getPhotoDirectory(dataDirectory) };
   const destination = { photoDirectory: getPhotoDirectory(outputDirectory) };
-  const references = accessDatabaseFile(outputDirectory, (connection) =>
-    connection
-      .prepare<[], PhotoReference>(
-        'SELECT id AS userId, photo_id AS photoId FROM users WHERE photo_id IS NOT NULL',
-      )
-      .all(),
-  );
-
   await mkdir(destination.photoDirectory);
-  for (const { userId, photoId } of references) {
-    const jpeg = await findPhotoFile(source, userId, photoId);
-    if (jpeg) {
-      writePhotoFile(destination, userId, photoId, jpeg);
-    } else {
-      // The user removed or replaced this photo after the snapshot.
-      accessDatabaseFile(outputDirectory, (connection) =>
-        connection.prepare('UPDATE users SET photo_id = NULL WHERE id = ?').run(userId),
-      );
+
+  for (const photos of USER_DATA_DECLARATIONS.flatMap((declaration) => declaration.photos ?? [])) {
+    for (const { userId, photoId } of photos.listReferences(snapshot)) {
+      const jpeg = await findPhotoFile(source, userId, photoId);
+      if (jpeg) writePhotoFile(destination, userId, photoId, jpeg);
+      else photos.deleteReference(snapshot, { userId, photoId });
     }
+  }
+}
+
+/** Migrates the copy in outputDirectory, empties its transient tables and adds its photos. */
+async function completeSnapshot(dataDirectory: string, outputDirectory: string): Promise<void> {
+  const snapshot = openDatabase(outputDirectory);
+  try {
+    await copyPhotos(snapshot, dataDirectory, outputDirectory);
+    deleteTransientRows(snapshot);
+    // A database in WAL mode cannot be opened on read-only storage.
+    snapshot.$client.pragma('journal_mode = DELETE');
+    snapshot.$client.exec('VACUUM');
+  } finally {
+    snapshot.$client.close();
   }
 }
 
@@ -56,7 +64,7 @@ export async function createBackup(options: BackupOptions): Promise<string> {
   await mkdir(partialPath, { mode: 0o700 });
   try {
     copyDatabase(dataDirectory, partialPath);
-    await copyPhotos(dataDirectory, partialPath);
+    await completeSnapshot(dataDirectory, partialPath);
     await rename(partialPath, backupPath);
   } finally {
     await rm(partialPath, { recursive: true, force: true });

@@ -4,12 +4,12 @@ import path from 'node:path';
 import { getPhotoDirectory } from '../config';
 import { type AppDependencies, createApp } from '../create-app';
 import { DATABASE_FILE_NAME, openDatabase } from '../database/connection';
-import { sessions, signInCodes, users } from '../database/schema/accounts';
-import { mailOutbox } from '../database/schema/notifications';
-import { deleteAccount } from '../features/accounts/account-removal';
+import { users } from '../database/schema/accounts';
 import type { AppContext } from '../features/app-context';
 import { purgeAccounts } from '../jobs/account-jobs';
 import { calculateSha256 } from '../lib/hashing';
+import { deleteAccount } from '../user-data/account-removal';
+import { deleteTransientRows } from '../user-data/transient-rows';
 import { listBackups } from './backup-catalog';
 import { accessDatabaseFile, assertIntegrity } from './database-file';
 
@@ -49,7 +49,7 @@ function deleteStaleData(context: AppContext, deletedUserIdHashes: Set<unknown>)
     .filter((user) => deletedUserIdHashes.has(calculateSha256(user.id)));
 
   transactions.run(() => {
-    for (const table of [sessions, signInCodes, mailOutbox]) database.delete(table).run();
+    deleteTransientRows(database);
     for (const user of deletedUsers) deleteAccount(context, user.id);
   });
   purgeAccounts(context);

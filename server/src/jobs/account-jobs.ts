@@ -1,12 +1,12 @@
+import { runDueVacuum } from '../features/accounts/vacuum-schedule';
+import type { AppContext } from '../features/app-context';
+import { deleteClosedReportsOfPurgedUsers } from '../features/reports/reports';
 import {
   enforceBan,
   listNewlyBannedUsers,
   listPurgeableUsers,
   purgeUser,
-} from '../features/accounts/account-removal';
-import { runDueVacuum } from '../features/accounts/vacuum-schedule';
-import type { AppContext } from '../features/app-context';
-import { deleteClosedReportsOfPurgedUsers } from '../features/reports/reports';
+} from '../user-data/account-removal';
 
 export function enforceBans(context: AppContext): void {
   for (const user of listNewlyBannedUsers(context)) {

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Request } from 'express';
 
 import type { AppContext } from '../features/app-context';
@@ -9,37 +7,31 @@ import { calculateHmac } from '../lib/hashing';
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 export const MAX_IDEMPOTENCY_KEY_LENGTH = 128;
+const NO_RESOURCE_ID = '';
 
 /**
- * Runs effect in a transaction that also records the request's Idempotency-Key, and skips it when
- * the key is already recorded. resourceId is a new UUID for an effect that creates a resource. The
- * return value is the resourceId of the first execution.
+ * Each function runs its argument in a transaction that also records the request's
+ * Idempotency-Key, and skips it when that key is already recorded.
  */
-export type WriteOnce = (effect: (resourceId: string) => void) => string;
-
-export function createWriteOnce(context: AppContext, userId: string, request: Request): WriteOnce {
-  return (effect) =>
-    context.transactions.run(() => {
-      const resourceId = randomUUID();
-      const recordedResourceId = claimIdempotencyKey(context, userId, request, resourceId);
-      if (recordedResourceId === resourceId) effect(resourceId);
-      return recordedResourceId;
-    });
-}
+export type IdempotentWriter = {
+  writeOnce(this: void, write: () => void): void;
+  /** create returns the id of a new resource. A repeated request gets the first execution's id. */
+  createOnce(this: void, create: () => string): string;
+};
 
 function serializeRequest({ method, path, rawBody }: Request): string {
   return [method, path, rawBody?.toString('base64')].join(' ');
 }
 
-/** Returns the resourceId recorded for the request's key, which is the given one on first use. */
-function claimIdempotencyKey(
+/** Returns the resourceId that write returned when the request's key was first used. */
+function runUnlessRecorded(
   context: AppContext,
   userId: string,
   request: Request,
-  resourceId: string,
+  write: () => string,
 ): string {
   const key = request.get(IDEMPOTENCY_HEADER);
-  if (!key) return resourceId;
+  if (!key) return write();
   if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {
     throw createValidationError({
       [IDEMPOTENCY_HEADER]: `Use ${MAX_IDEMPOTENCY_KEY_LENGTH} characters or fewer.`,
@@ -49,6 +41,7 @@ function claimIdempotencyKey(
   const requestHmac = calculateHmac(context.hmacSecret, serializeRequest(request));
   const recordedKey = findIdempotencyKey(context, userId, key);
   if (!recordedKey) {
+    const resourceId = write();
     recordIdempotencyKey(context, { userId, key, requestHmac, resourceId });
     return resourceId;
   }
@@ -56,4 +49,23 @@ function claimIdempotencyKey(
     throw new ApiError(409, 'IDEMPOTENCY_KEY_REUSED', 'That didn’t go through. Try again.');
   }
   return recordedKey.resourceId;
+}
+
+export function createIdempotentWriter(
+  context: AppContext,
+  userId: string,
+  request: Request,
+): IdempotentWriter {
+  function createOnce(create: () => string): string {
+    return context.transactions.run(() => runUnlessRecorded(context, userId, request, create));
+  }
+
+  function writeOnce(write: () => void): void {
+    createOnce(() => {
+      write();
+      return NO_RESOURCE_ID;
+    });
+  }
+
+  return { writeOnce, createOnce };
 }

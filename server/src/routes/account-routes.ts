@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { exportAccount } from '../features/accounts/account-export';
-import { deleteAccount } from '../features/accounts/account-removal';
-import { getAccountView } from '../features/accounts/account-view';
+import { getAccountView } from '../features/profiles/account-view';
 import { getOwnProfile, saveProfile } from '../features/profiles/own-profile';
 import { getPrivacy, updatePrivacy } from '../features/profiles/privacy-settings';
 import { PROFILE_ROLES } from '../shared/profile-fields';
+import { exportAccount } from '../user-data/account-export';
+import { deleteAccount } from '../user-data/account-removal';
 import { defineRoute } from './define-route';
 import { timestampSchema } from './schemas/common';
 import {

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { listConnections, RELATIONSHIP_TYPES } from '../features/connections/connection-list';
 import { followUser, unfollowUser } from '../features/connections/follows';
-import { getFollowState } from '../features/connections/relationships';
 import { getNote, saveNote } from '../features/notes/notes';
+import { getFollowState } from '../features/relationships/relationships';
 import { TEXT_LENGTHS } from '../shared/limits';
 import { defineRoute } from './define-route';
 import {

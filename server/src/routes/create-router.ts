@@ -6,7 +6,7 @@ import type { Session } from '../features/auth/sessions';
 import { loadViewer } from '../features/profiles/viewer';
 import { createValidationError } from '../lib/api-error';
 import { parseJsonBody, parsePhotoBody } from '../middleware/body-parsers';
-import { createWriteOnce } from '../middleware/idempotency';
+import { createIdempotentWriter } from '../middleware/idempotency';
 import { createRateLimiter, getClientAddress, type RateLimits } from '../middleware/rate-limit';
 import { createSessionGuard, requireHostRole } from '../middleware/session';
 import type { FieldErrors } from '../shared/field-errors';
@@ -32,7 +32,7 @@ function createSignedInInput(
   return {
     session,
     getViewer: () => loadViewer(context, session.userId),
-    writeOnce: createWriteOnce(context, session.userId, request),
+    ...createIdempotentWriter(context, session.userId, request),
   };
 }
 

@@ -3,16 +3,15 @@ import type { z } from 'zod';
 import type { AppContext } from '../features/app-context';
 import type { Session } from '../features/auth/sessions';
 import type { Viewer } from '../features/profiles/viewer';
-import type { WriteOnce } from '../middleware/idempotency';
+import type { IdempotentWriter } from '../middleware/idempotency';
 import type { RateLimitName } from '../middleware/rate-limit';
 
 type Access = 'public' | 'user' | 'host';
 
-export type SignedInInput = {
+export type SignedInInput = IdempotentWriter & {
   session: Session;
   /** Loads the signed-in user's profile and relationships as they are at the time of the call. */
   getViewer(this: void): Viewer;
-  writeOnce: WriteOnce;
 };
 
 type RouteInput<RouteAccess extends Access, Params, Query, Body> = {

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { getNeighborhood, listMapCells } from '../features/discover/map-cells';
 import { listRankedProfiles } from '../features/discover/ranked-profiles';
-import { locateVenue } from '../features/events/event-editing';
-import { listNearbyEvents } from '../features/events/event-lists';
+import { locateVenue } from '../features/event-editor/event-editing';
+import { listNearbyEvents } from '../features/event-listings/event-lists';
 import { getProfileView } from '../features/profiles/profile-view';
 import { MAX_PAGE_SIZE, TEXT_LENGTHS } from '../shared/limits';
 import { defineRoute } from './define-route';

@@ -1,7 +1,7 @@
 import type { AppContext } from '../features/app-context';
-import { listNearbyEvents, listOwnEvents } from '../features/events/event-lists';
+import { listNearbyEvents, listOwnEvents } from '../features/event-listings/event-lists';
+import { getEventView } from '../features/event-listings/event-view';
 import { type EventRecord, getVisibleEvent } from '../features/events/event-records';
-import { getEventView } from '../features/events/event-view';
 import { cancelRsvp, createRsvp } from '../features/rsvps/rsvp-changes';
 import { findRsvpView, type RsvpView } from '../features/rsvps/rsvp-records';
 import { defineRoute } from './define-route';

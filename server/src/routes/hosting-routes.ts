@@ -1,7 +1,9 @@
-import { createEvent, deleteDraft, updateEvent } from '../features/events/event-editing';
-import { cancelEvent, publishEvent } from '../features/events/event-lifecycle';
+import { randomUUID } from 'node:crypto';
+
+import { createEvent, deleteDraft, updateEvent } from '../features/event-editor/event-editing';
+import { cancelEvent, publishEvent } from '../features/event-editor/event-lifecycle';
+import { getEventView } from '../features/event-listings/event-view';
 import { getHostedEvent } from '../features/events/event-records';
-import { getEventView } from '../features/events/event-view';
 import { defineRoute } from './define-route';
 import { idParams } from './schemas/common';
 import { eventChangesSchema, eventInputSchema, eventSchema } from './schemas/events';
@@ -15,9 +17,9 @@ export const hostingRoutes = [
     access: 'host',
     body: eventInputSchema,
     response: eventSchema,
-    handle({ context, session, getViewer, body, writeOnce }) {
-      const eventId = writeOnce((id) =>
-        createEvent(context, { ...body, id, hostId: session.userId }),
+    handle({ context, session, getViewer, body, createOnce }) {
+      const eventId = createOnce(
+        () => createEvent(context, { ...body, id: randomUUID(), hostId: session.userId }).id,
       );
       return getEventView(context, getViewer(), eventId);
     },

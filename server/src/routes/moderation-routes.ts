@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { z } from 'zod';
 
 import { blockUser, listBlockedProfiles, unblockUser } from '../features/connections/blocks';
@@ -55,7 +57,9 @@ export const moderationRoutes = [
     rateLimit: 'report',
     body: z.object({ targetId: idSchema, reason: createMultilineSchema(TEXT_LENGTHS.reason) }),
     handle({ context, session, body, writeOnce }) {
-      writeOnce((id) => createReport(context, { ...body, id, reporterId: session.userId }));
+      writeOnce(() =>
+        createReport(context, { ...body, id: randomUUID(), reporterId: session.userId }),
+      );
     },
   }),
 ];

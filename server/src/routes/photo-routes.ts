@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { z } from 'zod';
 
-import { getAccountView } from '../features/accounts/account-view';
 import { encodePhoto } from '../features/photos/photo-encoding';
 import { deletePhoto, readPhoto, savePhoto } from '../features/photos/profile-photos';
+import { getAccountView } from '../features/profiles/account-view';
 import { defineRoute } from './define-route';
 import { binarySchema, idParams } from './schemas/common';
 
@@ -21,7 +23,7 @@ export const photoRoutes = [
     response: photoUrlSchema,
     async handle({ context, session, body, writeOnce }) {
       const jpeg = await encodePhoto(body.photo);
-      writeOnce((photoId) => savePhoto(context, session.userId, photoId, jpeg));
+      writeOnce(() => savePhoto(context, session.userId, randomUUID(), jpeg));
       return getAccountView(context, session.userId);
     },
   }),

@@ -1,6 +1,7 @@
 import type { FieldErrors } from './field-errors';
 import { MIN_AGE_YEARS, MIN_BIRTH_YEAR } from './limits';
 import type { ProfileFields } from './profile-fields';
+import { MISSING_ANSWER_MESSAGES } from './profile-messages';
 
 type ValidationContext = {
   /** YYYY-MM-DD. */
@@ -25,7 +26,7 @@ export function validateProfile(
   const fieldErrors: FieldErrors = {};
 
   if (birthYear !== undefined && birthYear < MIN_BIRTH_YEAR) {
-    fieldErrors.birthYear = 'Enter the year you were born, like 1998.';
+    fieldErrors.birthYear = MISSING_ANSWER_MESSAGES.birthYear;
   }
   if (birthYear !== undefined && birthYear > currentYear - MIN_AGE_YEARS) {
     fieldErrors.birthYear = `You need to be ${MIN_AGE_YEARS} or older to use Housewarm.`;
@@ -43,10 +44,10 @@ export function validateProfile(
     fieldErrors.moveInTo = 'Your move-in window ends before it starts.';
   }
   if (profile.role === 'holder' && profile.roomRent === null) {
-    fieldErrors.roomRent = 'Enter the monthly rent for your room.';
+    fieldErrors.roomRent = MISSING_ANSWER_MESSAGES.roomRent;
   }
   if (profile.role === 'holder' && profile.roomAvailable === null) {
-    fieldErrors.roomAvailable = 'Choose the date your room is available.';
+    fieldErrors.roomAvailable = MISSING_ANSWER_MESSAGES.roomAvailable;
   }
   return fieldErrors;
 }

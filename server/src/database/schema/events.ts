@@ -1,16 +1,8 @@
-import {
-  foreignKey,
-  index,
-  integer,
-  primaryKey,
-  real,
-  sqliteTable,
-  text,
-} from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PUBLICATION_STATES } from '../../shared/event-status';
 import { STORED_RSVP_STATES } from '../../shared/rsvp-transitions';
-import { createBooleanColumn, createUserIdColumn } from './accounts';
+import { createUserIdColumn } from './accounts';
 
 export const events = sqliteTable(
   'events',
@@ -41,7 +33,7 @@ export const events = sqliteTable(
   ],
 );
 
-function createEventIdColumn() {
+export function createEventIdColumn() {
   return text()
     .notNull()
     .references(() => events.id, { onDelete: 'cascade' });
@@ -75,38 +67,5 @@ export const sentReminders = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.eventId, table.startsAt] }),
     index('sent_reminders_event').on(table.eventId),
-  ],
-);
-
-export const rounds = sqliteTable(
-  'rounds',
-  {
-    eventId: createEventIdColumn(),
-    roundNumber: integer().notNull(),
-    durationMs: integer().notNull(),
-    endsAt: integer().notNull(),
-    pausedAt: integer(),
-    /** True when the host ended the rounds with this one. */
-    isFinished: createBooleanColumn(false),
-  },
-  (table) => [primaryKey({ columns: [table.eventId, table.roundNumber] })],
-);
-
-export const tableAssignments = sqliteTable(
-  'table_assignments',
-  {
-    eventId: text().notNull(),
-    roundNumber: integer().notNull(),
-    userId: createUserIdColumn(),
-    /** Null for an attendee who is unpaired in this round. */
-    tableNumber: integer(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.eventId, table.roundNumber, table.userId] }),
-    foreignKey({
-      columns: [table.eventId, table.roundNumber],
-      foreignColumns: [rounds.eventId, rounds.roundNumber],
-    }).onDelete('cascade'),
-    index('table_assignments_user').on(table.userId),
   ],
 );

@@ -13,12 +13,12 @@ import {
   SIGN_IN_CODE_RESEND_SECONDS,
 } from '../../shared/limits';
 import type { AppContext } from '../app-context';
-import { renderSignInCodeMail } from '../mail/mail-templates';
 import {
   assertBelowFailureLimit,
   recordSignInFailure,
   type SignInSource,
 } from './sign-in-failures';
+import { renderSignInCodeMail } from './sign-in-mail';
 
 const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
 const RESEND_INTERVAL_MS = SIGN_IN_CODE_RESEND_SECONDS * SECOND_MS;

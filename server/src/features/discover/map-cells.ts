@@ -1,7 +1,7 @@
 import { getCellCenter } from '../../lib/geohash';
 import type { Coordinates } from '../../shared/distance';
 import type { AppContext } from '../app-context';
-import { getNeighborhoodLabel } from '../profiles/neighborhood-labels';
+import { getNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 import type { Viewer } from '../profiles/viewer';
 import { visitNearbyCandidates } from './nearby-candidates';
 

@@ -6,7 +6,7 @@ import { events, rsvps } from '../../database/schema/events';
 import { formatTimestamp } from '../../lib/clock';
 import { ADMITTED_RSVP_STATES } from '../../shared/rsvp-transitions';
 import type { AppContext } from '../app-context';
-import { getNeighborhoodLabel } from '../profiles/neighborhood-labels';
+import { getNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 import { type EventRecord, findEvent } from './event-records';
 
 export type EventSummary = {

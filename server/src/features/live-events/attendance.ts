@@ -2,7 +2,7 @@ import { ApiError } from '../../lib/api-error';
 import { isCheckInOpen } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
 import { assertNotCancelled, type EventRecord } from '../events/event-records';
-import { sendEventUpdate } from '../events/event-updates';
+import { sendEventUpdate } from '../rsvps/event-updates';
 import { findRsvp, getOccupancy, listAdmittedRsvps, setRsvpState } from '../rsvps/rsvp-records';
 
 export const ATTENDANCE_VALUES = ['absent', 'checkedIn', 'departed'] as const;

@@ -1,14 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 
-import { rounds, tableAssignments } from '../../database/schema/events';
+import { rounds, tableAssignments } from '../../database/schema/live-events';
 import { ApiError } from '../../lib/api-error';
 import { MINUTE_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
-import { loadBlockedIds } from '../connections/relationships';
 import { assertNotEnded, type EventRecord } from '../events/event-records';
-import { broadcastEventUpdate } from '../events/event-updates';
 import { findProfileRecord } from '../profiles/profile-records';
 import { getPublicFields } from '../profiles/profile-view';
+import { loadBlockedIds } from '../relationships/relationships';
+import { broadcastEventUpdate } from '../rsvps/event-updates';
 import { listAdmittedRsvps } from '../rsvps/rsvp-records';
 import { assertCheckInOpen } from './attendance';
 import { createRoundPairs, type PairingAttendee } from './round-pairing';

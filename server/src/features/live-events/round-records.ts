@@ -2,7 +2,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 
 import { aggregateIds } from '../../database/aggregate-ids';
 import { definePreparedQuery } from '../../database/prepared-query';
-import { rounds, tableAssignments } from '../../database/schema/events';
+import { rounds, tableAssignments } from '../../database/schema/live-events';
 import { getEventStatus } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';

@@ -1,6 +1,6 @@
 import { eq, isNull, lte } from 'drizzle-orm';
 
-import { mailOutbox } from '../../database/schema/notifications';
+import { mailOutbox } from '../../database/schema/mail';
 import { describeMailError } from '../../lib/mailer';
 import { MINUTE_MS, SECOND_MS } from '../../shared/durations';
 import { findUser } from '../accounts/users';

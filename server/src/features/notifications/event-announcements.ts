@@ -8,8 +8,8 @@ import { calculateDistanceKm } from '../../shared/distance';
 import { getEventStatus } from '../../shared/event-status';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
-import { loadBlockedIds } from '../connections/relationships';
 import { type EventRecord, findEvent } from '../events/event-records';
+import { loadBlockedIds } from '../relationships/relationships';
 import { createEventNotification } from './notification-delivery';
 
 // One batch blocks the event loop, so its size bounds the delay of other requests.

@@ -7,7 +7,7 @@ import { notifications } from '../../database/schema/notifications';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 import { enqueueMail } from '../mail/mail-outbox';
-import { type MailedNotificationType, renderEventMail } from '../mail/mail-templates';
+import { type MailedNotificationType, renderEventMail } from './event-mail';
 import { createNotificationMapper, type NotificationRow } from './notification-view';
 
 const insertNotification = definePreparedQuery((database) =>

@@ -2,10 +2,14 @@ import type { notifications } from '../../database/schema/notifications';
 import { formatTimestamp } from '../../lib/clock';
 import type { NotificationType } from '../../shared/notification-types';
 import type { AppContext } from '../app-context';
-import { type FollowState, getFollowState, loadRelationships } from '../connections/relationships';
 import { type EventSummary, findEventSummary } from '../events/event-summary';
 import { findProfileRecord } from '../profiles/profile-records';
 import { createProfileSummary, type ProfileSummary } from '../profiles/profile-view';
+import {
+  type FollowState,
+  getFollowState,
+  loadRelationships,
+} from '../relationships/relationships';
 import { getNotificationSettings, isAlertEnabled } from './notification-settings';
 
 export type NotificationRow = Omit<typeof notifications.$inferSelect, 'sequence'>;

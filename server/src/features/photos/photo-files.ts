@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -36,19 +36,10 @@ export function writePhotoFile(
   writeFileSync(photoPath, jpeg, { flush: true });
 }
 
-export function deleteOtherPhotoFiles(
-  context: PhotoContext,
-  userId: string,
-  photoId: string,
-): void {
-  const { dir: userDirectory, base: currentFileName } = path.parse(
-    getPhotoPath(context, userId, photoId),
-  );
-  for (const fileName of readdirSync(userDirectory)) {
-    if (fileName !== currentFileName) rmSync(path.join(userDirectory, fileName));
-  }
+export function deletePhotoFile(context: PhotoContext, userId: string, photoId: string): void {
+  rmSync(getPhotoPath(context, userId, photoId), { force: true });
 }
 
-export function deletePhotoFiles({ photoDirectory }: PhotoContext, userId: string): void {
+export function deleteUserPhotoFiles({ photoDirectory }: PhotoContext, userId: string): void {
   rmSync(path.join(photoDirectory, userId), { recursive: true, force: true });
 }

@@ -1,18 +1,25 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { users } from '../../database/schema/accounts';
 import { ApiError } from '../../lib/api-error';
-import { IS_ACTIVE_USER } from '../accounts/users';
+import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
-import { loadRelationships } from '../connections/relationships';
 import { findProfileRecord } from '../profiles/profile-records';
 import { createProfileNotFoundError, getVisibleFields } from '../profiles/profile-view';
-import {
-  deleteOtherPhotoFiles,
-  deletePhotoFiles,
-  findPhotoFile,
-  writePhotoFile,
-} from './photo-files';
+import { loadRelationships } from '../relationships/relationships';
+import { deletePhotoFile, findPhotoFile, writePhotoFile } from './photo-files';
+
+/** Deletes the previous photo's file after the commit. The user's other files stay. */
+function replacePhotoId(context: AppContext, userId: string, photoId: string | null): void {
+  const user = findUser(context, userId);
+  // The account can be deleted or banned while its upload is being encoded.
+  if (!user || user.deleted || user.isBanned) throw createProfileNotFoundError();
+  context.database.update(users).set({ photoId }).where(eq(users.id, userId)).run();
+  const previousPhotoId = user.photoId;
+  if (previousPhotoId) {
+    context.transactions.runAfterCommit(() => deletePhotoFile(context, userId, previousPhotoId));
+  }
+}
 
 export function savePhoto(
   context: AppContext,
@@ -20,20 +27,12 @@ export function savePhoto(
   photoId: string,
   jpeg: Buffer,
 ): void {
-  const { changes } = context.database
-    .update(users)
-    .set({ photoId })
-    .where(and(eq(users.id, userId), IS_ACTIVE_USER))
-    .run();
-  // The account can be deleted while its upload is being encoded.
-  if (changes === 0) throw createProfileNotFoundError();
+  replacePhotoId(context, userId, photoId);
   writePhotoFile(context, userId, photoId, jpeg);
-  context.transactions.runAfterCommit(() => deleteOtherPhotoFiles(context, userId, photoId));
 }
 
 export function deletePhoto(context: AppContext, userId: string): void {
-  context.database.update(users).set({ photoId: null }).where(eq(users.id, userId)).run();
-  context.transactions.runAfterCommit(() => deletePhotoFiles(context, userId));
+  replacePhotoId(context, userId, null);
 }
 
 function canViewPhoto(context: AppContext, viewerId: string, ownerId: string): boolean {

@@ -5,9 +5,10 @@ import { encodeGeohash } from '../../lib/geohash';
 import type { Coordinates } from '../../shared/distance';
 import { HOUR_MS } from '../../shared/durations';
 import type { ProfileFields } from '../../shared/profile-fields';
+import { MISSING_ANSWER_MESSAGES } from '../../shared/profile-messages';
 import { validateProfile } from '../../shared/profile-validation';
 import type { AppContext } from '../app-context';
-import { storeNeighborhoodLabel } from './neighborhood-labels';
+import { storeNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 import { findProfileRecord, getProfileRecord, type SearchArea } from './profile-records';
 
 // No time zone has an earlier date than UTC−12, so every user's "today" is accepted.
@@ -33,7 +34,8 @@ export function saveProfile(context: AppContext, userId: string, input: ProfileI
 
   const today = formatTimestamp(clock.now() + EARLIEST_UTC_OFFSET_MS).slice(0, 10);
   const fieldErrors = validateProfile(fields, { today, savedProfile });
-  if (!savedProfile && !acceptsTerms) fieldErrors.acceptsTerms = 'Accept the terms to continue.';
+  if (!savedProfile && !acceptsTerms)
+    fieldErrors.acceptsTerms = MISSING_ANSWER_MESSAGES.acceptsTerms;
   assertNoFieldErrors(fieldErrors);
 
   const profileRow =

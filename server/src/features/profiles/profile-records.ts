@@ -14,7 +14,7 @@ import type { Coordinates } from '../../shared/distance';
 import type { ProfileFields } from '../../shared/profile-fields';
 import type { FieldVisibility } from '../../shared/redaction';
 import { IS_ACTIVE_USER } from '../accounts/users';
-import { getDefaultNeighborhoodLabel } from './neighborhood-labels';
+import { getDefaultNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 
 type DatabaseContext = { database: Database };
 

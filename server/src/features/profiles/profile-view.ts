@@ -9,8 +9,12 @@ import {
 import type { VisibleProfileFields } from '../../shared/profile-fields';
 import { redactProfile } from '../../shared/redaction';
 import type { AppContext } from '../app-context';
-import { type FollowState, getFollowState, type Relationships } from '../connections/relationships';
 import { type EventSummary, findNextSharedEvent } from '../events/event-summary';
+import {
+  type FollowState,
+  getFollowState,
+  type Relationships,
+} from '../relationships/relationships';
 import { findProfileRecord, type ProfileRecord } from './profile-records';
 import type { Viewer } from './viewer';
 

@@ -1,5 +1,5 @@
 import type { AppContext } from '../app-context';
-import { loadRelationships, type Relationships } from '../connections/relationships';
+import { loadRelationships, type Relationships } from '../relationships/relationships';
 import { getProfileRecord, type ProfileRecord } from './profile-records';
 
 /** The signed-in user, with the relationships that decide what the user may see of others. */

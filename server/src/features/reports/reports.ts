@@ -7,7 +7,7 @@ import { scheduleVacuum } from '../accounts/vacuum-schedule';
 import type { AppContext } from '../app-context';
 import { assertTargetExists } from '../connections/blocks';
 import { enqueueMail } from '../mail/mail-outbox';
-import { renderReportMail } from '../mail/mail-templates';
+import { renderReportMail } from './report-mail';
 
 const REPORT_MAIL_LIFETIME_MS = 7 * DAY_MS;
 

@@ -13,9 +13,9 @@ import {
   isEventActive,
   listJoinedEvents,
 } from '../events/event-records';
-import { sendEventUpdate, sendWaitlistUpdate } from '../events/event-updates';
 import { createMailedNotification } from '../notifications/notification-delivery';
 import { assertHasProfile } from '../profiles/profile-records';
+import { sendEventUpdate, sendWaitlistUpdate } from './event-updates';
 import { findRsvp, getOccupancy, listWaitlistedRsvps, setRsvpState } from './rsvp-records';
 
 const selectNewlyBannedAttendees = definePreparedQuery((database) => {

@@ -3,11 +3,8 @@ import { z } from 'zod';
 import { CURSOR_PATTERN, parseCursor } from '../../lib/pagination';
 import { DISTANCE_BANDS } from '../../shared/distance';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, type Range } from '../../shared/limits';
-import {
-  getTextLengthError,
-  normalizeMultilineText,
-  normalizeSingleLineText,
-} from '../../shared/text';
+import { normalizeMultilineText, normalizeSingleLineText } from '../../shared/text';
+import { applyTextRules } from '../../shared/text-rules';
 
 export const errorSchema = z
   .object({
@@ -58,16 +55,11 @@ export function createIntegerSchema({ min, max }: Range) {
     .max(max);
 }
 
-// zod's own length checks count UTF-16 code units, and the limits count code points.
 function createTextSchema(allowedLength: Range, normalizeText: (text: string) => string) {
-  return z
-    .string('This is required.')
-    .overwrite(normalizeText)
-    .superRefine((text, refinement) => {
-      const message = getTextLengthError(text, allowedLength);
-      if (message) refinement.addIssue(message);
-    })
-    .meta({ minLength: allowedLength.min, maxLength: allowedLength.max });
+  return applyTextRules(z.string('This is required.'), { allowedLength, normalizeText }).meta({
+    minLength: allowedLength.min,
+    maxLength: allowedLength.max,
+  });
 }
 
 export function createSingleLineSchema(allowedLength: Range) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { NUMBER_RANGES, TEXT_LENGTHS } from '../../shared/limits';
 import { PROFILE_ROLES, SLEEP_SCHEDULES, SMOKING_HABITS } from '../../shared/profile-fields';
+import { MISSING_ANSWER_MESSAGES } from '../../shared/profile-messages';
 import { VISIBILITY_KEYS, VISIBILITY_LEVELS, type VisibilityKey } from '../../shared/redaction';
 import {
   coordinatesSchema,
@@ -19,16 +20,16 @@ const scaleSchema = createIntegerSchema(NUMBER_RANGES.scale);
 const amountSchema = createIntegerSchema(NUMBER_RANGES.amount);
 const yesNoSchema = z.boolean('Choose yes or no.');
 
-export const roleSchema = z.enum(PROFILE_ROLES, 'Choose whether you need or have a room.');
+export const roleSchema = z.enum(PROFILE_ROLES, MISSING_ANSWER_MESSAGES.role);
 
 /** The fields that have the same schema in requests and responses. */
 const answerFields = {
   role: roleSchema,
-  birthYear: z.int('Enter the year you were born, like 1998.'),
-  sleep: z.enum(SLEEP_SCHEDULES, 'Choose your sleep schedule.'),
+  birthYear: z.int(MISSING_ANSWER_MESSAGES.birthYear),
+  sleep: z.enum(SLEEP_SCHEDULES, MISSING_ANSWER_MESSAGES.sleep),
   cleanliness: scaleSchema,
   social: scaleSchema,
-  smoking: z.enum(SMOKING_HABITS, 'Choose whether you smoke.'),
+  smoking: z.enum(SMOKING_HABITS, MISSING_ANSWER_MESSAGES.smoking),
   guests: scaleSchema,
   noise: scaleSchema,
   budgetMin: amountSchema,

@@ -1,7 +1,7 @@
 import type { AppContext } from '../app-context';
+import type { EventRecord } from '../events/event-records';
 import { createMailedNotification } from '../notifications/notification-delivery';
-import { listActiveRsvps, listWaitlistedRsvps } from '../rsvps/rsvp-records';
-import type { EventRecord } from './event-records';
+import { listActiveRsvps, listWaitlistedRsvps } from './rsvp-records';
 
 /** Notifies every admitted and waitlisted user. */
 export function notifyAttendees(

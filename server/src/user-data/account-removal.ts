@@ -1,25 +1,18 @@
 import { and, eq, isNull, lte } from 'drizzle-orm';
 
-import { bannedEmails, sessions, users } from '../../database/schema/accounts';
-import { events } from '../../database/schema/events';
-import { DAY_MS } from '../../shared/durations';
-import type { AppContext } from '../app-context';
-import { cancelEvent } from '../events/event-lifecycle';
-import { isEventActive, listHostedEvents } from '../events/event-records';
-import { deletePhotoFiles } from '../photos/photo-files';
-import { releaseUserRsvps } from '../rsvps/rsvp-changes';
-import { createDeletionTombstone } from './deletion-tombstones';
-import { IS_BANNED_USER, IS_DELETED_USER, type User } from './users';
-import { scheduleVacuum } from './vacuum-schedule';
+import { sessions, users } from '../database/schema/accounts';
+import { createDeletionTombstone } from '../features/accounts/deletion-tombstones';
+import { IS_BANNED_USER, IS_DELETED_USER, type User } from '../features/accounts/users';
+import { scheduleVacuum } from '../features/accounts/vacuum-schedule';
+import type { AppContext } from '../features/app-context';
+import { deleteUserPhotoFiles } from '../features/photos/photo-files';
+import { DAY_MS } from '../shared/durations';
+import { USER_DATA_DECLARATIONS } from './declarations';
 
 const BAN_REVERSAL_PERIOD_MS = 14 * DAY_MS;
 
-/** Cancels the user's RSVPs, and the active events that the user hosts. */
-function withdrawFromEvents(context: AppContext, userId: string): void {
-  releaseUserRsvps(context, userId);
-  for (const event of listHostedEvents(context, userId)) {
-    if (isEventActive(context, event)) cancelEvent(context, event);
-  }
+function withdrawUser(context: AppContext, userId: string): void {
+  for (const declaration of USER_DATA_DECLARATIONS) declaration.withdrawUser?.(context, userId);
 }
 
 /** Hides the account at once. purgeUser erases its data. */
@@ -31,7 +24,7 @@ export function deleteAccount(context: AppContext, userId: string): void {
     .run();
   context.database.delete(sessions).where(eq(sessions.userId, userId)).run();
   createDeletionTombstone(context, userId);
-  withdrawFromEvents(context, userId);
+  withdrawUser(context, userId);
 }
 
 export function listNewlyBannedUsers({ database }: AppContext): User[] {
@@ -48,7 +41,7 @@ export function enforceBan(context: AppContext, userId: string): void {
     .set({ bannedAt: context.clock.now() })
     .where(eq(users.id, userId))
     .run();
-  withdrawFromEvents(context, userId);
+  withdrawUser(context, userId);
 }
 
 export function listPurgeableUsers({ database, clock }: AppContext): User[] {
@@ -71,18 +64,10 @@ export function purgeUser(context: AppContext, user: User): void {
   const { database } = context;
   // An account that an admin marked as deleted still has its RSVPs and events.
   deleteAccount(context, user.id);
-  if (user.isBanned) {
-    database.insert(bannedEmails).values({ emailHmac: user.emailHmac }).onConflictDoNothing().run();
-  }
-  database
-    .delete(events)
-    .where(and(eq(events.hostId, user.id), isNull(events.publishedAt)))
-    .run();
-  // A description is the host's own text and can name the host.
-  database.update(events).set({ description: '' }).where(eq(events.hostId, user.id)).run();
+  for (const declaration of USER_DATA_DECLARATIONS) declaration.purgeData?.(context, user);
   // Foreign keys cascade to every other row by or about the user.
   database.delete(users).where(eq(users.id, user.id)).run();
   scheduleVacuum(context);
   // Files go before the commit: after a crash the row is still there, and the purge repeats.
-  deletePhotoFiles(context, user.id);
+  deleteUserPhotoFiles(context, user.id);
 }

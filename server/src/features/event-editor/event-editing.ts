@@ -9,14 +9,14 @@ import { getEventStatus, isCheckInOpen } from '../../shared/event-status';
 import { validateEventCapacity, validateEventSchedule } from '../../shared/event-validation';
 import type { FieldErrors } from '../../shared/field-errors';
 import type { AppContext } from '../app-context';
+import { assertNotCancelled, assertNotEnded, type EventRecord } from '../events/event-records';
 import { resetAttendance } from '../live-events/attendance';
 import { deleteRounds, findCurrentRound } from '../live-events/round-records';
-import { storeNeighborhoodLabel } from '../profiles/neighborhood-labels';
+import { storeNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 import { assertHasProfile } from '../profiles/profile-records';
+import { broadcastEventUpdate, notifyAttendees } from '../rsvps/event-updates';
 import { promoteWaitlistedRsvps } from '../rsvps/rsvp-changes';
 import { getOccupancy } from '../rsvps/rsvp-records';
-import { assertNotCancelled, assertNotEnded, type EventRecord } from './event-records';
-import { broadcastEventUpdate, notifyAttendees } from './event-updates';
 
 /** A change to one of these fields sends eventChanged. */
 const TIME_AND_VENUE_FIELDS = [

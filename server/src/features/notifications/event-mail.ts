@@ -1,6 +1,5 @@
-import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../shared/limits';
 import type { EventRecord } from '../events/event-records';
-import { type RenderedMail, renderMail } from './mail-layout';
+import { type RenderedMail, renderMail } from '../mail/mail-layout';
 
 const EVENT_MAIL_TEXTS = {
   promoted: {
@@ -25,16 +24,6 @@ const EVENT_MAIL_TEXTS = {
 
 export type MailedNotificationType = keyof typeof EVENT_MAIL_TEXTS;
 
-export function renderSignInCodeMail(code: string): RenderedMail {
-  return renderMail({
-    subject: `${code} is your Housewarm code`,
-    heading: 'Your sign-in code',
-    introduction: 'Enter this code in the Housewarm app.',
-    highlightLines: [code],
-    closing: `It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you didn’t ask for it, ignore this email.`,
-  });
-}
-
 export function renderEventMail(type: MailedNotificationType, event: EventRecord): RenderedMail {
   const { subjectPrefix, ...texts } = EVENT_MAIL_TEXTS[type];
   const timeFormat = new Intl.DateTimeFormat('en-US', {
@@ -55,16 +44,5 @@ export function renderEventMail(type: MailedNotificationType, event: EventRecord
       `Ends ${timeFormat.format(event.endsAt)}`,
       `${event.venueName}, ${event.venueAddress}`,
     ],
-  });
-}
-
-/** Holds no personal data, so the support inbox needs no purge. */
-export function renderReportMail(reportId: string): RenderedMail {
-  return renderMail({
-    subject: 'New profile report',
-    heading: 'A profile was reported',
-    introduction: 'A report is waiting for review.',
-    highlightLines: ['Report id', reportId],
-    closing: 'To read it, run SELECT * FROM open_reports in the database console.',
   });
 }

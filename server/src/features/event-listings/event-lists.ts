@@ -4,8 +4,8 @@ import { definePreparedQuery } from '../../database/prepared-query';
 import { events } from '../../database/schema/events';
 import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
 import type { AppContext } from '../app-context';
+import { listHostedEvents, listJoinedEvents } from '../events/event-records';
 import type { Viewer } from '../profiles/viewer';
-import { listHostedEvents, listJoinedEvents } from './event-records';
 import { createEventView, type EventView } from './event-view';
 
 const selectNearbyEvents = definePreparedQuery((database) => {

@@ -4,9 +4,9 @@ import { events } from '../../database/schema/events';
 import { assertNoFieldErrors } from '../../lib/api-error';
 import { validateEventSchedule } from '../../shared/event-validation';
 import type { AppContext } from '../app-context';
+import { assertNotCancelled, assertNotEnded, type EventRecord } from '../events/event-records';
 import { startAnnouncement } from '../notifications/event-announcements';
-import { assertNotCancelled, assertNotEnded, type EventRecord } from './event-records';
-import { broadcastEventUpdate, notifyAttendees } from './event-updates';
+import { broadcastEventUpdate, notifyAttendees } from '../rsvps/event-updates';
 
 export function publishEvent(context: AppContext, event: EventRecord): void {
   if (event.publicationState === 'published') return;

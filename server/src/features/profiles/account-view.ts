@@ -1,7 +1,7 @@
 import type { ProfileRole } from '../../shared/profile-fields';
+import { getUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
-import { findProfileRecord, getPhotoUrl } from '../profiles/profile-records';
-import { getUser } from './users';
+import { findProfileRecord, getPhotoUrl } from './profile-records';
 
 type AccountView = {
   id: string;

@@ -2,11 +2,11 @@ import { formatTimestamp } from '../../lib/clock';
 import { calculateDistanceKm, getDistanceBand } from '../../shared/distance';
 import { getEventStatus } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
+import { type EventRecord, getVisibleEvent } from '../events/event-records';
+import { createEventSummary } from '../events/event-summary';
 import type { Viewer } from '../profiles/viewer';
 import { findRsvpView, getAdmissions } from '../rsvps/rsvp-records';
 import { summarizeAttendees } from './attendee-summary';
-import { type EventRecord, getVisibleEvent } from './event-records';
-import { createEventSummary } from './event-summary';
 
 export function createEventView(context: AppContext, viewer: Viewer, event: EventRecord) {
   const { admittedIds, waitlistCount } = getAdmissions(context, event.id);

@@ -1,0 +1,21 @@
+/** A directory of src/features/ imports only itself and the directories after it. */
+export const SERVER_FEATURES = [
+  'legal',
+  'reports',
+  'connections',
+  'event-editor',
+  'event-listings',
+  'live-events',
+  'rsvps',
+  'notes',
+  'notifications',
+  'discover',
+  'auth',
+  'photos',
+  'profiles',
+  'events',
+  'relationships',
+  'neighborhoods',
+  'mail',
+  'accounts',
+];

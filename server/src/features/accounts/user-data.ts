@@ -1,0 +1,11 @@
+import { bannedEmails, users } from '../../database/schema/accounts';
+import type { UserDataDeclaration } from '../user-data-declaration';
+
+export const accountUserData: UserDataDeclaration = {
+  tables: [users],
+  // The profiles feature exports the account, because its roles depend on the profile.
+  exportData: () => ({}),
+  purgeData({ database }, { isBanned, emailHmac }) {
+    if (isBanned) database.insert(bannedEmails).values({ emailHmac }).onConflictDoNothing().run();
+  },
+};

@@ -1,0 +1,14 @@
+import { eq } from 'drizzle-orm';
+
+import { blocks, followHistory, follows } from '../../database/schema/connections';
+import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
+
+export const connectionUserData: UserDataDeclaration = {
+  tables: [follows, followHistory, blocks],
+  exportData: ({ database }, userId) => ({
+    follows: formatExportRows(
+      database.select().from(follows).where(eq(follows.followerId, userId)),
+    ),
+    blocks: formatExportRows(database.select().from(blocks).where(eq(blocks.blockerId, userId))),
+  }),
+};

@@ -1,0 +1,16 @@
+import { eq } from 'drizzle-orm';
+
+import { pendingAnnouncements, sentReminders } from '../../database/schema/events';
+import { notifications } from '../../database/schema/notifications';
+import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
+import { getNotificationSettings } from './notification-settings';
+
+export const notificationUserData: UserDataDeclaration = {
+  tables: [notifications, sentReminders, pendingAnnouncements],
+  exportData: (context, userId) => ({
+    notificationSettings: getNotificationSettings(context, userId),
+    notifications: formatExportRows(
+      context.database.select().from(notifications).where(eq(notifications.userId, userId)),
+    ),
+  }),
+};

@@ -1,0 +1,23 @@
+import { eq } from 'drizzle-orm';
+
+import { events, rsvps } from '../../database/schema/events';
+import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
+import { releaseUserRsvps } from './rsvp-changes';
+
+export const rsvpUserData: UserDataDeclaration = {
+  tables: [rsvps],
+  exportData({ database }, userId) {
+    const { title, startsAt } = events;
+    const { eventId, state, waitlistPos, checkedInAt, updatedAt } = rsvps;
+    return {
+      rsvps: formatExportRows(
+        database
+          .select({ eventId, title, startsAt, state, waitlistPos, checkedInAt, updatedAt })
+          .from(rsvps)
+          .innerJoin(events, eq(events.id, rsvps.eventId))
+          .where(eq(rsvps.userId, userId)),
+      ),
+    };
+  },
+  withdrawUser: releaseUserRsvps,
+};

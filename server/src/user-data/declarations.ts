@@ -1,0 +1,28 @@
+import { accountUserData } from '../features/accounts/user-data';
+import { authUserData } from '../features/auth/user-data';
+import { connectionUserData } from '../features/connections/user-data';
+import { hostedEventUserData } from '../features/event-editor/user-data';
+import { liveEventUserData } from '../features/live-events/user-data';
+import { mailUserData } from '../features/mail/user-data';
+import { noteUserData } from '../features/notes/user-data';
+import { notificationUserData } from '../features/notifications/user-data';
+import { photoUserData } from '../features/photos/user-data';
+import { profileUserData } from '../features/profiles/user-data';
+import { reportUserData } from '../features/reports/user-data';
+import { rsvpUserData } from '../features/rsvps/user-data';
+import type { UserDataDeclaration } from '../features/user-data-declaration';
+
+export const USER_DATA_DECLARATIONS: UserDataDeclaration[] = [
+  accountUserData,
+  mailUserData,
+  profileUserData,
+  photoUserData,
+  authUserData,
+  notificationUserData,
+  noteUserData,
+  rsvpUserData,
+  liveEventUserData,
+  hostedEventUserData,
+  connectionUserData,
+  reportUserData,
+];
