@@ -77,7 +77,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // From Xcode 27 an app must use the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/images/logo.png', imageWidth: 128, backgroundColor: BACKGROUND_COLOR },
@@ -92,6 +93,9 @@ const config: ExpoConfig = {
           'Housewarm uses your location to place your pin on the map, so you can find roommates and events nearby.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // The app never requests this permission, but App Store Connect rejects an upload without
+        // the description.
+        motionUsagePermission: 'Housewarm doesn’t read your motion or fitness activity.',
       },
     ],
     [
@@ -113,7 +117,7 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: { reactCompiler: true },
   extra: { apiUrl: readApiUrl() },
 };
 

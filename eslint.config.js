@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
 
+const { APP_FEATURES } = require('./feature-order.mjs');
+const { assertFeaturesListed } = require('./server/eslint-feature-check.mjs');
 const { HERMES_RULES } = require('./server/eslint-hermes-rules.mjs');
 
 const PRODUCTION_LAYERS = [
@@ -13,15 +15,29 @@ const PRODUCTION_LAYERS = [
   'services',
   'utils',
   'constants',
+  'types',
 ];
 /** A layer imports only itself and the layers after it. */
 const LAYERS = ['tests', 'dev', ...PRODUCTION_LAYERS];
+
+const FEATURE_LAYERS = ['components', 'hooks', 'utils'];
+
+assertFeaturesListed(APP_FEATURES, FEATURE_LAYERS);
+
+function listFeatureDirectories(feature) {
+  return FEATURE_LAYERS.map((layer) => `${layer}/${feature}`);
+}
 
 const IMPORT_ZONES = [
   ...LAYERS.slice(1).map((layer, index) => ({
     target: layer,
     from: LAYERS.slice(0, index + 1),
     message: `Imports run down this list: ${LAYERS.join(', ')}.`,
+  })),
+  ...APP_FEATURES.slice(1).map((feature, index) => ({
+    target: listFeatureDirectories(feature),
+    from: APP_FEATURES.slice(0, index + 1).flatMap(listFeatureDirectories),
+    message: `${feature}/ may import only the features after it in feature-order.mjs.`,
   })),
   {
     target: PRODUCTION_LAYERS,
@@ -45,7 +61,7 @@ module.exports = defineConfig(
     '**/dist',
     '**/.expo',
     '**/expo-env.d.ts',
-    'services/api/generated',
+    'types/api.generated.ts',
   ]),
   expoConfig,
   {

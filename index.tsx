@@ -1,5 +1,3 @@
-import '@expo/metro-runtime';
-
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/app-root';

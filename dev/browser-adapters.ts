@@ -8,7 +8,7 @@ import type {
   StoredSession,
   TokenStore,
 } from '@/services/device/Adapters';
-import { connectStream } from '@/services/notifications/StreamClient';
+import { createServerStream } from '@/services/stream/ServerStream';
 
 // Browser tests set these localStorage entries.
 export const API_URL_KEY = 'housewarm.dev.apiUrl';
@@ -43,30 +43,20 @@ async function downloadFile(fileName: string, content: string): Promise<void> {
   link.click();
 }
 
-/** Shows no alerts, but listens on the server's real stream. */
-function createBrowserPushGateway(apiUrl: string): FakePushGateway {
-  const gateway: FakePushGateway = new FakePushGateway({
-    isDenied: () => isPermissionDenied('notifications'),
-    connect: ({ token }, onUnauthorized) =>
-      connectStream({
-        apiUrl,
-        token,
-        onMessage: (message) => gateway.emitMessage(message),
-        onUnauthorized,
-      }),
-  });
-  return gateway;
-}
-
 /** The preview downloads what a phone would hand to a system sheet. */
 export function createBrowserAdapters(): Adapters {
   const fakeAdapters = createFakeAdapters();
   const apiUrl = localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:4000`;
+  const stream = createServerStream(apiUrl);
   return {
     ...fakeAdapters,
     apiUrl,
     tokenStore: localTokenStore,
-    pushGateway: createBrowserPushGateway(apiUrl),
+    stream,
+    pushGateway: new FakePushGateway({
+      stream,
+      isDenied: () => isPermissionDenied('notifications'),
+    }),
     pickPhoto: pickPhotoFile,
     getCurrentLocation: async () =>
       isPermissionDenied('location') ? { status: 'denied' } : fakeAdapters.getCurrentLocation(),

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/app-root';
 import { createBrowserAdapters } from '@/dev/browser-adapters';
+import { isDesktopWindow, PhoneFrame } from '@/dev/phone-frame';
 import { TestLoginMenu } from '@/dev/test-login-menu';
 
 const adapters = createBrowserAdapters();
@@ -17,4 +18,4 @@ function PreviewRoot() {
   );
 }
 
-registerRootComponent(PreviewRoot);
+registerRootComponent(isDesktopWindow() ? PhoneFrame : PreviewRoot);

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -16,7 +15,8 @@ import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account/use-account';
 import { useDeleteAccount } from '@/hooks/account/use-account-data';
 import { useAdapters } from '@/hooks/app/use-adapters';
-import { DELETION_CONFIRMATION, isDeletionConfirmed } from '@/utils/deletion-confirmation';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { DELETION_CONFIRMATION, isDeletionConfirmed } from '@/utils/account/deletion-confirmation';
 
 const deletionFormSchema = z.object({
   confirmation: z
@@ -25,7 +25,7 @@ const deletionFormSchema = z.object({
 });
 
 export function DeleteAccountScreen() {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { email } = useAccount();
   const { playHaptic } = useAdapters();
   const deletion = useDeleteAccount();
@@ -79,7 +79,7 @@ export function DeleteAccountScreen() {
             subtitle="Pause your profile and lose nothing."
             icon="pause"
             tone="accent"
-            onPress={() => router.replace('/settings/privacy')}
+            onPress={() => navigation.replace('Privacy')}
           />
         </RowGroup>
       </FormBody>

@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { useSignOut } from '@/hooks/account/use-sign-in';
+import { useSignOut } from '@/hooks/account/use-sign-out';
 import { useHasNoteDrafts } from '@/hooks/notes/use-note-draft';
 
 const UNSENT_NOTES_WARNING = 'Some notes are only on this phone, and signing out deletes them.';

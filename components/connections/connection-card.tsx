@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { ContactTextRow } from '@/components/connections/contact-text-row';
@@ -14,9 +13,10 @@ import { Skeleton, SkeletonBlock, SkeletonProfileRow } from '@/components/ui/ske
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
-import type { Connection, OwnProfile } from '@/services/api/generated/ApiSchema';
-import { formatDate } from '@/utils/format-time';
+import type { Connection, OwnProfile } from '@/types/api.generated';
+import { formatDate } from '@/utils/time/format-time';
 
 const AVATAR_WIDTH = 56;
 const COMPACT_AVATAR_WIDTH = 44;
@@ -41,13 +41,13 @@ function ConnectionSource({ connection }: { connection: Connection }) {
 type ConnectionCardProps = { viewer: OwnProfile; connection: Connection };
 
 export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const avatarWidth = useIsCompactLayout() ? COMPACT_AVATAR_WIDTH : AVATAR_WIDTH;
   return (
     <Card style={styles.card}>
       <ProfileTint userId={connection.userId} />
       <Touchable
-        onPress={() => router.navigate(`/profiles/${connection.userId}`)}
+        onPress={() => navigation.navigate('Profile', { userId: connection.userId })}
         style={styles.summary}
       >
         <Avatar profile={connection} width={avatarWidth} />

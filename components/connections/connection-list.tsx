@@ -1,9 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { JoinEventButton } from '@/components/app/empty-state-buttons';
 import { ConnectionCard, ConnectionSkeleton } from '@/components/connections/connection-card';
+import { JoinEventButton } from '@/components/location/empty-state-buttons';
 import { ContactTextSheet } from '@/components/privacy/contact-text-sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,13 +10,14 @@ import { IconFact } from '@/components/ui/icon-fact';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
-import { CONNECTION_LABELS } from '@/constants/connection-labels';
 import { SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
-import { usePrivacyQuery } from '@/hooks/account/use-privacy';
+import { flattenPages } from '@/hooks/app/query-options';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useConnectionsQuery } from '@/hooks/connections/use-connections';
-import { flattenPages } from '@/hooks/query-options';
-import type { RelationshipType } from '@/utils/follow-state';
+import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
+import { CONNECTION_LABELS } from '@/utils/connections/connection-labels';
+import type { RelationshipType } from '@/utils/connections/follow-state';
 
 type SegmentProps = { relationshipType: RelationshipType };
 
@@ -38,22 +38,26 @@ function MissingContactTextNotice() {
 }
 
 function SegmentHeader({ relationshipType }: SegmentProps) {
-  const lacksContactText = usePrivacyQuery().data?.contactText === '';
+  const isContactTextEmpty = usePrivacyQuery().data?.contactText === '';
   return (
     <Column gap="lg">
       <View style={styles.hint}>
         <IconFact {...CONNECTION_LABELS[relationshipType].hint} />
       </View>
-      {relationshipType === 'mutual' && lacksContactText && <MissingContactTextNotice />}
+      {relationshipType === 'mutual' && isContactTextEmpty && <MissingContactTextNotice />}
     </Column>
   );
 }
 
 function EmptySegment({ relationshipType }: SegmentProps) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   return (
     <EmptyState {...CONNECTION_LABELS[relationshipType].emptyState}>
-      <Button label="Browse matches" icon="compass-outline" onPress={() => router.navigate('/')} />
+      <Button
+        label="Browse matches"
+        icon="compass-outline"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Discover' })}
+      />
       <JoinEventButton />
     </EmptyState>
   );

@@ -6,14 +6,14 @@ import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Screen, ScreenSubheader } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { CONNECTION_LABELS } from '@/constants/connection-labels';
 import { useConnectionCounts } from '@/hooks/connections/use-connections';
+import { CONNECTION_LABELS } from '@/utils/connections/connection-labels';
 import {
   RELATIONSHIP_TYPES,
   type RelationshipType,
   selectInitialRelationshipType,
-} from '@/utils/follow-state';
-import { formatNumber } from '@/utils/format-number';
+} from '@/utils/connections/follow-state';
+import { formatNumber } from '@/utils/text/format-number';
 
 export function ConnectionsScreen() {
   const counts = useConnectionCounts();

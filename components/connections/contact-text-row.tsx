@@ -9,7 +9,7 @@ import type { IconLabel } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/theme';
 import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
 import { useTheme } from '@/hooks/app/use-theme';
-import type { Profile } from '@/services/api/generated/ApiSchema';
+import type { Profile } from '@/types/api.generated';
 
 function CopyButton({ contactText }: { contactText: string }) {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/constants/icons';
 import { useToggleFollow } from '@/hooks/connections/use-follow';
-import type { FollowState, ProfileSummary } from '@/services/api/generated/ApiSchema';
+import type { FollowState, ProfileSummary } from '@/types/api.generated';
 
 type FollowButtonProps = {
   /** Must come from a query, since a press updates the button through the query cache. */

@@ -13,13 +13,16 @@ import { pickPhoto } from '@/services/device/DevicePhotoPicker';
 import { deleteSharedFiles, shareJsonFile, shareText } from '@/services/device/DeviceSharing';
 import { secureTokenStore } from '@/services/device/SecureTokenStore';
 import { DevicePushGateway } from '@/services/notifications/DevicePushGateway';
+import { createServerStream } from '@/services/stream/ServerStream';
 
 export function createDeviceAdapters(): Adapters {
   const apiUrl = getApiUrl();
+  const stream = createServerStream(apiUrl);
   return {
     apiUrl,
     tokenStore: secureTokenStore,
-    pushGateway: new DevicePushGateway({ apiUrl, tokenStore: secureTokenStore }),
+    stream,
+    pushGateway: new DevicePushGateway({ apiUrl, stream, tokenStore: secureTokenStore }),
     playHaptic,
     getCurrentLocation,
     pickPhoto,

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { DatePickerProps } from '@/services/device/Adapters';
-import { parseLocalDateTime, toCalendarDate, toLocalDateTime } from '@/utils/calendar-date';
+import { parseLocalDateTime, toCalendarDate, toLocalDateTime } from '@/utils/time/calendar-date';
 
 type PlatformPickerProps = Pick<DatePickerProps, 'title' | 'mode' | 'onDismiss'> & {
   initialDate: Date;
@@ -38,7 +38,7 @@ function IosDatePicker({
         minimumDate={minimumDate}
         accentColor={colors.personAccent}
         themeVariant={isDark ? 'dark' : 'light'}
-        onChange={(_event, pickedDate) => pickedDate && setDate(pickedDate)}
+        onValueChange={(_event, pickedDate) => setDate(pickedDate)}
         style={styles.picker}
       />
     </BottomSheet>
@@ -61,7 +61,8 @@ function AndroidDatePicker({
       value,
       minimumDate,
       is24Hour: uses24HourClock,
-      onChange: (event, date) => (event.type === 'set' && date ? onPick(date) : onDismiss()),
+      onValueChange: (_event, date) => onPick(date),
+      onDismiss,
       onError: onDismiss,
     });
   }

@@ -16,7 +16,7 @@ import { useIsScreenReaderEnabled } from '@/hooks/app/use-screen-reader';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapMarker, MapSurfaceProps } from '@/services/device/MapSurface';
-import { calculateZoom, getFitRegion } from '@/utils/map-projection';
+import { calculateZoom, getFitRegion } from '@/utils/location/map-projection';
 
 // Apple Maps also reports a marker press as a map press, once its double-tap recognizer fails.
 const DUPLICATE_PRESS_WINDOW_MS = 600;

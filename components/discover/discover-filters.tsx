@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
-import { ROLE_LABELS } from '@/constants/profile-labels';
 import { SCREEN_INSET, SPACING } from '@/constants/theme';
 import { useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
-import type { ProfileFilters } from '@/hooks/profiles/use-ranked-profiles';
+import type { ProfileFilters } from '@/hooks/discover/use-ranked-profiles';
+import { ROLE_LABELS } from '@/utils/profiles/profile-labels';
 
 const ANY_ROLE_LABEL = 'Any role';
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchAreaButton } from '@/components/app/search-area-button';
 import { DiscoverFilters } from '@/components/discover/discover-filters';
 import { MatchList } from '@/components/discover/match-list';
+import { SearchAreaButton } from '@/components/location/search-area-button';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { SCREEN_INSET } from '@/constants/theme';
-import type { ProfileFilters } from '@/hooks/profiles/use-ranked-profiles';
+import type { ProfileFilters } from '@/hooks/discover/use-ranked-profiles';
 
 export function DiscoverScreen() {
   const [filters, setFilters] = useState<ProfileFilters>({});

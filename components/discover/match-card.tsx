@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { ProfileFact } from '@/components/profiles/profile-fact';
@@ -12,16 +11,21 @@ import { Icon } from '@/components/ui/icon';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { Text } from '@/components/ui/text';
-import { CONFLICT_LABELS } from '@/constants/profile-labels';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout, useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useTheme } from '@/hooks/app/use-theme';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import { findConflicts } from '@/server/src/shared/conflicts';
-import type { EventSummary, OwnProfile, Profile } from '@/services/api/generated/ApiSchema';
-import { formatBudget, formatDistanceBand, formatMoveInMonth } from '@/utils/format-profile';
-import { formatDate } from '@/utils/format-time';
-import { listMatchReasons } from '@/utils/match-reasons';
+import type { EventSummary, OwnProfile, Profile } from '@/types/api.generated';
+import {
+  formatBudget,
+  formatDistanceBand,
+  formatMoveInMonth,
+} from '@/utils/profiles/format-profile';
+import { listMatchReasons } from '@/utils/profiles/match-reasons';
+import { CONFLICT_LABELS } from '@/utils/profiles/profile-labels';
+import { formatDate } from '@/utils/time/format-time';
 
 export const MATCH_AVATAR_WIDTH = 84;
 export const MATCH_CARD_PADDING = 14;
@@ -43,7 +47,7 @@ function SharedEventStrip({ event }: { event: EventSummary }) {
 }
 
 export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Profile }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const isCompactLayout = useIsCompactLayout();
   const avatarWidth = useIsNarrowLayout() ? 68 : MATCH_AVATAR_WIDTH;
   const conflicts = findConflicts(viewer, profile);
@@ -59,7 +63,7 @@ export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Pr
 
   return (
     <TouchableCard
-      onPress={() => router.navigate(`/profiles/${profile.userId}`)}
+      onPress={() => navigation.navigate('Profile', { userId: profile.userId })}
       style={styles.card}
     >
       <ProfileTint userId={profile.userId} />

@@ -1,12 +1,12 @@
-import { JoinEventButton, WidenRadiusButton } from '@/components/app/empty-state-buttons';
 import { MatchCard } from '@/components/discover/match-card';
 import { MatchSkeleton } from '@/components/discover/match-skeleton';
+import { JoinEventButton, WidenRadiusButton } from '@/components/location/empty-state-buttons';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
-import { type ProfileFilters, useRankedProfilesQuery } from '@/hooks/profiles/use-ranked-profiles';
-import { flattenPages } from '@/hooks/query-options';
+import { flattenPages } from '@/hooks/app/query-options';
+import { type ProfileFilters, useRankedProfilesQuery } from '@/hooks/discover/use-ranked-profiles';
 
 function EmptyAreaState() {
   return (

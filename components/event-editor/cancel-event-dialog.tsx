@@ -1,7 +1,7 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useCancelEvent } from '@/hooks/events/use-event-lifecycle';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { formatCount } from '@/utils/format-number';
+import type { Event } from '@/types/api.generated';
+import { formatCount } from '@/utils/text/format-number';
 
 type CancelEventDialogProps = {
   event: Event;

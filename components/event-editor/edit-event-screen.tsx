@@ -10,18 +10,18 @@ import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { STATUS_BADGES } from '@/utils/event-badges';
-import { toEventFormValues } from '@/utils/event-form-values';
-import { isEventOver } from '@/utils/event-state';
+import type { Event } from '@/types/api.generated';
+import { toEventFormValues } from '@/utils/event-editor/event-form-values';
+import { STATUS_BADGES } from '@/utils/events/event-badges';
+import { isEventEndedOrCancelled } from '@/utils/events/event-state';
 
 function SavedEventForm({ event }: { event: Event }) {
   const closeScreen = useCloseScreen();
   const isHost = useIsEventHost(event);
   // An event that ends during editing keeps its form, and the server explains the refusal.
-  const [wasOver] = useState(isEventOver(event));
+  const [wasEndedOrCancelled] = useState(isEventEndedOrCancelled(event));
 
-  if (isHost && !wasOver)
+  if (isHost && !wasEndedOrCancelled)
     return (
       <EventForm event={event} initialValues={toEventFormValues(event)} onFinished={closeScreen} />
     );

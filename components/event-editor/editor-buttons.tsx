@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { CancelEventDialog } from '@/components/event-editor/cancel-event-dialog';
 import { ButtonPair } from '@/components/ui/button-pair';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
-import type { Submission } from '@/hooks/events/use-event-form';
-import type { Event } from '@/services/api/generated/ApiSchema';
+import type { Submission } from '@/hooks/event-editor/use-event-form';
+import type { Event } from '@/types/api.generated';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
 
 type SubmissionProps = {
   pendingSubmission: Submission | null;

@@ -14,7 +14,7 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
-import { type EventFormOptions, useEventForm } from '@/hooks/events/use-event-form';
+import { type EventFormOptions, useEventForm } from '@/hooks/event-editor/use-event-form';
 import { MIN_AGE_YEARS } from '@/server/src/shared/limits';
 
 export function EventForm(options: EventFormOptions) {

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { EditorSkeleton } from '@/components/event-editor/editor-skeleton';
@@ -8,9 +7,13 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useEventQuery } from '@/hooks/events/use-event';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { copyEventFormValues, createEmptyEventValues } from '@/utils/event-form-values';
+import type { Event } from '@/types/api.generated';
+import {
+  copyEventFormValues,
+  createEmptyEventValues,
+} from '@/utils/event-editor/event-form-values';
 
 type CopiedEventFormProps = { sourceEventId: string; onFinished: (event: Event) => void };
 
@@ -32,12 +35,12 @@ function CopiedEventForm({ sourceEventId, onFinished }: CopiedEventFormProps) {
 
 /** With sourceEventId, the form starts as a copy of that event. */
 export function NewEventScreen({ sourceEventId }: { sourceEventId?: string }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { searchArea } = useOwnProfile();
   const { timeZone } = useClockSettings();
 
   function openEvent(event: Event) {
-    router.replace(`/events/${event.id}`);
+    navigation.replace('EventDetail', { eventId: event.id });
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { Stepper } from '@/components/ui/stepper';
-import type { EventFormControl } from '@/hooks/events/use-event-form';
+import type { EventFormControl } from '@/hooks/event-editor/use-event-form';
 import { NUMBER_RANGES } from '@/server/src/shared/limits';
 
 type NumberFieldProps = {

@@ -7,10 +7,14 @@ import { DateField } from '@/components/ui/picker-field';
 import { Text } from '@/components/ui/text';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useServerTime } from '@/hooks/app/use-current-time';
-import type { EventFormControl } from '@/hooks/events/use-event-form';
+import type { EventFormControl } from '@/hooks/event-editor/use-event-form';
 import { MINUTE_MS } from '@/server/src/shared/durations';
-import { formatFormDateTime, suggestEndsAt, suggestStartsAt } from '@/utils/event-form-values';
-import { formatZoneCity, toZonedDate } from '@/utils/zoned-time';
+import {
+  formatFormDateTime,
+  suggestEndsAt,
+  suggestStartsAt,
+} from '@/utils/event-editor/event-form-values';
+import { formatZoneCity, toZonedDate } from '@/utils/time/zoned-time';
 
 type ScheduleFieldsProps = { control: EventFormControl; hasStarted: boolean };
 

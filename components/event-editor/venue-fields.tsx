@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { TextBox, type TextBoxProps } from '@/components/ui/text-field';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/theme';
-import type { EventFormControl } from '@/hooks/events/use-event-form';
+import type { EventFormControl } from '@/hooks/event-editor/use-event-form';
 
 function InsetError({ message }: { message: string | undefined }) {
   if (!message) return null;

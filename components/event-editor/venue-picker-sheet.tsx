@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createVenueMarker, getVenueArea } from '@/components/events/venue-map';
-import { DeviceLocationButton } from '@/components/map/device-location-button';
-import { LocationFailureNotice } from '@/components/map/location-failure-notice';
+import { DeviceLocationButton } from '@/components/location/device-location-button';
+import { LocationFailureNotice } from '@/components/location/location-failure-notice';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
@@ -11,11 +11,11 @@ import { Text } from '@/components/ui/text';
 import { RADII } from '@/constants/theme';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
-import { useDeviceLocation } from '@/hooks/app/use-device-location';
-import { useNeighborhoodQuery } from '@/hooks/profiles/use-neighborhood';
+import { useDeviceLocation } from '@/hooks/location/use-device-location';
+import { useNeighborhoodQuery } from '@/hooks/location/use-neighborhood';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapSurfaceHandle } from '@/services/device/MapSurface';
-import type { VenuePin } from '@/utils/event-form-values';
+import type { VenuePin } from '@/utils/event-editor/event-form-values';
 
 const UNPICKED_RADIUS_KM = 1.5;
 const MAP_HEIGHT_FRACTION = 0.5;

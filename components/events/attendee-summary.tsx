@@ -2,9 +2,9 @@ import { AvatarStack } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { isEventActive } from '@/utils/event-state';
-import { formatMutualAttendees } from '@/utils/format-event';
+import type { Event } from '@/types/api.generated';
+import { isEventActive } from '@/utils/events/event-state';
+import { formatMutualAttendees } from '@/utils/events/format-event';
 
 type AttendeeSummaryProps = { event: Event; maxAvatarCount: number };
 

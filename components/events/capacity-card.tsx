@@ -4,9 +4,9 @@ import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/constants/theme';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { getAvailabilityBadge } from '@/utils/event-badges';
-import { getRemainingCapacity } from '@/utils/event-state';
+import type { Event } from '@/types/api.generated';
+import { getAvailabilityBadge } from '@/utils/events/event-badges';
+import { getRemainingCapacity } from '@/utils/events/event-state';
 
 export function CapacityCard({ event }: { event: Event }) {
   const { status, capacity, confirmedCount, waitlistCount } = event;
@@ -25,7 +25,7 @@ export function CapacityCard({ event }: { event: Event }) {
             {isFull ? fullLabel : label}
           </Text>
         </Row>
-        <CapacityBar capacity={capacity} takenCount={confirmedCount} />
+        <CapacityBar capacity={capacity} occupiedCount={confirmedCount} />
         <AttendeeSummary event={event} maxAvatarCount={4} />
       </Column>
     </Card>

@@ -2,13 +2,13 @@ import { ButtonPair } from '@/components/ui/button-pair';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ScreenFooter } from '@/components/ui/screen';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
+import type { EventActions } from '@/hooks/events/use-event-actions';
 import {
   EVENT_ACTION_LABELS,
   type EventAction,
   type ParticipationLabel,
-} from '@/constants/event-labels';
-import { useAnnouncement } from '@/hooks/app/use-announcement';
-import type { EventActions } from '@/hooks/events/use-event-actions';
+} from '@/utils/events/event-labels';
 
 type EventControlsProps = { participation: ParticipationLabel; actions: EventActions };
 

@@ -14,7 +14,6 @@ import { DeferredContent } from '@/components/ui/deferred-content';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { QueryBanner, QueryFailure } from '@/components/ui/query-content';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
 import { SCREEN_INSET } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useServerTime } from '@/hooks/app/use-current-time';
@@ -22,10 +21,15 @@ import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
 import { useEventActions } from '@/hooks/events/use-event-actions';
 import { SECOND_MS } from '@/server/src/shared/durations';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { describeParticipation } from '@/utils/event-participation';
-import { getCurrentEvent, isEventActive, isEventOver } from '@/utils/event-state';
-import { formatEventRounds } from '@/utils/format-event';
+import type { Event } from '@/types/api.generated';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { describeParticipation } from '@/utils/events/event-participation';
+import {
+  advanceEventStatus,
+  isEventActive,
+  isEventEndedOrCancelled,
+} from '@/utils/events/event-state';
+import { formatEventRounds } from '@/utils/events/format-event';
 
 const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -33,7 +37,7 @@ type EventDetailProps = { query: ReturnType<typeof useEventQuery>; fetchedEvent:
 
 function EventDetail({ query, fetchedEvent }: EventDetailProps) {
   const now = useServerTime(CLOCK_INTERVAL_MS);
-  const event = getCurrentEvent(fetchedEvent, now);
+  const event = advanceEventStatus(fetchedEvent, now);
   const isHost = useIsEventHost(event);
   const participation = describeParticipation(event, isHost, now);
   const actions = useEventActions(event);
@@ -62,7 +66,7 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
           description={event.description}
         />
         <EventFacts event={event} />
-        {!isEventOver(event) && <CapacityCard event={event} />}
+        {!isEventEndedOrCancelled(event) && <CapacityCard event={event} />}
         <EventActionList participation={participation} actions={actions} />
         <Card style={styles.map}>
           <DeferredContent>

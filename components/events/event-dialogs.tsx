@@ -1,10 +1,10 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useDeleteDraft } from '@/hooks/events/use-event-lifecycle';
 import { useCancelRsvp } from '@/hooks/events/use-rsvp';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { isWaitlisted } from '@/utils/event-state';
+import type { Event } from '@/types/api.generated';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { isWaitlisted } from '@/utils/events/event-state';
 
 const CANCELLATION_TEXTS = {
   cancelRsvp: {

@@ -7,10 +7,10 @@ import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { formatEventTimes } from '@/utils/format-event';
-import { formatDistanceBand } from '@/utils/format-profile';
-import { formatDate } from '@/utils/format-time';
+import type { Event } from '@/types/api.generated';
+import { formatEventTimes } from '@/utils/events/format-event';
+import { formatDistanceBand } from '@/utils/profiles/format-profile';
+import { formatDate } from '@/utils/time/format-time';
 
 function EventFact({ icon, title, detail }: { icon: IconName; title: string; detail: string }) {
   return (

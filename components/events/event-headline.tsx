@@ -5,9 +5,9 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACING, type TextVariant } from '@/constants/theme';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { getAvailabilityBadge } from '@/utils/event-badges';
-import { formatEventArea, formatEventStart } from '@/utils/format-event';
+import type { Event } from '@/types/api.generated';
+import { getAvailabilityBadge } from '@/utils/events/event-badges';
+import { formatEventArea, formatEventStart } from '@/utils/events/format-event';
 
 /** The start, availability, title and area on an event's card. */
 export function EventHeadline({

@@ -6,14 +6,13 @@ import { FeaturedEventCard } from '@/components/events/featured-event-card';
 import { Column } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { SectionTitle } from '@/components/ui/section-title';
-import type { PagedQuery } from '@/hooks/query-options';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import type { EventListItem } from '@/utils/event-sections';
-import { isEventActive } from '@/utils/event-state';
+import type { PagedQuery } from '@/hooks/app/query-options';
+import type { EventListItem } from '@/utils/events/event-sections';
+import { isEventActive } from '@/utils/events/event-state';
 
 type EventListProps = {
   query: PagedQuery;
-  items: EventListItem<Event>[];
+  items: EventListItem[];
   /** The first event that is not cancelled gets the large card. */
   hasFeaturedCard?: boolean;
   emptyState: ReactElement;

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { AttendeeSummary } from '@/components/events/attendee-summary';
@@ -9,20 +8,21 @@ import { EventCover, THUMBNAIL_POSITION } from '@/components/ui/event-cover';
 import { Column, Row } from '@/components/ui/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useIsEventHost } from '@/hooks/events/use-event';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { getParticipationBadge } from '@/utils/event-badges';
+import type { Event } from '@/types/api.generated';
+import { getParticipationBadge } from '@/utils/events/event-badges';
 
 export const ROW_COVER_SIZE = { width: 84, height: 96 };
 
 export function EventRow({ event }: { event: Event }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const isCompactLayout = useIsCompactLayout();
   const participationBadge = getParticipationBadge(event, useIsEventHost(event));
 
   return (
     <TouchableCard
-      onPress={() => router.navigate(`/events/${event.id}`)}
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       style={eventRowStyles.card}
     >
       <EventCover

@@ -1,9 +1,8 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { WidenRadiusButton } from '@/components/app/empty-state-buttons';
-import { SearchAreaButton } from '@/components/app/search-area-button';
 import { EventList } from '@/components/events/event-list';
+import { WidenRadiusButton } from '@/components/location/empty-state-buttons';
+import { SearchAreaButton } from '@/components/location/search-area-button';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -13,12 +12,13 @@ import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SCREEN_INSET, SPACING } from '@/constants/theme';
 import { useAccount, useIsHost } from '@/hooks/account/use-account';
+import { flattenPages } from '@/hooks/app/query-options';
 import { useServerTime } from '@/hooks/app/use-current-time';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useNearbyEventsQuery } from '@/hooks/events/use-nearby-events';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
-import { flattenPages } from '@/hooks/query-options';
 import { MINUTE_MS } from '@/server/src/shared/durations';
-import { groupNearbyEvents, groupOwnEvents } from '@/utils/event-sections';
+import { groupNearbyEvents, groupOwnEvents } from '@/utils/events/event-sections';
 
 const LIST_OPTIONS = [
   { value: 'nearby', label: 'Nearby' },
@@ -69,11 +69,16 @@ function OwnEventList({ onBrowse }: { onBrowse: () => void }) {
   );
 }
 
+type EventListName = 'nearby' | 'own';
+type EventsScreenProps = {
+  listName: EventListName;
+  onListChange: (listName: EventListName) => void;
+};
+
 /** The selected list is a route parameter, so a link to /events always opens Nearby. */
-export function EventsScreen({ listName }: { listName: 'nearby' | 'own' }) {
-  const router = useRouter();
+export function EventsScreen({ listName, onListChange }: EventsScreenProps) {
+  const navigation = useStackNavigation();
   const isHost = useIsHost();
-  const selectList = (list: typeof listName) => router.setParams({ list });
 
   return (
     <Screen>
@@ -87,7 +92,7 @@ export function EventsScreen({ listName }: { listName: 'nearby' | 'own' }) {
             label="Events to show"
             options={LIST_OPTIONS}
             value={listName}
-            onChange={selectList}
+            onChange={onListChange}
           />
         </Column>
         {isHost && (
@@ -98,14 +103,14 @@ export function EventsScreen({ listName }: { listName: 'nearby' | 'own' }) {
             variant="outlined"
             isCompact
             offlineAction="create an event"
-            onPress={() => router.navigate('/events/new')}
+            onPress={() => navigation.navigate('NewEvent')}
           />
         )}
       </Row>
       {listName === 'nearby' ? (
         <NearbyEventList />
       ) : (
-        <OwnEventList onBrowse={() => selectList('nearby')} />
+        <OwnEventList onBrowse={() => onListChange('nearby')} />
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,20 +11,21 @@ import { Icon } from '@/components/ui/icon';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useIsEventHost } from '@/hooks/events/use-event';
 import { useCreateRsvp } from '@/hooks/events/use-rsvp';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { getParticipationBadge } from '@/utils/event-badges';
-import { getRsvpAction } from '@/utils/event-state';
-import { formatEventRounds } from '@/utils/format-event';
+import type { Event } from '@/types/api.generated';
+import { getParticipationBadge } from '@/utils/events/event-badges';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { getRsvpAction } from '@/utils/events/event-state';
+import { formatEventRounds } from '@/utils/events/format-event';
 
 export const FEATURED_COVER_HEIGHT = 168;
 
 export function FeaturedEventCard({ event }: { event: Event }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const isCompactLayout = useIsCompactLayout();
   const isHost = useIsEventHost(event);
   const { createRsvp, isPending, error } = useCreateRsvp(event);
@@ -36,7 +36,10 @@ export function FeaturedEventCard({ event }: { event: Event }) {
   return (
     <Column gap="md">
       <View>
-        <TouchableCard onPress={() => router.navigate(`/events/${event.id}`)} style={styles.card}>
+        <TouchableCard
+          onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+          style={styles.card}
+        >
           <EventCover
             eventId={event.id}
             contentPosition={{ top: isCompactLayout ? '55%' : '30%' }}

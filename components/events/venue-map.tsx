@@ -1,4 +1,4 @@
-import { EventPin } from '@/components/map/map-pins';
+import { EventPin } from '@/components/location/map-pins';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapArea, MapMarker } from '@/services/device/MapSurface';

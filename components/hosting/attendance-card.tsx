@@ -52,7 +52,7 @@ export function AttendanceCard({
           ))}
         </Row>
       </Row>
-      {totalCount > 0 && <CapacityBar capacity={totalCount} takenCount={count} color="accent" />}
+      {totalCount > 0 && <CapacityBar capacity={totalCount} occupiedCount={count} color="accent" />}
     </SummaryCard>
   );
 }

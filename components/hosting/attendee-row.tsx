@@ -16,11 +16,11 @@ import {
   type Attendance,
   type NamedAttendee,
   useSetAttendance,
-} from '@/hooks/live-event/use-attendees';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { describeAttendance, isPresent } from '@/utils/attendee-list';
-import { formatTime } from '@/utils/format-time';
-import { canEditAttendance, type CheckInPhase } from '@/utils/round-timing';
+} from '@/hooks/hosting/use-attendees';
+import type { Event } from '@/types/api.generated';
+import { describeAttendance, isPresent } from '@/utils/hosting/attendee-list';
+import { canEditAttendance, type CheckInPhase } from '@/utils/live-event/round-timing';
+import { formatTime } from '@/utils/time/format-time';
 
 const AVATAR_WIDTH = 36;
 

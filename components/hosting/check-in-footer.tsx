@@ -1,18 +1,16 @@
-import { useNavigation, useRouter } from 'expo-router';
-
 import { FirstRoundButton } from '@/components/hosting/first-round-button';
 import { Button } from '@/components/ui/button';
 import { ScreenFooter } from '@/components/ui/screen';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
 
 function CheckInAction({ liveEvent }: { liveEvent: LiveEvent }) {
   const { event, round, roundPhase } = liveEvent;
-  const router = useRouter();
-  const navigation = useNavigation();
-  // dismissTo replaces this screen, so moving between the host's screens does not grow the stack.
-  const openRounds = () => router.dismissTo(`/events/${event.id}/rounds`);
-  const openSummary = () => router.dismissTo(`/events/${event.id}/summary`);
+  const navigation = useStackNavigation();
+  // popTo replaces this screen, so moving between the host's screens does not grow the stack.
+  const openRounds = () => navigation.popTo('Rounds', { eventId: event.id });
+  const openSummary = () => navigation.popTo('HostSummary', { eventId: event.id });
 
   function openRoundsIfFocused() {
     if (navigation.isFocused()) openRounds();

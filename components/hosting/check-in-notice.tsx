@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui/notice';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
-import { formatCheckInStart } from '@/utils/format-live-event';
+import { formatCheckInStart } from '@/utils/live-event/format-live-event';
 
 /** Explains every checkInPhase except 'open'. */
 export function CheckInNotice({ liveEvent: { event, checkInPhase } }: { liveEvent: LiveEvent }) {

@@ -14,8 +14,8 @@ import { useScrollProps } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionTitle } from '@/components/ui/section-title';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { groupAttendees, searchAttendees } from '@/utils/attendee-list';
-import { hasEventEnded } from '@/utils/round-timing';
+import { groupAttendees, searchAttendees } from '@/utils/hosting/attendee-list';
+import { hasEventEnded } from '@/utils/live-event/round-timing';
 
 const SEGMENTS = ['admitted', 'present', 'absent'] as const;
 type Segment = (typeof SEGMENTS)[number];

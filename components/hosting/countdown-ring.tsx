@@ -3,8 +3,8 @@ import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useRemainingTime } from '@/hooks/live-event/use-remaining-time';
-import { formatCountdown, formatSpokenCountdown } from '@/utils/format-live-event';
-import type { RoundTiming } from '@/utils/round-timing';
+import { formatCountdown, formatSpokenCountdown } from '@/utils/live-event/format-live-event';
+import type { RoundTiming } from '@/utils/live-event/round-timing';
 
 const REGULAR_RING = { size: 204, textVariant: 'hostCountdown' } as const;
 const COMPACT_RING = { size: 166, textVariant: 'statistic' } as const;

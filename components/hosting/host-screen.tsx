@@ -1,14 +1,14 @@
-import { Redirect } from 'expo-router';
 import type { ComponentType } from 'react';
 
 import { HostSkeleton } from '@/components/hosting/host-skeleton';
 import { Badge } from '@/components/ui/badge';
 import { QueryContent } from '@/components/ui/query-content';
+import { Redirect } from '@/components/ui/redirect';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { combineQueries } from '@/hooks/combine-queries';
+import { combineQueries } from '@/hooks/app/combine-queries';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
-import { type NamedAttendee, useAttendeesQuery } from '@/hooks/live-event/use-attendees';
+import { type NamedAttendee, useAttendeesQuery } from '@/hooks/hosting/use-attendees';
 import {
   type LiveEvent,
   useFallbackRefetch,
@@ -28,7 +28,7 @@ type LoadedContentProps = Pick<LiveEvent, 'event' | 'round'> &
 function LoadedContent({ event, round, attendees, Content }: LoadedContentProps) {
   const liveEvent = useLiveEvent(event, round);
   useWakeLock(liveEvent);
-  if (!useIsEventHost(event)) return <Redirect href={`/events/${event.id}`} />;
+  if (!useIsEventHost(event)) return <Redirect name="EventDetail" params={{ eventId: event.id }} />;
   return <Content liveEvent={liveEvent} attendees={attendees} />;
 }
 

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { AttendanceCard } from '@/components/hosting/attendance-card';
@@ -12,21 +11,22 @@ import { QueryContent } from '@/components/ui/query-content';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
-import { combineQueries } from '@/hooks/combine-queries';
+import { combineQueries } from '@/hooks/app/combine-queries';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useEventQuery } from '@/hooks/events/use-event';
-import { useHostSummaryQuery } from '@/hooks/live-event/use-event-results';
+import { useHostSummaryQuery } from '@/hooks/hosting/use-host-summary';
 import {
   type LiveEvent,
   useFallbackRefetch,
   useLiveEvent,
 } from '@/hooks/live-event/use-live-event';
 import { useRoundQuery } from '@/hooks/live-event/use-round';
-import type { HostSummary } from '@/services/api/generated/ApiSchema';
-import { formatEventCaption } from '@/utils/format-live-event';
-import { canEditAttendance } from '@/utils/round-timing';
+import type { HostSummary } from '@/types/api.generated';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { formatEventCaption } from '@/utils/live-event/format-live-event';
+import { canEditAttendance } from '@/utils/live-event/round-timing';
 
 type StatisticCardProps = { icon: IconName; tone: Tone; label: string; count: number };
 
@@ -47,7 +47,7 @@ function StatisticCard({ icon, tone, label, count }: StatisticCardProps) {
 type SummaryContentProps = Pick<LiveEvent, 'event' | 'round'> & { summary: HostSummary };
 
 function SummaryContent({ event, round, summary }: SummaryContentProps) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { roundPhase, checkInPhase } = useLiveEvent(event, round);
   const isFinished = roundPhase === 'finished';
 
@@ -83,7 +83,7 @@ function SummaryContent({ event, round, summary }: SummaryContentProps) {
               icon="people"
               tone="person"
               title={EVENT_ACTION_LABELS.openMetProfiles.label}
-              onPress={() => router.navigate(`/events/${event.id}/people`)}
+              onPress={() => navigation.navigate('MetProfiles', { eventId: event.id })}
             />
             {canEditAttendance(checkInPhase) && (
               <ListRow
@@ -91,7 +91,7 @@ function SummaryContent({ event, round, summary }: SummaryContentProps) {
                 tone="event"
                 title={EVENT_ACTION_LABELS.correctAttendance.label}
                 subtitle="Until 24 hours after the end"
-                onPress={() => router.navigate(`/events/${event.id}/check-in`)}
+                onPress={() => navigation.navigate('CheckIn', { eventId: event.id })}
               />
             )}
           </RowGroup>
@@ -100,7 +100,7 @@ function SummaryContent({ event, round, summary }: SummaryContentProps) {
       <ScreenFooter>
         <Button
           {...EVENT_ACTION_LABELS.hostAgain}
-          onPress={() => router.navigate(`/events/new?copyFrom=${event.id}`)}
+          onPress={() => navigation.navigate('NewEvent', { copyFrom: event.id })}
         />
       </ScreenFooter>
     </>

@@ -5,10 +5,10 @@ import { layoutStyles, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
-import type { NamedAttendee } from '@/hooks/live-event/use-attendees';
-import { listLateArrivals, selectAttendees } from '@/utils/attendee-list';
-import { formatNameList } from '@/utils/format-live-event';
-import { formatCount } from '@/utils/format-number';
+import type { NamedAttendee } from '@/hooks/hosting/use-attendees';
+import { listLateArrivals, selectAttendees } from '@/utils/hosting/attendee-list';
+import { formatNameList } from '@/utils/live-event/format-live-event';
+import { formatCount } from '@/utils/text/format-number';
 
 /** "Ana sits", "Ana and Ben sit" */
 function formatNamesWithVerb(attendees: NamedAttendee[], pluralVerb: string): string {

@@ -1,31 +1,31 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
 import { useClockValue } from '@/hooks/app/use-clock-value';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 import { useRoundCommand } from '@/hooks/live-event/use-round';
-import { hasRoundJustStarted } from '@/utils/round-timing';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { isWithinRoundStartDebounce } from '@/utils/live-event/round-timing';
 
 type RoundButtonsProps = { liveEvent: LiveEvent; onFinish: () => void };
 
 /** The host's controls once the first round has started. */
 export function RoundButtons({ liveEvent, onFinish }: RoundButtonsProps) {
   const { event, round, roundPhase, checkInPhase } = liveEvent;
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { mutate: sendCommand, variables: command, isPending, error } = useRoundCommand(event.id);
   // After a fast response, the second tap of a double tap would request the round after that.
-  const hasJustStarted = useClockValue((now) => hasRoundJustStarted(round, now));
+  const isDebouncing = useClockValue((now) => isWithinRoundStartDebounce(round, now));
   const isFinished = roundPhase === 'finished';
   const canStartRound =
     checkInPhase === 'open' &&
     round.hasRemainingPairs === true &&
     round.roundNumber < round.roundCount;
   const isStarting = isPending && command.type === 'start';
-  const sharedProps = { isDisabled: isPending || hasJustStarted, style: styles.button };
+  const sharedProps = { isDisabled: isPending || isDebouncing, style: styles.button };
 
   return (
     <>
@@ -66,7 +66,7 @@ export function RoundButtons({ liveEvent, onFinish }: RoundButtonsProps) {
           <Button
             {...sharedProps}
             {...EVENT_ACTION_LABELS.openSummary}
-            onPress={() => router.navigate(`/events/${event.id}/summary`)}
+            onPress={() => navigation.navigate('HostSummary', { eventId: event.id })}
           />
         )}
       </Row>

@@ -6,8 +6,8 @@ import { StepProgress } from '@/components/ui/step-progress';
 import { SummaryCard } from '@/components/ui/summary-card';
 import { Text } from '@/components/ui/text';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
-import { formatRoundTitle } from '@/utils/format-live-event';
-import { formatCount } from '@/utils/format-number';
+import { formatRoundTitle } from '@/utils/live-event/format-live-event';
+import { formatCount } from '@/utils/text/format-number';
 
 type RoundCardProps = {
   liveEvent: LiveEvent;

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -17,13 +16,14 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { ScreenFooter, useScrollProps } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useRoundHaptics } from '@/hooks/live-event/use-round-haptics';
-import { groupAttendees, selectAttendees } from '@/utils/attendee-list';
-import { formatCount } from '@/utils/format-number';
+import { groupAttendees, selectAttendees } from '@/utils/hosting/attendee-list';
+import { formatCount } from '@/utils/text/format-number';
 
 function RoundsContent({ liveEvent, attendees }: HostContentProps) {
   const { event, round, roundPhase, checkInPhase } = liveEvent;
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const scrollProps = useScrollProps(styles.list);
   const hasTwoColumns = !useIsCompactLayout();
   const [openModal, setOpenModal] = useState<'settings' | 'finish'>();
@@ -32,7 +32,7 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
   const { admitted, present } = groupAttendees(attendees, checkInPhase);
   const hasActiveRound = roundPhase !== 'notStarted' && roundPhase !== 'finished';
   const canChangeSettings = roundPhase !== 'finished' || checkInPhase === 'open';
-  const openCheckIn = () => router.navigate(`/events/${event.id}/check-in`);
+  const openCheckIn = () => navigation.navigate('CheckIn', { eventId: event.id });
   const openSettings = () => setOpenModal('settings');
   const confirmFinish = () => setOpenModal('finish');
   const closeModal = () => setOpenModal(undefined);

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { useUpdateEvent } from '@/hooks/events/use-event';
-import { useSetAttendance } from '@/hooks/live-event/use-attendees';
+import { useSetAttendance } from '@/hooks/hosting/use-attendees';
 import { NUMBER_RANGES } from '@/server/src/shared/limits';
-import { canEditAttendance } from '@/utils/round-timing';
+import { canEditAttendance } from '@/utils/live-event/round-timing';
 
 /** isFull includes pending admissions, which event.confirmedCount does not. */
 type WaitlistRowProps = AttendeeRowProps & { isFull: boolean };

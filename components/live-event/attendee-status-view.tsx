@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { LiveRoundLayout } from '@/components/live-event/live-round-layout';
@@ -8,18 +7,19 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
-import { ATTENDEE_STATUS_LABELS, type AttendeeStatus } from '@/constants/live-event-labels';
 import { SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
-import { getAttendeeCode } from '@/utils/attendee-list';
-import { hasAttended } from '@/utils/event-state';
-import { formatVenue } from '@/utils/format-event';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { hasAttended } from '@/utils/events/event-state';
+import { formatVenue } from '@/utils/events/format-event';
+import { getAttendeeCode } from '@/utils/live-event/attendee-code';
+import { ATTENDEE_STATUS_LABELS, type AttendeeStatus } from '@/utils/live-event/live-event-labels';
 
 function StatusFooter({ liveEvent: { event, roundPhase } }: { liveEvent: LiveEvent }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
 
   if (roundPhase !== 'finished') {
     return (
@@ -36,10 +36,13 @@ function StatusFooter({ liveEvent: { event, roundPhase } }: { liveEvent: LiveEve
   return hasAttended(event) ? (
     <Button
       {...EVENT_ACTION_LABELS.openMetProfiles}
-      onPress={() => router.replace(`/events/${event.id}/people`)}
+      onPress={() => navigation.replace('MetProfiles', { eventId: event.id })}
     />
   ) : (
-    <Button {...EVENT_ACTION_LABELS.browseEvents} onPress={() => router.dismissTo('/events')} />
+    <Button
+      {...EVENT_ACTION_LABELS.browseEvents}
+      onPress={() => navigation.popTo('Tabs', { screen: 'Events' })}
+    />
   );
 }
 

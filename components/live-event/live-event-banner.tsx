@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { DarkPalette } from '@/components/ui/dark-palette';
@@ -8,15 +7,16 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { ATTENDEE_STATUS_LABELS } from '@/constants/live-event-labels';
 import { DARK_COLORS, SCREEN_INSET, SPACING } from '@/constants/theme';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useIsEventHost } from '@/hooks/events/use-event';
 import { type LiveEvent, useLiveEvent } from '@/hooks/live-event/use-live-event';
 import { useOwnLiveEvent } from '@/hooks/live-event/use-own-live-event';
 import { useRoundQuery } from '@/hooks/live-event/use-round';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { getAttendeeStatus } from '@/utils/attendee-status';
-import { formatRoundTitle } from '@/utils/format-live-event';
+import type { Event } from '@/types/api.generated';
+import { getAttendeeStatus } from '@/utils/live-event/attendee-status';
+import { formatRoundTitle } from '@/utils/live-event/format-live-event';
+import { ATTENDEE_STATUS_LABELS } from '@/utils/live-event/live-event-labels';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -43,13 +43,13 @@ function StatusText({ event, round }: Pick<LiveEvent, 'event' | 'round'>) {
 }
 
 function BannerButton({ event }: { event: Event }) {
-  const router = useRouter();
-  const routeName = useIsEventHost(event) ? 'rounds' : 'live';
+  const navigation = useStackNavigation();
+  const routeName = useIsEventHost(event) ? 'Rounds' : 'LiveRound';
   const round = useRoundQuery(event.id).data;
 
   return (
     <Touchable
-      onPress={() => router.navigate(`/events/${event.id}/${routeName}`)}
+      onPress={() => navigation.navigate(routeName, { eventId: event.id })}
       style={styles.button}
     >
       <IconTile icon="radio" tone="success" />

@@ -5,7 +5,7 @@ import { Column } from '@/components/ui/layout';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { StepProgress } from '@/components/ui/step-progress';
 import { SPACING } from '@/constants/theme';
-import type { RoundTiming } from '@/utils/round-timing';
+import type { RoundTiming } from '@/utils/live-event/round-timing';
 
 type LiveRoundLayoutProps = PropsWithChildren<{ round: RoundTiming; footer: ReactNode }>;
 

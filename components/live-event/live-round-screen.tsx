@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import { useState } from 'react';
 
 import { AttendeeStatusView } from '@/components/live-event/attendee-status-view';
@@ -9,12 +8,13 @@ import { DarkPalette } from '@/components/ui/dark-palette';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryContent } from '@/components/ui/query-content';
+import { Redirect } from '@/components/ui/redirect';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Skeleton, SkeletonArch, SkeletonBlock } from '@/components/ui/skeleton';
 import { RADII } from '@/constants/theme';
+import { combineQueries } from '@/hooks/app/combine-queries';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
-import { combineQueries } from '@/hooks/combine-queries';
 import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
 import {
   type LiveEvent,
@@ -24,9 +24,9 @@ import {
 } from '@/hooks/live-event/use-live-event';
 import { useRoundQuery } from '@/hooks/live-event/use-round';
 import { useRoundHaptics } from '@/hooks/live-event/use-round-haptics';
-import type { ProfileSummary, Round } from '@/services/api/generated/ApiSchema';
-import { getAttendeeStatus } from '@/utils/attendee-status';
-import { formatRoundTitle } from '@/utils/format-live-event';
+import type { ProfileSummary, Round } from '@/types/api.generated';
+import { getAttendeeStatus } from '@/utils/live-event/attendee-status';
+import { formatRoundTitle } from '@/utils/live-event/format-live-event';
 
 const GRADIENT_HEIGHT = 520;
 
@@ -57,7 +57,7 @@ function LiveRoundContent({ event, round }: LiveRoundProps) {
   const [noteSubject, setNoteSubject] = useState<ProfileSummary>();
   useRoundHaptics(liveEvent);
   useWakeLock(liveEvent);
-  if (isHost) return <Redirect href={`/events/${event.id}/rounds`} />;
+  if (isHost) return <Redirect name="Rounds" params={{ eventId: event.id }} />;
 
   const status = getAttendeeStatus(liveEvent);
   const table = status === 'paired' ? findTableAssignment(round) : undefined;

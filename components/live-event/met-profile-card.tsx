@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { FollowButton } from '@/components/connections/follow-button';
@@ -10,18 +9,19 @@ import { Column, Row } from '@/components/ui/layout';
 import { Skeleton, SkeletonBlock, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { CONFLICT_LABELS } from '@/constants/profile-labels';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useIsCompactLayout, useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import { findConflicts } from '@/server/src/shared/conflicts';
-import type { MetProfile } from '@/services/api/generated/ApiSchema';
+import type { MetProfile } from '@/types/api.generated';
+import { CONFLICT_LABELS } from '@/utils/profiles/profile-labels';
 
 const AVATAR_WIDTH = 44;
 
 export function MetProfileCard({ eventId, profile }: { eventId: string; profile: MetProfile }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const viewer = useOwnProfile();
   const isCompactLayout = useIsCompactLayout();
   const separator = useIsNarrowLayout() && !isCompactLayout ? '\n' : ' · ';
@@ -32,7 +32,9 @@ export function MetProfileCard({ eventId, profile }: { eventId: string; profile:
       <Row gap="md">
         <Touchable
           accessibilityHint="Opens the profile"
-          onPress={() => router.navigate(`/profiles/${profile.userId}?sourceEventId=${eventId}`)}
+          onPress={() =>
+            navigation.navigate('Profile', { userId: profile.userId, sourceEventId: eventId })
+          }
           style={styles.summary}
         >
           <Avatar profile={profile} width={AVATAR_WIDTH} />

@@ -1,5 +1,3 @@
-import { useRouter } from 'expo-router';
-
 import { ContactTextInvitation } from '@/components/connections/contact-text-invitation';
 import { MetProfileCard, MetProfileSkeleton } from '@/components/live-event/met-profile-card';
 import { Button } from '@/components/ui/button';
@@ -8,12 +6,13 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { SectionTitle } from '@/components/ui/section-title';
-import { EVENT_ACTION_LABELS } from '@/constants/event-labels';
+import { flattenPages } from '@/hooks/app/query-options';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useEventQuery } from '@/hooks/events/use-event';
-import { useMetProfilesQuery } from '@/hooks/live-event/use-event-results';
-import { flattenPages } from '@/hooks/query-options';
-import { formatEventCaption } from '@/utils/format-live-event';
-import { formatCount } from '@/utils/format-number';
+import { useMetProfilesQuery } from '@/hooks/live-event/use-met-profiles';
+import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { formatEventCaption } from '@/utils/live-event/format-live-event';
+import { formatCount } from '@/utils/text/format-number';
 
 function describePartnerCount(partnerCount: number): string {
   const privacyText = 'Only you see your notes.';
@@ -22,7 +21,7 @@ function describePartnerCount(partnerCount: number): string {
 }
 
 export function MetProfilesScreen({ eventId }: { eventId: string }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const event = useEventQuery(eventId).data;
   const query = useMetProfilesQuery(eventId);
   const profiles = flattenPages(query.data);
@@ -58,7 +57,7 @@ export function MetProfilesScreen({ eventId }: { eventId: string }) {
           >
             <Button
               {...EVENT_ACTION_LABELS.browseEvents}
-              onPress={() => router.dismissTo('/events')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Events' })}
             />
           </EmptyState>
         }

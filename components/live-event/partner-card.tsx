@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { ProfileName } from '@/components/profiles/profile-name';
@@ -12,19 +11,22 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
-import type { Profile } from '@/services/api/generated/ApiSchema';
-import { listConversationPrompts } from '@/utils/conversation-prompts';
+import type { Profile } from '@/types/api.generated';
+import { listConversationPrompts } from '@/utils/live-event/conversation-prompts';
 
 export function PartnerCard({ eventId, partner }: { eventId: string; partner: Profile }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const viewer = useOwnProfile();
 
   return (
     <Card style={styles.card}>
       <Touchable
         accessibilityHint="Opens the profile"
-        onPress={() => router.navigate(`/profiles/${partner.userId}?sourceEventId=${eventId}`)}
+        onPress={() =>
+          navigation.navigate('Profile', { userId: partner.userId, sourceEventId: eventId })
+        }
         style={styles.summary}
       >
         <Avatar profile={partner} width={48} />

@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/text';
 import { TEXT_STYLES } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useRemainingTime } from '@/hooks/live-event/use-remaining-time';
-import { formatCountdown, formatSpokenCountdown } from '@/utils/format-live-event';
-import { type RoundTiming, WARNING_THRESHOLD_MS } from '@/utils/round-timing';
+import { formatCountdown, formatSpokenCountdown } from '@/utils/live-event/format-live-event';
+import { type RoundTiming, WARNING_THRESHOLD_MS } from '@/utils/live-event/round-timing';
 
 function ExpiredCountdown() {
   useAnnouncement('Time’s up');

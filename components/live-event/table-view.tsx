@@ -6,8 +6,8 @@ import { NoteButton } from '@/components/notes/note-button';
 import { Column } from '@/components/ui/layout';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useSavedNoteText } from '@/hooks/notes/use-note';
-import type { Profile } from '@/services/api/generated/ApiSchema';
-import type { RoundTiming } from '@/utils/round-timing';
+import type { Profile } from '@/types/api.generated';
+import type { RoundTiming } from '@/utils/live-event/round-timing';
 
 export type TableAssignment = { tableNumber: number; partner: Profile };
 

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { PREVIEW_AVATAR_WIDTH, ProfilePreview } from '@/components/map/profile-preview';
@@ -12,11 +11,16 @@ import { Skeleton, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
-import { useRankedProfilesQuery } from '@/hooks/profiles/use-ranked-profiles';
-import { flattenPages } from '@/hooks/query-options';
-import type { MapCell, Profile } from '@/services/api/generated/ApiSchema';
-import { describeCells } from '@/utils/format-map';
-import { formatBudget, formatDistanceBand, formatMoveInMonth } from '@/utils/format-profile';
+import { flattenPages } from '@/hooks/app/query-options';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { useRankedProfilesQuery } from '@/hooks/discover/use-ranked-profiles';
+import type { MapCell, Profile } from '@/types/api.generated';
+import { describeCells } from '@/utils/map/format-map';
+import {
+  formatBudget,
+  formatDistanceBand,
+  formatMoveInMonth,
+} from '@/utils/profiles/format-profile';
 
 const SKELETON_ROW_HEIGHT = 84;
 const MAX_SKELETON_ROW_COUNT = 4;
@@ -40,11 +44,11 @@ function CellSkeleton({ profileCount }: { profileCount: number }) {
 
 /** Previews the cell's only profile, or lists its profiles by score. */
 export function CellPreview({ cell }: { cell: MapCell }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const query = useRankedProfilesQuery({ geohash5: cell.geohash5 });
   const profiles = flattenPages(query.data);
   const [firstProfile] = profiles;
-  const openProfile = ({ userId }: Profile) => router.navigate(`/profiles/${userId}`);
+  const openProfile = ({ userId }: Profile) => navigation.navigate('Profile', { userId });
 
   if (firstProfile && profiles.length === 1) {
     return (

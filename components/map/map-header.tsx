@@ -1,14 +1,14 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { SearchAreaButton } from '@/components/app/search-area-button';
+import { SearchAreaButton } from '@/components/location/search-area-button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { CARD_GAP, MIN_TOUCH_SIZE, RADII, SCREEN_INSET } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useTheme } from '@/hooks/app/use-theme';
-import type { MapContent } from '@/services/api/generated/ApiSchema';
-import { formatProfileCount } from '@/utils/format-map';
-import { formatCount } from '@/utils/format-number';
+import type { MapContent } from '@/types/api.generated';
+import { formatProfileCount } from '@/utils/map/format-map';
+import { formatCount } from '@/utils/text/format-number';
 
 function LegendEntry({ kind, label }: { kind: 'person' | 'event'; label: string }) {
   const { colors } = useTheme();

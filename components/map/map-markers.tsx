@@ -1,20 +1,26 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { CellPin, CenterPin, EventPin, ProfilePin, RadiusLabel } from '@/components/map/map-pins';
+import {
+  CellPin,
+  CenterPin,
+  EventPin,
+  ProfilePin,
+  RadiusLabel,
+} from '@/components/location/map-pins';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { flattenPages } from '@/hooks/app/query-options';
+import { useRankedProfilesQuery } from '@/hooks/discover/use-ranked-profiles';
 import type { IndexedMapContent } from '@/hooks/map/use-map-content';
 import type { MapSelection } from '@/hooks/map/use-map-selection';
-import { useRankedProfilesQuery } from '@/hooks/profiles/use-ranked-profiles';
-import { flattenPages } from '@/hooks/query-options';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import type { Coordinates } from '@/server/src/shared/distance';
-import type { Event, MapCell } from '@/services/api/generated/ApiSchema';
 import type { MapArea, MapMarker } from '@/services/device/MapSurface';
-import { countProfiles, describeCells, describeEvents } from '@/utils/format-map';
-import { type Cluster, listClusters } from '@/utils/map-clusters';
-import { calculateFitZoom, type MapCamera } from '@/utils/map-projection';
-import { findUncoveredEdgePoint, isPointCovered, layOutPins } from '@/utils/pin-layout';
+import type { Event, MapCell } from '@/types/api.generated';
+import { calculateFitZoom, type MapCamera } from '@/utils/location/map-projection';
+import { countProfiles, describeCells, describeEvents } from '@/utils/map/format-map';
+import { type Cluster, listClusters } from '@/utils/map/map-clusters';
+import { findUncoveredEdgePoint, isPointCovered, layOutPins } from '@/utils/map/pin-layout';
 
 type MarkerOptions = {
   content: IndexedMapContent | undefined;

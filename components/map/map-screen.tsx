@@ -18,7 +18,7 @@ import { useTheme } from '@/hooks/app/use-theme';
 import { useMapContentQuery } from '@/hooks/map/use-map-content';
 import { useMapSelection } from '@/hooks/map/use-map-selection';
 import type { MapArea, MapSurfaceHandle } from '@/services/device/MapSurface';
-import { getFitArea, type MapCamera } from '@/utils/map-projection';
+import { getFitArea, type MapCamera } from '@/utils/location/map-projection';
 
 function SearchAreaMap({ searchArea }: { searchArea: MapArea }) {
   const { colors, isDark } = useTheme();

@@ -1,15 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
 import { QueryBanner } from '@/components/ui/query-content';
 import { RADII, SCREEN_INSET, SHADOWS } from '@/constants/theme';
-import type { MapContent } from '@/services/api/generated/ApiSchema';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import type { MapContent } from '@/types/api.generated';
 
 /** The offline, error and empty states, as banners that leave the map usable. */
 export function MapStatus({ query }: { query: UseQueryResult<MapContent> }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const isEmpty = query.data?.cells.length === 0 && query.data.events.length === 0;
   return (
     <>
@@ -20,7 +20,7 @@ export function MapStatus({ query }: { query: UseQueryResult<MapContent> }) {
             tone="event"
             icon="map"
             title="No pins here yet"
-            action={{ label: 'Widen radius', onPress: () => router.navigate('/settings/location') }}
+            action={{ label: 'Widen radius', onPress: () => navigation.navigate('EditLocation') }}
           />
         </View>
       )}

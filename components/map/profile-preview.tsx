@@ -6,7 +6,7 @@ import { ScoreRing } from '@/components/ui/score-ring';
 import { Text } from '@/components/ui/text';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
-import type { Profile } from '@/services/api/generated/ApiSchema';
+import type { Profile } from '@/types/api.generated';
 
 export const PREVIEW_AVATAR_WIDTH = 56;
 

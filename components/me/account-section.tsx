@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { SignOutDialog } from '@/components/account/sign-out-dialog';
@@ -6,9 +5,10 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account/use-account';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 
 export function AccountSection() {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { email } = useAccount();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
@@ -26,7 +26,7 @@ export function AccountSection() {
           title="Delete account"
           icon="trash-outline"
           tone="danger"
-          onPress={() => router.navigate('/settings/delete-account')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>
       <Text variant="footnote" color="textSecondary" align="center">

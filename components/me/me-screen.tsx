@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRouter } from 'expo-router';
 import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -15,11 +14,12 @@ import { QueryBanner } from '@/components/ui/query-content';
 import { Screen, useScrollProps } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { useOwnProfile, useOwnProfileQuery } from '@/hooks/account/use-own-profile';
-import { usePrivacyQuery } from '@/hooks/account/use-privacy';
-import { summarizePrivacy } from '@/utils/privacy';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
+import { summarizePrivacy } from '@/utils/privacy/privacy';
 
 function SettingsLinks() {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { neighborhoodLabel, radiusKm } = useOwnProfile().searchArea;
   const privacy = usePrivacyQuery().data;
   return (
@@ -29,20 +29,20 @@ function SettingsLinks() {
         subtitle={`${neighborhoodLabel} · ${radiusKm} km`}
         icon="location"
         tone="accent"
-        onPress={() => router.navigate('/settings/location')}
+        onPress={() => navigation.navigate('EditLocation')}
       />
       <ListRow
         title="Privacy"
         subtitle={privacy ? summarizePrivacy(privacy) : 'Choose who sees what'}
         icon="shield-checkmark"
         tone="success"
-        onPress={() => router.navigate('/settings/privacy')}
+        onPress={() => navigation.navigate('Privacy')}
       />
       <ListRow
         title="Blocked people"
         icon="ban"
         tone="person"
-        onPress={() => router.navigate('/settings/blocked')}
+        onPress={() => navigation.navigate('BlockedProfiles')}
       />
     </RowGroup>
   );

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { ProfileFact } from '@/components/profiles/profile-fact';
@@ -10,15 +9,16 @@ import { Icon } from '@/components/ui/icon';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { SummaryCard } from '@/components/ui/summary-card';
 import { Text } from '@/components/ui/text';
-import { SMOKING_LABELS } from '@/constants/profile-labels';
 import { DARK_COLORS, RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
-import type { OwnProfile } from '@/services/api/generated/ApiSchema';
-import { formatBudget, formatMoveInWindow } from '@/utils/format-profile';
-import { listProfileTraits } from '@/utils/profile-traits';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import type { OwnProfile } from '@/types/api.generated';
+import { formatBudget, formatMoveInWindow } from '@/utils/profiles/format-profile';
+import { SMOKING_LABELS } from '@/utils/profiles/profile-labels';
+import { listProfileTraits } from '@/utils/profiles/profile-traits';
 
 export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const isCompactLayout = useIsCompactLayout();
 
   const editButton = (
@@ -28,7 +28,7 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
       aria-label="Edit profile"
       icon="pencil"
       offlineAction="edit your profile"
-      onPress={() => router.navigate('/settings/profile')}
+      onPress={() => navigation.navigate('EditProfile')}
     />
   );
 

@@ -1,9 +1,8 @@
-import { useRouter } from 'expo-router';
-
 import { Notice } from '@/components/ui/notice';
 import { TextButton } from '@/components/ui/text-button';
-import { useChangePrivacy, usePrivacyQuery } from '@/hooks/account/use-privacy';
 import { useToday } from '@/hooks/app/use-current-time';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { useChangePrivacy, usePrivacyQuery } from '@/hooks/privacy/use-privacy';
 
 export function PausedProfileNotice() {
   const privacy = usePrivacyQuery().data;
@@ -28,7 +27,7 @@ export function PausedProfileNotice() {
 }
 
 export function ExpiredMoveInNotice({ moveInTo }: { moveInTo: string }) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const today = useToday();
   if (moveInTo >= today) return null;
   return (
@@ -43,7 +42,7 @@ export function ExpiredMoveInNotice({ moveInTo }: { moveInTo: string }) {
           aria-label="Update move-in dates"
           color="onAccentContainer"
           offlineAction="update your dates"
-          onPress={() => router.navigate('/settings/profile?section=housing')}
+          onPress={() => navigation.navigate('EditProfile', { section: 'housing' })}
         />
       }
     />

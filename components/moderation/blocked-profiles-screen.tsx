@@ -12,10 +12,10 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Skeleton, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import { flattenPages } from '@/hooks/app/query-options';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { useBlockedProfilesQuery, useUnblockUser } from '@/hooks/moderation/use-blocks';
-import { flattenPages } from '@/hooks/query-options';
-import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
+import type { ProfileSummary } from '@/types/api.generated';
 
 const AVATAR_WIDTH = 44;
 

@@ -14,7 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useBlockUser } from '@/hooks/moderation/use-blocks';
 import { type ReportForm, useReportForm } from '@/hooks/moderation/use-report-form';
-import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
+import type { ProfileSummary } from '@/types/api.generated';
 
 const REPORT_SENT_TITLE = 'Report sent';
 

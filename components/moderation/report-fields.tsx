@@ -6,19 +6,23 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ReportForm } from '@/hooks/moderation/use-report-form';
-import { getMaxDetailsLength, QUICK_REASONS, requiresDetails } from '@/utils/report-form';
-import { formatTextLength } from '@/utils/text-length';
+import {
+  getMaxDetailsLength,
+  PRESET_REASONS,
+  requiresDetails,
+} from '@/utils/moderation/report-form';
+import { formatTextLength } from '@/utils/text/text-length';
 
 type ReportFieldsProps = { control: ReportForm['control']; firstName: string };
 
 export function ReportFields({ control, firstName }: ReportFieldsProps) {
   const {
-    field: { value: quickReason, onChange: setQuickReason },
-  } = useController({ control, name: 'quickReason', rules: { deps: 'details' } });
+    field: { value: presetReason, onChange: setQuickReason },
+  } = useController({ control, name: 'presetReason', rules: { deps: 'details' } });
   const details = useWatch({ control, name: 'details' });
   // On a small phone, only the text field fits between the sheet's title and the keyboard.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const lengthHint = formatTextLength(details, getMaxDetailsLength(quickReason));
+  const lengthHint = formatTextLength(details, getMaxDetailsLength(presetReason));
 
   return (
     <>
@@ -26,13 +30,13 @@ export function ReportFields({ control, firstName }: ReportFieldsProps) {
         <>
           <Text color="textSecondary">{firstName} won’t be told about your report.</Text>
           <Row role="radiogroup" aria-label="Reason" gap="md" wraps>
-            {QUICK_REASONS.map((reason) => (
+            {PRESET_REASONS.map((reason) => (
               <Chip
                 key={reason}
                 role="radio"
-                aria-checked={reason === quickReason}
+                aria-checked={reason === presetReason}
                 label={reason}
-                isSelected={reason === quickReason}
+                isSelected={reason === presetReason}
                 onPress={() => setQuickReason(reason)}
               />
             ))}
@@ -43,7 +47,7 @@ export function ReportFields({ control, firstName }: ReportFieldsProps) {
         control={control}
         name="details"
         label="What happened?"
-        hint={requiresDetails(quickReason) ? lengthHint : `Optional · ${lengthHint}`}
+        hint={requiresDetails(presetReason) ? lengthHint : `Optional · ${lengthHint}`}
         multiline
       />
     </>

@@ -8,8 +8,8 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useTheme } from '@/hooks/app/use-theme';
 import { useNoteDraft } from '@/hooks/notes/use-note-draft';
-import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
-import { getNoteError } from '@/utils/text-length';
+import type { ProfileSummary } from '@/types/api.generated';
+import { getNoteError } from '@/utils/text/text-length';
 
 const MAX_LINE_COUNT = 5;
 

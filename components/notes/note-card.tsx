@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { NoteButton } from '@/components/notes/note-button';
 import { NoteSheet } from '@/components/notes/note-sheet';
 import { useSavedNoteText } from '@/hooks/notes/use-note';
-import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
+import type { ProfileSummary } from '@/types/api.generated';
 
 type EditableNoteProps = { profile: ProfileSummary; savedText: string | undefined };
 

@@ -1,7 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useSession } from '@/hooks/app/use-session';
 import { cacheSavedNote } from '@/hooks/notes/use-note';
 import { NoteDraftStoreContext } from '@/hooks/notes/use-note-draft';
@@ -13,14 +13,14 @@ const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 /** Holds the session's note drafts, and sends them at launch, on reconnection and periodically. */
 export function NoteDraftProvider({ children }: PropsWithChildren) {
   const { api, storage } = useSession();
-  const queryClient = useQueryClient();
+  const recordCache = useRecordCache();
   const isOffline = useIsOffline();
   const [store] = useState(
     () =>
       new NoteDraftStore({
         api,
         storage,
-        onSaved: (userId, note) => cacheSavedNote(queryClient, userId, note),
+        onSaved: (userId, note) => cacheSavedNote(recordCache, userId, note),
       }),
   );
 

@@ -9,8 +9,8 @@ import { DURATIONS_MS } from '@/constants/theme';
 import { useSavedNoteText } from '@/hooks/notes/use-note';
 import { useNoteEditor } from '@/hooks/notes/use-note-draft';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
-import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
-import { formatTextLength, getNoteError } from '@/utils/text-length';
+import type { ProfileSummary } from '@/types/api.generated';
+import { formatTextLength, getNoteError } from '@/utils/text/text-length';
 
 type NoteSheetProps = PropsWithChildren<{ profile: ProfileSummary; onClose: () => void }>;
 

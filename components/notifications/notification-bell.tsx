@@ -1,16 +1,16 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useTheme } from '@/hooks/app/use-theme';
 import { useUnreadCount } from '@/hooks/notifications/use-notifications';
 
 const MAX_SHOWN_COUNT = 99;
 
 export function NotificationBell() {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { colors } = useTheme();
   const unreadCount = useUnreadCount();
 
@@ -18,7 +18,7 @@ export function NotificationBell() {
     <IconButton
       icon="notifications-outline"
       label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
-      onPress={() => router.navigate('/notifications')}
+      onPress={() => navigation.navigate('Notifications')}
     >
       {unreadCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors.danger }]}>

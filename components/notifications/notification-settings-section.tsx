@@ -9,7 +9,7 @@ import {
   useUpdateNotificationSettings,
 } from '@/hooks/notifications/use-notification-settings';
 import { useRequestPushPermission } from '@/hooks/notifications/use-push-permission';
-import type { NotificationSettings } from '@/services/api/generated/ApiSchema';
+import type { NotificationSettings } from '@/types/api.generated';
 
 const TOGGLES = [
   { setting: 'newEvent', title: 'New events nearby', icon: 'calendar', tone: 'event' },

@@ -11,7 +11,7 @@ import { SCREEN_INSET } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/use-account';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
-import { PROFILE_SECTIONS } from '@/utils/profile-form-values';
+import { PROFILE_SECTIONS } from '@/utils/profile-form/profile-form-values';
 
 function SignOutButton() {
   const { email } = useAccount();

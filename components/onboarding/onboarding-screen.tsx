@@ -10,8 +10,8 @@ import { RowGroup } from '@/components/ui/list-row';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useInitialDraft, useOnboarding } from '@/hooks/profile-form/use-onboarding';
-import type { ProfileDraft, ProfileSection } from '@/utils/profile-form-values';
+import { useInitialDraft, useOnboarding } from '@/hooks/onboarding/use-onboarding';
+import type { ProfileDraft, ProfileSection } from '@/utils/profile-form/profile-form-values';
 
 const SEEKER_TITLES: Record<ProfileSection, string> = {
   basics: 'Let’s start with you',

@@ -9,10 +9,10 @@ import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { usePrivacyQuery, useUpdatePrivacy } from '@/hooks/account/use-privacy';
 import { useAdapters } from '@/hooks/app/use-adapters';
+import { usePrivacyQuery, useUpdatePrivacy } from '@/hooks/privacy/use-privacy';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
-import { createSingleLineSchema } from '@/utils/form-schemas';
+import { createSingleLineSchema } from '@/utils/text/form-schemas';
 
 const contactFormSchema = z.object({
   contactText: createSingleLineSchema(TEXT_LENGTHS.contactText),

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { ProfilePin } from '@/components/map/map-pins';
+import { ProfilePin } from '@/components/location/map-pins';
 import { Tag } from '@/components/ui/badge';
 import { Column } from '@/components/ui/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useTheme } from '@/hooks/app/use-theme';
-import { useNeighborhoodQuery } from '@/hooks/profiles/use-neighborhood';
+import { useNeighborhoodQuery } from '@/hooks/location/use-neighborhood';
 
 const PREVIEW_RADIUS_KM = 1.2;
 

@@ -1,5 +1,3 @@
-import { useRouter } from 'expo-router';
-
 import { PrivacySettings } from '@/components/privacy/privacy-settings';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -9,7 +7,8 @@ import { Screen, ScreenFooter } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
-import { usePrivacyQuery } from '@/hooks/account/use-privacy';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
 
 function PrivacySkeleton() {
   return (
@@ -27,7 +26,7 @@ function PrivacySkeleton() {
 }
 
 export function PrivacyScreen() {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const privacyQuery = usePrivacyQuery();
   return (
     <Screen>
@@ -41,7 +40,7 @@ export function PrivacyScreen() {
                 label="See my profile as others do"
                 icon="eye-outline"
                 variant="outlined"
-                onPress={() => router.navigate('/settings/preview')}
+                onPress={() => navigation.navigate('ProfilePreview')}
               />
             </ScreenFooter>
           </>

@@ -10,11 +10,11 @@ import { Column } from '@/components/ui/layout';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { VISIBILITY_KEY_LABELS } from '@/constants/privacy-labels';
 import { SPACING } from '@/constants/theme';
-import { useChangePrivacy } from '@/hooks/account/use-privacy';
+import { useChangePrivacy } from '@/hooks/privacy/use-privacy';
 import { VISIBILITY_KEYS } from '@/server/src/shared/redaction';
-import type { Privacy } from '@/services/api/generated/ApiSchema';
+import type { Privacy } from '@/types/api.generated';
+import { VISIBILITY_KEY_LABELS } from '@/utils/privacy/privacy-labels';
 
 const OFFLINE_ACTION = 'change your privacy settings';
 

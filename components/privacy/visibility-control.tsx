@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { VISIBILITY_LEVEL_LABELS } from '@/constants/privacy-labels';
 import { type ColorName, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useTheme } from '@/hooks/app/use-theme';
 import { VISIBILITY_LEVELS, type VisibilityLevel } from '@/server/src/shared/redaction';
+import { VISIBILITY_LEVEL_LABELS } from '@/utils/privacy/privacy-labels';
 
 const TRACK_PADDING = 3;
 

@@ -5,9 +5,9 @@ import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { FONTS } from '@/constants/theme';
 import type { ProfileControl } from '@/hooks/profile-form/use-profile-form';
-import { getCurrencySymbol } from '@/utils/currencies';
-import { formatNumber } from '@/utils/format-number';
-import { parseAmount } from '@/utils/number-input';
+import { getCurrencySymbol } from '@/utils/profile-form/currencies';
+import { parseAmount } from '@/utils/profile-form/number-input';
+import { formatNumber } from '@/utils/text/format-number';
 
 type AmountFieldProps = Omit<TextFieldProps, 'onBlur'> & {
   control: ProfileControl;

@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { SPACING } from '@/constants/theme';
 import type { ProfileControl, ProfileForm } from '@/hooks/profile-form/use-profile-form';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
-import { formatTextLength, measureText } from '@/utils/text-length';
+import { formatTextLength, measureText } from '@/utils/text/text-length';
 
 function BioField({ control }: { control: ProfileControl }) {
   const bio = useWatch({ control, name: 'bio' });

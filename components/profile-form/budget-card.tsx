@@ -6,9 +6,9 @@ import { FormCard } from '@/components/profile-form/form-card';
 import { FieldPair } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
-import { getCurrencySymbol } from '@/utils/currencies';
-import { formatMoney } from '@/utils/format-number';
-import { parseAmount } from '@/utils/number-input';
+import { getCurrencySymbol } from '@/utils/profile-form/currencies';
+import { parseAmount } from '@/utils/profile-form/number-input';
+import { formatMoney } from '@/utils/text/format-number';
 
 /** Returns undefined unless the minimum is above the maximum. */
 function formatRangeAdvice(minText: string, maxText: string, currency: string): string | undefined {

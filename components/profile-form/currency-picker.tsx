@@ -10,7 +10,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import type { ProfileControl } from '@/hooks/profile-form/use-profile-form';
-import { searchCurrencies } from '@/utils/currencies';
+import { searchCurrencies } from '@/utils/profile-form/currencies';
 
 type CurrencySheetProps = {
   value: string;

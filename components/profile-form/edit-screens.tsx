@@ -11,7 +11,7 @@ import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { type ProfileForm, useProfileForm } from '@/hooks/profile-form/use-profile-form';
 import { useProfileUpdate } from '@/hooks/profile-form/use-profile-update';
-import { type ProfileSection, toProfileFormValues } from '@/utils/profile-form-values';
+import { type ProfileSection, toProfileFormValues } from '@/utils/profile-form/profile-form-values';
 
 const SECTION_OPTIONS: SegmentOption<ProfileSection>[] = [
   { value: 'basics', label: 'Basics' },

@@ -11,7 +11,7 @@ import { FieldPair } from '@/components/ui/field';
 import { DateField } from '@/components/ui/picker-field';
 import { SPACING } from '@/constants/theme';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
-import { formatCalendarDate } from '@/utils/calendar-date';
+import { formatCalendarDate } from '@/utils/time/calendar-date';
 
 const DATE_FIELD_NAMES = ['moveInFrom', 'moveInTo', 'roomAvailable'] as const;
 

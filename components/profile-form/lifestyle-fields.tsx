@@ -5,11 +5,11 @@ import { ScaleField } from '@/components/profile-form/scale-field';
 import { Field } from '@/components/ui/field';
 import { RowGroup } from '@/components/ui/list-row';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
-import { SCALE_QUESTIONS } from '@/constants/profile-form-labels';
-import { SLEEP_LABELS, SMOKING_LABELS } from '@/constants/profile-labels';
 import { SPACING } from '@/constants/theme';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
 import { SLEEP_SCHEDULES, SMOKING_HABITS } from '@/server/src/shared/profile-fields';
+import { SCALE_QUESTIONS } from '@/utils/profile-form/profile-form-labels';
+import { SLEEP_LABELS, SMOKING_LABELS } from '@/utils/profiles/profile-labels';
 
 const SLEEP_OPTIONS = SLEEP_SCHEDULES.map((value) => ({ value, ...SLEEP_LABELS[value] }));
 const SMOKING_OPTIONS = SMOKING_HABITS.map((value) => ({ value, label: SMOKING_LABELS[value] }));

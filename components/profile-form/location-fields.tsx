@@ -2,9 +2,9 @@ import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { DeviceLocationButton } from '@/components/map/device-location-button';
-import { LocationFailureNotice } from '@/components/map/location-failure-notice';
-import { CenterPin } from '@/components/map/map-pins';
+import { DeviceLocationButton } from '@/components/location/device-location-button';
+import { LocationFailureNotice } from '@/components/location/location-failure-notice';
+import { CenterPin } from '@/components/location/map-pins';
 import { RadiusSlider } from '@/components/profile-form/radius-slider';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field';
@@ -15,12 +15,12 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
-import { useDeviceLocation } from '@/hooks/app/use-device-location';
+import { useDeviceLocation } from '@/hooks/location/use-device-location';
+import { useNeighborhoodQuery } from '@/hooks/location/use-neighborhood';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
-import { useNeighborhoodQuery } from '@/hooks/profiles/use-neighborhood';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapMarker, MapSurfaceHandle } from '@/services/device/MapSurface';
-import { getDefaultMapArea } from '@/utils/default-map-area';
+import { getDefaultMapArea } from '@/utils/location/default-map-area';
 
 function createCenterMarker(center: Coordinates): MapMarker {
   return {

@@ -10,11 +10,11 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/use-account';
-import type { ProfilePhoto } from '@/hooks/account/use-profile-photo';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { ProfileControl } from '@/hooks/profile-form/use-profile-form';
+import type { ProfilePhoto } from '@/hooks/profile-form/use-profile-photo';
 import { ApiError, getErrorMessage } from '@/services/api/ApiErrors';
 
 const AVATAR_WIDTH = 68;

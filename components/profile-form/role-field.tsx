@@ -7,12 +7,12 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, layoutStyles } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { ROLE_CHOICES } from '@/constants/profile-form-labels';
 import { CARD_GAP, RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { ProfileControl } from '@/hooks/profile-form/use-profile-form';
 import { PROFILE_ROLES, type ProfileRole } from '@/server/src/shared/profile-fields';
+import { ROLE_CHOICES } from '@/utils/profile-form/profile-form-labels';
 
 type RoleCardProps = { profileRole: ProfileRole; isSelected: boolean; onPress: () => void };
 

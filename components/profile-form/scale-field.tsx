@@ -6,12 +6,12 @@ import { Icon } from '@/components/ui/icon';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { ScaleQuestion } from '@/constants/profile-form-labels';
-import { CATEGORY_LABELS } from '@/constants/profile-labels';
-import { SCALE_VALUE_LABELS } from '@/constants/scale-value-labels';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { ProfileControl } from '@/hooks/profile-form/use-profile-form';
+import type { ScaleQuestion } from '@/utils/profile-form/profile-form-labels';
+import { CATEGORY_LABELS } from '@/utils/profiles/profile-labels';
+import { SCALE_VALUE_LABELS } from '@/utils/profiles/scale-value-labels';
 
 const STEP_SIZE = 34;
 const SELECTED_STEP_SIZE = 40;

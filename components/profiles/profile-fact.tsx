@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { PRIVATE_LABEL } from '@/constants/profile-labels';
+import { PRIVATE_LABEL } from '@/utils/profiles/profile-labels';
 
 /** A small label over its value. An undefined value shows as Private. */
 export function ProfileFact({ label, value }: { label: string; value: string | undefined }) {

@@ -23,5 +23,5 @@ export function ProfileTint({ userId }: { userId: string }) {
 }
 
 const styles = StyleSheet.create({
-  tint: { ...StyleSheet.absoluteFillObject, borderRadius: RADII.card - 1, pointerEvents: 'none' },
+  tint: { ...StyleSheet.absoluteFill, borderRadius: RADII.card - 1, pointerEvents: 'none' },
 });

@@ -1,9 +1,9 @@
 import { IconFact } from '@/components/ui/icon-fact';
 import { Text } from '@/components/ui/text';
-import { ROLE_LABELS } from '@/constants/profile-labels';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
-import { formatRent } from '@/utils/format-profile';
+import { formatRent } from '@/utils/profiles/format-profile';
+import { ROLE_LABELS } from '@/utils/profiles/profile-labels';
 
 export function RoleLabel({ profile }: { profile: VisibleProfileFields }) {
   const separator = useIsCompactLayout() ? ' for\u00a0' : ' · ';

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { LIGHT_COLORS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 import { SIGN_IN_CODE_LENGTH } from '@/server/src/shared/limits';
-import { readSignInCode } from '@/utils/sign-in-code';
+import { readSignInCode } from '@/utils/sign-in/sign-in-code';
 
 type CodeCellProps = { digit: string | undefined; hasCursor: boolean; isInvalid: boolean };
 
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   cursor: { width: 2, height: 26 },
   // iOS ignores touches on a view with an opacity of 0.01 or less.
   input: {
-    ...StyleSheet.absoluteFillObject,
+    ...StyleSheet.absoluteFill,
     color: 'transparent',
     opacity: 0.02,
     outlineStyle: 'solid',

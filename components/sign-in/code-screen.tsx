@@ -10,8 +10,8 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
-import { useVerifySignInCode } from '@/hooks/account/use-sign-in';
 import { useAdapters } from '@/hooks/app/use-adapters';
+import { useVerifySignInCode } from '@/hooks/sign-in/use-sign-in';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/server/src/shared/limits';
 
 export function CodeScreen({ email }: { email: string }) {

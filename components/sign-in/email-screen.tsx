@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,8 +10,9 @@ import { Column } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useRequestSignInCode } from '@/hooks/account/use-sign-in';
 import { useAdapters } from '@/hooks/app/use-adapters';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { useRequestSignInCode } from '@/hooks/sign-in/use-sign-in';
 import { normalizeEmail } from '@/server/src/shared/text';
 
 const emailFormSchema = z.object({
@@ -23,7 +23,7 @@ const emailFormSchema = z.object({
 });
 
 export function EmailScreen() {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { playHaptic } = useAdapters();
   const codeRequest = useRequestSignInCode();
   const { control, handleSubmit } = useForm({
@@ -34,7 +34,7 @@ export function EmailScreen() {
   const submitForm = handleSubmit(
     ({ email }) =>
       codeRequest.mutate(email, {
-        onSuccess: () => router.navigate({ pathname: '/sign-in/code', params: { email } }),
+        onSuccess: () => navigation.navigate('SignInCode', { email }),
       }),
     () => playHaptic('error'),
   );

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { TextButton } from '@/components/ui/text-button';
-import { useRequestSignInCode } from '@/hooks/account/use-sign-in';
 import { useCurrentTime } from '@/hooks/app/use-current-time';
 import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
+import { useRequestSignInCode } from '@/hooks/sign-in/use-sign-in';
 import { SECOND_MS } from '@/server/src/shared/durations';
 import { SIGN_IN_CODE_RESEND_SECONDS } from '@/server/src/shared/limits';
 

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRouter } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,10 +14,11 @@ import { TextButton } from '@/components/ui/text-button';
 import { DARK_COLORS, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useLegalPages } from '@/hooks/app/use-legal-pages';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { MIN_AGE_YEARS } from '@/server/src/shared/limits';
 
 export function WelcomeScreen() {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const { openPrivacyPolicy } = useLegalPages();
   const paddingTop = useTopInset() + SPACING.md;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
@@ -58,7 +58,7 @@ export function WelcomeScreen() {
           <Button
             label="Sign in with email"
             icon="mail"
-            onPress={() => router.navigate('/sign-in/email')}
+            onPress={() => navigation.navigate('SignInEmail')}
             style={styles.button}
           />
         </Column>

@@ -1,6 +1,6 @@
 import { Circle, Path } from 'react-native-svg';
 
-import { selectByHash } from '@/utils/hashing';
+import { selectByHash } from '@/utils/text/hashing';
 
 type MotifShape = {
   /** SVG path data in the avatar's 100 × 120 box. */

@@ -12,8 +12,8 @@ import { useAdapters } from '@/hooks/app/use-adapters';
 import { useSession } from '@/hooks/app/use-session';
 import { useTheme } from '@/hooks/app/use-theme';
 import { getAuthorizationHeader } from '@/services/api/ApiClient';
-import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
-import { hashId, selectByHash } from '@/utils/hashing';
+import type { ProfileSummary } from '@/types/api.generated';
+import { hashId, selectByHash } from '@/utils/text/hashing';
 
 const MIN_WIDTH_FOR_MOTIF = 36;
 

@@ -8,10 +8,10 @@ const MAX_SEATS_PER_ROW = 30;
 const MAX_TALL_SEATS_PER_ROW = 17;
 const MAX_SEAT_WIDTH = 25;
 
-type CapacityBarProps = { capacity: number; takenCount: number; color?: ColorName };
+type CapacityBarProps = { capacity: number; occupiedCount: number; color?: ColorName };
 
 /** One arch per seat. It is decorative: the text beside it gives the numbers. */
-export function CapacityBar({ capacity, takenCount, color = 'eventAccent' }: CapacityBarProps) {
+export function CapacityBar({ capacity, occupiedCount, color = 'eventAccent' }: CapacityBarProps) {
   const { colors } = useTheme();
   const rowCount = Math.ceil(capacity / MAX_SEATS_PER_ROW);
   const columnCount = Math.ceil(capacity / rowCount);
@@ -19,7 +19,7 @@ export function CapacityBar({ capacity, takenCount, color = 'eventAccent' }: Cap
   const height = columnCount > MAX_TALL_SEATS_PER_ROW ? 17 : 27;
 
   function getSeatStyle(seatIndex: number) {
-    if (seatIndex < takenCount)
+    if (seatIndex < occupiedCount)
       return { backgroundColor: colors[color], borderColor: colors[color] };
     // An invisible seat pads the second row of an odd capacity, so that the columns align.
     return { borderColor: seatIndex < capacity ? colors.borderStrong : 'transparent' };

@@ -4,8 +4,8 @@ import { ActivityIndicator, FlatList, type FlatListProps, RefreshControl } from 
 
 import { QueryContent } from '@/components/ui/query-content';
 import { useScrollProps } from '@/components/ui/screen';
+import type { PagedQuery } from '@/hooks/app/query-options';
 import { useTheme } from '@/hooks/app/use-theme';
-import type { PagedQuery } from '@/hooks/query-options';
 
 type PagedListProps<Item> = Pick<
   FlatListProps<Item>,

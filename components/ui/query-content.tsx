@@ -13,7 +13,7 @@ import { useCurrentTime } from '@/hooks/app/use-current-time';
 import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import { getErrorMessage, isResourceUnavailable, OfflineError } from '@/services/api/ApiErrors';
-import { formatUpdateTime } from '@/utils/format-time';
+import { formatUpdateTime } from '@/utils/time/format-time';
 
 type QueryState = Pick<
   UseQueryResult,

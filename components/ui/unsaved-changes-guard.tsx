@@ -1,5 +1,4 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';

@@ -1,6 +1,7 @@
 import { FakeDatePicker } from '@/dev/fakes/fake-date-picker';
 import { FakeMap } from '@/dev/fakes/fake-map';
 import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
+import { FakeServerStream } from '@/dev/fakes/fake-server-stream';
 import { FakeSwitch } from '@/dev/fakes/fake-switch';
 import type { Adapters, StoredSession, TokenStore } from '@/services/device/Adapters';
 
@@ -22,10 +23,12 @@ export function createFakeTokenStore(initialSession: StoredSession | null = null
 
 /** Adapters that need neither a phone nor a browser. */
 export function createFakeAdapters(): Adapters {
+  const stream = new FakeServerStream();
   return {
     apiUrl: 'https://api.example.com',
     tokenStore: createFakeTokenStore(),
-    pushGateway: new FakePushGateway(),
+    stream,
+    pushGateway: new FakePushGateway({ stream }),
     playHaptic: () => {},
     getCurrentLocation: async () => ({ status: 'found', point: FAKE_DEVICE_LOCATION }),
     pickPhoto: async () => ({ status: 'cancelled' }),

@@ -5,7 +5,7 @@ import { Defs, G, Path, Pattern, Rect, Svg, Text } from 'react-native-svg';
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { Coordinates } from '@/server/src/shared/distance';
-import { type MapCamera, projectPoint } from '@/utils/map-projection';
+import { type MapCamera, projectPoint } from '@/utils/location/map-projection';
 
 // A sketch of Brooklyn. Its coordinates are screen offsets from this camera.
 const DRAWING_CAMERA = { lat: 40.777, lng: -74.008, zoom: 12.03 };

@@ -2,7 +2,11 @@ import { useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 import type { Coordinates } from '@/server/src/shared/distance';
-import { type MapCamera, type ScreenOffset, unprojectOffset } from '@/utils/map-projection';
+import {
+  type MapCamera,
+  type ScreenOffset,
+  unprojectOffset,
+} from '@/utils/location/map-projection';
 
 const TAP_TOLERANCE = 6;
 const DOUBLE_TAP_INTERVAL_MS = 300;

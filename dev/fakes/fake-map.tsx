@@ -16,7 +16,7 @@ import {
   projectPoint,
   type ScreenOffset,
   unprojectOffset,
-} from '@/utils/map-projection';
+} from '@/utils/location/map-projection';
 
 function FakeMarker({ marker, position }: { marker: MapMarker; position: ScreenOffset }) {
   const { accessibilityLabel, content, onPress } = marker;
@@ -112,7 +112,7 @@ export function FakeMap({
 }
 
 const styles = StyleSheet.create({
-  map: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', userSelect: 'none' },
+  map: { ...StyleSheet.absoluteFill, overflow: 'hidden', userSelect: 'none' },
   anchor: {
     position: 'absolute',
     width: 0,

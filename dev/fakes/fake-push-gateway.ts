@@ -1,8 +1,3 @@
-import type {
-  EventSummary,
-  NotificationRecord,
-  StreamMessage,
-} from '@/services/api/generated/ApiSchema';
 import type { StoredSession } from '@/services/device/Adapters';
 import { HandlerSet } from '@/services/HandlerSet';
 import type {
@@ -10,28 +5,34 @@ import type {
   PushGateway,
   PushPermission,
 } from '@/services/notifications/PushGateway';
+import type { ServerStream } from '@/services/stream/ServerStream';
+import type { EventSummary, NotificationRecord } from '@/types/api.generated';
 
 export const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 type FakePushGatewayOptions = {
   isDenied?: () => boolean;
-  /** Defaults to no connection. */
-  connect?: PushGateway['connect'];
+  /** The source of the records that onReceive reports, besides emitNotification. */
+  stream?: ServerStream;
   /** The alert whose tap launched the app. */
   launchTarget?: AlertTarget;
 };
 
-/** Shows no alerts. Tests read its fields, and deliver messages and taps through its emit methods. */
+/** Shows no alerts. Tests read its fields, and deliver records and taps through its emit methods. */
 export class FakePushGateway implements PushGateway {
   hasRequestedPermission = false;
   reminderEvents: EventSummary[] = [];
   badgeCount = 0;
-  readonly connect: PushGateway['connect'];
-  private readonly messageHandlers = new HandlerSet<StreamMessage>();
+  private readonly recordHandlers = new HandlerSet<NotificationRecord>();
   private readonly openHandlers = new HandlerSet<AlertTarget>();
 
-  constructor(private readonly options: FakePushGatewayOptions = {}) {
-    this.connect = options.connect ?? (() => () => {});
+  constructor(private readonly options: FakePushGatewayOptions = {}) {}
+
+  startDelivery() {
+    const unsubscribe = this.options.stream?.onMessage((message) => {
+      if (message.type === 'notification') this.emitNotification(message.notification);
+    });
+    return () => unsubscribe?.();
   }
 
   async getPermission(): Promise<PushPermission> {
@@ -44,8 +45,8 @@ export class FakePushGateway implements PushGateway {
     return this.options.isDenied?.() ? null : FAKE_PUSH_TOKEN;
   }
 
-  onReceive(handler: (message: StreamMessage) => void) {
-    return this.messageHandlers.addHandler(handler);
+  onReceive(handler: (record: NotificationRecord) => void) {
+    return this.recordHandlers.addHandler(handler);
   }
 
   onOpen(handler: (target: AlertTarget) => void) {
@@ -68,12 +69,8 @@ export class FakePushGateway implements PushGateway {
     this.badgeCount = 0;
   }
 
-  emitMessage(message: StreamMessage): void {
-    this.messageHandlers.callHandlers(message);
-  }
-
   emitNotification(notification: NotificationRecord): void {
-    this.emitMessage({ type: 'notification', notification });
+    this.recordHandlers.callHandlers(notification);
   }
 
   emitAlertTap(target: AlertTarget): void {

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/hooks/app/use-session';
-import { queryKeys } from '@/hooks/query-keys';
-import type { Account } from '@/services/api/generated/ApiSchema';
+import type { Account } from '@/types/api.generated';
+
+export const ACCOUNT_KEY = ['me', 'account'];
 
 export function useAccountQuery({ refetchOnMount = true } = {}) {
   const { api, session } = useSession();
   return useQuery({
-    queryKey: queryKeys.account,
+    queryKey: ACCOUNT_KEY,
     queryFn: () => api.get('/me'),
     enabled: session !== null,
     refetchOnMount,

@@ -1,13 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { ACCOUNT_KEY } from '@/hooks/account/use-account';
 import { useApi } from '@/hooks/app/use-session';
-import { queryKeys } from '@/hooks/query-keys';
-import type { Account, OwnProfile, ProfileInput } from '@/services/api/generated/ApiSchema';
+import type { Account, OwnProfile, ProfileInput } from '@/types/api.generated';
+
+export const OWN_PROFILE_KEY = ['me', 'profile'];
 
 export function useOwnProfileQuery({ enabled = true, refetchOnMount = true } = {}) {
   const api = useApi();
   return useQuery({
-    queryKey: queryKeys.ownProfile,
+    queryKey: OWN_PROFILE_KEY,
     queryFn: () => api.get('/me/profile'),
     enabled,
     refetchOnMount,
@@ -28,9 +30,9 @@ export function useSaveProfile() {
   return useMutation({
     mutationFn: (profile: ProfileInput) => api.put('/me/profile', { body: profile }),
     onSuccess(savedProfile) {
-      queryClient.setQueryData(queryKeys.ownProfile, savedProfile);
+      queryClient.setQueryData(OWN_PROFILE_KEY, savedProfile);
       queryClient.setQueryData<Account>(
-        queryKeys.account,
+        ACCOUNT_KEY,
         (account) => account && { ...account, hasProfile: true },
       );
       // Rankings, distances and counts all depend on the profile.

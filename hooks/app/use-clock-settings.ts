@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { ClockSettings } from '@/utils/format-time';
+import type { ClockSettings } from '@/utils/time/format-time';
 
 export const ClockSettingsContext = createContext<ClockSettings>({
   timeZone: 'UTC',

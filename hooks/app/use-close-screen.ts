@@ -1,5 +1,4 @@
-import { StackActions } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 /** Goes back, or to the first allowed screen when a link opened this one directly. */
 export function useCloseScreen(): () => void {

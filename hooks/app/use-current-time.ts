@@ -3,7 +3,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useSession } from '@/hooks/app/use-session';
 import { MINUTE_MS } from '@/server/src/shared/durations';
-import { toCalendarDate } from '@/utils/calendar-date';
+import { toCalendarDate } from '@/utils/time/calendar-date';
 
 /** Returns the phone's time, updated every intervalMs and when the app returns to the foreground. */
 export function useCurrentTime(intervalMs: number): number {

@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 /** Refetches stale data when the user returns to a screen that stayed mounted. */

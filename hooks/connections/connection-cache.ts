@@ -1,34 +1,40 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 
-import { queryKeys } from '@/hooks/query-keys';
-import { flattenPages } from '@/hooks/query-options';
-import type {
-  Connection,
-  ConnectionPage,
-  FollowState,
-  ProfileSummary,
-} from '@/services/api/generated/ApiSchema';
+import { queryKeyPrefixes } from '@/hooks/app/query-keys';
+import { flattenPages, mapPageItems } from '@/hooks/app/query-options';
+import {
+  applyProfileChange,
+  type ProfileChange,
+  type QueryRecords,
+} from '@/services/api/RecordCache';
+import type { ConnectionPage } from '@/types/api.generated';
 import {
   adjustConnectionCounts,
   RELATIONSHIP_FLAGS,
   RELATIONSHIP_TYPES,
   type RelationshipType,
-} from '@/utils/follow-state';
+  UNCONNECTED_STATE,
+} from '@/utils/connections/follow-state';
 
-/** A notification holds only a summary of its profile. Every other response holds all of it. */
-export type FollowTarget = Connection | (ProfileSummary & FollowState);
+type ConnectionData = InfiniteData<ConnectionPage>;
 
-function updatePages(
-  data: InfiniteData<ConnectionPage>,
+export function getConnectionsKey(relationshipType: RelationshipType) {
+  return [...queryKeyPrefixes.profiles, 'connections', relationshipType];
+}
+
+/** Adds the profile to the list if its new flags select that list, and otherwise removes it. */
+function updateMembership(
+  data: ConnectionData,
   relationshipType: RelationshipType,
-  previous: FollowState,
-  target: FollowTarget,
-): ConnectionPage[] {
+  { previous, fields }: ProfileChange,
+): ConnectionData {
+  if (!previous) return data;
+  const target = { ...previous, ...(fields ?? UNCONNECTED_STATE) };
   const isMember = target[RELATIONSHIP_FLAGS[relationshipType]];
   const isListed = flattenPages(data).some(({ userId }) => userId === target.userId);
-  const addedItems = isMember && !isListed && 'role' in target ? [target] : [];
-
-  return data.pages.map((page, pageIndex) => ({
+  const addedItems =
+    isMember && !isListed && 'role' in previous ? [{ ...previous, ...fields }] : [];
+  const pages = data.pages.map((page, pageIndex) => ({
     ...page,
     counts: adjustConnectionCounts(page.counts, previous, target),
     items: [
@@ -36,20 +42,16 @@ function updatePages(
       ...page.items.filter(({ userId }) => isMember || userId !== target.userId),
     ],
   }));
+  return { ...data, pages };
 }
 
-/** Adds target to the cached connection lists that its flags select, and removes it from the rest. */
-export function updateConnectionLists(
-  queryClient: QueryClient,
-  previous: FollowState,
-  target: FollowTarget,
-): void {
-  for (const relationshipType of RELATIONSHIP_TYPES) {
-    const queryKey = queryKeys.connections(relationshipType);
-    queryClient.setQueryData<InfiniteData<ConnectionPage>>(
-      queryKey,
-      (data) => data && { ...data, pages: updatePages(data, relationshipType, previous, target) },
-      { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
-    );
-  }
-}
+export const connectionRecords = RELATIONSHIP_TYPES.map(
+  (relationshipType): QueryRecords<ConnectionData> => ({
+    queryKey: getConnectionsKey(relationshipType),
+    listProfiles: flattenPages,
+    updateProfile(data, change) {
+      const updatedData = mapPageItems(data, (profile) => applyProfileChange(profile, change));
+      return updateMembership(updatedData, relationshipType, change);
+    },
+  }),
+);

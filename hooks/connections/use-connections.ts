@@ -1,14 +1,14 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
+import { PAGED_QUERY_OPTIONS } from '@/hooks/app/query-options';
 import { useApi } from '@/hooks/app/use-session';
-import { queryKeys } from '@/hooks/query-keys';
-import { PAGED_QUERY_OPTIONS } from '@/hooks/query-options';
-import type { RelationshipType } from '@/utils/follow-state';
+import { getConnectionsKey } from '@/hooks/connections/connection-cache';
+import type { RelationshipType } from '@/utils/connections/follow-state';
 
 export function useConnectionsQuery(relationshipType: RelationshipType) {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: queryKeys.connections(relationshipType),
+    queryKey: getConnectionsKey(relationshipType),
     queryFn: ({ pageParam }) =>
       api.get('/follows', { query: { relationshipType, cursor: pageParam } }),
     ...PAGED_QUERY_OPTIONS,

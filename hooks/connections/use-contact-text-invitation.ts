@@ -1,11 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { usePrivacyQuery } from '@/hooks/account/use-privacy';
+import { flattenPages, TRANSIENT_QUERY_OPTIONS } from '@/hooks/app/query-options';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useSession } from '@/hooks/app/use-session';
 import { useConnectionsQuery } from '@/hooks/connections/use-connections';
 import { useHasPendingFollows } from '@/hooks/connections/use-follow';
-import { flattenPages, TRANSIENT_QUERY_OPTIONS } from '@/hooks/query-options';
+import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
 
 const DISMISSAL_KEY = 'contact-text-invitation-dismissed';
 
@@ -15,7 +15,7 @@ export function useContactTextInvitation() {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const hasPendingFollows = useHasPendingFollows();
-  const lacksContactText = usePrivacyQuery().data?.contactText === '';
+  const isContactTextEmpty = usePrivacyQuery().data?.contactText === '';
   const [latestMutualFollow] = flattenPages(useConnectionsQuery('mutual').data);
   const { data: isDismissed = true } = useQuery({
     queryKey: [DISMISSAL_KEY],
@@ -28,6 +28,6 @@ export function useContactTextInvitation() {
     void storage.setJson(DISMISSAL_KEY, true);
   }
 
-  const isDue = lacksContactText && !isDismissed && !hasPendingFollows && !isOffline;
+  const isDue = isContactTextEmpty && !isDismissed && !hasPendingFollows && !isOffline;
   return { mutualFollow: isDue ? latestMutualFollow : undefined, dismissInvitation };
 }

@@ -1,37 +1,20 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { findCachedRecord, updateCachedRecords } from '@/hooks/query-cache';
-import { queryKeys } from '@/hooks/query-keys';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import type { JsonRecord } from '@/utils/json-records';
+import { createEventQueryKey, queryKeyPrefixes } from '@/hooks/app/query-keys';
+import type { RecordCache } from '@/services/api/RecordCache';
+import type { Event } from '@/types/api.generated';
 
-/** The event summaries in profiles and notifications have no hostId, so never match. */
-function isEventRecord(record: JsonRecord, eventId: string): record is Event {
-  return record.id === eventId && 'hostId' in record;
-}
-
-export function findCachedEvent(queryClient: QueryClient, eventId: string) {
-  return findCachedRecord(queryClient, (record) => isEventRecord(record, eventId));
-}
-
-/** Updates every cached copy of the event, or removes it if transform returns undefined. */
-export function updateCachedEvent(
-  queryClient: QueryClient,
-  eventId: string,
-  transform: (event: Event) => Event | undefined,
-): void {
-  updateCachedRecords(queryClient, (record) =>
-    isEventRecord(record, eventId) ? transform(record) : record,
-  );
+export function getEventKey(eventId: string) {
+  return createEventQueryKey({ eventId, resource: 'event' });
 }
 
 export function invalidateEvents(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: queryKeys.events });
+  void queryClient.invalidateQueries({ queryKey: queryKeyPrefixes.events });
 }
 
 /** Caches the event that a write returned, and refetches the lists that may now hold it. */
-export function cacheSavedEvent(queryClient: QueryClient, event: Event): void {
-  updateCachedEvent(queryClient, event.id, () => event);
-  queryClient.setQueryData(queryKeys.event(event.id), event);
-  invalidateEvents(queryClient);
+export function cacheSavedEvent(recordCache: RecordCache, event: Event): void {
+  recordCache.updateEvent(event.id, () => event);
+  recordCache.queryClient.setQueryData(getEventKey(event.id), event);
+  invalidateEvents(recordCache.queryClient);
 }

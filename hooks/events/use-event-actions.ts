@@ -1,17 +1,17 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import type { EventAction } from '@/constants/event-labels';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useEventExport } from '@/hooks/events/use-event-export';
 import { usePublishEvent } from '@/hooks/events/use-event-lifecycle';
 import { useCreateRsvp } from '@/hooks/events/use-rsvp';
-import type { Event } from '@/services/api/generated/ApiSchema';
+import type { Event } from '@/types/api.generated';
+import type { EventAction } from '@/utils/events/event-labels';
 
 export type EventActions = ReturnType<typeof useEventActions>;
 
 /** The handler of each control on Event Detail, and the state of the request that one started. */
 export function useEventActions(event: Event) {
-  const router = useRouter();
+  const navigation = useStackNavigation();
   const rsvpCreation = useCreateRsvp(event);
   const publication = usePublishEvent();
   const { addToCalendar, shareEvent } = useEventExport(event);
@@ -24,7 +24,7 @@ export function useEventActions(event: Event) {
 
   function openEditor() {
     publication.reset();
-    router.navigate(`/events/${event.id}/edit`);
+    navigation.navigate('EditEvent', { eventId: event.id });
   }
 
   const handlers: Record<EventAction, () => void> = {
@@ -35,18 +35,18 @@ export function useEventActions(event: Event) {
     leaveWaitlist: confirmCancellation,
     addToCalendar,
     share: shareEvent,
-    browseEvents: () => router.dismissTo('/events'),
-    openLiveRound: () => router.navigate(`/events/${event.id}/live`),
-    openMetProfiles: () => router.navigate(`/events/${event.id}/people`),
+    browseEvents: () => navigation.popTo('Tabs', { screen: 'Events' }),
+    openLiveRound: () => navigation.navigate('LiveRound', { eventId: event.id }),
+    openMetProfiles: () => navigation.navigate('MetProfiles', { eventId: event.id }),
     edit: openEditor,
     publish: () => publication.mutate(event.id),
     deleteDraft: () => setOpenDialog('deleteDraft'),
-    openAttendeeList: () => router.navigate(`/events/${event.id}/check-in`),
-    openCheckIn: () => router.navigate(`/events/${event.id}/check-in`),
-    correctAttendance: () => router.navigate(`/events/${event.id}/check-in`),
-    openRounds: () => router.navigate(`/events/${event.id}/rounds`),
-    openSummary: () => router.navigate(`/events/${event.id}/summary`),
-    hostAgain: () => router.navigate({ pathname: '/events/new', params: { copyFrom: event.id } }),
+    openAttendeeList: () => navigation.navigate('CheckIn', { eventId: event.id }),
+    openCheckIn: () => navigation.navigate('CheckIn', { eventId: event.id }),
+    correctAttendance: () => navigation.navigate('CheckIn', { eventId: event.id }),
+    openRounds: () => navigation.navigate('Rounds', { eventId: event.id }),
+    openSummary: () => navigation.navigate('HostSummary', { eventId: event.id }),
+    hostAgain: () => navigation.navigate('NewEvent', { copyFrom: event.id }),
   };
 
   return {

@@ -3,9 +3,9 @@ import { createURL } from 'expo-linking';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
-import type { Event } from '@/services/api/generated/ApiSchema';
 import type { CalendarEntry } from '@/services/device/Adapters';
-import { formatShareText, formatVenue } from '@/utils/format-event';
+import type { Event } from '@/types/api.generated';
+import { formatShareText, formatVenue } from '@/utils/events/format-event';
 
 function getEventUrl(event: Event): string {
   return createURL(`events/${event.id}`);

@@ -1,23 +1,25 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { useAdapters } from '@/hooks/app/use-adapters';
+import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useApi, useSession } from '@/hooks/app/use-session';
 import { useShowToast } from '@/hooks/app/use-show-toast';
-import { invalidateEvents, updateCachedEvent } from '@/hooks/events/event-cache';
+import { invalidateEvents } from '@/hooks/events/event-cache';
 import { useRequestPushPermission } from '@/hooks/notifications/use-push-permission';
-import { queryKeys } from '@/hooks/query-keys';
-import type { Event, Rsvp } from '@/services/api/generated/ApiSchema';
-import { applyRsvpChange, getRemainingCapacity } from '@/utils/event-state';
+import type { Event, Rsvp } from '@/types/api.generated';
+import { applyRsvpChange, getRemainingCapacity } from '@/utils/events/event-state';
 
 function useCacheRsvp(): (eventId: string, rsvp: Rsvp) => void {
   const queryClient = useQueryClient();
+  const recordCache = useRecordCache();
   const { serverClock } = useSession();
   return (eventId, rsvp) => {
-    updateCachedEvent(queryClient, eventId, (event) =>
+    recordCache.updateEvent(eventId, (event) =>
       applyRsvpChange(event, rsvp, serverClock.getTime()),
     );
     // A mutual follow's sharedEvent depends on the user's own RSVPs.
-    void queryClient.invalidateQueries({ queryKey: queryKeys.profiles });
+    void queryClient.invalidateQueries({ queryKey: queryKeyPrefixes.profiles });
   };
 }
 

@@ -2,19 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { createEventQueryKey } from '@/hooks/app/query-keys';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useClockValue } from '@/hooks/app/use-clock-value';
 import type { ReceivedRound } from '@/hooks/live-event/use-round';
-import { queryKeys } from '@/hooks/query-keys';
 import { SECOND_MS } from '@/server/src/shared/durations';
-import type { Event } from '@/services/api/generated/ApiSchema';
+import type { Event } from '@/types/api.generated';
 import {
   type CheckInPhase,
   getCheckInPhase,
   getRoundPhase,
   getServerTime,
   type RoundPhase,
-} from '@/utils/round-timing';
+} from '@/utils/live-event/round-timing';
 
 const FALLBACK_REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -40,7 +40,7 @@ export function useFallbackRefetch(eventId: string): void {
   useEffect(() => {
     if (!isFocused) return;
     const timer = setInterval(
-      () => void queryClient.invalidateQueries({ queryKey: queryKeys.event(eventId) }),
+      () => void queryClient.invalidateQueries({ queryKey: createEventQueryKey({ eventId }) }),
       FALLBACK_REFETCH_INTERVAL_MS,
     );
     return () => clearInterval(timer);

@@ -1,10 +1,10 @@
 import { useAccount, useIsHost } from '@/hooks/account/use-account';
+import { flattenPages } from '@/hooks/app/query-options';
 import { useServerTime } from '@/hooks/app/use-current-time';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
-import { flattenPages } from '@/hooks/query-options';
 import { SECOND_MS } from '@/server/src/shared/durations';
-import type { Event } from '@/services/api/generated/ApiSchema';
-import { getCheckInPhase } from '@/utils/round-timing';
+import type { Event } from '@/types/api.generated';
+import { getCheckInPhase } from '@/utils/live-event/round-timing';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 

@@ -1,6 +1,6 @@
 import { useClockValue } from '@/hooks/app/use-clock-value';
 import { SECOND_MS } from '@/server/src/shared/durations';
-import { getRemainingMs, type RoundTiming } from '@/utils/round-timing';
+import { getRemainingMs, type RoundTiming } from '@/utils/live-event/round-timing';
 
 /** Returns milliseconds, rounded up to a second. It re-renders every second, so use it in a leaf. */
 export function useRemainingTime(round: RoundTiming): number {

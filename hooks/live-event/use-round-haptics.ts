@@ -4,7 +4,7 @@ import { useAdapters } from '@/hooks/app/use-adapters';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useClockValue } from '@/hooks/app/use-clock-value';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
-import { isRoundEnding } from '@/utils/round-timing';
+import { isRoundEnding } from '@/utils/live-event/round-timing';
 
 /** Plays a warning near the end of a round, and an impact when a round starts or the last ends. */
 export function useRoundHaptics({ round, roundPhase }: LiveEvent): void {

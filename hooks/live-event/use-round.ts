@@ -1,10 +1,22 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { cacheWriteResult } from '@/hooks/app/query-cache';
+import { createEventQueryKey } from '@/hooks/app/query-keys';
 import { useApi } from '@/hooks/app/use-session';
-import { cacheWriteResult } from '@/hooks/query-cache';
-import { queryKeys } from '@/hooks/query-keys';
 import type { ApiClient } from '@/services/api/ApiTypes';
-import type { Round } from '@/services/api/generated/ApiSchema';
+import { applyProfileChange, type QueryRecords } from '@/services/api/RecordCache';
+import type { Round } from '@/types/api.generated';
+
+export function getRoundKey(eventId: string) {
+  return createEventQueryKey({ eventId, resource: 'round' });
+}
+
+export const roundRecords: QueryRecords<Round> = {
+  queryKey: createEventQueryKey({ resource: 'round' }),
+  listProfiles: ({ partner }) => (partner ? [partner] : []),
+  updateProfile: (round, change) =>
+    round.partner ? { ...round, partner: applyProfileChange(round.partner, change) } : round,
+};
 
 /** receivedAt is the phone's time when the response arrived. It is cached with the round. */
 export type ReceivedRound = Round & { receivedAt: number };
@@ -19,7 +31,7 @@ function addReceiptTime(round: Round): ReceivedRound {
 export function useRoundQuery(eventId: string) {
   const api = useApi();
   return useQuery({
-    queryKey: queryKeys.currentRound(eventId),
+    queryKey: getRoundKey(eventId),
     queryFn: () =>
       api.get('/events/{id}/rounds/current', { path: { id: eventId } }).then(addReceiptTime),
     staleTime: 0,
@@ -46,7 +58,7 @@ function sendCommand(api: ApiClient, eventId: string, command: RoundCommand): Pr
 export function useRoundCommand(eventId: string, onApplied?: () => void) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const queryKey = queryKeys.currentRound(eventId);
+  const queryKey = getRoundKey(eventId);
 
   return useMutation({
     mutationFn: (command: RoundCommand) => sendCommand(api, eventId, command).then(addReceiptTime),
@@ -54,6 +66,7 @@ export function useRoundCommand(eventId: string, onApplied?: () => void) {
       await cacheWriteResult(queryClient, queryKey, round);
       onApplied?.();
     },
-    onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.event(eventId) }),
+    onError: () =>
+      void queryClient.invalidateQueries({ queryKey: createEventQueryKey({ eventId }) }),
   });
 }

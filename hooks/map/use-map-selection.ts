@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAndroidBack } from '@/hooks/app/use-android-back';
-import type { Event, MapCell, MapContent } from '@/services/api/generated/ApiSchema';
+import type { Event, MapCell, MapContent } from '@/types/api.generated';
 
 export type MapSelection = {
   hasSelection: boolean;

@@ -5,17 +5,19 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { PAGED_QUERY_OPTIONS } from '@/hooks/app/query-options';
+import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useApi } from '@/hooks/app/use-session';
 import { invalidateRelationships, removeCachedProfile } from '@/hooks/profiles/profile-cache';
-import { queryKeys } from '@/hooks/query-keys';
-import { PAGED_QUERY_OPTIONS } from '@/hooks/query-options';
 import type { Page } from '@/services/api/ApiTypes';
-import type { ProfileSummary } from '@/services/api/generated/ApiSchema';
+import type { ProfileSummary } from '@/types/api.generated';
+
+const BLOCKED_PROFILES_KEY = ['blocks'];
 
 export function useBlockedProfilesQuery() {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: queryKeys.blockedProfiles,
+    queryKey: BLOCKED_PROFILES_KEY,
     queryFn: ({ pageParam }) => api.get('/blocks', { query: { cursor: pageParam } }),
     ...PAGED_QUERY_OPTIONS,
   });
@@ -24,13 +26,14 @@ export function useBlockedProfilesQuery() {
 export function useBlockUser(targetId: string, onBlocked: () => void) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const recordCache = useRecordCache();
   return useMutation({
     mutationFn: () => api.post('/blocks', { body: { targetId } }),
     onSuccess() {
       onBlocked();
-      removeCachedProfile(queryClient, targetId);
+      removeCachedProfile(recordCache, targetId);
       invalidateRelationships(queryClient);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.blockedProfiles });
+      void queryClient.invalidateQueries({ queryKey: BLOCKED_PROFILES_KEY });
     },
   });
 }
@@ -48,11 +51,11 @@ export function useUnblockUser(userId: string, onUnblocked: () => void) {
     onSuccess() {
       onUnblocked();
       queryClient.setQueryData<InfiniteData<Page<ProfileSummary>>>(
-        queryKeys.blockedProfiles,
+        BLOCKED_PROFILES_KEY,
         (data) => data && { ...data, pages: data.pages.map(omitUser) },
       );
       invalidateRelationships(queryClient);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.blockedProfiles });
+      void queryClient.invalidateQueries({ queryKey: BLOCKED_PROFILES_KEY });
     },
   });
 }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useApi } from '@/hooks/app/use-session';
-import { reportFormSchema } from '@/utils/report-form';
+import { reportFormSchema } from '@/utils/moderation/report-form';
 
 export type ReportForm = ReturnType<typeof useReportForm>;
 
@@ -13,7 +13,7 @@ export function useReportForm(targetId: string, onReported: () => void) {
   const { playHaptic } = useAdapters();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(reportFormSchema),
-    defaultValues: { quickReason: '', details: '' },
+    defaultValues: { presetReason: '', details: '' },
   });
   const { mutate, isPending, error } = useMutation({
     mutationFn: (reason: string) => api.post('/reports', { body: { targetId, reason } }),

@@ -1,41 +1,32 @@
-import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
+import { cacheWriteResult } from '@/hooks/app/query-cache';
+import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useApi } from '@/hooks/app/use-session';
-import { cacheWriteResult, findCachedRecord, updateCachedRecords } from '@/hooks/query-cache';
-import { queryKeys } from '@/hooks/query-keys';
-import type { MetProfile, Note } from '@/services/api/generated/ApiSchema';
-import type { JsonRecord } from '@/utils/json-records';
+import type { RecordCache } from '@/services/api/RecordCache';
+import type { Note } from '@/types/api.generated';
 
-function isMetProfile(record: JsonRecord, userId: string): record is MetProfile {
-  return record.userId === userId && 'note' in record;
+export function getNoteKey(userId: string) {
+  return ['notes', userId];
 }
 
 /** Returns undefined until the note loads, from the server or from a cached list of met profiles. */
 export function useSavedNoteText(userId: string): string | undefined {
   const api = useApi();
-  const queryClient = useQueryClient();
-  const findMetProfile = () =>
-    findCachedRecord(queryClient, (record) => isMetProfile(record, userId));
-
+  const recordCache = useRecordCache();
   return useQuery({
-    queryKey: queryKeys.note(userId),
+    queryKey: getNoteKey(userId),
     queryFn: () => api.get('/notes/{userId}', { path: { userId } }),
-    initialData() {
-      const match = findMetProfile();
-      return match && { text: match.record.note };
-    },
-    initialDataUpdatedAt: () => findMetProfile()?.updatedAt,
+    initialData: () => recordCache.findNote(userId)?.record,
+    initialDataUpdatedAt: () => recordCache.findNote(userId)?.updatedAt,
   }).data?.text;
 }
 
 export async function cacheSavedNote(
-  queryClient: QueryClient,
+  recordCache: RecordCache,
   userId: string,
   note: Note,
 ): Promise<void> {
-  await cacheWriteResult(queryClient, queryKeys.note(userId), note);
-  updateCachedRecords(queryClient, (record) =>
-    isMetProfile(record, userId) ? { ...record, note: note.text } : record,
-  );
-  void queryClient.invalidateQueries({ queryKey: queryKeys.allMetProfiles });
+  await cacheWriteResult(recordCache.queryClient, getNoteKey(userId), note);
+  recordCache.updateNote(userId, note);
 }

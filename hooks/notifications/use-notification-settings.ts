@@ -1,18 +1,19 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { cacheWriteResult } from '@/hooks/app/query-cache';
 import { usePendingChanges } from '@/hooks/app/use-pending-changes';
 import { useApi } from '@/hooks/app/use-session';
 import { useShowErrorToast } from '@/hooks/app/use-show-toast';
-import { cacheWriteResult } from '@/hooks/query-cache';
-import { queryKeys } from '@/hooks/query-keys';
-import type { NotificationSettings } from '@/services/api/generated/ApiSchema';
+import type { NotificationSettings } from '@/types/api.generated';
+
+const NOTIFICATION_SETTINGS_KEY = ['me', 'notification-settings'];
 
 type SettingChanges = Partial<NotificationSettings>;
 
 export function useNotificationSettingsQuery() {
   const api = useApi();
   return useQuery({
-    queryKey: queryKeys.notificationSettings,
+    queryKey: NOTIFICATION_SETTINGS_KEY,
     queryFn: () => api.get('/me/notification-settings'),
   });
 }
@@ -22,18 +23,17 @@ export function useUpdateNotificationSettings() {
   const queryClient = useQueryClient();
   const showErrorToast = useShowErrorToast();
   return useMutation({
-    mutationKey: queryKeys.notificationSettings,
+    mutationKey: NOTIFICATION_SETTINGS_KEY,
     // Mutations in one scope run in order, so the last tap wins.
     scope: { id: 'notification-settings' },
     mutationFn: (changes: SettingChanges) =>
       api.put('/me/notification-settings', { body: changes }),
-    onSuccess: (settings) =>
-      cacheWriteResult(queryClient, queryKeys.notificationSettings, settings),
+    onSuccess: (settings) => cacheWriteResult(queryClient, NOTIFICATION_SETTINGS_KEY, settings),
     onError: showErrorToast,
   });
 }
 
 /** The changes that the server has not confirmed yet. */
 export function usePendingSettingChanges(): SettingChanges {
-  return Object.assign({}, ...usePendingChanges<SettingChanges>(queryKeys.notificationSettings));
+  return Object.assign({}, ...usePendingChanges<SettingChanges>(NOTIFICATION_SETTINGS_KEY));
 }

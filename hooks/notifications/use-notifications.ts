@@ -1,14 +1,27 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { invalidateChangedQueries } from '@/hooks/app/query-cache';
+import { mapPageItems, PAGED_QUERY_OPTIONS, type PagedData } from '@/hooks/app/query-options';
 import { useApi } from '@/hooks/app/use-session';
-import { invalidateChangedQueries } from '@/hooks/query-cache';
-import { queryKeys } from '@/hooks/query-keys';
-import { PAGED_QUERY_OPTIONS } from '@/hooks/query-options';
+import { applyProfileChange, type QueryRecords } from '@/services/api/RecordCache';
+import type { NotificationRecord } from '@/types/api.generated';
+
+export const NOTIFICATIONS_KEY = ['notifications'];
+
+export const notificationRecords: QueryRecords<PagedData<NotificationRecord>> = {
+  queryKey: NOTIFICATIONS_KEY,
+  updateProfile: (data, change) =>
+    mapPageItems(data, (notification) => {
+      if (!notification.profile) return notification;
+      const profile = applyProfileChange(notification.profile, change);
+      return profile && { ...notification, profile };
+    }),
+};
 
 export function useNotificationsQuery() {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: queryKeys.notifications,
+    queryKey: NOTIFICATIONS_KEY,
     queryFn: ({ pageParam }) => api.get('/notifications', { query: { cursor: pageParam } }),
     ...PAGED_QUERY_OPTIONS,
   });
@@ -24,6 +37,6 @@ export function useMarkNotificationsRead() {
   return useMutation({
     mutationFn: (notificationIds: string[]) =>
       api.post('/notifications/read', { body: { notificationIds } }),
-    onSuccess: () => invalidateChangedQueries(queryClient, queryKeys.notifications),
+    onSuccess: () => invalidateChangedQueries(queryClient, NOTIFICATIONS_KEY),
   });
 }

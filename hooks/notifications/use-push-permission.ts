@@ -1,15 +1,16 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { TRANSIENT_QUERY_OPTIONS } from '@/hooks/app/query-options';
 import { useAdapters } from '@/hooks/app/use-adapters';
-import { queryKeys } from '@/hooks/query-keys';
-import { TRANSIENT_QUERY_OPTIONS } from '@/hooks/query-options';
 import type { PushPermission } from '@/services/notifications/PushGateway';
+
+const PUSH_PERMISSION_KEY = ['push-permission'];
 
 /** Rereads the permission when the app returns to the foreground, as it does from Settings. */
 export function usePushPermission(): PushPermission | undefined {
   const { pushGateway } = useAdapters();
   return useQuery({
-    queryKey: queryKeys.pushPermission,
+    queryKey: PUSH_PERMISSION_KEY,
     queryFn: () => pushGateway.getPermission(),
     refetchOnWindowFocus: 'always',
     ...TRANSIENT_QUERY_OPTIONS,
@@ -23,7 +24,7 @@ export function useRequestPushPermission(): () => void {
 
   async function requestPermission() {
     await pushGateway.register();
-    await queryClient.invalidateQueries({ queryKey: queryKeys.pushPermission });
+    await queryClient.invalidateQueries({ queryKey: PUSH_PERMISSION_KEY });
   }
   return () => void requestPermission();
 }
@@ -34,7 +35,7 @@ export function useOpenPushSettings(): () => void {
 
   async function openSettings() {
     await openSystemSettings();
-    await queryClient.invalidateQueries({ queryKey: queryKeys.pushPermission });
+    await queryClient.invalidateQueries({ queryKey: PUSH_PERMISSION_KEY });
   }
   return () => void openSettings();
 }

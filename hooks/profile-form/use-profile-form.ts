@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type Control, type Resolver, useForm } from 'react-hook-form';
 
-import { useProfilePhoto } from '@/hooks/account/use-profile-photo';
 import { useToday } from '@/hooks/app/use-current-time';
 import { useFormErrors } from '@/hooks/app/use-form-errors';
 import { useShowToast } from '@/hooks/app/use-show-toast';
-import type { OwnProfile, ProfileInput } from '@/services/api/generated/ApiSchema';
-import { createProfileSchema } from '@/utils/profile-form-schema';
+import { useProfilePhoto } from '@/hooks/profile-form/use-profile-photo';
+import type { OwnProfile, ProfileInput } from '@/types/api.generated';
+import { createProfileSchema } from '@/utils/profile-form/profile-form-schema';
 import {
   PROFILE_SECTIONS,
   type ProfileDraft,
@@ -15,7 +15,7 @@ import {
   type ProfileFormValues,
   type ProfileSection,
   SECTION_FIELD_NAMES,
-} from '@/utils/profile-form-values';
+} from '@/utils/profile-form/profile-form-values';
 
 export type ProfileControl = Control<ProfileFormValues, unknown, ProfileInput>;
 export type ProfileForm = ReturnType<typeof useProfileForm>;

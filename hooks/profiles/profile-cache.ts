@@ -1,11 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { type FollowTarget, updateConnectionLists } from '@/hooks/connections/connection-cache';
-import { findCachedRecord, updateCachedRecords } from '@/hooks/query-cache';
-import { queryKeys } from '@/hooks/query-keys';
-import type { FollowState, Profile, ProfileSummary } from '@/services/api/generated/ApiSchema';
-import { UNCONNECTED_STATE } from '@/utils/follow-state';
-import { isRecord, type JsonRecord } from '@/utils/json-records';
+import { queryKeyPrefixes } from '@/hooks/app/query-keys';
+import { getNoteKey } from '@/hooks/notes/use-note';
+import { NOTIFICATIONS_KEY } from '@/hooks/notifications/use-notifications';
+import type { FollowTarget, RecordCache } from '@/services/api/RecordCache';
+import type { FollowState, Profile } from '@/types/api.generated';
 
 type PublicField = 'userId' | 'firstName' | 'role' | keyof FollowState;
 type LocationField = 'distanceBand' | 'geohash5' | 'neighborhoodLabel';
@@ -34,72 +33,49 @@ const REDACTED_FIELDS: Record<Exclude<keyof Profile, PublicField | LocationField
   sharedEvent: undefined,
 };
 
-/** A host's attendee list and the list of blocked users have no follow state, so never match. */
-function isFollowTarget(value: unknown, userId: string): value is FollowTarget {
-  return isRecord(value) && value.userId === userId && 'isFollowing' in value;
-}
-
-function omitMutualAttendee(record: JsonRecord, userId: string): JsonRecord {
-  if (!Array.isArray(record.mutualAttendees)) return record;
-  const mutualAttendees = record.mutualAttendees.filter(
-    (attendee: ProfileSummary) => attendee.userId !== userId,
-  );
-  return { ...record, mutualAttendees };
-}
-
-/** Returns the most recently fetched copy of a whole profile. */
-export function findCachedProfile(queryClient: QueryClient, userId: string) {
-  return findCachedRecord(
-    queryClient,
-    (record): record is Profile => isFollowTarget(record, userId) && 'role' in record,
-  );
+function removeMutualAttendee(recordCache: RecordCache, userId: string): void {
+  recordCache.mapEvents((event) => ({
+    ...event,
+    mutualAttendees: event.mutualAttendees.filter((attendee) => attendee.userId !== userId),
+  }));
 }
 
 /** Writes the follow state of target to every copy, with the fields that only mutuals receive. */
 export function setCachedFollowState(
-  queryClient: QueryClient,
-  previous: FollowState,
+  recordCache: RecordCache,
+  previous: FollowTarget,
   target: FollowTarget,
 ): void {
   const { userId, isFollowing, isFollower, isMutual } = target;
   const { contactText, sharedEvent }: Partial<Profile> = isMutual ? target : {};
-
-  updateConnectionLists(queryClient, previous, target);
-  updateCachedRecords(queryClient, (record) => {
-    if (isFollowTarget(record, userId))
-      return { ...record, isFollowing, isFollower, isMutual, contactText, sharedEvent };
-    return isMutual ? record : omitMutualAttendee(record, userId);
-  });
+  const fields = { isFollowing, isFollower, isMutual, contactText, sharedEvent };
+  recordCache.updateProfile({ userId, fields, previous });
+  if (!isMutual) removeMutualAttendee(recordCache, userId);
 }
 
 /** Leaves only publicFields in every copy, unless the user has been followed again since. */
 export function redactCachedProfile(
-  queryClient: QueryClient,
+  recordCache: RecordCache,
   userId: string,
   publicFields: Partial<Profile>,
 ): void {
-  updateCachedRecords(queryClient, (record) =>
-    isFollowTarget(record, userId) && !record.isFollowing
-      ? { ...record, ...REDACTED_FIELDS, ...publicFields }
-      : record,
-  );
+  if (recordCache.findProfile(userId)?.record.isFollowing) return;
+  recordCache.updateProfile({ userId, fields: { ...REDACTED_FIELDS, ...publicFields } });
 }
 
 /** Refetches the responses that depend on whom the user follows or blocks. */
 export function invalidateRelationships(queryClient: QueryClient): void {
-  for (const queryKey of [queryKeys.profiles, queryKeys.events, queryKeys.notifications])
+  for (const queryKey of [queryKeyPrefixes.profiles, queryKeyPrefixes.events, NOTIFICATIONS_KEY])
     void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Removes a blocked or deleted user from every cached response. */
-export function removeCachedProfile(queryClient: QueryClient, userId: string): void {
-  const profile = findCachedProfile(queryClient, userId)?.record;
-  if (profile) updateConnectionLists(queryClient, profile, { ...profile, ...UNCONNECTED_STATE });
-
-  updateCachedRecords(queryClient, (record) => {
-    const isNotificationAboutUser = isFollowTarget(record.profile, userId);
-    if (isNotificationAboutUser || isFollowTarget(record, userId)) return undefined;
-    return omitMutualAttendee(record, userId);
+export function removeCachedProfile(recordCache: RecordCache, userId: string): void {
+  recordCache.updateProfile({
+    userId,
+    fields: null,
+    previous: recordCache.findProfile(userId)?.record,
   });
-  queryClient.removeQueries({ queryKey: queryKeys.note(userId) });
+  removeMutualAttendee(recordCache, userId);
+  recordCache.queryClient.removeQueries({ queryKey: getNoteKey(userId) });
 }

@@ -1,5 +1,5 @@
 import type { FieldErrors } from '@/server/src/shared/field-errors';
-import type { ErrorResponse } from '@/services/api/generated/ApiSchema';
+import type { ErrorResponse } from '@/types/api.generated';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 

@@ -1,4 +1,4 @@
-import type { paths } from '@/services/api/generated/ApiSchema';
+import type { paths } from '@/types/api.generated';
 
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 

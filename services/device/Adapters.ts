@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapSurfaceProps } from '@/services/device/MapSurface';
 import type { PushGateway } from '@/services/notifications/PushGateway';
+import type { ServerStream } from '@/services/stream/ServerStream';
 
 export type StoredSession = { token: string; userId: string };
 
@@ -49,6 +50,7 @@ export type Adapters = {
   /** Defaults to axios's own transport. */
   httpAdapter?: AxiosAdapter;
   tokenStore: TokenStore;
+  stream: ServerStream;
   pushGateway: PushGateway;
   playHaptic(kind: HapticKind): void;
   getCurrentLocation(): Promise<LocationResult>;

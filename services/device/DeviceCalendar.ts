@@ -1,4 +1,4 @@
-import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import type { CalendarEntry } from '@/services/device/Adapters';

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 
 import type { Coordinates } from '@/server/src/shared/distance';
-import type { MapArea } from '@/utils/map-projection';
+import type { MapArea } from '@/utils/location/map-projection';
 
 export type { MapArea };
 

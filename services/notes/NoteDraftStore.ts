@@ -1,9 +1,9 @@
 import { ApiError } from '@/services/api/ApiErrors';
 import type { ApiClient } from '@/services/api/ApiTypes';
-import type { Note } from '@/services/api/generated/ApiSchema';
 import { HandlerSet } from '@/services/HandlerSet';
 import type { UserStorage } from '@/services/storage/UserStorage';
-import { getNoteError } from '@/utils/text-length';
+import type { Note } from '@/types/api.generated';
+import { getNoteError } from '@/utils/text/text-length';
 
 const STORAGE_KEY = 'note-drafts';
 

@@ -4,7 +4,7 @@ import type {
   EventSummary,
   NotificationRecord,
   NotificationSettings,
-} from '@/services/api/generated/ApiSchema';
+} from '@/types/api.generated';
 
 export function getReminderTime(event: EventSummary): number {
   return Date.parse(event.startsAt) - REMINDER_LEAD_MS;

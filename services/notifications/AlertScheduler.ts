@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@/server/src/shared/durations';
-import type { EventSummary, NotificationRecord } from '@/services/api/generated/ApiSchema';
 import type { AlertHistory } from '@/services/notifications/AlertHistory';
 import {
   getAlertKey,
@@ -14,6 +13,7 @@ import {
   scheduleAlert,
   showAlert,
 } from '@/services/notifications/LocalNotifications';
+import type { EventSummary, NotificationRecord } from '@/types/api.generated';
 
 // iOS rejects a trigger time that has passed when the request is processed.
 const MIN_SCHEDULE_LEAD_MS = MINUTE_MS;

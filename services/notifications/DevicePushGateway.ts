@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import { createApiClient } from '@/services/api/ApiClient';
 import { ApiError } from '@/services/api/ApiErrors';
 import type { ApiClient } from '@/services/api/ApiTypes';
-import type { EventSummary, StreamMessage } from '@/services/api/generated/ApiSchema';
 import type { Adapters, StoredSession } from '@/services/device/Adapters';
 import { HandlerSet, type Unsubscribe } from '@/services/HandlerSet';
 import {
@@ -25,7 +24,7 @@ import {
 } from '@/services/notifications/BackgroundBackfill';
 import * as LocalNotifications from '@/services/notifications/LocalNotifications';
 import type { PushGateway } from '@/services/notifications/PushGateway';
-import { connectStream } from '@/services/notifications/StreamClient';
+import type { EventSummary, NotificationRecord, StreamMessage } from '@/types/api.generated';
 
 const INSTALLATION_TOKEN_KEY = 'housewarm/installation-token';
 
@@ -45,11 +44,13 @@ export class DevicePushGateway implements PushGateway {
   readonly getPermission = LocalNotifications.getPermission;
   readonly onOpen = LocalNotifications.addAlertTapListener;
   readonly setBadgeCount = LocalNotifications.setBadgeCount;
-  private readonly messageHandlers = new HandlerSet<StreamMessage>();
+  private readonly recordHandlers = new HandlerSet<NotificationRecord>();
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Construct it while the entry module loads, because that defines the background task. */
-  constructor(private readonly options: Pick<Adapters, 'apiUrl' | 'httpAdapter' | 'tokenStore'>) {
+  constructor(
+    private readonly options: Pick<Adapters, 'apiUrl' | 'httpAdapter' | 'stream' | 'tokenStore'>,
+  ) {
     LocalNotifications.enableForegroundAlerts();
     defineBackfillTask(() => this.synchronizeInBackground());
   }
@@ -60,30 +61,29 @@ export class DevicePushGateway implements PushGateway {
     return this.enqueueOperation(getInstallationToken);
   }
 
-  connect(session: StoredSession, onUnauthorized: () => void): Unsubscribe {
+  startDelivery(session: StoredSession): Unsubscribe {
     let isBackfillDue = false;
 
     const handleMessage = async (message: StreamMessage) => {
-      this.messageHandlers.callHandlers(message);
-      if (message.type === 'notification')
+      if (message.type === 'notification') {
+        this.recordHandlers.callHandlers(message.notification);
         await this.updateAlerts(session, (history) =>
           showNewAlerts(history, [message.notification]),
         );
+      }
       if (message.type === 'ready' || isBackfillDue) {
         isBackfillDue = false;
         await this.backfillNotifications(session);
       }
     };
     // After a failure, the next message or heartbeat starts a backfill.
-    const onMessage = (message: StreamMessage) =>
-      void handleMessage(message).catch(() => (isBackfillDue = true));
-
-    const { apiUrl } = this.options;
-    return connectStream({ apiUrl, token: session.token, onMessage, onUnauthorized });
+    return this.options.stream.onMessage(
+      (message) => void handleMessage(message).catch(() => (isBackfillDue = true)),
+    );
   }
 
-  onReceive(handler: (message: StreamMessage) => void): Unsubscribe {
-    return this.messageHandlers.addHandler(handler);
+  onReceive(handler: (record: NotificationRecord) => void): Unsubscribe {
+    return this.recordHandlers.addHandler(handler);
   }
 
   scheduleReminders(session: StoredSession, events: EventSummary[]): Promise<void> {

@@ -3,22 +3,21 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import { ALERT_TITLES } from '@/constants/notification-labels';
-import { NOTIFICATION_TYPES } from '@/server/src/shared/notification-types';
 import type { Unsubscribe } from '@/services/HandlerSet';
 import type { AlertTarget, PushPermission } from '@/services/notifications/PushGateway';
 import {
   describeNotification,
   joinNotificationText,
   type NotificationContent,
-} from '@/utils/format-notification';
-import { toClockSettings } from '@/utils/format-time';
+} from '@/utils/notifications/format-notification';
+import { getAlertTitle } from '@/utils/notifications/notification-labels';
+import { toClockSettings } from '@/utils/time/format-time';
 
 const ANDROID_CHANNEL_ID = 'activity';
 
 const alertTargetSchema = z.object({
   id: z.string().optional(),
-  type: z.enum(NOTIFICATION_TYPES),
+  type: z.string(),
   refId: z.string(),
 });
 
@@ -60,7 +59,7 @@ export async function requestPermission(): Promise<boolean> {
 function createContent(alert: Alert, alertTime: number): Notifications.NotificationContentInput {
   const clock = toClockSettings(getCalendars()[0]);
   return {
-    title: ALERT_TITLES[alert.type],
+    title: getAlertTitle(alert.type),
     body: joinNotificationText(describeNotification(alert, alertTime, clock)),
     data: alertTargetSchema.parse(alert),
     sound: true,

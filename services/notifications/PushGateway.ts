@@ -1,24 +1,20 @@
-import type {
-  EventSummary,
-  NotificationRecord,
-  StreamMessage,
-} from '@/services/api/generated/ApiSchema';
 import type { StoredSession } from '@/services/device/Adapters';
 import type { Unsubscribe } from '@/services/HandlerSet';
+import type { EventSummary, NotificationRecord } from '@/types/api.generated';
 
 /** The system prompt can be shown only while the permission is 'undetermined'. */
 export type PushPermission = 'granted' | 'undetermined' | 'denied';
 
 /** What an alert is about. A reminder that the phone scheduled has no record, and so no id. */
-export type AlertTarget = Pick<NotificationRecord, 'type' | 'refId'> & { id?: string };
+export type AlertTarget = { id?: string; type: string; refId: string };
 
 export type PushGateway = {
   getPermission(): Promise<PushPermission>;
   /** Requests an undetermined permission. Returns the push token, or null without permission. */
   register(): Promise<string | null>;
   /** Starts delivery for session, whatever the permission. */
-  connect(session: StoredSession, onUnauthorized: () => void): Unsubscribe;
-  onReceive(handler: (message: StreamMessage) => void): Unsubscribe;
+  startDelivery(session: StoredSession): Unsubscribe;
+  onReceive(handler: (record: NotificationRecord) => void): Unsubscribe;
   /** Reports each tap on an alert, including the tap that launched the app. */
   onOpen(handler: (target: AlertTarget) => void): Unsubscribe;
   /** Replaces the reminders that are scheduled on the phone with one for each of events. */

@@ -34,3 +34,11 @@ test.describe('with sample data', () => {
     await expect(page.getByText('Noah', { exact: true })).toBeVisible();
   });
 });
+
+test('shows the preview at phone width in a desktop window', async ({ openApp }) => {
+  const page = await openApp(undefined, '/', { viewport: { width: 1440, height: 900 } });
+
+  const signInButton = page.frameLocator('iframe').getByRole('button', { name: /^Sign in/ });
+
+  expect((await signInButton.boundingBox()).width).toBeLessThan(390);
+});

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { createEvent, createPrivacy, createProfile } from '@/dev/in-memory-api/sample-records';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { createEvent, createPrivacy, createProfile } from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createInMemoryApi, createPage } from '@/dev/in-memory-api/in-memory-api';
-import { createProfile } from '@/dev/in-memory-api/sample-records';
+import { createInMemoryApi, createPage } from '@/tests/in-memory-api/in-memory-api';
+import { createProfile } from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 const PRIYA = createProfile();

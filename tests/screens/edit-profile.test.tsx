@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { createOwnProfile } from '@/dev/in-memory-api/sample-records';
 import { ApiError } from '@/services/api/ApiErrors';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { createOwnProfile } from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 const PHOTO_URL = '/photos/photo-1';

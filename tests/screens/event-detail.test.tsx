@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { applyRsvp } from '@/dev/in-memory-api/rsvp-changes';
-import { createEvent, SAMPLE_SESSION } from '@/dev/in-memory-api/sample-records';
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import { ApiError } from '@/services/api/ApiErrors';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { applyRsvp } from '@/tests/in-memory-api/rsvp-changes';
+import { createEvent, SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 const CONFIRMED = { rsvp: { state: 'confirmed', waitlistPos: null }, confirmedCount: 1 };
@@ -154,7 +154,10 @@ test('shows a toast when the calendar cannot open', async () => {
 
 test('shares the title, time, venue and link', async () => {
   const shareText = jest.fn().mockResolvedValue(undefined);
-  const { pressButton } = await renderDetail({ startsAt: '2099-01-15T19:00-05:00' }, { shareText });
+  const { pressButton } = await renderDetail(
+    { startsAt: '2099-01-15T19:00:00-05:00' },
+    { shareText },
+  );
 
   await pressButton('Share');
 

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/button';
 import { FAKE_DEVICE_LOCATION } from '@/dev/fakes/fake-adapters';
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import { ApiError } from '@/services/api/ApiErrors';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import {
   createEvent,
   SAMPLE_NEIGHBORHOOD,
   SAMPLE_SESSION,
-} from '@/dev/in-memory-api/sample-records';
-import { ApiError } from '@/services/api/ApiErrors';
+} from '@/tests/in-memory-api/sample-records';
 import { renderApp } from '@/tests/support/render-app';
 
 const EDIT_PATH = '/events/event-1/edit';

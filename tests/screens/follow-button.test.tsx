@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { createPrivacy, createProfile } from '@/dev/in-memory-api/sample-records';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { createPrivacy, createProfile } from '@/tests/in-memory-api/sample-records';
 import { advanceTime, readStoredText, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 const FOLLOWING_STATE = { isFollowing: true, isFollower: false, isMutual: false };
@@ -66,40 +66,29 @@ test('plays the success haptic when a follow becomes mutual', async () => {
   expect(app.adapters.playHaptic).toHaveBeenLastCalledWith('success');
 });
 
-test('keeps the state of the last press while an earlier request succeeds', async () => {
+test('ignores a press while the follow request is pending', async () => {
   const app = await openProfile();
   const responses = deferFollowResponses(app.api);
   await toggleFollow(app, 'Follow Priya');
   await toggleFollow(app, 'Following Priya');
-  expect(responses).toHaveLength(1);
 
   responses[0].resolve(FOLLOWING_STATE);
   await advanceTime(10);
 
-  expect(screen.getByRole('button', { name: 'Follow Priya' })).toBeVisible();
-  expect(app.api.listRequests('delete', '/follows/user-priya')).toHaveLength(1);
+  expect(app.api.listRequests('delete', '/follows/user-priya')).toEqual([]);
 });
 
-test.each([
-  { isFollowAccepted: true, expectedName: 'Following Priya' },
-  { isFollowAccepted: false, expectedName: 'Follow Priya' },
-])(
-  'rolls a queued unfollow back to "$expectedName" when isFollowAccepted is $isFollowAccepted',
-  async ({ isFollowAccepted, expectedName }) => {
-    const app = await openProfile();
-    const responses = deferFollowResponses(app.api);
-    app.api.setHandler('get', '/profiles/{userId}', () => new Promise(() => {}));
-    await toggleFollow(app, 'Follow Priya');
-    await toggleFollow(app, 'Following Priya');
+test('rolls a refused follow back', async () => {
+  const app = await openProfile();
+  const responses = deferFollowResponses(app.api);
+  app.api.setHandler('get', '/profiles/{userId}', () => new Promise(() => {}));
+  await toggleFollow(app, 'Follow Priya');
 
-    responses[0].resolve(isFollowAccepted ? FOLLOWING_STATE : Promise.reject(SERVER_ERROR));
-    await advanceTime(10);
-    responses[1].reject(SERVER_ERROR);
-    await advanceTime(10);
+  responses[0].reject(SERVER_ERROR);
+  await advanceTime(10);
 
-    expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
-  },
-);
+  expect(screen.getByRole('button', { name: 'Follow Priya' })).toBeVisible();
+});
 
 test('removes contactText before an unfollow is confirmed', async () => {
   const app = await openProfile(MUTUAL_FIELDS);

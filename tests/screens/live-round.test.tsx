@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createProfile, SAMPLE_SESSION } from '@/dev/in-memory-api/sample-records';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/server/src/shared/durations';
+import { createProfile, SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
 import {
   broadcastRoundChange,
   createLiveEventApi,
@@ -10,7 +10,7 @@ import {
   EVENT_PATH,
 } from '@/tests/support/live-event-api';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
-import { getAttendeeCode } from '@/utils/attendee-list';
+import { getAttendeeCode } from '@/utils/live-event/attendee-code';
 
 const LIVE_PATH = `${EVENT_PATH}/live`;
 const THEO = createProfile({ userId: 'user-theo', firstName: 'Theo', sleep: 'late', guests: 4 });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { createEvent, createProfile } from '@/dev/in-memory-api/sample-records';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { createEvent, createProfile } from '@/tests/in-memory-api/sample-records';
 import { renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 const CELL = {

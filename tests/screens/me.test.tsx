@@ -2,15 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import { ApiError } from '@/services/api/ApiErrors';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import {
   createOwnProfile,
   createPrivacy,
   SAMPLE_SESSION,
-} from '@/dev/in-memory-api/sample-records';
-import { ApiError } from '@/services/api/ApiErrors';
+} from '@/tests/in-memory-api/sample-records';
 import { renderApp } from '@/tests/support/render-app';
-import { toCalendarDate } from '@/utils/calendar-date';
+import { toCalendarDate } from '@/utils/time/calendar-date';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPage } from '@/dev/in-memory-api/in-memory-api';
-import { createProfile } from '@/dev/in-memory-api/sample-records';
+import { createPage } from '@/tests/in-memory-api/in-memory-api';
+import { createProfile } from '@/tests/in-memory-api/sample-records';
 import { createLiveEventApi, EVENT_ID, EVENT_PATH } from '@/tests/support/live-event-api';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 

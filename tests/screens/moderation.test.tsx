@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { createProfile } from '@/dev/in-memory-api/sample-records';
 import { ApiError } from '@/services/api/ApiErrors';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { createProfile } from '@/tests/in-memory-api/sample-records';
 import { renderApp } from '@/tests/support/render-app';
 
 const rejectRequest = () => Promise.reject(new ApiError(429, { message: 'Try again later.' }));

@@ -1,29 +1,33 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_PUSH_TOKEN, FakePushGateway } from '@/dev/fakes/fake-push-gateway';
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { createEvent, createNotification, createProfile } from '@/dev/in-memory-api/sample-records';
+import { FakeServerStream } from '@/dev/fakes/fake-server-stream';
 import { ApiError } from '@/services/api/ApiErrors';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import {
+  createEvent,
+  createNotification,
+  createProfile,
+} from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 /** Renders the app for a user who has a seat at one event and one unread notification. */
-async function renderWithGateway(path, pushGateway = new FakePushGateway(), adapters = {}) {
+async function renderWithGateway(path, gatewayOptions = {}, adapters = {}) {
+  const stream = new FakeServerStream();
+  const pushGateway = new FakePushGateway({ stream, ...gatewayOptions });
   const api = createInMemoryApi({
     events: [createEvent({ rsvp: { state: 'confirmed', waitlistPos: null } })],
     profiles: [createProfile()],
     notifications: [createNotification()],
   });
-  const app = await renderApp({ path, api, adapters: { pushGateway, ...adapters } });
+  const app = await renderApp({ path, api, adapters: { stream, pushGateway, ...adapters } });
   await waitFor(() => expect(pushGateway.reminderEvents).toHaveLength(1));
   return { ...app, pushGateway };
 }
 
 describe('stream', () => {
   test('updates the bell and the app badge while permission is denied', async () => {
-    const { api, pushGateway } = await renderWithGateway(
-      '/',
-      new FakePushGateway({ isDenied: () => true }),
-    );
+    const { api, pushGateway } = await renderWithGateway('/', { isDenied: () => true });
     const notification = createNotification({ type: 'promoted' });
     api.state.notifications.unshift(notification);
 
@@ -38,10 +42,10 @@ describe('stream', () => {
     { type: 'eventUpdated', eventId: 'event-1' },
     { type: 'notification', notification: createNotification({ type: 'eventChanged' }) },
   ])('updates the open event and its reminder on $type', async (message) => {
-    const { api, pushGateway } = await renderWithGateway('/events/event-1');
+    const { api, adapters, pushGateway } = await renderWithGateway('/events/event-1');
     api.state.events[0].title = 'Spare Room Social';
 
-    await act(async () => pushGateway.emitMessage(message));
+    await act(async () => adapters.stream.emitMessage(message));
 
     expect(await screen.findByText('Spare Room Social')).toBeVisible();
     expect(pushGateway.reminderEvents).toMatchObject([{ title: 'Spare Room Social' }]);
@@ -60,7 +64,7 @@ describe('stream', () => {
 
     api.setHandler('get', '/events/{id}', () => createEvent({ title: 'Spare Room Social' }));
     await act(async () =>
-      adapters.pushGateway.emitMessage({ type: 'eventUpdated', eventId: 'event-1' }),
+      adapters.stream.emitMessage({ type: 'eventUpdated', eventId: 'event-1' }),
     );
     resolveFirstLoad(createEvent());
 
@@ -79,20 +83,14 @@ describe('stream', () => {
   });
 
   test('signs out, disconnects and clears the phone when the stream is unauthorized', async () => {
-    const disconnect = jest.fn();
-    const connect = jest.fn(() => disconnect);
     const deleteSharedFiles = jest.fn();
-    const { pushGateway } = await renderWithGateway('/', new FakePushGateway({ connect }), {
-      deleteSharedFiles,
-    });
-    const [, onUnauthorized] = connect.mock.lastCall;
+    const { adapters, pushGateway } = await renderWithGateway('/', {}, { deleteSharedFiles });
 
-    await act(async () => onUnauthorized());
+    await act(async () => adapters.stream.emitUnauthorized());
 
     expect(await screen.findByRole('button', { name: 'Sign in with email' })).toBeVisible();
-    expect([connect, disconnect, deleteSharedFiles].map(({ mock }) => mock.calls.length)).toEqual([
-      1, 1, 1,
-    ]);
+    expect(adapters.stream.isConnected()).toBe(false);
+    expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
     expect(pushGateway).toMatchObject({ badgeCount: 0, reminderEvents: [] });
   });
 });
@@ -122,10 +120,7 @@ describe('tap on an alert', () => {
 
   test('opens the subject over the tabs from a cold start', async () => {
     const launchTarget = { type: 'mutual', refId: 'user-priya' };
-    const { user, getPathname } = await renderWithGateway(
-      '/',
-      new FakePushGateway({ launchTarget }),
-    );
+    const { user, getPathname } = await renderWithGateway('/', { launchTarget });
     expect(getPathname()).toBe('/profiles/user-priya');
 
     await user.press(await screen.findByRole('button', { name: 'Back' }));
@@ -165,9 +160,13 @@ describe('settings on Me', () => {
 
   test('shows a hint that opens the system settings when permission is denied', async () => {
     const openSystemSettings = jest.fn();
-    const { user } = await renderWithGateway('/me', new FakePushGateway({ isDenied: () => true }), {
-      openSystemSettings,
-    });
+    const { user } = await renderWithGateway(
+      '/me',
+      { isDenied: () => true },
+      {
+        openSystemSettings,
+      },
+    );
 
     await user.press(screen.getByRole('button', { name: 'Settings' }));
 

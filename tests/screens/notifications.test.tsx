@@ -1,14 +1,14 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import { ApiError } from '@/services/api/ApiErrors';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import {
   createEvent,
   createNotification,
   createPrivacy,
   createProfile,
-} from '@/dev/in-memory-api/sample-records';
-import { ApiError } from '@/services/api/ApiErrors';
+} from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 function createApi(notifications) {

@@ -2,11 +2,11 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { BackHandler, Platform } from 'react-native';
 
 import { FAKE_DEVICE_LOCATION } from '@/dev/fakes/fake-adapters';
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { SAMPLE_SESSION } from '@/dev/in-memory-api/sample-records';
-import { ONBOARDING_DRAFT_KEY } from '@/hooks/profile-form/use-onboarding';
+import { ONBOARDING_DRAFT_KEY } from '@/hooks/onboarding/use-onboarding';
 import { ApiError } from '@/services/api/ApiErrors';
 import { UserStorage } from '@/services/storage/UserStorage';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
 import { createFormValues } from '@/tests/support/profile-form';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 

@@ -1,16 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
-import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Toast from 'react-native-root-toast';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import {
   createPrivacy,
   createProfile,
   SAMPLE_SIGN_IN_CODE,
-} from '@/dev/in-memory-api/sample-records';
+} from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 const INVITATION_TITLE = 'You have a mutual follow';
@@ -56,10 +55,10 @@ test('defers a second modal until the first has closed', async () => {
 });
 
 test('hides a modal while another screen covers its own', async () => {
-  const { pressButton } = await openProfile();
+  const { pressButton, openLink } = await openProfile();
   await pressButton('More options');
 
-  act(() => router.navigate('/notifications'));
+  await openLink('/notifications');
   await advanceTime(0);
 
   expect(screen.UNSAFE_getByProps({ transparent: true }).props.visible).toBe(false);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeMap } from '@/dev/fakes/fake-map';
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { SAMPLE_NEIGHBORHOOD } from '@/dev/in-memory-api/sample-records';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { SAMPLE_NEIGHBORHOOD } from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 const RESPONSE_DELAY_MS = 2000;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { createEvent, createPrivacy, createProfile } from '@/dev/in-memory-api/sample-records';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { createEvent, createPrivacy, createProfile } from '@/tests/in-memory-api/sample-records';
 import { renderApp } from '@/tests/support/render-app';
 
 function renderProfile(profileFields, path = '/profiles/user-priya') {

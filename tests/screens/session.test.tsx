@@ -1,18 +1,15 @@
-import { readdirSync } from 'node:fs';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
-import { createInMemoryApi, createPage } from '@/dev/in-memory-api/in-memory-api';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/ApiClient';
+import { ApiError } from '@/services/api/ApiErrors';
+import { MAX_CACHE_LENGTH } from '@/services/storage/QueryPersistence';
+import { createInMemoryApi, createPage } from '@/tests/in-memory-api/in-memory-api';
 import {
   createOwnProfile,
   createProfile,
   SAMPLE_SIGN_IN_CODE,
-} from '@/dev/in-memory-api/sample-records';
-import { REQUEST_TIMEOUT_MS } from '@/services/api/ApiClient';
-import { ApiError } from '@/services/api/ApiErrors';
-import { MAX_CACHE_LENGTH } from '@/services/storage/QueryPersistence';
+} from '@/tests/in-memory-api/sample-records';
 import {
   advanceTime,
   PERSISTENCE_DELAY_MS,
@@ -24,7 +21,6 @@ const STALE_AFTER_MS = 20_000;
 const OFFLINE_BANNER = /^Offline – last updated .*\d:\d\d/;
 const SECOND_SESSION = { token: 'second-token', userId: 'user-noah' };
 const UNAUTHORIZED_ERROR = new ApiError(401, { code: 'UNAUTHORIZED', message: 'Sign in again.' });
-const PUBLIC_ROUTES = ['+not-found', 'sign-in/code', 'sign-in/email', 'welcome'];
 
 const createApi = () => createInMemoryApi({ profiles: [createProfile()] });
 
@@ -39,13 +35,7 @@ async function renderCachedDiscover() {
 async function restartApp({ api, adapters, unmount }) {
   unmount();
   await advanceTime(PERSISTENCE_DELAY_MS);
-  const restartTime = Date.now();
-  // renderRouter resets the fake clock, and readSession is the first call that follows.
-  async function readSession() {
-    jest.setSystemTime(restartTime);
-    return adapters.tokenStore.readSession();
-  }
-  return renderApp({ api, adapters: { tokenStore: { ...adapters.tokenStore, readSession } } });
+  return renderApp({ api, adapters: { tokenStore: adapters.tokenStore } });
 }
 
 async function revisitDiscover(app) {
@@ -62,7 +52,7 @@ async function switchToSecondUser(app) {
   app.api.state.ownProfile = createOwnProfile({ userId: SECOND_SESSION.userId, firstName: 'Noah' });
   app.api.setHandler('post', '/auth/verify', () => ({ ...SECOND_SESSION, hasProfile: true }));
   app.api.setHandler('get', '/profiles', () => new Promise(() => {}));
-  act(() => router.navigate('/sign-in/code?email=noah@example.com'));
+  await app.openLink('/sign-in/code?email=noah@example.com');
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), SAMPLE_SIGN_IN_CODE);
   await app.openTab('Discover');
 }
@@ -218,41 +208,5 @@ describe('the stored cache', () => {
     expect(screen.getByText('This isn’t available.')).toBeVisible();
     expect(screen.queryByText('Priya')).toBeNull();
     expect(await readStoredText()).not.toMatch(/Priya/);
-  });
-});
-
-describe('routes', () => {
-  const guardedPaths = readdirSync('app', { recursive: true })
-    .filter((fileName) => fileName.endsWith('.tsx') && !fileName.endsWith('_layout.tsx'))
-    .map((fileName) => fileName.replaceAll('\\', '/').replace('.tsx', ''))
-    .filter((routeName) => !PUBLIC_ROUTES.includes(routeName))
-    .map((routeName) => `/${routeName.replace(/\(\w+\)\/|\/?index$|[[\]]/g, '')}`);
-
-  test.each(guardedPaths)('redirects %s to Welcome without a session', async (path) => {
-    await renderApp({ path, session: null });
-
-    expect(await screen.findByRole('button', { name: 'Sign in with email' })).toBeVisible();
-  });
-
-  test('leads from an unknown path back to Discover', async () => {
-    const { user } = await renderApp({ path: '/unknown' });
-
-    await user.press(await screen.findByRole('button', { name: 'Back to Housewarm' }));
-
-    expect(await screen.findByRole('heading', { name: 'Discover' })).toBeVisible();
-  });
-
-  test('recovers from a render error that a malformed response caused', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-    const api = createInMemoryApi({ profiles: [createProfile({ firstName: null })] });
-    const { user } = await renderApp({ api });
-    await screen.findByRole('heading', { name: 'Something went wrong' });
-    await advanceTime(PERSISTENCE_DELAY_MS);
-
-    api.state.profiles = [createProfile()];
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
-
-    expect(await screen.findByText('Priya')).toBeVisible();
-    consoleError.mockRestore();
   });
 });

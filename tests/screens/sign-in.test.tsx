@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { SAMPLE_SESSION, SAMPLE_SIGN_IN_CODE } from '@/dev/in-memory-api/sample-records';
+import { SAMPLE_SESSION, SAMPLE_SIGN_IN_CODE } from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 const CODE_PATH = '/sign-in/code?email=maya@example.com';

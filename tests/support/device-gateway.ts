@@ -1,8 +1,9 @@
 import { createFakeTokenStore } from '@/dev/fakes/fake-adapters';
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { SAMPLE_SESSION } from '@/dev/in-memory-api/sample-records';
 import { DevicePushGateway } from '@/services/notifications/DevicePushGateway';
 import { clearUserData } from '@/services/storage/UserStorage';
+import { createServerStream } from '@/services/stream/ServerStream';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
 import { notificationCenter } from '@/tests/support/fake-expo-notifications';
 import { installFakeWebSocket } from '@/tests/support/fake-web-socket';
 
@@ -32,8 +33,11 @@ export function listShownTitles() {
 export function createGateway(api = createInMemoryApi()) {
   const sockets = installFakeWebSocket();
   const tokenStore = createFakeTokenStore(SAMPLE_SESSION);
+  const apiUrl = 'https://api.example.com';
+  const stream = createServerStream(apiUrl);
   const gateway = new DevicePushGateway({
-    apiUrl: 'https://api.example.com',
+    apiUrl,
+    stream,
     httpAdapter: api.httpAdapter,
     tokenStore,
   });
@@ -50,6 +54,7 @@ export function createGateway(api = createInMemoryApi()) {
   return {
     api,
     gateway,
+    stream,
     sockets,
     emitMessage,
     /** Adds record to the server's list without sending it on the stream. */
@@ -68,7 +73,8 @@ export function createGateway(api = createInMemoryApi()) {
 
 export async function createConnectedGateway(api) {
   const device = createGateway(api);
-  device.gateway.connect(SAMPLE_SESSION, jest.fn());
+  device.gateway.startDelivery(SAMPLE_SESSION);
+  device.stream.connect(SAMPLE_SESSION.token, jest.fn());
   await device.emitMessage({ type: 'ready' });
   return device;
 }

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
+import { takeSchemaViolations } from '@/tests/in-memory-api/response-validation';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -9,6 +11,22 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-navigation/native', () => {
+  const actualModule = jest.requireActual('@react-navigation/native');
+  return {
+    ...actualModule,
+    useNavigationContainerRef: jest.fn(actualModule.useNavigationContainerRef),
+  };
+});
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `housewarm://${path}`,
+  getLinkingURL: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock('expo-localization', () => {
@@ -21,3 +39,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
 });
+
+afterEach(() => expect(takeSchemaViolations()).toEqual([]));

@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
-import { createInMemoryApi, createPage } from '@/dev/in-memory-api/in-memory-api';
-import { createEvent, SAMPLE_SESSION } from '@/dev/in-memory-api/sample-records';
 import { MINUTE_MS } from '@/server/src/shared/durations';
+import { createInMemoryApi, createPage } from '@/tests/in-memory-api/in-memory-api';
+import { createEvent, SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
 
 export const EVENT_ID = 'event-1';
 export const EVENT_PATH = `/events/${EVENT_ID}`;
@@ -60,7 +60,7 @@ export function createLiveEventApi({
 
   function getRound() {
     const now = getServerTime();
-    // The countdown starts at the first request, because renderApp resets the fake clock.
+    // The countdown starts at the first request.
     updatedAt ??= now;
     const isRunning = storedRound.roundNumber > 0 && !storedRound.isPaused;
     const remainingMs = Math.max(storedRound.remainingMs - (isRunning ? now - updatedAt : 0), 0);
@@ -99,7 +99,5 @@ export function createLiveEventApi({
 /** Changes the round on the server and delivers the stream's message about it. */
 export async function broadcastRoundChange({ api, adapters }, changes) {
   api.updateRound(changes);
-  await act(async () =>
-    adapters.pushGateway.emitMessage({ type: 'eventUpdated', eventId: EVENT_ID }),
-  );
+  await act(async () => adapters.stream.emitMessage({ type: 'eventUpdated', eventId: EVENT_ID }));
 }

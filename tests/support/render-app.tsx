@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { getPathFromState, useNavigationContainerRef } from '@react-navigation/native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { addEventListener, getLinkingURL } from 'expo-linking';
 import { addNetworkStateListener } from 'expo-network';
-import { renderRouter } from 'expo-router/testing-library';
 
+import { LINKING_CONFIG } from '@/app/linking';
+import { AppRoot } from '@/app-root';
 import { createFakeAdapters, createFakeTokenStore } from '@/dev/fakes/fake-adapters';
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { SAMPLE_SESSION } from '@/dev/in-memory-api/sample-records';
-import { AdaptersContext } from '@/hooks/app/use-adapters';
 import { ApiError } from '@/services/api/ApiErrors';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import { SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
 
 export const SERVER_ERROR = new ApiError(500, { message: 'Something went wrong on our side.' });
 /** Longer than the interval at which the query cache is written to storage. */
@@ -24,6 +26,26 @@ export async function readStoredText() {
   return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat().join();
 }
 
+/** Keeps the current fake time when a test restarts the app. */
+function installFakeTimers() {
+  jest.useFakeTimers({ now: Date.now() });
+}
+
+function createLink(path) {
+  return path.startsWith('/') ? `housewarm:/${path}` : path;
+}
+
+/** Delivers a link to the running app. path is an app path or a whole URL. */
+async function openLink(path) {
+  const [, listener] = jest.mocked(addEventListener).mock.lastCall;
+  await act(async () => listener({ url: createLink(path) }));
+}
+
+function getPathname() {
+  const navigationRef = jest.mocked(useNavigationContainerRef).mock.results.at(-1).value;
+  return getPathFromState(navigationRef.getRootState(), LINKING_CONFIG).split('?')[0];
+}
+
 /** Renders the whole app at path against an in-memory API, under fake timers. */
 export async function renderApp({
   path = '/',
@@ -37,10 +59,9 @@ export async function renderApp({
     tokenStore: createFakeTokenStore(session),
     ...adapterOverrides,
   };
-  const view = renderRouter('app', {
-    initialUrl: path,
-    wrapper: ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>,
-  });
+  installFakeTimers();
+  jest.mocked(getLinkingURL).mockReturnValue(createLink(path));
+  const view = render(<AppRoot adapters={adapters} />);
   await advanceTime(0);
   const user = userEvent.setup();
 
@@ -53,7 +74,8 @@ export async function renderApp({
     selectOption: async (name) => user.press(await screen.findByRole('radio', { name })),
     openTab: async (name) => user.press(await screen.findByRole('tab', { name })),
     enterText: async (label, text) => user.paste(await screen.findByLabelText(label), text),
-    getPathname: view.getPathname,
+    getPathname,
+    openLink,
     unmount: view.unmount,
     /** Turns airplane mode on or off. */
     async setConnected(isConnected) {

@@ -80,6 +80,7 @@ describe('expo config --type introspect', () => {
 
     expect(Object.fromEntries(descriptions)).toEqual({
       NSLocationWhenInUseUsageDescription: appDescription,
+      NSMotionUsageDescription: appDescription,
       NSPhotoLibraryUsageDescription: appDescription,
       // expo-calendar calls RCTFatal at launch unless these four exist.
       NSCalendarsUsageDescription: appDescription,
@@ -89,6 +90,12 @@ describe('expo config --type introspect', () => {
       // expo-dev-client removes this entry from a release build only if it has this wording.
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     });
+  });
+
+  test('declares an iOS scene', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
   });
 
   test('has no iOS entitlements', () => {

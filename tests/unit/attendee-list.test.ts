@@ -1,9 +1,5 @@
-import {
-  addDisplayNames,
-  getAttendeeCode,
-  groupAttendees,
-  searchAttendees,
-} from '@/utils/attendee-list';
+import { addDisplayNames, groupAttendees, searchAttendees } from '@/utils/hosting/attendee-list';
+import { getAttendeeCode } from '@/utils/live-event/attendee-code';
 
 const ATTENDEES = [
   { userId: 'user-1', firstName: 'Zoë', state: 'checkedIn' },

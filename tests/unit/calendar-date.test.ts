@@ -4,7 +4,7 @@ import {
   parseLocalDateTime,
   toCalendarDate,
   toLocalDateTime,
-} from '@/utils/calendar-date';
+} from '@/utils/time/calendar-date';
 
 test.each([0, 23])('toCalendarDate returns the local date at hour %i', (hour) => {
   expect(toCalendarDate(new Date(2027, 0, 5, hour, 30))).toBe('2027-01-05');

@@ -1,5 +1,5 @@
-import { createOwnProfile, createProfile } from '@/dev/in-memory-api/sample-records';
-import { listConversationPrompts } from '@/utils/conversation-prompts';
+import { createOwnProfile, createProfile } from '@/tests/in-memory-api/sample-records';
+import { listConversationPrompts } from '@/utils/live-event/conversation-prompts';
 
 function listTopics(partner, viewer = createOwnProfile()) {
   return listConversationPrompts(viewer, partner).map(({ topic }) => topic);

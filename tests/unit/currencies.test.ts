@@ -1,5 +1,5 @@
 import { CURRENCIES } from '@/constants/currencies';
-import { getDefaultCurrency, searchCurrencies } from '@/utils/currencies';
+import { getDefaultCurrency, searchCurrencies } from '@/utils/profile-form/currencies';
 
 test('lists only codes that the server accepts', () => {
   expect(Intl.supportedValuesOf('currency')).toEqual(

@@ -1,4 +1,4 @@
-import { isDeletionConfirmed } from '@/utils/deletion-confirmation';
+import { isDeletionConfirmed } from '@/utils/account/deletion-confirmation';
 
 test.each(['DELETE', 'delete', 'Delete ', ' delete. ', '“DELETE”', 'ＤＥＬＥＴＥ', 'DELETE\u200b'])(
   'accepts %j',

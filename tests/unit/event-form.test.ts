@@ -1,11 +1,11 @@
-import { createEvent } from '@/dev/in-memory-api/sample-records';
-import { createEventFormSchema, getChangedFields } from '@/utils/event-form-schema';
+import { createEvent } from '@/tests/in-memory-api/sample-records';
+import { createEventFormSchema, getChangedFields } from '@/utils/event-editor/event-form-schema';
 import {
   copyEventFormValues,
   createEmptyEventValues,
   suggestEndsAt,
   toEventFormValues,
-} from '@/utils/event-form-values';
+} from '@/utils/event-editor/event-form-values';
 
 const NOW = Date.parse('2027-01-08T12:00Z');
 const SAVED_EVENT = createEvent({ startsAt: '2027-03-04T19:00-05:00' });

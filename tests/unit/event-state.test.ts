@@ -1,8 +1,8 @@
-import { createEvent } from '@/dev/in-memory-api/sample-records';
 import { HOUR_MS } from '@/server/src/shared/durations';
-import { describeParticipation } from '@/utils/event-participation';
-import { groupNearbyEvents } from '@/utils/event-sections';
-import { applyRsvpChange, getCurrentEvent } from '@/utils/event-state';
+import { createEvent } from '@/tests/in-memory-api/sample-records';
+import { describeParticipation } from '@/utils/events/event-participation';
+import { groupNearbyEvents } from '@/utils/events/event-sections';
+import { advanceEventStatus, applyRsvpChange } from '@/utils/events/event-state';
 
 const STARTS_AT = '2027-01-14T19:00-05:00';
 
@@ -27,7 +27,7 @@ function createFullEvent(rsvpState, overrides = {}) {
 
 function describeParticipationAt(hours, event, isHost = false) {
   const now = getTimeAfterStart(hours);
-  return describeParticipation(getCurrentEvent(event, now), isHost, now);
+  return describeParticipation(advanceEventStatus(event, now), isHost, now);
 }
 
 test.each([
@@ -38,9 +38,9 @@ test.each([
   ['draft', 1, 'draft'],
   ['cancelled', 3, 'cancelled'],
 ] as const)('a %s event, %d h after its start, is %s', (status, hours, expectedStatus) => {
-  expect(getCurrentEvent(createFullEvent(null, { status }), getTimeAfterStart(hours)).status).toBe(
-    expectedStatus,
-  );
+  expect(
+    advanceEventStatus(createFullEvent(null, { status }), getTimeAfterStart(hours)).status,
+  ).toBe(expectedStatus);
 });
 
 test.each([

@@ -1,4 +1,8 @@
-import { formatEventStart, formatEventTimes, formatMutualAttendees } from '@/utils/format-event';
+import {
+  formatEventStart,
+  formatEventTimes,
+  formatMutualAttendees,
+} from '@/utils/events/format-event';
 
 const NEW_YORK_CLOCK = { timeZone: 'America/New_York', uses24HourClock: false };
 const LOS_ANGELES_CLOCK = { timeZone: 'America/Los_Angeles', uses24HourClock: false };

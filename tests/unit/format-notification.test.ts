@@ -2,7 +2,7 @@ import {
   describeNotification,
   formatRelativeTime,
   joinNotificationText,
-} from '@/utils/format-notification';
+} from '@/utils/notifications/format-notification';
 
 const TIME_ZONE = 'America/New_York';
 const CLOCK = { timeZone: TIME_ZONE, uses24HourClock: true };

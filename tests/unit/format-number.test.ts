@@ -1,4 +1,9 @@
-import { formatCount, formatMoney, formatMoneyRange, formatNumber } from '@/utils/format-number';
+import {
+  formatCount,
+  formatMoney,
+  formatMoneyRange,
+  formatNumber,
+} from '@/utils/text/format-number';
 
 test('formatNumber keeps at most one decimal', () => {
   expect([7.5, 11.26, 1200].map(formatNumber)).toEqual(['7.5', '11.3', '1,200']);

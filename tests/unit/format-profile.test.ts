@@ -1,10 +1,10 @@
-import { createProfile } from '@/dev/in-memory-api/sample-records';
+import { createProfile } from '@/tests/in-memory-api/sample-records';
 import {
   formatBudget,
   formatMoveInMonth,
   formatMoveInWindow,
   formatRent,
-} from '@/utils/format-profile';
+} from '@/utils/profiles/format-profile';
 
 const HOLDER = createProfile({ role: 'holder', roomRent: 0 });
 

@@ -1,4 +1,4 @@
-import { formatDate, formatTime, formatUpdateTime } from '@/utils/format-time';
+import { formatDate, formatTime, formatUpdateTime } from '@/utils/time/format-time';
 
 const CLOCK = { timeZone: 'America/New_York', uses24HourClock: true };
 /** 19:00 on January 14 in New York. */

@@ -1,4 +1,4 @@
-import { hashId, selectByHash } from '@/utils/hashing';
+import { hashId, selectByHash } from '@/utils/text/hashing';
 
 test.each([
   ['', 0x811c9dc5],

@@ -10,8 +10,8 @@ function loadFormatters(transformOptions) {
     );
   jest.resetModules();
   return {
-    ...jest.requireActual('@/utils/format-time'),
-    ...jest.requireActual('@/utils/zoned-time'),
+    ...jest.requireActual('@/utils/time/format-time'),
+    ...jest.requireActual('@/utils/time/zoned-time'),
   };
 }
 

@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/server/src/shared/durations';
-import { getAttendeeStatus } from '@/utils/attendee-status';
-import { formatCountdown, formatNameList } from '@/utils/format-live-event';
+import { getAttendeeStatus } from '@/utils/live-event/attendee-status';
+import { formatCountdown, formatNameList } from '@/utils/live-event/format-live-event';
 import {
+  doRoundsExceedEndTime,
   getCheckInPhase,
   getRemainingMs,
   getRoundPhase,
-  willEventEndFirst,
-} from '@/utils/round-timing';
+} from '@/utils/live-event/round-timing';
 
 const EVENT = {
   status: 'published',
@@ -53,9 +53,12 @@ test.each([
 test.each([
   [false, 14],
   [true, 15],
-])('willEventEndFirst returns %s for roundCount %i with an hour left', (expected, roundCount) => {
-  expect(willEventEndFirst(EVENT, { ...ROUND, roundCount }, 0)).toBe(expected);
-});
+])(
+  'doRoundsExceedEndTime returns %s for roundCount %i with an hour left',
+  (expected, roundCount) => {
+    expect(doRoundsExceedEndTime(EVENT, { ...ROUND, roundCount }, 0)).toBe(expected);
+  },
+);
 
 test.each([
   ['checkInNotOpen', { state: 'confirmed', checkInPhase: 'notOpen', roundPhase: 'notStarted' }],

@@ -1,6 +1,6 @@
-import { createClusterIndex, listClusters } from '@/utils/map-clusters';
-import { projectPoint } from '@/utils/map-projection';
-import { findUncoveredEdgePoint, layOutPins, MIN_PIN_DISTANCE } from '@/utils/pin-layout';
+import { projectPoint } from '@/utils/location/map-projection';
+import { createClusterIndex, listClusters } from '@/utils/map/map-clusters';
+import { findUncoveredEdgePoint, layOutPins, MIN_PIN_DISTANCE } from '@/utils/map/pin-layout';
 
 const CENTER = { lat: 40.68, lng: -73.94 };
 const NEIGHBOR = { lat: 40.68, lng: -73.9 };

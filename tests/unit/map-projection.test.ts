@@ -5,7 +5,7 @@ import {
   getPointsPerKm,
   projectPoint,
   unprojectOffset,
-} from '@/utils/map-projection';
+} from '@/utils/location/map-projection';
 
 const CAMERA = { lat: 40.68, lng: -73.94, zoom: 12 };
 

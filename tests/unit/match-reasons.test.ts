@@ -1,5 +1,5 @@
-import { createOwnProfile } from '@/dev/in-memory-api/sample-records';
-import { describeAgreement, listMatchReasons } from '@/utils/match-reasons';
+import { createOwnProfile } from '@/tests/in-memory-api/sample-records';
+import { describeAgreement, listMatchReasons } from '@/utils/profiles/match-reasons';
 
 function listLabels(visibleFields) {
   const profile = { firstName: 'Robin', role: 'seeker', ...visibleFields };

@@ -1,8 +1,8 @@
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
 import { createApiClient } from '@/services/api/ApiClient';
 import { ApiError } from '@/services/api/ApiErrors';
 import { NoteDraftStore } from '@/services/notes/NoteDraftStore';
 import { UserStorage } from '@/services/storage/UserStorage';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 
 function createStore(notesByUserId = {}) {
   const server = createInMemoryApi({ notesByUserId });

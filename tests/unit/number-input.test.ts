@@ -1,6 +1,6 @@
 import { CURRENCIES } from '@/constants/currencies';
-import { formatMoney } from '@/utils/format-number';
-import { parseAmount, parseBirthYear } from '@/utils/number-input';
+import { parseAmount, parseBirthYear } from '@/utils/profile-form/number-input';
+import { formatMoney } from '@/utils/text/format-number';
 
 describe('parseAmount', () => {
   test.each([

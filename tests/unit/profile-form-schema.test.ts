@@ -1,11 +1,11 @@
-import { createOwnProfile } from '@/dev/in-memory-api/sample-records';
+import { createOwnProfile } from '@/tests/in-memory-api/sample-records';
 import { createFormValues } from '@/tests/support/profile-form';
-import { createProfileSchema } from '@/utils/profile-form-schema';
+import { createProfileSchema } from '@/utils/profile-form/profile-form-schema';
 import {
   createEmptyProfileValues,
   SECTION_FIELD_NAMES,
   toProfileFormValues,
-} from '@/utils/profile-form-values';
+} from '@/utils/profile-form/profile-form-values';
 
 const TODAY = '2027-01-08';
 

@@ -1,10 +1,10 @@
-import { createOwnProfile, createProfile } from '@/dev/in-memory-api/sample-records';
 import { calculateScoreBreakdown, SCORE_CATEGORIES } from '@/server/src/shared/compatibility-score';
 import { findConflicts } from '@/server/src/shared/conflicts';
-import { createCategoryChart } from '@/utils/category-chart';
-import { describeComparison } from '@/utils/category-phrases';
-import { explainConflict } from '@/utils/conflict-explanations';
-import { describeHousing } from '@/utils/housing-description';
+import { createOwnProfile, createProfile } from '@/tests/in-memory-api/sample-records';
+import { createCategoryChart } from '@/utils/profile-detail/category-chart';
+import { describeComparison } from '@/utils/profile-detail/category-phrases';
+import { describeHousing } from '@/utils/profile-detail/housing-description';
+import { explainConflict } from '@/utils/profiles/conflict-explanations';
 
 const VIEWER = createOwnProfile();
 const REDACTED_PROFILE = { firstName: 'Robin', role: 'holder' };

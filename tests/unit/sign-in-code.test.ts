@@ -1,4 +1,4 @@
-import { readSignInCode } from '@/utils/sign-in-code';
+import { readSignInCode } from '@/utils/sign-in/sign-in-code';
 
 test.each([
   ['a typed digit', '123', '12', '123'],

@@ -1,4 +1,4 @@
-import { parseZonedDateTime, toZonedDateTime } from '@/utils/zoned-time';
+import { parseZonedDateTime, toZonedDateTime } from '@/utils/time/zoned-time';
 
 test.each([
   ['America/New_York', '2027-01-14T19:00', '-05:00'],

@@ -1,9 +1,9 @@
-import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import { addCalendarEntry } from '@/services/device/DeviceCalendar';
 
-jest.mock('expo-calendar', () => ({
+jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(),
 }));

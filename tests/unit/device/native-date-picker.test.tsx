@@ -28,16 +28,16 @@ function getNativeProps() {
 const pickerDriver = Platform.select({
   ios: {
     confirmDates(...dates) {
-      for (const date of dates) act(() => getNativeProps().onChange({ type: 'set' }, date));
+      for (const date of dates) act(() => getNativeProps().onValueChange({}, date));
       fireEvent.press(screen.getByRole('button', { name: 'Done' }));
     },
     dismissPicker: () => fireEvent.press(screen.getAllByRole('button', { name: 'Close' })[0]),
   },
   android: {
     confirmDates(...dates) {
-      for (const date of dates) getNativeProps().onChange({ type: 'set' }, date);
+      for (const date of dates) getNativeProps().onValueChange({}, date);
     },
-    dismissPicker: () => getNativeProps().onChange({ type: 'dismissed' }, getNativeProps().value),
+    dismissPicker: () => getNativeProps().onDismiss(),
   },
 });
 

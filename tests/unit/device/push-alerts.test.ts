@@ -1,6 +1,10 @@
-import { createInMemoryApi } from '@/dev/in-memory-api/in-memory-api';
-import { createEvent, createNotification, createProfile } from '@/dev/in-memory-api/sample-records';
-import { MIN_RETRY_DELAY_MS } from '@/services/notifications/StreamClient';
+import { MIN_RETRY_DELAY_MS } from '@/services/stream/StreamConnection';
+import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
+import {
+  createEvent,
+  createNotification,
+  createProfile,
+} from '@/tests/in-memory-api/sample-records';
 import {
   createConnectedGateway,
   createGateway,
@@ -22,6 +26,17 @@ test('shows a local notification for a record from the stream', async () => {
       },
     },
   ]);
+});
+
+test('alerts for a record of an unknown type and for the record after it', async () => {
+  const { api, storeRecord, emitMessage } = await createConnectedGateway();
+  api.isNewerServer = true;
+  storeRecord(createNotification({ type: 'futureType' }));
+  storeRecord(createNotification({ type: 'promoted' }));
+
+  await emitMessage({ type: 'ready' });
+
+  expect(listShownTitles()).toEqual(['Something new', 'Off the waitlist']);
 });
 
 test('shows a banner while the app is in the foreground', async () => {

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { ApiError } from '@/services/api/ApiErrors';
 import {
   createEvent,
   createNotification,
   SAMPLE_SESSION,
-} from '@/dev/in-memory-api/sample-records';
-import { ApiError } from '@/services/api/ApiErrors';
+} from '@/tests/in-memory-api/sample-records';
 import {
   createConnectedGateway,
   createGateway,
@@ -57,7 +57,7 @@ describe('permission', () => {
 
     await sendRecord(notification);
 
-    expect(handler).toHaveBeenCalledWith({ type: 'notification', notification });
+    expect(handler).toHaveBeenCalledWith(notification);
     expect(listShownTitles()).toEqual([]);
   });
 

@@ -1,5 +1,5 @@
-import { createEvent, createNotification } from '@/dev/in-memory-api/sample-records';
 import { DAY_MS, MINUTE_MS } from '@/server/src/shared/durations';
+import { createEvent, createNotification } from '@/tests/in-memory-api/sample-records';
 import {
   createConnectedGateway,
   listShownTitles,

@@ -1,1 +1,0 @@
-export { DiscoverScreen as default } from '@/components/discover/discover-screen';

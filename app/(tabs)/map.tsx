@@ -1,1 +1,0 @@
-export { MapScreen as default } from '@/components/map/map-screen';

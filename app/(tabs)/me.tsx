@@ -1,1 +1,0 @@
-export { MeScreen as default } from '@/components/me/me-screen';

@@ -1,1 +1,0 @@
-export { OnboardingScreen as default } from '@/components/onboarding/onboarding-screen';

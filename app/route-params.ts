@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+type EventParams = { eventId: string };
+
+export type TabParams = {
+  Discover: undefined;
+  Map: undefined;
+  Events: { list?: string } | undefined;
+  Connections: undefined;
+  Me: undefined;
+};
+
+/** A link can put any text in a parameter, so each one is a string. */
+export type StackParams = {
+  Welcome: undefined;
+  SignInEmail: undefined;
+  SignInCode: { email?: string } | undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Notifications: undefined;
+  Profile: { userId: string; sourceEventId?: string };
+  EventDetail: EventParams;
+  LiveRound: EventParams;
+  MetProfiles: EventParams;
+  EditProfile: { section?: string } | undefined;
+  EditLocation: undefined;
+  Privacy: undefined;
+  ProfilePreview: undefined;
+  BlockedProfiles: undefined;
+  DeleteAccount: undefined;
+  NewEvent: { copyFrom?: string } | undefined;
+  EditEvent: EventParams;
+  CheckIn: EventParams;
+  Rounds: EventParams;
+  HostSummary: EventParams;
+  NotFound: undefined;
+};
+
+// This types useNavigation in the layers below app/, which cannot import it.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

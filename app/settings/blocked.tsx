@@ -1,1 +1,0 @@
-export { BlockedProfilesScreen as default } from '@/components/moderation/blocked-profiles-screen';

@@ -1,1 +1,0 @@
-export { EditLocationScreen as default } from '@/components/profile-form/edit-screens';

@@ -1,1 +1,0 @@
-export { ProfilePreviewScreen as default } from '@/components/profiles/profile-preview-screen';

@@ -1,1 +1,0 @@
-export { EmailScreen as default } from '@/components/sign-in/email-screen';

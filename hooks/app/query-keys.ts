@@ -1,0 +1,12 @@
+/** Each query declares its own key. Invalidating a prefix invalidates every key that starts with it. */
+export const queryKeyPrefixes = {
+  /** Every query that holds other users' profiles. */
+  profiles: ['profiles'],
+  /** Every query that holds events. */
+  events: ['events'],
+} as const;
+
+/** Keys a query about one event. As a filter, the key matches any value of an omitted field. */
+export function createEventQueryKey(fields: { eventId?: string; resource?: string }) {
+  return [...queryKeyPrefixes.events, 'detail', fields];
+}

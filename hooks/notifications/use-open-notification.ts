@@ -1,0 +1,14 @@
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import type { AlertTarget } from '@/services/notifications/PushGateway';
+import { isKnownNotificationType } from '@/utils/notifications/notification-labels';
+
+/** Returns a function that opens the screen which a notification or an alert is about. */
+export function useOpenNotification(): (target: AlertTarget) => void {
+  const navigation = useStackNavigation();
+  return ({ type, refId }) => {
+    if (!isKnownNotificationType(type)) navigation.navigate('Notifications');
+    else if (type === 'newFollower' || type === 'mutual')
+      navigation.navigate('Profile', { userId: refId });
+    else navigation.navigate('EventDetail', { eventId: refId });
+  };
+}

@@ -1,0 +1,25 @@
+import { connectionRecords } from '@/hooks/connections/connection-cache';
+import { rankedProfileRecords } from '@/hooks/discover/use-ranked-profiles';
+import { eventDetailRecords } from '@/hooks/events/use-event';
+import { nearbyEventRecords } from '@/hooks/events/use-nearby-events';
+import { ownEventRecords } from '@/hooks/events/use-own-events';
+import { metProfileRecords } from '@/hooks/live-event/use-met-profiles';
+import { roundRecords } from '@/hooks/live-event/use-round';
+import { mapContentRecords } from '@/hooks/map/use-map-content';
+import { notificationRecords } from '@/hooks/notifications/use-notifications';
+import { profileDetailRecords } from '@/hooks/profiles/use-profile';
+import type { QueryRecords } from '@/services/api/RecordCache';
+
+/** Lists every query that holds profiles or events. An unfollow or a block redacts only these. */
+export const QUERY_RECORDS: QueryRecords<unknown>[] = [
+  ...connectionRecords,
+  rankedProfileRecords,
+  profileDetailRecords,
+  metProfileRecords,
+  roundRecords,
+  notificationRecords,
+  eventDetailRecords,
+  nearbyEventRecords,
+  ownEventRecords,
+  mapContentRecords,
+];

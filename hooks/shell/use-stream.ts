@@ -1,0 +1,51 @@
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { invalidateChangedQueries } from '@/hooks/app/query-cache';
+import { createEventQueryKey, queryKeyPrefixes } from '@/hooks/app/query-keys';
+import { useAdapters } from '@/hooks/app/use-adapters';
+import { useSession } from '@/hooks/app/use-session';
+import { useStreamMessage } from '@/hooks/app/use-stream-message';
+import { NEARBY_EVENTS_KEY } from '@/hooks/events/use-nearby-events';
+import { OWN_EVENTS_KEY } from '@/hooks/events/use-own-events';
+import { MET_PROFILES_KEY } from '@/hooks/live-event/use-met-profiles';
+import { NOTIFICATIONS_KEY } from '@/hooks/notifications/use-notifications';
+import type { NotificationRecord } from '@/types/api.generated';
+
+/** Keeps the stream open, and refetches the queries that its messages make stale. */
+export function useStream(): void {
+  const { stream, pushGateway } = useAdapters();
+  const { session, endSession } = useSession();
+  const queryClient = useQueryClient();
+
+  function invalidateQueries(...keys: QueryKey[]) {
+    for (const queryKey of keys) void invalidateChangedQueries(queryClient, queryKey);
+  }
+
+  // The server does not replay the messages that it sent while the stream was closed.
+  useStreamMessage('ready', () => invalidateQueries(NOTIFICATIONS_KEY, queryKeyPrefixes.events));
+  useStreamMessage('eventUpdated', ({ eventId }) =>
+    invalidateQueries(
+      createEventQueryKey({ eventId }),
+      [...MET_PROFILES_KEY, eventId],
+      NEARBY_EVENTS_KEY,
+      OWN_EVENTS_KEY,
+    ),
+  );
+
+  const handleRecord = useEffectEvent(({ profile }: NotificationRecord) =>
+    invalidateQueries(
+      NOTIFICATIONS_KEY,
+      profile ? queryKeyPrefixes.profiles : queryKeyPrefixes.events,
+    ),
+  );
+  useEffect(() => pushGateway.onReceive((record) => handleRecord(record)), [pushGateway]);
+
+  useEffect(() => {
+    if (session) return pushGateway.startDelivery(session);
+  }, [pushGateway, session]);
+
+  useEffect(() => {
+    if (session) return stream.connect(session.token, () => void endSession());
+  }, [stream, session, endSession]);
+}

@@ -1,0 +1,80 @@
+import { HOUR_MS, MINUTE_MS } from '@/server/src/shared/durations';
+import type { EventSummary, NotificationRecord } from '@/types/api.generated';
+import { isKnownNotificationType } from '@/utils/notifications/notification-labels';
+import { formatCount } from '@/utils/text/format-number';
+import { type ClockSettings, formatDate, formatTime } from '@/utils/time/format-time';
+import { countCalendarDays } from '@/utils/time/zoned-time';
+
+const DAYS_PER_WEEK = 7;
+
+export type NotificationContent = Pick<NotificationRecord, 'type' | 'event' | 'profile'>;
+
+/** The parts of one message, in reading order. */
+type NotificationText = { prefix?: string; emphasis: string; suffix: string };
+
+/** "Sunday" within the coming week, and otherwise "Jan 23". */
+function formatEventDay({ startsAt, timeZone }: EventSummary, now: number): string {
+  const dayCount = countCalendarDays(now, Date.parse(startsAt), timeZone);
+  const isInComingWeek = dayCount >= 0 && dayCount < DAYS_PER_WEEK;
+  return formatDate(startsAt, timeZone, isInComingWeek ? 'weekday' : 'day');
+}
+
+function describeFollow({ type, profile }: NotificationContent): NotificationText {
+  const name = profile?.firstName ?? 'Someone';
+  if (type === 'newFollower') return { emphasis: name, suffix: ' followed you.' };
+  return profile?.isMutual
+    ? { emphasis: `You and ${name} follow each other.`, suffix: ' Contact details are now open.' }
+    : { prefix: 'You and ', emphasis: name, suffix: ' followed each other.' };
+}
+
+export function describeNotification(
+  notification: NotificationContent,
+  now: number,
+  clock: ClockSettings,
+): NotificationText {
+  const { type, event } = notification;
+  if (!isKnownNotificationType(type))
+    return { emphasis: 'There’s something new for you.', suffix: ' Update Housewarm to see it.' };
+  if (type === 'newFollower' || type === 'mutual') return describeFollow(notification);
+  if (!event) return { emphasis: 'This event', suffix: ' is no longer available.' };
+
+  const { title, venueName, neighborhoodLabel } = event;
+  const day = formatEventDay(event, now);
+  const start = `${day} at ${formatTime(event.startsAt, clock, event.timeZone)}`;
+  switch (type) {
+    case 'newEvent':
+      return {
+        prefix: 'New near you: ',
+        emphasis: title,
+        suffix: ` in ${neighborhoodLabel} on ${day}.`,
+      };
+    case 'promoted':
+      return { emphasis: 'You’re in!', suffix: ` A seat opened up at ${title} on ${day}.` };
+    case 'eventCancelled':
+      return { emphasis: title, suffix: ` on ${day} was cancelled by the host.` };
+    case 'eventChanged':
+      return { emphasis: title, suffix: ` has changed. It’s ${start}, at ${venueName}.` };
+    case 'eventReminder':
+      return Date.parse(event.startsAt) > now
+        ? { emphasis: title, suffix: ` starts ${start}, at ${venueName}.` }
+        : { emphasis: title, suffix: ` was set for ${start}, at ${venueName}.` };
+  }
+}
+
+export function joinNotificationText({ prefix = '', emphasis, suffix }: NotificationText): string {
+  return prefix + emphasis + suffix;
+}
+
+/** "12 min ago", "3 hours ago", "Yesterday", "Monday" or "Jan 8". */
+export function formatRelativeTime(timestamp: string, now: number, timeZone: string): string {
+  const time = Date.parse(timestamp);
+  const ageMs = now - time;
+  if (ageMs < MINUTE_MS) return 'Just now';
+  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+
+  const dayCount = countCalendarDays(time, now, timeZone);
+  if (dayCount === 0) return `${formatCount(Math.floor(ageMs / HOUR_MS), 'hour')} ago`;
+  if (dayCount === 1) return 'Yesterday';
+  if (dayCount < DAYS_PER_WEEK) return formatDate(time, timeZone, 'weekday');
+  return formatDate(time, timeZone, dayCount < 365 ? 'day' : 'year');
+}

@@ -1,0 +1,13 @@
+import type { Privacy } from '@/types/api.generated';
+import { formatCount } from '@/utils/text/format-number';
+
+/** "On the map · 3 fields limited" */
+export function summarizePrivacy({ showOnMap, isPaused, fieldVisibility }: Privacy): string {
+  const mapStatus = showOnMap ? 'On the map' : 'Off the map';
+  const limitedCount = Object.values(fieldVisibility).filter(
+    (level) => level !== 'everyone',
+  ).length;
+  const fieldStatus =
+    limitedCount === 0 ? 'All fields visible' : `${formatCount(limitedCount, 'field')} limited`;
+  return `${isPaused ? 'Paused' : mapStatus} · ${fieldStatus}`;
+}

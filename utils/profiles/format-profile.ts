@@ -1,0 +1,34 @@
+import type { DistanceBand } from '@/server/src/shared/distance';
+import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
+import { formatMoney, formatMoneyRange } from '@/utils/text/format-number';
+import { formatCalendarMonth, formatCalendarRange } from '@/utils/time/calendar-date';
+
+// Each profile formatter returns undefined when its fields are hidden.
+
+export function formatBudget({
+  budgetMin,
+  budgetMax,
+  currency,
+}: VisibleProfileFields): string | undefined {
+  if (budgetMin === undefined || budgetMax === undefined || !currency) return undefined;
+  return formatMoneyRange(budgetMin, budgetMax, currency);
+}
+
+export function formatRent({ roomRent, currency }: VisibleProfileFields): string | undefined {
+  return typeof roomRent === 'number' && currency ? formatMoney(roomRent, currency) : undefined;
+}
+
+export function formatMoveInMonth({ moveInFrom }: VisibleProfileFields): string | undefined {
+  return moveInFrom && formatCalendarMonth(moveInFrom);
+}
+
+export function formatMoveInWindow({
+  moveInFrom,
+  moveInTo,
+}: VisibleProfileFields): string | undefined {
+  return moveInFrom && moveInTo && formatCalendarRange(moveInFrom, moveInTo);
+}
+
+export function formatDistanceBand(distanceBand: DistanceBand): string {
+  return `${distanceBand} km`;
+}
