@@ -19,7 +19,12 @@ export const follows = sqliteTable(
 /** Outlives an unfollow, so that following again sends no notification. */
 export const followHistory = sqliteTable(
   'follow_history',
-  { followerId: createUserIdColumn(), followeeId: createUserIdColumn() },
+  {
+    followerId: createUserIdColumn(),
+    followeeId: createUserIdColumn(),
+    /** True on both rows of a pair from its first mutual follow on. */
+    hasBeenMutual: integer({ mode: 'boolean' }).notNull().default(false),
+  },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
     index('follow_history_followee').on(table.followeeId),
@@ -37,6 +42,20 @@ export const blocks = sqliteTable(
     primaryKey({ columns: [table.blockerId, table.targetId] }),
     index('blocks_target').on(table.targetId),
   ],
+);
+
+/**
+ * Blocks whose targetId has no users row, because it was purged or never existed. The blocker sees
+ * them as any other block, so that the block list does not reveal why a profile is unavailable.
+ */
+export const orphanedBlocks = sqliteTable(
+  'orphaned_blocks',
+  {
+    blockerId: createUserIdColumn(),
+    targetId: text().notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.blockerId, table.targetId] })],
 );
 
 export const notes = sqliteTable(
@@ -59,7 +78,7 @@ export const reports = sqliteTable(
     id: text().primaryKey(),
     reporterId: text().references(() => users.id, { onDelete: 'set null' }),
     targetId: text().references(() => users.id, { onDelete: 'set null' }),
-    /** Identifies the target of an open report after the account is purged. */
+    /** Identifies the target after a purge. Empty if the target had no users row when reported. */
     targetEmailHmac: text().notNull(),
     reason: text().notNull(),
     createdAt: integer().notNull(),

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import { blocks, followHistory, follows } from '../../database/schema/connections';
+import { blocks, followHistory, follows, orphanedBlocks } from '../../database/schema/connections';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
 
 export const connectionUserData: UserDataDeclaration = {
-  tables: [follows, followHistory, blocks],
+  tables: [follows, followHistory, blocks, orphanedBlocks],
   exportData: ({ database }, userId) => ({
     follows: formatExportRows(
       database.select().from(follows).where(eq(follows.followerId, userId)),
