@@ -20,6 +20,7 @@ runCommand(async () => {
     dataDirectory: DATA_DIRECTORY,
     listenAddress,
     port: API_PORT,
+    publicUrl: process.env.HOUSEWARM_PUBLIC_URL,
     onMail: printMail,
   });
   await prepareSeedData(server.context);

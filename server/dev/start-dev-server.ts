@@ -18,6 +18,8 @@ type DevServerOptions = {
   listenAddress: string;
   /** 0 selects an ephemeral port. */
   port: number;
+  /** Defaults to the loopback address and the port that the server listens on. */
+  publicUrl?: string;
   clock?: Clock;
   onMail?: (mail: ReceivedMail) => void;
 };
@@ -33,10 +35,11 @@ export type DevServer = {
 
 /** Starts the production app and its jobs, with mail delivered to a loopback SMTP server. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { dataDirectory, listenAddress, port, clock = systemClock, onMail } = options;
+  const { dataDirectory, listenAddress, port, publicUrl, clock = systemClock, onMail } = options;
   const smtpServer = await startDevSmtpServer(onMail);
   const config = loadConfig({
     HOUSEWARM_LISTEN_ADDRESS: listenAddress,
+    HOUSEWARM_PUBLIC_URL: publicUrl ?? 'http://127.0.0.1',
     HOUSEWARM_DATA_DIRECTORY: dataDirectory,
     HOUSEWARM_HMAC_SECRET: 'development-secret-for-sample-data-only',
     HOUSEWARM_SMTP_URL: smtpServer.url,
@@ -53,6 +56,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const router = createPreviewRouter(smtpServer.receivedMails);
   const devApp = { expressApp: express().use(router, expressApp), context };
   const server = await startServer(devApp, { ...config, port });
+  // An ephemeral port is known only once the server listens.
+  if (!publicUrl) context.publicUrl = `${config.publicUrl}:${server.port}`;
   const jobs = startJobs(context);
 
   return {

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { isLocalHostname } from './lib/local-hosts';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './middleware/rate-limit';
 
 const MIN_HMAC_SECRET_LENGTH = 32;
@@ -15,11 +16,22 @@ function createIntegerVariable(max: number) {
   return z.string().trim().regex(/^\d+$/, error).transform(Number).pipe(z.number().max(max, error));
 }
 
+const publicUrlSchema = requiredString
+  .pipe(z.url({ protocol: /^https?$/, error: 'must be an https:// URL' }))
+  .transform((value) => new URL(value))
+  .refine((url) => url.href === `${url.origin}/`, 'must be an origin, without a path or a query')
+  .refine(
+    (url) => url.protocol === 'https:' || isLocalHostname(url.hostname),
+    'must use https://, except on a loopback or local address',
+  )
+  .transform((url) => url.origin);
+
 const environmentSchema = z.object({
   HOUSEWARM_LISTEN_ADDRESS: z
     .union([z.ipv4(), z.ipv6()], 'must be an IP address')
     .default('127.0.0.1'),
   HOUSEWARM_PORT: createIntegerVariable(MAX_PORT).default(4000),
+  HOUSEWARM_PUBLIC_URL: publicUrlSchema,
   HOUSEWARM_DATA_DIRECTORY: requiredString,
   HOUSEWARM_HMAC_SECRET: requiredString.min(MIN_HMAC_SECRET_LENGTH, {
     error: ({ input }) =>
@@ -36,6 +48,7 @@ const environmentSchema = z.object({
 export type Config = {
   listenAddress: string;
   port: number;
+  publicUrl: string;
   dataDirectory: string;
   hmacSecret: string;
   smtpUrl: string;
@@ -61,6 +74,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
   return {
     listenAddress: variables.HOUSEWARM_LISTEN_ADDRESS,
     port: variables.HOUSEWARM_PORT,
+    publicUrl: variables.HOUSEWARM_PUBLIC_URL,
     dataDirectory: variables.HOUSEWARM_DATA_DIRECTORY,
     hmacSecret: variables.HOUSEWARM_HMAC_SECRET,
     smtpUrl: variables.HOUSEWARM_SMTP_URL,

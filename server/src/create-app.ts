@@ -38,6 +38,7 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
     transactions: new TransactionRunner(database, logger),
     sockets: new SocketRegistry(),
     candidateIndex: new CandidateIndex(database),
+    publicUrl: config.publicUrl,
     hmacSecret: config.hmacSecret,
     supportEmail: config.supportEmail,
     photoDirectory: getPhotoDirectory(config.dataDirectory),

@@ -26,6 +26,8 @@ export type AppContext = {
   logger: Logger;
   sockets: SocketRegistry<StreamMessage>;
   candidateIndex: CandidateIndex;
+  /** The origin of links in pages, QR codes and mail, without a trailing slash. */
+  publicUrl: string;
   hmacSecret: string;
   supportEmail: string;
   photoDirectory: string;

@@ -15,6 +15,7 @@ import { FakeClock } from './fake-clock';
 import { FakeMailer } from './fake-mailer';
 
 export const TEST_ENVIRONMENT = {
+  HOUSEWARM_PUBLIC_URL: 'https://housewarm.example',
   HOUSEWARM_HMAC_SECRET: 'test-secret-with-at-least-32-characters',
   HOUSEWARM_SMTP_URL: 'smtp://127.0.0.1:2525',
   HOUSEWARM_MAIL_FROM: 'Housewarm <hello@example.com>',
