@@ -8,6 +8,7 @@ const SMTP_TIMEOUT_MS = 7 * SECOND_MS;
 // Keeps each header line within the 76 characters that RFC 2047 allows.
 const MAX_ENCODED_WORD_LENGTH = 52;
 
+export type MailAttachment = { filename: string; contentType: string; content: string };
 type MailMessage = { to: string; subject: string; text: string; html: string };
 export type Mailer = { sendMail(message: MailMessage): Promise<void> };
 
