@@ -33,6 +33,11 @@ export default defineConfig<{ hasSampleData: boolean; shouldSaveScreenshots: boo
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
     {
+      name: 'write-controls',
+      testDir: 'tests/write-controls',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
+    {
       name: 'screenshots',
       testDir: 'tests/screen-states',
       use: {
