@@ -61,7 +61,7 @@ export default defineConfig(
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
   {
-    files: ['{src,dev,bench,scripts}/**/*.ts'],
+    files: ['{src,dev,bench,scripts}/**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.recommendedTypeCheckedOnly],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
