@@ -66,17 +66,35 @@ export const signInCodes = sqliteTable('sign_in_codes', {
   createdAt: integer().notNull(),
 });
 
+export const signInLinks = sqliteTable(
+  'sign_in_links',
+  {
+    tokenHash: text().primaryKey(),
+    emailHmac: text().notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('sign_in_links_email').on(table.emailHmac)],
+);
+
+/** The requests that consumed a code or a link, so that a retry succeeds after a lost response. */
+export const verifiedRequests = sqliteTable('verified_requests', {
+  requestHmac: text().primaryKey(),
+  createdAt: integer().notNull(),
+});
+
 export const signInFailures = sqliteTable(
   'sign_in_failures',
   {
     emailHmac: text().notNull(),
     ipAddressHmac: text().notNull(),
+    /** Set for an unused code, to recognize it after a newer one has replaced it. */
+    codeHmac: text(),
     createdAt: integer().notNull(),
   },
   (table) => [index('sign_in_failures_email').on(table.emailHmac, table.createdAt)],
 );
 
-/** The addresses of purged banned accounts. */
+/** The addresses of purged banned accounts, each with and without its plus tag. */
 export const bannedEmails = sqliteTable('banned_emails', { emailHmac: text().primaryKey() });
 
 export const idempotencyKeys = sqliteTable(

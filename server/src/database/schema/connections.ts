@@ -80,6 +80,8 @@ export const reports = sqliteTable(
     targetId: text().references(() => users.id, { onDelete: 'set null' }),
     /** Identifies the target after a purge. Empty if the target had no users row when reported. */
     targetEmailHmac: text().notNull(),
+    /** The same without a plus tag, for banning a purged target. Null if the address was unknown. */
+    targetMailboxHmac: text(),
     reason: text().notNull(),
     createdAt: integer().notNull(),
     closedAt: integer(),
