@@ -12,6 +12,7 @@ export type StreamMessage =
   | { type: 'ready' }
   | { type: 'heartbeat' }
   | { type: 'notification'; notification: NotificationView }
+  | { type: 'waitlistMoved'; eventId: string; waitlistPos: number; waitlistCount: number }
   | { type: 'eventUpdated'; eventId: string };
 
 /**

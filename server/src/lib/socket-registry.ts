@@ -14,6 +14,8 @@ type Subscriber<Message> = { socket: WebSocket; sendMessage(message: Message): v
 /** The authenticated WebSocket connections, by user id. */
 export class SocketRegistry<Message> {
   private readonly subscribersByUserId = new Map<string, Subscriber<Message>[]>();
+  /** One entry for each open interval of sendCoalesced: whether its message was repeated. */
+  private readonly isRepeatedByKey = new Map<string, boolean>();
 
   /** Disconnects the oldest socket of a user who exceeds MAX_SOCKETS_PER_USER. */
   addSubscriber(userId: string, subscriber: Subscriber<Message>): void {
@@ -29,6 +31,22 @@ export class SocketRegistry<Message> {
 
   sendToUser(userId: string, message: Message): void {
     for (const subscriber of this.getSubscribers(userId)) subscriber.sendMessage(message);
+  }
+
+  /** Sends message at once. Equal messages within intervalMs become one, at the interval's end. */
+  sendCoalesced(userId: string, message: Message, intervalMs: number): void {
+    if (!this.isConnected(userId)) return;
+    const key = JSON.stringify([userId, message]);
+    const isRepeated = this.isRepeatedByKey.has(key);
+    this.isRepeatedByKey.set(key, isRepeated);
+    if (isRepeated) return;
+
+    this.sendToUser(userId, message);
+    setTimeout(() => {
+      const wasRepeated = this.isRepeatedByKey.get(key);
+      this.isRepeatedByKey.delete(key);
+      if (wasRepeated) this.sendCoalesced(userId, message, intervalMs);
+    }, intervalMs).unref();
   }
 
   private getSubscribers(userId: string): Subscriber<Message>[] {

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { TimeAndVenueField } from '../../shared/event-changes';
 import { NOTIFICATION_TYPES } from '../../shared/notification-types';
 import { createBooleanColumn, createUserIdColumn, users } from './accounts';
 
@@ -15,6 +16,8 @@ export const notifications = sqliteTable(
     refId: text().notNull(),
     /** Equals refId when that is a user id, and is null when refId is an event id. */
     actorId: text().references(() => users.id, { onDelete: 'cascade' }),
+    /** Set for eventChanged only. Null in rows that release 1.0.0 wrote. */
+    changedFields: text({ mode: 'json' }).$type<TimeAndVenueField[]>(),
     read: createBooleanColumn(false),
     createdAt: integer().notNull(),
   },

@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { events, rsvps } from '../../database/schema/events';
 import { formatTimestamp } from '../../lib/clock';
+import type { TimeAndVenueField } from '../../shared/event-changes';
 import { ADMITTED_RSVP_STATES } from '../../shared/rsvp-transitions';
 import type { AppContext } from '../app-context';
 import { getNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
@@ -16,6 +17,13 @@ export type EventSummary = {
   neighborhoodLabel: string;
   startsAt: string;
   timeZone: string;
+};
+
+/** The fields that an edit changed, and the current values that EventSummary lacks. */
+export type EventChange = {
+  changedFields: TimeAndVenueField[];
+  endsAt: string;
+  venueAddress: string;
 };
 
 const otherRsvps = alias(rsvps, 'other_rsvps');
@@ -53,6 +61,21 @@ export function createEventSummary(context: AppContext, event: EventRecord): Eve
 export function findEventSummary(context: AppContext, eventId: string): EventSummary | undefined {
   const event = findEvent(context, eventId);
   return event && createEventSummary(context, event);
+}
+
+export function findEventChange(
+  context: AppContext,
+  eventId: string,
+  changedFields: TimeAndVenueField[],
+): EventChange | undefined {
+  const event = findEvent(context, eventId);
+  return (
+    event && {
+      changedFields,
+      endsAt: formatTimestamp(event.endsAt),
+      venueAddress: event.venueAddress,
+    }
+  );
 }
 
 /** Finds the next event to which both users are admitted. */

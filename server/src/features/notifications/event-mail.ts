@@ -1,3 +1,4 @@
+import { formatChangedFields, type TimeAndVenueField } from '../../shared/event-changes';
 import type { EventRecord } from '../events/event-records';
 import { type RenderedMail, renderMail } from '../mail/mail-layout';
 
@@ -11,7 +12,7 @@ const EVENT_MAIL_TEXTS = {
   eventChanged: {
     subjectPrefix: 'New time or venue',
     heading: 'Your event has changed',
-    introduction: 'The host changed the time or the venue. Here are the new details.',
+    introduction: 'The host changed the {changedFields}. Here are the new details.',
     closing: 'Your RSVP still stands. If this no longer suits you, cancel in the app.',
   },
   eventCancelled: {
@@ -24,7 +25,11 @@ const EVENT_MAIL_TEXTS = {
 
 export type MailedNotificationType = keyof typeof EVENT_MAIL_TEXTS;
 
-export function renderEventMail(type: MailedNotificationType, event: EventRecord): RenderedMail {
+export function renderEventMail(
+  type: MailedNotificationType,
+  event: EventRecord,
+  changedFields: TimeAndVenueField[] = [],
+): RenderedMail {
   const { subjectPrefix, ...texts } = EVENT_MAIL_TEXTS[type];
   const timeFormat = new Intl.DateTimeFormat('en-US', {
     weekday: 'long',
@@ -37,6 +42,7 @@ export function renderEventMail(type: MailedNotificationType, event: EventRecord
   });
   return renderMail({
     ...texts,
+    introduction: texts.introduction.replace('{changedFields}', formatChangedFields(changedFields)),
     subject: `${subjectPrefix}: ${event.title}`,
     highlightLines: [
       event.title,

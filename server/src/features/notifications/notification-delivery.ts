@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
 import { notifications } from '../../database/schema/notifications';
+import type { TimeAndVenueField } from '../../shared/event-changes';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 import { enqueueMail } from '../mail/mail-outbox';
@@ -18,6 +19,8 @@ const insertNotification = definePreparedQuery((database) =>
     type: sql.placeholder('type'),
     refId: sql.placeholder('refId'),
     actorId: sql.placeholder('actorId'),
+    // A bare placeholder would be encoded by the column, which stores null as the text 'null'.
+    changedFields: sql`${sql.placeholder('changedFieldsJson')}`,
     createdAt: sql.placeholder('createdAt'),
   }),
 );
@@ -26,10 +29,14 @@ const insertNotification = definePreparedQuery((database) =>
 function createNotification(
   context: AppContext,
   fields: Pick<NotificationRow, 'userId' | 'type' | 'refId' | 'actorId'>,
+  changedFields: NotificationRow['changedFields'] = null,
 ): void {
   const { database, clock, sockets, transactions } = context;
-  const row = { id: randomUUID(), read: false, createdAt: clock.now(), ...fields };
-  insertNotification(database).run(row);
+  const row = { id: randomUUID(), read: false, createdAt: clock.now(), changedFields, ...fields };
+  insertNotification(database).run({
+    ...row,
+    changedFieldsJson: changedFields && JSON.stringify(changedFields),
+  });
 
   if (!sockets.isConnected(row.userId)) return;
   transactions.runAfterCommit(() => {
@@ -57,14 +64,18 @@ export function createEventNotification(
 }
 
 /** Also queues an email, because a closed app cannot be woken at once. */
-export function createMailedNotification(
+export function createMailedNotifications(
   context: AppContext,
-  userId: string,
+  userIds: string[],
   type: MailedNotificationType,
   event: EventRecord,
+  changedFields?: TimeAndVenueField[],
 ): void {
-  createNotification(context, { userId, type, refId: event.id, actorId: null });
-  enqueueMail(context, { userId, ...renderEventMail(type, event), expiresAt: event.endsAt });
+  const mail = renderEventMail(type, event, changedFields);
+  for (const userId of userIds) {
+    createNotification(context, { userId, type, refId: event.id, actorId: null }, changedFields);
+    enqueueMail(context, { userId, ...mail, expiresAt: event.endsAt });
+  }
 }
 
 export function deleteFollowNotifications(

@@ -2,7 +2,12 @@ import type { notifications } from '../../database/schema/notifications';
 import { formatTimestamp } from '../../lib/clock';
 import type { NotificationType } from '../../shared/notification-types';
 import type { AppContext } from '../app-context';
-import { type EventSummary, findEventSummary } from '../events/event-summary';
+import {
+  type EventChange,
+  type EventSummary,
+  findEventChange,
+  findEventSummary,
+} from '../events/event-summary';
 import { findProfileRecord } from '../profiles/profile-records';
 import { createProfileSummary, type ProfileSummary } from '../profiles/profile-view';
 import {
@@ -23,6 +28,7 @@ export type NotificationView = {
   read: boolean;
   shouldAlert: boolean;
   event?: EventSummary;
+  eventChange?: EventChange;
   profile?: ProfileSummary & FollowState;
 };
 
@@ -44,7 +50,7 @@ export function createNotificationMapper(
     );
   }
 
-  return ({ id, type, refId, actorId, createdAt, read }) => ({
+  return ({ id, type, refId, actorId, changedFields, createdAt, read }) => ({
     id,
     userId,
     type,
@@ -55,5 +61,6 @@ export function createNotificationMapper(
     ...(actorId
       ? { profile: findActorProfile(actorId) }
       : { event: findEventSummary(context, refId) }),
+    ...(changedFields && { eventChange: findEventChange(context, refId, changedFields) }),
   });
 }

@@ -13,9 +13,9 @@ import {
   isEventActive,
   listJoinedEvents,
 } from '../events/event-records';
-import { createMailedNotification } from '../notifications/notification-delivery';
+import { createMailedNotifications } from '../notifications/notification-delivery';
 import { assertHasProfile } from '../profiles/profile-records';
-import { sendEventUpdate, sendWaitlistUpdate } from './event-updates';
+import { sendAvailabilityUpdate, sendHostUpdate, sendWaitlistPositions } from './event-updates';
 import { findRsvp, getOccupancy, listWaitlistedRsvps, setRsvpState } from './rsvp-records';
 
 const selectNewlyBannedAttendees = definePreparedQuery((database) => {
@@ -50,10 +50,11 @@ export function promoteWaitlistedRsvps(context: AppContext, event: EventRecord):
 
   const promotionCount = countDuePromotions(getOccupancy(context, event), context.clock.now());
   if (promotionCount <= 0) return;
-  for (const { userId } of listWaitlistedRsvps(context, event.id).slice(0, promotionCount)) {
-    setRsvpState(context, event.id, userId, 'confirmed');
-    createMailedNotification(context, userId, 'promoted', event);
-  }
+  const promotedIds = listWaitlistedRsvps(context, event.id)
+    .slice(0, promotionCount)
+    .map((rsvp) => rsvp.userId);
+  for (const userId of promotedIds) setRsvpState(context, event.id, userId, 'confirmed');
+  createMailedNotifications(context, promotedIds, 'promoted', event);
 }
 
 export function createRsvp(context: AppContext, event: EventRecord, userId: string): void {
@@ -76,18 +77,27 @@ export function createRsvp(context: AppContext, event: EventRecord, userId: stri
   const nextState = getStateAfterRsvp(currentState, occupancy, context.clock.now());
   if (nextState === currentState) return;
   setRsvpState(context, event.id, userId, nextState);
-  sendEventUpdate(context, event.id, [event.hostId]);
-  if (nextState === 'confirmed' && occupancy.waitlistCount > 0) {
-    sendWaitlistUpdate(context, event.id);
+  sendHostUpdate(context, event);
+  if (nextState === 'confirmed' && occupancy.confirmedCount + 1 === event.capacity) {
+    sendAvailabilityUpdate(context, event.id);
   }
 }
 
 /** Cancels the RSVP even after startsAt, and promotes from the waitlist. */
 function releaseRsvp(context: AppContext, event: EventRecord, userId: string): void {
+  const waitlistPos = findRsvp(context, event.id, userId)?.waitlistPos;
+  const previousOccupancy = getOccupancy(context, event);
   setRsvpState(context, event.id, userId, 'cancelled');
   promoteWaitlistedRsvps(context, event);
-  sendEventUpdate(context, event.id, [event.hostId]);
-  sendWaitlistUpdate(context, event.id);
+
+  const { confirmedCount, waitlistCount } = getOccupancy(context, event);
+  sendHostUpdate(context, event);
+  if (waitlistCount < previousOccupancy.waitlistCount) {
+    sendWaitlistPositions(context, event.id, waitlistPos ?? 1);
+  }
+  if (previousOccupancy.confirmedCount === event.capacity && confirmedCount < event.capacity) {
+    sendAvailabilityUpdate(context, event.id);
+  }
 }
 
 /**

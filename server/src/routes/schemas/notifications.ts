@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { StreamMessage } from '../../features/app-context';
+import { TIME_AND_VENUE_FIELDS } from '../../shared/event-changes';
 import { NOTIFICATION_TYPES } from '../../shared/notification-types';
 import { eventSummarySchema, profileSummarySchema, timestampSchema } from './common';
 import { followStateSchema } from './profiles';
@@ -15,6 +16,14 @@ export const notificationSchema = z
     read: z.boolean(),
     shouldAlert: z.boolean().describe('False when the user turned off alerts of this type.'),
     event: eventSummarySchema.optional(),
+    eventChange: z
+      .object({
+        changedFields: z.array(z.enum(TIME_AND_VENUE_FIELDS)),
+        endsAt: timestampSchema,
+        venueAddress: z.string(),
+      })
+      .optional()
+      .describe('For eventChanged: what the edit changed, and the current end and address.'),
     profile: z.object({ ...profileSummarySchema.shape, ...followStateSchema.shape }).optional(),
   })
   .meta({ id: 'NotificationRecord' });
@@ -29,5 +38,11 @@ export const streamMessageSchema = z
     z.object({ type: z.literal('heartbeat') }),
     z.object({ type: z.literal('notification'), notification: notificationSchema }),
     z.object({ type: z.literal('eventUpdated'), eventId: z.string() }),
+    z.object({
+      type: z.literal('waitlistMoved'),
+      eventId: z.string(),
+      waitlistPos: z.int(),
+      waitlistCount: z.int(),
+    }),
   ])
   .meta({ id: 'StreamMessage' }) satisfies z.ZodType<StreamMessage>;
