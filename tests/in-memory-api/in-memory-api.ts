@@ -66,6 +66,12 @@ function addAccountHandlers(router: InMemoryRouter, state: ApiState): void {
     });
     return state.ownProfile;
   });
+  router.setHandler('patch', '/me/profile', ({ body }) => {
+    const profile = requireFound(state.ownProfile);
+    const searchArea = { ...profile.searchArea, ...body.searchArea };
+    state.ownProfile = { ...profile, ...body, searchArea };
+    return state.ownProfile;
+  });
   router.setHandler('get', '/me/privacy', () => state.privacy);
   router.setHandler('put', '/me/privacy', ({ body }) => {
     const fieldVisibility = { ...state.privacy.fieldVisibility, ...body.fieldVisibility };

@@ -1,6 +1,6 @@
 import { FAKE_DEVICE_LOCATION } from '@/dev/fakes/fake-adapters';
 import { DAY_MS, HOUR_MS } from '@/server/src/shared/durations';
-import type { ProfileFields } from '@/server/src/shared/profile-fields';
+import { EMPTY_ROOM, type ProfileFields } from '@/server/src/shared/profile-fields';
 import { VISIBILITY_KEYS } from '@/server/src/shared/redaction';
 import type {
   Event,
@@ -38,14 +38,17 @@ const SAMPLE_PROFILE_FIELDS: ProfileFields = {
   moveInTo: '2099-03-15',
   hasPet: false,
   acceptsPets: true,
-  roomRent: null,
-  roomAvailable: null,
+  gender: null,
+  acceptedGenders: [],
+  requiresNonSmoker: false,
+  ...EMPTY_ROOM,
 };
 
 export function createOwnProfile(overrides: Partial<OwnProfile> = {}): OwnProfile {
   return {
     ...SAMPLE_PROFILE_FIELDS,
     userId: SAMPLE_SESSION.userId,
+    restrictedFields: [],
     searchArea: { ...SAMPLE_NEIGHBORHOOD, radiusKm: 5 },
     ...overrides,
   };

@@ -32,6 +32,8 @@ const CONFLICT_CATEGORIES: Partial<Record<Conflict, ScoreCategory>> = {
   pets: 'pets',
   smoking: 'smoking',
   rentAboveBudget: 'budget',
+  moveInMismatch: 'moveIn',
+  budgetMismatch: 'budget',
 };
 
 type ConversationPrompt = { icon: IconName; topic: string; question: string };
@@ -80,7 +82,8 @@ export function listConversationPrompts(
   viewer: ProfileFields & { userId: string },
   partner: VisibleProfileFields & { userId: string },
 ): ConversationPrompt[] {
-  const conflicts = findConflicts(viewer, partner);
+  // A table never names a dealbreaker.
+  const conflicts = findConflicts(viewer, partner).filter((conflict) => conflict !== 'dealbreaker');
   const conflictCategories = conflicts.map((conflict) => CONFLICT_CATEGORIES[conflict]);
   const scores = calculateScoreBreakdown(viewer, partner).filter(
     ({ category, isPrivate }) => !isPrivate && !conflictCategories.includes(category),

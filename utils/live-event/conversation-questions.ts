@@ -48,7 +48,10 @@ export const CATEGORY_QUESTIONS: Record<ScoreCategory, QuestionList> = {
   ],
 };
 
-export const CONFLICT_QUESTIONS: Record<Conflict, { icon: IconName; questions: QuestionList }> = {
+export const CONFLICT_QUESTIONS: Record<
+  Exclude<Conflict, 'dealbreaker'>,
+  { icon: IconName; questions: QuestionList }
+> = {
   pets: { icon: 'paw', questions: ['Is no pets a firm rule, or does it depend on the animal?'] },
   smoking: { icon: 'leaf', questions: ['Would smoking only outside work for you both?'] },
   rentAboveBudget: {
@@ -58,6 +61,14 @@ export const CONFLICT_QUESTIONS: Record<Conflict, { icon: IconName; questions: Q
   bothHaveRoom: {
     icon: 'home',
     questions: ['Who do you know that would suit the other’s room?'],
+  },
+  moveInMismatch: {
+    icon: 'key',
+    questions: ['Who do you know that’s moving around the other’s dates?'],
+  },
+  budgetMismatch: {
+    icon: 'wallet',
+    questions: ['What have you learned about rents that could help the other?'],
   },
 };
 

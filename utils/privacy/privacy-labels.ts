@@ -10,6 +10,7 @@ export const VISIBILITY_LEVEL_LABELS: Record<VisibilityLevel, string> = {
 export const VISIBILITY_KEY_LABELS: Record<VisibilityKey, { label: string }> = {
   ...CATEGORY_LABELS,
   birthYear: { label: 'Birth year' },
+  gender: { label: 'Gender' },
   photo: { label: 'Photo' },
   bio: { label: 'Bio' },
   room: { label: 'Room details' },

@@ -1,7 +1,11 @@
 import type { DistanceBand } from '@/server/src/shared/distance';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
 import { formatMoney, formatMoneyRange } from '@/utils/text/format-number';
-import { formatCalendarMonth, formatCalendarRange } from '@/utils/time/calendar-date';
+import {
+  formatCalendarDay,
+  formatCalendarMonth,
+  formatCalendarRange,
+} from '@/utils/time/calendar-date';
 
 // Each profile formatter returns undefined when its fields are hidden.
 
@@ -16,6 +20,10 @@ export function formatBudget({
 
 export function formatRent({ roomRent, currency }: VisibleProfileFields): string | undefined {
   return typeof roomRent === 'number' && currency ? formatMoney(roomRent, currency) : undefined;
+}
+
+export function formatRoomDate({ roomAvailable }: VisibleProfileFields): string | undefined {
+  return roomAvailable ? formatCalendarDay(roomAvailable) : undefined;
 }
 
 export function formatMoveInMonth({ moveInFrom }: VisibleProfileFields): string | undefined {

@@ -1,13 +1,24 @@
 import type { IconLabel } from '@/constants/icons';
 import type { ScoreCategory } from '@/server/src/shared/compatibility-score';
 import type { Conflict } from '@/server/src/shared/conflicts';
-import type { ProfileRole, SleepSchedule, SmokingHabit } from '@/server/src/shared/profile-fields';
+import type {
+  Gender,
+  ProfileRole,
+  SleepSchedule,
+  SmokingHabit,
+} from '@/server/src/shared/profile-fields';
 
 export const PRIVATE_LABEL = 'Private';
 
 export const ROLE_LABELS: Record<ProfileRole, string> = {
   seeker: 'Looking for a room',
   holder: 'Has a room',
+};
+
+export const GENDER_PLURALS: Record<Gender, string> = {
+  woman: 'women',
+  man: 'men',
+  nonbinary: 'non-binary people',
 };
 
 export const SLEEP_LABELS: Record<SleepSchedule, IconLabel> = {
@@ -35,8 +46,11 @@ export const CATEGORY_LABELS: Record<ScoreCategory, IconLabel> = {
 };
 
 export const CONFLICT_LABELS: Record<Conflict, string> = {
+  dealbreaker: 'Dealbreaker',
   pets: 'Pet conflict',
   smoking: 'Smoking conflict',
   rentAboveBudget: 'Rent above budget',
   bothHaveRoom: 'You both have a room',
+  moveInMismatch: 'Dates don’t line up',
+  budgetMismatch: 'Budgets don’t overlap',
 };

@@ -1,5 +1,6 @@
 import type { ProfileInput } from '../../src/features/profiles/own-profile';
 import type { Privacy } from '../../src/features/profiles/profile-records';
+import { EMPTY_ROOM } from '../../src/shared/profile-fields';
 import { VISIBILITY_KEYS } from '../../src/shared/redaction';
 import { TEST_EMAILS } from '../test-logins';
 import { getNewYorkDate } from './new-york-time';
@@ -21,6 +22,7 @@ export const NAMED_PROFILES = {
   seeker: {
     email: TEST_EMAILS.seeker,
     firstName: 'Maya',
+    gender: 'woman',
     bio: 'Product designer, new to Brooklyn. Early runs, quiet evenings, dishes done before bed.',
     privacy: {
       contactText: 'Text me: (347) 555-0118',
@@ -30,6 +32,7 @@ export const NAMED_PROFILES = {
   holder: {
     email: TEST_EMAILS.holder,
     firstName: 'Priya',
+    gender: 'woman',
     birthYear: 1997,
     role: 'holder',
     bio: 'Nurse, Sunday baker, owner of one polite cat.',
@@ -44,6 +47,7 @@ export const NAMED_PROFILES = {
   host: {
     email: TEST_EMAILS.host,
     firstName: 'Dana',
+    gender: 'woman',
     birthYear: 1991,
     bio: 'I run roommate nights around Brooklyn, and met my own roommate at the first one.',
     sleep: 'late',
@@ -54,6 +58,7 @@ export const NAMED_PROFILES = {
   noah: {
     email: 'noah@example.com',
     firstName: 'Noah',
+    gender: 'man',
     birthYear: 1998,
     bio: 'High school science teacher. Up at six, coffee made for two.',
     cleanliness: 5,
@@ -65,6 +70,7 @@ export const NAMED_PROFILES = {
   sofia: {
     email: 'sofia@example.com',
     firstName: 'Sofia',
+    gender: 'woman',
     birthYear: 1996,
     bio: 'Book editor. I host one long dinner a month and do all the dishes.',
     sleep: 'normal',
@@ -76,6 +82,7 @@ export const NAMED_PROFILES = {
   amara: {
     email: 'amara@example.com',
     firstName: 'Amara',
+    gender: 'woman',
     birthYear: 2000,
     bio: 'Law student who would love company on the apartment hunt.',
     sleep: 'normal',
@@ -89,6 +96,7 @@ export const NAMED_PROFILES = {
   theo: {
     email: 'theo@example.com',
     firstName: 'Theo',
+    gender: 'man',
     birthYear: 1995,
     bio: 'I mix records late, always in headphones.',
     sleep: 'late',
@@ -100,6 +108,7 @@ export const NAMED_PROFILES = {
   luis: {
     email: 'luis@example.com',
     firstName: 'Luis',
+    gender: 'man',
     birthYear: 1994,
     bio: 'Paramedic. Calm at work, calmer at home. I make a very good arroz con pollo.',
     sleep: 'normal',
@@ -111,6 +120,7 @@ export const NAMED_PROFILES = {
   longestText: {
     email: 'longest-text@example.com',
     firstName: 'María de los Ángeles Guadalupe',
+    gender: 'woman',
     birthYear: 1993,
     role: 'holder',
     bio: 'Conservator of old maps, with a bright back room on the top floor of a brownstone. It has two windows, a deep closet and a radiator that sings in January. I cook on Sundays, call my mother on Mondays and am asleep by eleven. Looking for someone who will water the ferns while I travel for work trips.',
@@ -128,6 +138,7 @@ export const NAMED_PROFILES = {
   allPrivate: {
     email: 'all-private@example.com',
     firstName: 'Robin',
+    gender: 'nonbinary',
     bio: 'I prefer to introduce myself in person.',
     privacy: {
       showOnMap: false,
@@ -164,7 +175,10 @@ export function createNamedProfile(
       moveInTo: getNewYorkDate(now, 66),
       hasPet: false,
       acceptsPets: true,
-      roomRent: null,
+      gender: null,
+      acceptedGenders: [],
+      requiresNonSmoker: false,
+      ...EMPTY_ROOM,
       roomAvailable: overrides.role === 'holder' ? moveInFrom : null,
       searchArea: BED_STUY,
       acceptsTerms: true,

@@ -1,7 +1,9 @@
 import type { ProfileInput } from '../../src/features/profiles/own-profile';
 import type { Privacy } from '../../src/features/profiles/profile-records';
 import { NUMBER_RANGES } from '../../src/shared/limits';
+import { EMPTY_ROOM, type ProfileFields, type RoomFields } from '../../src/shared/profile-fields';
 import { VISIBILITY_KEYS } from '../../src/shared/redaction';
+import { generateDealbreakers } from './dealbreaker-generator';
 import { getNewYorkDate } from './new-york-time';
 import { SAMPLE_NEIGHBORHOODS } from './sample-neighborhoods';
 import { BIO_INTRODUCTIONS, BIO_PREFERENCES, FIRST_NAMES } from './sample-texts';
@@ -12,7 +14,10 @@ const WEIGHTED_NEIGHBORHOODS = SAMPLE_NEIGHBORHOODS.flatMap((neighborhood) =>
   Array.from({ length: neighborhood.weight }, () => neighborhood),
 );
 
-export type SampleProfile = { profile: ProfileInput; privacy: Partial<Privacy> };
+export type SampleProfile = {
+  profile: ProfileInput & Omit<ProfileFields, 'photoUrl'>;
+  privacy: Partial<Privacy>;
+};
 
 function generateCorrelatedLevel(random: SeededRandom, baseLevel: number): number {
   const { min, max } = NUMBER_RANGES.scale;
@@ -33,6 +38,20 @@ function generateLifestyle(random: SeededRandom) {
   };
 }
 
+/** One room in five has only the required fields. */
+function generateRoom(random: SeededRandom, roomRent: number, roomAvailable: string): RoomFields {
+  const room = { ...EMPTY_ROOM, roomRent, roomAvailable };
+  if (random.nextBoolean(0.2)) return room;
+  return {
+    ...room,
+    roomBills: random.pickItem([0, 60, 80, 120]),
+    roomDeposit: roomRent,
+    roomMinStayMonths: random.pickItem([3, 6, 12, 12]),
+    roomHousemateCount: random.pickItem([1, 1, 2, 3]),
+    isRoomFurnished: random.nextBoolean(0.5),
+  };
+}
+
 function generateHousing(random: SeededRandom, now: number) {
   const isHolder = random.nextBoolean(0.25);
   const hasPet = random.nextBoolean(0.2);
@@ -49,8 +68,7 @@ function generateHousing(random: SeededRandom, now: number) {
     moveInTo: getNewYorkDate(now, moveInDayOffset + random.nextInteger(14, 60)),
     hasPet,
     acceptsPets: hasPet || random.nextBoolean(0.7),
-    roomRent: isHolder ? (budgetMin + budgetMax) / 2 : null,
-    roomAvailable: isHolder ? moveInFrom : null,
+    ...(isHolder ? generateRoom(random, (budgetMin + budgetMax) / 2, moveInFrom) : EMPTY_ROOM),
   };
 }
 
@@ -83,12 +101,15 @@ export function generateSampleProfile(
   { index, now }: { index: number; now: number },
 ): SampleProfile {
   const bio = `${getCyclicItem(BIO_INTRODUCTIONS, index)} ${getCyclicItem(BIO_PREFERENCES, index)}`;
+  const firstName = getCyclicItem(FIRST_NAMES, index);
+  const lifestyle = generateLifestyle(random);
   return {
     profile: {
-      firstName: getCyclicItem(FIRST_NAMES, index),
+      firstName,
       birthYear: new Date(now).getUTCFullYear() - random.nextInteger(21, 40),
       bio: random.nextBoolean(0.92) ? bio : '',
-      ...generateLifestyle(random),
+      ...lifestyle,
+      ...generateDealbreakers(random, { firstName, smoking: lifestyle.smoking }),
       ...generateHousing(random, now),
       searchArea: generateSearchArea(random),
       acceptsTerms: true,

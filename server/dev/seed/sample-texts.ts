@@ -1,5 +1,9 @@
+function splitNames(text: string): string[] {
+  return text.split(',').map((name) => name.trim());
+}
+
 // Invented for the sample data. Some first names repeat on purpose.
-export const FIRST_NAMES = `
+export const FIRST_NAMES = splitNames(`
   Aaliyah, Mateo, Zoë, Kwame, Hannah, Yusuf, Mei, Diego, Imani, Eli, Søren, Fatima, Andre, Chloé,
   Ravi, Naomi, Tomás, Keisha, Owen, Jiwoo, Leila, Marcus, Inès, Dev, Tess, Oluwaseun, Clara, Hiro,
   Camila, Jonah, Nguyệt, Malik, Esther, Rafael, Anya, Sam, Nia, Łukasz, Grace, Omar, Yuki, Caleb,
@@ -10,9 +14,17 @@ export const FIRST_NAMES = `
   Wes, Farah, Björn, Tamika, Leo, Shreya, D’Andre, Iris, Minh, נועה, Hugo, Zuri, Sam, Paloma, Ezra,
   Mina, Jean-Luc, Ada, Cyrus, Noemí, Rowan, Ελένη, Micah, Aiko, Joaquín, Dara, Alex, Lena, Tunde,
   Vivian, Emil, Ananya, Reggie, Marisol, Asher, Kiara, Jordan, Oona, Bilal, Celeste, Ian, Yesenia,
-  Hannah, Niko`
-  .split(',')
-  .map((firstName) => firstName.trim());
+  Hannah, Niko`);
+
+// The rest of FIRST_NAMES are feminine.
+export const MASCULINE_FIRST_NAMES = splitNames(`
+  Mateo, Kwame, Yusuf, Diego, Eli, Søren, Andre, Ravi, Tomás, Owen, Marcus, Dev, Hiro, Jonah, Malik,
+  Rafael, Łukasz, Omar, Caleb, Arjun, Jamal, Felix, Ben, Isaiah, Thiago, Tariq, Darius, José,
+  Дмитрий, Ethan, Miles, Kofi, Gabriel, Desmond, André, Idris, Nikhil, Emeka, Santiago, Zain, Wes,
+  Björn, Leo, D’Andre, Hugo, Ezra, Jean-Luc, Cyrus, Micah, Joaquín, Tunde, Emil, Reggie, Asher,
+  Bilal, Ian, Niko`);
+export const UNISEX_FIRST_NAMES = splitNames(`
+  Jiwoo, Oluwaseun, Sam, Yuki, Kai, Wren, Jordan, Tenzin, Alex, Jun, Quinn, Minh, Rowan, Dara`);
 
 // The two lists have coprime lengths, so cycling through both repeats no bio before their product.
 export const BIO_INTRODUCTIONS = [

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getAccountView } from '../features/profiles/account-view';
-import { getOwnProfile, saveProfile } from '../features/profiles/own-profile';
+import { getOwnProfile, saveProfile, updateProfile } from '../features/profiles/own-profile';
 import { getPrivacy, updatePrivacy } from '../features/profiles/privacy-settings';
 import { PROFILE_ROLES } from '../shared/profile-fields';
 import { exportAccount } from '../user-data/account-export';
@@ -12,6 +12,7 @@ import {
   ownProfileSchema,
   privacyInputSchema,
   privacySchema,
+  profileChangesSchema,
   profileInputSchema,
 } from './schemas/profiles';
 
@@ -73,6 +74,19 @@ export const accountRoutes = [
     response: ownProfileSchema,
     handle({ context, session, body, writeOnce }) {
       writeOnce(() => saveProfile(context, session.userId, body));
+      return getOwnProfile(context, session.userId);
+    },
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/me/profile',
+    operationId: 'updateProfile',
+    summary: 'Change some fields of my profile or search area',
+    access: 'user',
+    body: profileChangesSchema,
+    response: ownProfileSchema,
+    handle({ context, session, body, writeOnce }) {
+      writeOnce(() => updateProfile(context, session.userId, body));
       return getOwnProfile(context, session.userId);
     },
   }),

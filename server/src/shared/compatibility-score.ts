@@ -140,11 +140,15 @@ export function calculateScoreUpperBound(first: Profile, second: Profile): numbe
   return Math.round(sumLifestylePoints(first, second) + MAX_HOUSING_POINTS);
 }
 
-/** True when both budgets are visible, in one currency, and share at least one amount. */
-export function hasBudgetOverlap(first: Profile, second: Profile): boolean {
+/**
+ * True when, in one currency, the visible budget of other shares an amount with the viewer's, or
+ * its visible rent is at most the viewer's maximum.
+ */
+export function hasBudgetOverlap(viewer: Profile, other: Profile): boolean {
+  const { budgetMin = Infinity, budgetMax = -Infinity } = viewer;
+  if (viewer.currency !== other.currency) return false;
   return (
-    first.currency === second.currency &&
-    (first.budgetMin ?? Infinity) <= (second.budgetMax ?? -Infinity) &&
-    (second.budgetMin ?? Infinity) <= (first.budgetMax ?? -Infinity)
+    (other.roomRent ?? Infinity) <= budgetMax ||
+    (budgetMin <= (other.budgetMax ?? -Infinity) && (other.budgetMin ?? Infinity) <= budgetMax)
   );
 }

@@ -1,8 +1,11 @@
-import type { ProfileFields } from './profile-fields';
+import { findRejectedField } from './dealbreakers';
+import { DAY_MS } from './durations';
+import type { OwnProfileFields } from './profile-fields';
 
-export type Conflict = 'pets' | 'smoking' | 'rentAboveBudget' | 'bothHaveRoom';
+/** A field that the viewer may not see is undefined. */
+type Profile = Partial<OwnProfileFields>;
 
-type Profile = Partial<ProfileFields>;
+const MAX_MOVE_IN_GAP_DAYS = 14;
 
 export function hasPetConflict(first: Profile, second: Profile): boolean {
   return (
@@ -28,14 +31,58 @@ function isRentAboveBudget(holder: Profile, seeker: Profile): boolean {
   );
 }
 
-/** Lists the conflicts that the visible fields show. A hidden field never conflicts. */
+function exceedsMoveInGap(lastDate?: string, firstDate?: string | null): boolean {
+  // Comparing the strings first spares most pairs the parsing.
+  if (!lastDate || !firstDate || firstDate <= lastDate) return false;
+  return Date.parse(firstDate) - Date.parse(lastDate) > MAX_MOVE_IN_GAP_DAYS * DAY_MS;
+}
+
+export function isRoomAvailableTooLate(holder: Profile, seeker: Profile): boolean {
+  return seeker.role === 'seeker' && exceedsMoveInGap(seeker.moveInTo, holder.roomAvailable);
+}
+
+function hasMoveInMismatch(first: Profile, second: Profile): boolean {
+  return (
+    exceedsMoveInGap(first.moveInTo, second.moveInFrom) ||
+    exceedsMoveInGap(second.moveInTo, first.moveInFrom) ||
+    isRoomAvailableTooLate(first, second) ||
+    isRoomAvailableTooLate(second, first)
+  );
+}
+
+function isBudgetBelow({ budgetMax }: Profile, { budgetMin }: Profile): boolean {
+  return budgetMax !== undefined && budgetMin !== undefined && budgetMax < budgetMin;
+}
+
+function hasBudgetMismatch(first: Profile, second: Profile): boolean {
+  return (
+    first.role === 'seeker' &&
+    second.role === 'seeker' &&
+    first.currency === second.currency &&
+    (isBudgetBelow(first, second) || isBudgetBelow(second, first))
+  );
+}
+
+const CONFLICT_CHECKS = {
+  dealbreaker: (first, second) =>
+    (findRejectedField(first, second) ?? findRejectedField(second, first)) !== undefined,
+  pets: hasPetConflict,
+  smoking: hasSmokingConflict,
+  rentAboveBudget: (first, second) =>
+    isRentAboveBudget(first, second) || isRentAboveBudget(second, first),
+  bothHaveRoom: (first, second) => first.role === 'holder' && second.role === 'holder',
+  moveInMismatch: hasMoveInMismatch,
+  budgetMismatch: hasBudgetMismatch,
+} satisfies Record<string, (first: Profile, second: Profile) => boolean>;
+
+export type Conflict = keyof typeof CONFLICT_CHECKS;
+const CONFLICTS = Object.keys(CONFLICT_CHECKS) as Conflict[];
+
+/** Lists the conflicts that the visible fields show. A hidden or missing value never conflicts. */
 export function findConflicts(first: Profile, second: Profile): Conflict[] {
-  const conflicts: Conflict[] = [];
-  if (hasPetConflict(first, second)) conflicts.push('pets');
-  if (hasSmokingConflict(first, second)) conflicts.push('smoking');
-  if (isRentAboveBudget(first, second) || isRentAboveBudget(second, first)) {
-    conflicts.push('rentAboveBudget');
-  }
-  if (first.role === 'holder' && second.role === 'holder') conflicts.push('bothHaveRoom');
-  return conflicts;
+  return CONFLICTS.filter((conflict) => CONFLICT_CHECKS[conflict](first, second));
+}
+
+export function isViable(first: Profile, second: Profile): boolean {
+  return !CONFLICTS.some((conflict) => CONFLICT_CHECKS[conflict](first, second));
 }

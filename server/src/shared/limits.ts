@@ -4,6 +4,8 @@ export type Range = { readonly min: number; readonly max: number };
 export const TEXT_LENGTHS = {
   firstName: { min: 1, max: 30 },
   bio: { min: 0, max: 300 },
+  roomDescription: { min: 0, max: 500 },
+  roomAreaLabel: { min: 0, max: 100 },
   contactText: { min: 0, max: 100 },
   searchText: { min: 0, max: 100 },
   title: { min: 3, max: 80 },
@@ -18,6 +20,8 @@ export const NUMBER_RANGES = {
   scale: { min: 1, max: 5 },
   // Monthly rents reach eight digits in currencies such as VND and IDR.
   amount: { min: 0, max: 999_999_999 },
+  roomMinStayMonths: { min: 1, max: 36 },
+  roomHousemateCount: { min: 1, max: 20 },
   radiusKm: { min: 1, max: 50 },
   capacity: { min: 4, max: 60 },
   roundMinutes: { min: 3, max: 10 },

@@ -1,8 +1,14 @@
-import type { ProfileFields, VisibleProfileFields } from './profile-fields';
+import {
+  DEALBREAKER_FIELDS,
+  type OwnProfileFields,
+  type ProfileFields,
+  type VisibleProfileFields,
+} from './profile-fields';
 
 export const VISIBILITY_LEVELS = ['everyone', 'mutual', 'hidden'] as const;
 export const VISIBILITY_KEYS = [
   'birthYear',
+  'gender',
   'photo',
   'bio',
   'sleep',
@@ -23,6 +29,16 @@ export type VisibilityKey = (typeof VISIBILITY_KEYS)[number];
 export type FieldVisibility = Partial<Record<VisibilityKey, VisibilityLevel>>;
 export type Audience = 'everyone' | 'mutual';
 
+export function markRestrictedFields(
+  profile: ProfileFields,
+  fieldVisibility: FieldVisibility,
+): OwnProfileFields {
+  const restrictedFields = DEALBREAKER_FIELDS.filter(
+    (field) => (fieldVisibility[field] ?? 'everyone') !== 'everyone',
+  );
+  return { ...profile, restrictedFields };
+}
+
 export function redactProfile(
   profile: ProfileFields,
   fieldVisibility: FieldVisibility,
@@ -34,16 +50,22 @@ export function redactProfile(
   }
 
   const roomRent = keepIfVisible('room', profile.roomRent);
+  const restrictedFields = DEALBREAKER_FIELDS.filter(
+    (field) => audience === 'mutual' && fieldVisibility[field] === 'mutual',
+  );
   return {
     firstName: profile.firstName,
     role: profile.role,
     birthYear: keepIfVisible('birthYear', profile.birthYear),
+    gender: keepIfVisible('gender', profile.gender),
+    acceptedGenders: keepIfVisible('gender', profile.acceptedGenders),
     photoUrl: keepIfVisible('photo', profile.photoUrl),
     bio: keepIfVisible('bio', profile.bio),
     sleep: keepIfVisible('sleep', profile.sleep),
     cleanliness: keepIfVisible('cleanliness', profile.cleanliness),
     social: keepIfVisible('social', profile.social),
     smoking: keepIfVisible('smoking', profile.smoking),
+    requiresNonSmoker: keepIfVisible('smoking', profile.requiresNonSmoker),
     guests: keepIfVisible('guests', profile.guests),
     noise: keepIfVisible('noise', profile.noise),
     budgetMin: keepIfVisible('budget', profile.budgetMin),
@@ -57,5 +79,13 @@ export function redactProfile(
     acceptsPets: keepIfVisible('pets', profile.acceptsPets),
     roomRent,
     roomAvailable: keepIfVisible('room', profile.roomAvailable),
+    roomDescription: keepIfVisible('room', profile.roomDescription),
+    roomBills: keepIfVisible('room', profile.roomBills),
+    roomDeposit: keepIfVisible('room', profile.roomDeposit),
+    roomMinStayMonths: keepIfVisible('room', profile.roomMinStayMonths),
+    roomHousemateCount: keepIfVisible('room', profile.roomHousemateCount),
+    isRoomFurnished: keepIfVisible('room', profile.isRoomFurnished),
+    roomAreaLabel: keepIfVisible('room', profile.roomAreaLabel),
+    restrictedFields: restrictedFields.length > 0 ? restrictedFields : undefined,
   };
 }

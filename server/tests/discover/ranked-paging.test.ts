@@ -33,8 +33,8 @@ const REFERENCE_FILTERS = {
   'role=holder': (_viewer, other) => other.role === 'holder',
   'hasBudgetOverlap=true': (viewer, other) =>
     viewer.currency === other.currency &&
-    other.budgetMin <= viewer.budgetMax &&
-    viewer.budgetMin <= other.budgetMax,
+    ((other.role === 'holder' && other.roomRent <= viewer.budgetMax) ||
+      (other.budgetMin <= viewer.budgetMax && viewer.budgetMin <= other.budgetMax)),
   'isPetCompatible=true': (viewer, other) =>
     other.hasPet !== undefined &&
     (!viewer.hasPet || other.acceptsPets) &&

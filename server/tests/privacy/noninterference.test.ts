@@ -8,8 +8,9 @@ import {
   profileArbitrary,
   PROPERTY_SEED,
   replaceFields,
+  requirementsArbitrary,
 } from '../support/profile-arbitraries';
-import { sendProfile, updatePrivacy } from '../support/profile-requests';
+import { patchProfile, sendProfile, updatePrivacy } from '../support/profile-requests';
 import {
   createSocialScenario,
   fetchAllResponses,
@@ -85,6 +86,27 @@ test.each(VIEWER_NAMES)(
       }
 
       expect(await fetchAllResponses(viewer, scenario)).toEqual(expectedResponses);
+    });
+  },
+);
+
+// A requirement decides who is in Discover and on the map, whether or not it is displayed.
+test.each(VIEWER_NAMES)(
+  'editing hidden requirements changes no GET response of %s but Discover and the map',
+  async (viewerName) => {
+    await assertScenarioProperty(requirementsArbitrary, 3, async (scenario, requirements) => {
+      const { subject, [viewerName]: viewer } = scenario;
+      async function fetchOtherResponses() {
+        const responses = Object.entries(await fetchAllResponses(viewer, scenario));
+        return responses.filter(([path]) => !/^\/(profiles\?|map)/.test(path));
+      }
+      await patchProfile(viewer, { gender: 'man', smoking: 'outside' }).expect(200);
+      await updatePrivacy(subject, { fieldVisibility: { gender: 'hidden', smoking: 'hidden' } });
+      const expectedResponses = await fetchOtherResponses();
+
+      await patchProfile(subject, requirements).expect(200);
+
+      expect(await fetchOtherResponses()).toEqual(expectedResponses);
     });
   },
 );

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { PROFILE_ROLES, SLEEP_SCHEDULES, SMOKING_HABITS } from '../../src/shared/profile-fields';
+import {
+  GENDERS,
+  PROFILE_ROLES,
+  SLEEP_SCHEDULES,
+  SMOKING_HABITS,
+} from '../../src/shared/profile-fields';
 import { VISIBILITY_KEYS, VISIBILITY_LEVELS } from '../../src/shared/redaction';
 
 export const PROPERTY_SEED = 20270108;
@@ -8,18 +13,29 @@ export const PROPERTY_SEED = 20270108;
 /** Written apart from redactProfile, so that tests can check that function against it. */
 export const FIELDS_BY_VISIBILITY_KEY = {
   birthYear: ['birthYear'],
+  gender: ['gender', 'acceptedGenders'],
   photo: ['photoUrl'],
   bio: ['bio'],
   sleep: ['sleep'],
   cleanliness: ['cleanliness'],
   social: ['social'],
-  smoking: ['smoking'],
+  smoking: ['smoking', 'requiresNonSmoker'],
   guests: ['guests'],
   noise: ['noise'],
   budget: ['budgetMin', 'budgetMax'],
   moveIn: ['moveInFrom', 'moveInTo'],
   pets: ['hasPet', 'acceptsPets'],
-  room: ['roomRent', 'roomAvailable'],
+  room: [
+    'roomRent',
+    'roomAvailable',
+    'roomBills',
+    'roomDeposit',
+    'roomMinStayMonths',
+    'roomHousemateCount',
+    'isRoomFurnished',
+    'roomDescription',
+    'roomAreaLabel',
+  ],
 };
 
 const scaleArbitrary = fc.integer({ min: 1, max: 5 });
@@ -54,6 +70,14 @@ export const profileArbitrary = fc
     acceptsPets: fc.boolean(),
     roomRent: amountArbitrary,
     roomAvailable: dateArbitrary,
+    roomDescription: fc.constantFrom('', 'Above a bread shop.', 'Suits a night nurse.'),
+    roomBills: fc.option(amountArbitrary),
+    roomDeposit: fc.option(amountArbitrary),
+    roomMinStayMonths: fc.option(fc.integer({ min: 1, max: 36 })),
+    roomHousemateCount: fc.option(fc.integer({ min: 1, max: 20 })),
+    isRoomFurnished: fc.option(fc.boolean()),
+    roomAreaLabel: fc.constantFrom(null, 'Bedford-Stuyvesant', 'Crown Heights'),
+    gender: fc.constantFrom(null, ...GENDERS),
   })
   .map(({ budget: [budgetMin, budgetMax], moveIn: [moveInFrom, moveInTo], ...fields }) => ({
     ...fields,
@@ -62,6 +86,12 @@ export const profileArbitrary = fc
     moveInFrom,
     moveInTo,
   }));
+
+/** Apart from profileArbitrary, because a requirement acts even when it is hidden. */
+export const requirementsArbitrary = fc.record({
+  acceptedGenders: fc.subarray([...GENDERS]),
+  requiresNonSmoker: fc.boolean(),
+});
 
 export const fieldVisibilityArbitrary = fc.record(
   Object.fromEntries(VISIBILITY_KEYS.map((key) => [key, fc.constantFrom(...VISIBILITY_LEVELS)])),

@@ -7,6 +7,10 @@ export function sendProfile(user, overrides = {}) {
   return user.api.put('/me/profile').send(createProfileInput(overrides));
 }
 
+export function patchProfile(user, changes) {
+  return user.api.patch('/me/profile').send(changes);
+}
+
 export function updatePrivacy(user, changes) {
   return user.api.put('/me/privacy').send(changes).expect(200);
 }

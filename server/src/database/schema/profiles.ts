@@ -1,6 +1,12 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { PROFILE_ROLES, SLEEP_SCHEDULES, SMOKING_HABITS } from '../../shared/profile-fields';
+import {
+  type Gender,
+  GENDERS,
+  PROFILE_ROLES,
+  SLEEP_SCHEDULES,
+  SMOKING_HABITS,
+} from '../../shared/profile-fields';
 import type { FieldVisibility } from '../../shared/redaction';
 import { createBooleanColumn, createUserIdColumn } from './accounts';
 
@@ -25,6 +31,16 @@ export const profiles = sqliteTable('profiles', {
   acceptsPets: createBooleanColumn(false),
   roomRent: integer(),
   roomAvailable: text(),
+  roomDescription: text().notNull().default(''),
+  roomBills: integer(),
+  roomDeposit: integer(),
+  roomMinStayMonths: integer(),
+  roomHousemateCount: integer(),
+  isRoomFurnished: integer({ mode: 'boolean' }),
+  roomAreaLabel: text(),
+  gender: text({ enum: GENDERS }),
+  acceptedGenders: text({ mode: 'json' }).$type<Gender[]>().notNull().default([]),
+  requiresNonSmoker: createBooleanColumn(false),
   termsAcceptedAt: integer().notNull(),
 });
 

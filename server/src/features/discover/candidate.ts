@@ -1,9 +1,14 @@
-import type { VisibleProfileFields } from '../../shared/profile-fields';
+import type { RoomFields, VisibleProfileFields } from '../../shared/profile-fields';
 import { normalizeSearchText } from '../../shared/text';
 import type { ProfileRecord } from '../profiles/profile-records';
 import { getMapArea } from '../profiles/profile-view';
 
-type DisplayField = 'firstName' | 'birthYear' | 'photoUrl' | 'bio' | 'roomAvailable';
+type DisplayField =
+  | 'firstName'
+  | 'birthYear'
+  | 'photoUrl'
+  | 'bio'
+  | Exclude<keyof RoomFields, 'roomRent' | 'roomAvailable'>;
 
 /** What is needed to score, filter and count one profile. */
 export type Candidate = Omit<VisibleProfileFields, DisplayField> & {
@@ -42,6 +47,12 @@ export function createCandidate(record: ProfileRecord, fields: VisibleProfileFie
     hasPet: fields.hasPet,
     acceptsPets: fields.acceptsPets,
     roomRent: fields.roomRent,
+    roomAvailable: internString(fields.roomAvailable ?? undefined),
+    gender: internString(fields.gender ?? undefined),
+    // An empty array would cost most candidates an allocation, and means the same.
+    acceptedGenders: fields.acceptedGenders?.length ? fields.acceptedGenders : undefined,
+    requiresNonSmoker: fields.requiresNonSmoker,
+    restrictedFields: fields.restrictedFields,
     geohash6: internString(record.searchArea.geohash6),
     searchText: normalizeSearchText(
       [fields.firstName, fields.bio, mapArea?.neighborhoodLabel].join(' '),

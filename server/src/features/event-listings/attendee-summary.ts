@@ -1,6 +1,6 @@
 import { isStrongMatch } from '../../shared/strong-match';
 import type { AppContext } from '../app-context';
-import { findProfileRecord } from '../profiles/profile-records';
+import { findProfileRecord, getOwnFields } from '../profiles/profile-records';
 import {
   createProfileSummary,
   getVisibleFields,
@@ -15,6 +15,7 @@ type AttendeeSummary = { strongMatchCount: number | null; mutualAttendees: Profi
 
 function countStrongMatches(context: AppContext, viewer: Viewer, userIds: string[]): number {
   const candidatesByUserId = context.candidateIndex.getCandidatesByUserId();
+  const viewerFields = getOwnFields(viewer);
 
   /** The index lacks paused profiles, and the fields that only mutual follows see. */
   function findVisibleFields(userId: string) {
@@ -26,7 +27,7 @@ function countStrongMatches(context: AppContext, viewer: Viewer, userIds: string
 
   return userIds
     .map(findVisibleFields)
-    .filter((fields) => fields && isStrongMatch(viewer.fields, fields)).length;
+    .filter((fields) => fields && isStrongMatch(viewerFields, fields)).length;
 }
 
 /** Blocks do not apply: a count that changed with a block would reveal who is attending. */

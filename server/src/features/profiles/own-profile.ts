@@ -1,61 +1,93 @@
+import { eq } from 'drizzle-orm';
+
 import { privacySettings, profiles, searchAreas } from '../../database/schema/profiles';
 import { assertNoFieldErrors } from '../../lib/api-error';
 import { formatTimestamp } from '../../lib/clock';
 import { encodeGeohash } from '../../lib/geohash';
 import type { Coordinates } from '../../shared/distance';
 import { HOUR_MS } from '../../shared/durations';
-import type { ProfileFields } from '../../shared/profile-fields';
+import { EMPTY_ROOM, type OwnProfileFields } from '../../shared/profile-fields';
 import { MISSING_ANSWER_MESSAGES } from '../../shared/profile-messages';
 import { validateProfile } from '../../shared/profile-validation';
 import type { AppContext } from '../app-context';
 import { storeNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
-import { findProfileRecord, getProfileRecord, type SearchArea } from './profile-records';
+import { getOwnFields, getProfileRecord, hasProfile, type SearchArea } from './profile-records';
 
 // No time zone has an earlier date than UTC−12, so every user's "today" is accepted.
 const EARLIEST_UTC_OFFSET_MS = -12 * HOUR_MS;
 
-export type ProfileInput = Omit<ProfileFields, 'photoUrl'> & {
-  searchArea: Coordinates & { radiusKm: number };
+/** A column with a default is optional. */
+type ProfileValues = Omit<typeof profiles.$inferInsert, 'userId' | 'termsAcceptedAt'>;
+type SearchAreaInput = Coordinates & { radiusKm: number };
+
+export type ProfileInput = ProfileValues & {
+  searchArea: SearchAreaInput;
   acceptsTerms?: boolean;
   showOnMap?: boolean;
 };
 
-type OwnProfile = ProfileFields & { userId: string; searchArea: SearchArea };
+type ProfileChanges = Partial<ProfileValues> & { searchArea?: Partial<SearchAreaInput> };
+type OwnProfile = OwnProfileFields & { userId: string; searchArea: SearchArea };
 
 export function getOwnProfile(context: AppContext, userId: string): OwnProfile {
-  const { fields, searchArea } = getProfileRecord(context, userId);
-  return { ...fields, userId, searchArea };
+  const record = getProfileRecord(context, userId);
+  return { ...getOwnFields(record), userId, searchArea: record.searchArea };
 }
 
-export function saveProfile(context: AppContext, userId: string, input: ProfileInput): void {
+function getEarliestToday({ clock }: AppContext): string {
+  return formatTimestamp(clock.now() + EARLIEST_UTC_OFFSET_MS).slice(0, 10);
+}
+
+function clearSeekerRoom(fields: ProfileValues): ProfileValues {
+  return fields.role === 'holder' ? fields : { ...fields, ...EMPTY_ROOM };
+}
+
+function saveSearchArea(context: AppContext, userId: string, searchArea: SearchAreaInput): void {
+  const { lat, lng, radiusKm } = searchArea;
+  const geohash5 = encodeGeohash(searchArea, 5);
+  const row = { lat, lng, radiusKm, geohash5, geohash6: encodeGeohash(searchArea, 6) };
+  storeNeighborhoodLabel(context, geohash5);
+  context.database
+    .insert(searchAreas)
+    .values({ ...row, userId })
+    .onConflictDoUpdate({ target: searchAreas.userId, set: row })
+    .run();
+}
+
+function createProfile(context: AppContext, userId: string, input: ProfileInput): void {
   const { database, clock } = context;
   const { searchArea, acceptsTerms, showOnMap, ...fields } = input;
-  const savedProfile = findProfileRecord(context, userId)?.fields;
-
-  const today = formatTimestamp(clock.now() + EARLIEST_UTC_OFFSET_MS).slice(0, 10);
-  const fieldErrors = validateProfile(fields, { today, savedProfile });
-  if (!savedProfile && !acceptsTerms)
-    fieldErrors.acceptsTerms = MISSING_ANSWER_MESSAGES.acceptsTerms;
-  assertNoFieldErrors(fieldErrors);
-
-  const profileRow =
-    fields.role === 'holder' ? fields : { ...fields, roomRent: null, roomAvailable: null };
-  const searchAreaRow = {
-    ...searchArea,
-    geohash5: encodeGeohash(searchArea, 5),
-    geohash6: encodeGeohash(searchArea, 6),
-  };
-  storeNeighborhoodLabel(context, searchAreaRow.geohash5);
+  assertNoFieldErrors({
+    ...validateProfile(fields, { today: getEarliestToday(context) }),
+    ...(!acceptsTerms && { acceptsTerms: MISSING_ANSWER_MESSAGES.acceptsTerms }),
+  });
 
   database
     .insert(profiles)
-    .values({ ...profileRow, userId, termsAcceptedAt: clock.now() })
-    .onConflictDoUpdate({ target: profiles.userId, set: profileRow })
+    .values({ ...clearSeekerRoom(fields), userId, termsAcceptedAt: clock.now() })
     .run();
-  database
-    .insert(searchAreas)
-    .values({ ...searchAreaRow, userId })
-    .onConflictDoUpdate({ target: searchAreas.userId, set: searchAreaRow })
-    .run();
+  saveSearchArea(context, userId, searchArea);
   database.insert(privacySettings).values({ userId, showOnMap }).onConflictDoNothing().run();
+}
+
+/** An omitted field keeps its value. The rules are checked on the profile that would result. */
+export function updateProfile(context: AppContext, userId: string, changes: ProfileChanges): void {
+  const { searchArea, ...changedFields } = changes;
+  const record = getProfileRecord(context, userId);
+  const fields = { ...record.fields, ...changedFields };
+  assertNoFieldErrors(
+    validateProfile(fields, { today: getEarliestToday(context), savedProfile: record.fields }),
+  );
+
+  context.database
+    .update(profiles)
+    .set(clearSeekerRoom(fields))
+    .where(eq(profiles.userId, userId))
+    .run();
+  if (searchArea) saveSearchArea(context, userId, { ...record.searchArea, ...searchArea });
+}
+
+export function saveProfile(context: AppContext, userId: string, input: ProfileInput): void {
+  if (hasProfile(context, userId)) updateProfile(context, userId, input);
+  else createProfile(context, userId, input);
 }

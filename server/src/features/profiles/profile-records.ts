@@ -11,8 +11,8 @@ import {
 } from '../../database/schema/profiles';
 import { ApiError } from '../../lib/api-error';
 import type { Coordinates } from '../../shared/distance';
-import type { ProfileFields } from '../../shared/profile-fields';
-import type { FieldVisibility } from '../../shared/redaction';
+import type { OwnProfileFields, ProfileFields } from '../../shared/profile-fields';
+import { type FieldVisibility, markRestrictedFields } from '../../shared/redaction';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import { getDefaultNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 
@@ -85,6 +85,11 @@ export function findProfileRecord(
     searchArea: { neighborhoodLabel, ...searchArea },
     privacy,
   };
+}
+
+/** Unredacted. For the viewer's side of a comparison, and both sides of passesDealbreakers. */
+export function getOwnFields({ fields, privacy }: ProfileRecord): OwnProfileFields {
+  return markRestrictedFields(fields, privacy.fieldVisibility);
 }
 
 export function hasProfile({ database }: DatabaseContext, userId: string): boolean {

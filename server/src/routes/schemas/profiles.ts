@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { NUMBER_RANGES, TEXT_LENGTHS } from '../../shared/limits';
-import { PROFILE_ROLES, SLEEP_SCHEDULES, SMOKING_HABITS } from '../../shared/profile-fields';
+import {
+  DEALBREAKER_FIELDS,
+  GENDERS,
+  PROFILE_ROLES,
+  SLEEP_SCHEDULES,
+  SMOKING_HABITS,
+} from '../../shared/profile-fields';
 import { MISSING_ANSWER_MESSAGES } from '../../shared/profile-messages';
 import { VISIBILITY_KEYS, VISIBILITY_LEVELS, type VisibilityKey } from '../../shared/redaction';
 import {
@@ -19,6 +25,7 @@ const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 const scaleSchema = createIntegerSchema(NUMBER_RANGES.scale);
 const amountSchema = createIntegerSchema(NUMBER_RANGES.amount);
 const yesNoSchema = z.boolean('Choose yes or no.');
+const genderSchema = z.enum(GENDERS, 'Choose woman, man or non-binary.');
 
 export const roleSchema = z.enum(PROFILE_ROLES, MISSING_ANSWER_MESSAGES.role);
 
@@ -40,23 +47,73 @@ const answerFields = {
   acceptsPets: yesNoSchema,
 };
 
+/** The fields that may be unanswered, and have the same schema in requests and responses. */
+const optionalAnswersSchema = z.object({
+  gender: genderSchema.nullable(),
+  requiresNonSmoker: yesNoSchema,
+  roomRent: amountSchema.nullable(),
+  roomAvailable: dateSchema.nullable(),
+  roomBills: amountSchema.nullable().describe('Monthly. 0 means that the rent includes them.'),
+  roomDeposit: amountSchema.nullable(),
+  roomMinStayMonths: createIntegerSchema(NUMBER_RANGES.roomMinStayMonths).nullable(),
+  roomHousemateCount: createIntegerSchema(NUMBER_RANGES.roomHousemateCount)
+    .nullable()
+    .describe('Includes the holder.'),
+  isRoomFurnished: yesNoSchema.nullable(),
+});
+
+const searchAreaInputSchema = coordinatesSchema.extend({
+  radiusKm: createIntegerSchema(NUMBER_RANGES.radiusKm),
+});
+
+const inputFields = {
+  firstName: createSingleLineSchema(TEXT_LENGTHS.firstName),
+  bio: createMultilineSchema(TEXT_LENGTHS.bio),
+  ...answerFields,
+  currency: z
+    .string('Choose a currency.')
+    .trim()
+    .toUpperCase()
+    .refine((code) => CURRENCY_CODES.has(code), 'Choose a currency, like USD.'),
+  ...optionalAnswersSchema.partial().shape,
+  acceptedGenders: z
+    .array(genderSchema, 'Choose who you’d live with.')
+    .max(GENDERS.length)
+    .transform((genders) => GENDERS.filter((gender) => genders.includes(gender)))
+    .optional()
+    .describe('Empty means anyone.'),
+  roomDescription: createMultilineSchema(TEXT_LENGTHS.roomDescription).optional(),
+  roomAreaLabel: createSingleLineSchema(TEXT_LENGTHS.roomAreaLabel)
+    .transform((label) => label || null)
+    .nullable()
+    .optional(),
+};
+
 export const profileInputSchema = z
   .object({
-    firstName: createSingleLineSchema(TEXT_LENGTHS.firstName),
-    bio: createMultilineSchema(TEXT_LENGTHS.bio).default(''),
-    ...answerFields,
-    currency: z
-      .string('Choose a currency.')
-      .trim()
-      .toUpperCase()
-      .refine((code) => CURRENCY_CODES.has(code), 'Choose a currency, like USD.'),
-    roomRent: amountSchema.nullable().default(null),
-    roomAvailable: dateSchema.nullable().default(null),
-    searchArea: coordinatesSchema.extend({ radiusKm: createIntegerSchema(NUMBER_RANGES.radiusKm) }),
+    ...inputFields,
+    bio: inputFields.bio.default(''),
+    roomRent: inputFields.roomRent.default(null),
+    roomAvailable: inputFields.roomAvailable.default(null),
+    searchArea: searchAreaInputSchema,
     acceptsTerms: yesNoSchema.optional().describe('Must be true on the first save.'),
     showOnMap: yesNoSchema.optional().describe('Read on the first save only. Defaults to false.'),
   })
-  .meta({ id: 'ProfileInput' });
+  .meta({ id: 'ProfileInput', description: 'An omitted field without a default keeps its value.' });
+
+export const profileChangesSchema = z
+  .object({
+    ...inputFields,
+    searchArea: searchAreaInputSchema
+      .partial()
+      .refine(
+        ({ lat, lng }) => (lat === undefined) === (lng === undefined),
+        'Pick a point on the map.',
+      )
+      .describe('lat and lng change together.'),
+  })
+  .partial()
+  .meta({ id: 'ProfileChanges', description: 'An omitted field keeps its value.' });
 
 const profileFieldsSchema = z.object({
   firstName: z.string(),
@@ -64,8 +121,15 @@ const profileFieldsSchema = z.object({
   photoUrl: z.string().nullable(),
   ...answerFields,
   currency: z.string(),
-  roomRent: amountSchema.nullable(),
-  roomAvailable: dateSchema.nullable(),
+  ...optionalAnswersSchema.shape,
+  acceptedGenders: z.array(genderSchema).describe('Empty means anyone.'),
+  roomDescription: z.string(),
+  roomAreaLabel: z.string().nullable(),
+  restrictedFields: z
+    .array(z.enum(DEALBREAKER_FIELDS))
+    .describe(
+      'Fields that are present here but not visible to everyone. No dealbreaker reads them.',
+    ),
 });
 
 export const ownProfileSchema = z
