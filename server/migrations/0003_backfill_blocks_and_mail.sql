@@ -6,3 +6,6 @@ WHERE (follower_id, followee_id) IN (
   UNION SELECT user_id, actor_id FROM notifications WHERE type = 'mutual'
   UNION SELECT actor_id, user_id FROM notifications WHERE type = 'mutual'
 );
+
+--> statement-breakpoint
+UPDATE `mail_outbox` SET `created_at` = `next_attempt_at`;

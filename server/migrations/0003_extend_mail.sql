@@ -1,1 +1,0 @@
-UPDATE `mail_outbox` SET `created_at` = `next_attempt_at`;

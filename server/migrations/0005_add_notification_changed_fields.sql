@@ -1,1 +1,0 @@
-ALTER TABLE `notifications` ADD `changed_fields` text;
