@@ -46,7 +46,14 @@ export const rsvps = sqliteTable(
     userId: createUserIdColumn(),
     state: text({ enum: STORED_RSVP_STATES }).notNull(),
     waitlistPos: integer(),
+    /** For an attendee whom the host admitted from the waitlist, when they had joined it. */
+    waitlistedAt: integer(),
+    doorRequestedAt: integer(),
     checkedInAt: integer(),
+    /** When the host last changed the attendance, which can precede the request that reports it. */
+    attendanceChangedAt: integer(),
+    /** Set when the host removed the RSVP. */
+    removedAt: integer(),
     updatedAt: integer().notNull(),
   },
   (table) => [
