@@ -7,8 +7,9 @@ import figtreeMedium from '@/assets/fonts/Figtree_500Medium.ttf';
 import figtreeBold from '@/assets/fonts/Figtree_700Bold.ttf';
 import figtreeExtraBold from '@/assets/fonts/Figtree_800ExtraBold.ttf';
 import frauncesBold from '@/assets/fonts/Fraunces_700Bold.ttf';
-import { NoteDraftProvider } from '@/components/notes/note-draft-provider';
 import { SessionProvider } from '@/components/shell/session-provider';
+import { UnconfirmedWriteBar } from '@/components/shell/unconfirmed-write-bar';
+import { UnsentDataProvider } from '@/components/shell/unsent-data-provider';
 import { ModalQueueProvider } from '@/components/ui/modal-queue';
 import { ToastHost } from '@/components/ui/toast-host';
 import { FONTS } from '@/constants/theme';
@@ -32,11 +33,13 @@ export function RootLayout() {
     <KeyboardProvider preload={false}>
       <ToastHost>
         <SessionProvider>
-          <NoteDraftProvider>
+          <UnsentDataProvider>
             <ModalQueueProvider>
-              <RootNavigator />
+              <UnconfirmedWriteBar>
+                <RootNavigator />
+              </UnconfirmedWriteBar>
             </ModalQueueProvider>
-          </NoteDraftProvider>
+          </UnsentDataProvider>
         </SessionProvider>
       </ToastHost>
     </KeyboardProvider>

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account/use-account';
-import { useDeleteAccount } from '@/hooks/account/use-account-data';
+import { useDeleteAccount } from '@/hooks/account/use-account-deletion';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { DELETION_CONFIRMATION, isDeletionConfirmed } from '@/utils/account/deletion-confirmation';
@@ -43,6 +43,7 @@ export function DeleteAccountScreen() {
     <Screen>
       <ScreenHeader />
       <FormBody
+        isSaving={deletion.isPending}
         footer={
           <>
             <FormTextField

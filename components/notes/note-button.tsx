@@ -7,7 +7,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useTheme } from '@/hooks/app/use-theme';
-import { useNoteDraft } from '@/hooks/notes/use-note-draft';
+import type { NoteChange } from '@/hooks/notes/note-write';
+import { useQueuedNote } from '@/hooks/notes/use-note-editor';
+import type { QueuedWrite } from '@/services/write-queue/WriteKind';
 import type { ProfileSummary } from '@/types/api.generated';
 import { getNoteError } from '@/utils/text/text-length';
 
@@ -21,9 +23,10 @@ type NoteButtonProps = {
   onPress: () => void;
 };
 
-function describeUnsentText(text: string, isOffline: boolean): string | undefined {
-  if (getNoteError(text)) return 'Only on this phone until you shorten it';
-  return isOffline ? 'Saved on this phone for now' : undefined;
+function describeQueuedNote({ payload, refusal }: QueuedWrite<NoteChange>, isOffline: boolean) {
+  if (getNoteError(payload.text)) return 'Only on this phone until you shorten it';
+  if (refusal) return 'Only on this phone. Edit it to try again';
+  return isOffline ? 'Saved on this phone for now' : 'Saving…';
 }
 
 function EmptyNoteButton({ profile, isSingleLine, onPress }: NoteButtonProps) {
@@ -57,14 +60,14 @@ function EmptyNoteButton({ profile, isSingleLine, onPress }: NoteButtonProps) {
   );
 }
 
-/** Shows the draft about profile, or else savedText, or else an invitation to write a note. */
+/** Shows the unsent note about profile, or else savedText, or else an invitation to write a note. */
 export function NoteButton(props: NoteButtonProps) {
   const { profile, savedText, isSingleLine, onPress } = props;
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  const draft = useNoteDraft(profile.userId);
-  const text = draft?.text.trim() ?? savedText;
-  const statusText = draft && describeUnsentText(draft.text, isOffline);
+  const queuedNote = useQueuedNote(profile.userId);
+  const text = queuedNote?.payload.text.trim() ?? savedText;
+  const statusText = queuedNote && describeQueuedNote(queuedNote, isOffline);
   if (!text) return <EmptyNoteButton {...props} />;
 
   return (

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { DURATIONS_MS } from '@/constants/theme';
 import { useSavedNoteText } from '@/hooks/notes/use-note';
-import { useNoteEditor } from '@/hooks/notes/use-note-draft';
+import { useNoteEditor } from '@/hooks/notes/use-note-editor';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
 import type { ProfileSummary } from '@/types/api.generated';
 import { formatTextLength, getNoteError } from '@/utils/text/text-length';

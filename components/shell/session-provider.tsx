@@ -1,64 +1,23 @@
-import { onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { RecordCacheContext } from '@/hooks/app/use-record-cache';
-import { SessionContext, type SessionScope } from '@/hooks/app/use-session';
+import { SessionContext, type SessionState } from '@/hooks/app/use-session';
 import { QUERY_RECORDS } from '@/hooks/shell/query-records';
-import { createApiClient } from '@/services/api/ApiClient';
+import { createSessionScope } from '@/hooks/shell/session-scope';
 import { createQueryClient } from '@/services/api/QueryClientFactory';
 import { RecordCache } from '@/services/api/RecordCache';
-import { ServerClock } from '@/services/api/ServerClock';
-import type { Adapters, StoredSession } from '@/services/device/Adapters';
 import { createPersistOptions } from '@/services/storage/QueryPersistence';
-import { clearUserData, UserStorage } from '@/services/storage/UserStorage';
 
-type SessionProps = {
-  session: StoredSession | null;
-  onSessionChange: (session: StoredSession | null) => void;
-};
+type SessionScopeProviderProps = PropsWithChildren<{
+  state: SessionState;
+  onStateChange: (state: SessionState) => void;
+}>;
 
-function createSessionScope(
-  adapters: Adapters,
-  { session, onSessionChange }: SessionProps,
-): SessionScope {
-  const { apiUrl, httpAdapter, tokenStore } = adapters;
-  const storage = new UserStorage(session?.userId ?? 'signed-out');
-  const serverClock = new ServerClock();
-  let isCurrentScope = true;
-
-  async function replaceSession(nextSession: StoredSession | null): Promise<void> {
-    // A late 401 for an earlier session must not end the current one.
-    if (!isCurrentScope) return;
-    await (nextSession ? tokenStore.writeSession(nextSession) : tokenStore.deleteSession());
-    isCurrentScope = false;
-    storage.close();
-    await clearUserData();
-    onSessionChange(nextSession);
-  }
-
-  const api = createApiClient({
-    apiUrl,
-    httpAdapter,
-    token: session?.token,
-    onReachabilityChange: (isReachable) => onlineManager.setOnline(isReachable),
-    onServerTime: (serverTime) => serverClock.setTime(serverTime),
-    onUnauthorized: session ? () => void replaceSession(null) : undefined,
-  });
-  return {
-    session,
-    api,
-    storage,
-    serverClock,
-    startSession: replaceSession,
-    endSession: () => replaceSession(null),
-  };
-}
-
-function SessionScopeProvider({ children, ...sessionProps }: PropsWithChildren<SessionProps>) {
+function SessionScopeProvider({ state, onStateChange, children }: SessionScopeProviderProps) {
   const adapters = useAdapters();
-  const [scope] = useState(() => createSessionScope(adapters, sessionProps));
+  const [scope] = useState(() => createSessionScope(adapters, state, onStateChange));
   const [queryClient] = useState(createQueryClient);
   const [recordCache] = useState(() => new RecordCache(queryClient, QUERY_RECORDS));
   const [persistOptions] = useState(() => createPersistOptions(scope.storage));
@@ -78,15 +37,18 @@ function SessionScopeProvider({ children, ...sessionProps }: PropsWithChildren<S
  */
 export function SessionProvider({ children }: PropsWithChildren) {
   const { tokenStore } = useAdapters();
-  const [session, setSession] = useState<StoredSession | null>();
+  const [state, setState] = useState<SessionState>();
 
   useEffect(() => {
-    tokenStore.readSession().then(setSession, () => setSession(null));
+    void tokenStore
+      .readSession()
+      .catch(() => null)
+      .then((session) => setState({ session }));
   }, [tokenStore]);
 
-  if (session === undefined) return null;
+  if (!state) return null;
   return (
-    <SessionScopeProvider key={session?.token} session={session} onSessionChange={setSession}>
+    <SessionScopeProvider key={state.session?.token} state={state} onStateChange={setState}>
       {children}
     </SessionScopeProvider>
   );

@@ -1,17 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { SignOutDialog } from '@/components/account/sign-out-dialog';
 import { Button } from '@/components/ui/button';
 import { layoutStyles } from '@/components/ui/layout';
 import { QueryFailure } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
-import { useTheme } from '@/hooks/app/use-theme';
+import { Spinner } from '@/components/ui/spinner';
 
 /** Shown after sign-in until query, which every other screen needs, has data. */
 export function StartupScreen({ query }: { query: UseQueryResult }) {
-  const { colors } = useTheme();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <Screen>
@@ -24,12 +22,7 @@ export function StartupScreen({ query }: { query: UseQueryResult }) {
           />
         </QueryFailure>
       ) : (
-        <ActivityIndicator
-          aria-label="Loading"
-          size="large"
-          color={colors.primary}
-          style={layoutStyles.fill}
-        />
+        <Spinner label="Loading" size="large" style={layoutStyles.fill} />
       )}
       {isConfirmingSignOut && (
         <SignOutDialog

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import logoImage from '@/assets/images/logo.png';
 import heroImage from '@/assets/images/welcome-hero.webp';
+import { SessionEndNotice } from '@/components/account/session-end-notice';
 import { Button } from '@/components/ui/button';
 import { DarkPalette } from '@/components/ui/dark-palette';
 import { Column, Row } from '@/components/ui/layout';
@@ -44,6 +45,7 @@ export function WelcomeScreen() {
               Housewarm
             </Text>
           </Row>
+          <SessionEndNotice />
         </View>
         <Column gap="md" style={styles.pitch}>
           <Text role="heading" variant={pitchVariant} align="center">
@@ -82,7 +84,7 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   screen: { backgroundColor: DARK_COLORS.background },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 280, paddingHorizontal: SPACING.xxl },
+  hero: { flexGrow: 1, minHeight: 280, gap: SPACING.xl, paddingHorizontal: SPACING.xxl },
   heroFade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 36 },
   logo: { width: 34, height: 34 },
   pitch: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.xxl },

@@ -3,10 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldLockContext } from '@/components/ui/field-lock';
 import { IconButton } from '@/components/ui/icon-button';
 import { layoutStyles, Row } from '@/components/ui/layout';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { Text } from '@/components/ui/text';
+import { UnconfirmedWriteNotice } from '@/components/ui/unconfirmed-write-notice';
 import { CARD_GAP, DURATIONS_MS, RADII, SCREEN_INSET, SHADOWS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 
@@ -36,6 +38,8 @@ type BottomSheetProps = PropsWithChildren<{
   onClose: () => void;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
+  /** Locks the fields in children, and shows a notice above footer after a lost response. */
+  isSaving?: boolean;
   /** Set it when children hold a virtualized list, which cannot sit inside a ScrollView. */
   hasOwnScrollView?: boolean;
 }>;
@@ -45,11 +49,13 @@ export function BottomSheet({
   title,
   onClose,
   footer,
+  isSaving = false,
   hasOwnScrollView,
   children,
 }: BottomSheetProps) {
   const sheetStyle = useSheetStyle();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_INSET);
+  const content = <FieldLockContext value={isSaving}>{children}</FieldLockContext>;
 
   return (
     <ModalLayer label={title} justify="flex-end" onClose={onClose}>
@@ -66,17 +72,22 @@ export function BottomSheet({
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
         {hasOwnScrollView ? (
-          <View style={[styles.section, layoutStyles.shrink]}>{children}</View>
+          <View style={[styles.section, layoutStyles.shrink]}>{content}</View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.section}
           >
-            {children}
+            {content}
           </ScrollView>
         )}
-        {footer ? <View style={styles.section}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.section}>
+            {isSaving && <UnconfirmedWriteNotice />}
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </ModalLayer>
   );

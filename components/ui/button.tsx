@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { layoutStyles } from '@/components/ui/layout';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
@@ -60,7 +61,7 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
+      {isLoading && <Spinner color={content} />}
       {!isLoading && icon && <Icon name={icon} size={isCompact ? 16 : 19} color={content} />}
       <Text
         variant={isCompact ? 'label' : 'headline'}

@@ -8,9 +8,12 @@ import { Column } from '@/components/ui/layout';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { UnconfirmedWriteNotice } from '@/components/ui/unconfirmed-write-notice';
 import type { IconName } from '@/constants/icons';
 import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
+import { useHasUnconfirmedWrites } from '@/hooks/app/use-unconfirmed-writes';
+import { isOutcomeUnknown } from '@/services/api/ApiErrors';
 
 type ConfirmDialogProps = {
   icon: IconName;
@@ -34,11 +37,16 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { colors } = useTheme();
+  const isUnconfirmed = useHasUnconfirmedWrites() && confirmButton.isLoading === true;
+  // A request that has been sent cannot be withdrawn, so the dialog stays open for its response.
+  const isAwaitingResponse = confirmButton.isLoading && !isUnconfirmed;
+  // cancelLabel promises that nothing has changed, which is unknown after a lost response.
+  const closeLabel = isUnconfirmed || isOutcomeUnknown(error) ? 'Close' : cancelLabel;
 
-  // A request that has been sent cannot be withdrawn, so the dialog stays open for its outcome.
   function cancelUnlessPending() {
-    if (!confirmButton.isLoading) onCancel();
+    if (!isAwaitingResponse) onCancel();
   }
+
   return (
     <ModalLayer label={title} justify="center" onClose={cancelUnlessPending}>
       <Animated.View style={[styles.dialog, { backgroundColor: colors.surface }, FADE_ANIMATION]}>
@@ -56,13 +64,14 @@ export function ConfirmDialog({
               {message}
             </Text>
           </Column>
+          {isUnconfirmed && <UnconfirmedWriteNotice />}
           <ErrorNotice error={error} />
           <Column gap="md">
             <Button {...confirmButton} />
             <Button
-              label={cancelLabel}
+              label={closeLabel}
               variant="outlined"
-              isDisabled={confirmButton.isLoading}
+              isDisabled={isAwaitingResponse}
               onPress={onCancel}
             />
           </Column>

@@ -6,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldLockContext } from '@/components/ui/field-lock';
 import { ScreenFooter, useScrollProps } from '@/components/ui/screen';
 import { CARD_GAP } from '@/constants/theme';
 
@@ -14,12 +15,15 @@ const FOCUSED_FIELD_CLEARANCE = 60;
 
 type FormBodyProps = PropsWithChildren<{
   footer: ReactNode;
+  /** Locks the fields, which still scroll. */
+  isSaving?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }>;
 
 /** Scrolling fields over a footer. The focused field and the footer stay above the keyboard. */
-export function FormBody({ footer, scrollRef, children }: FormBodyProps) {
-  const scrollProps = useScrollProps();
+export function FormBody({ footer, isSaving = false, scrollRef, children }: FormBodyProps) {
+  // pointerEvents locks the controls that do not read FieldLockContext, such as sliders and maps.
+  const scrollProps = useScrollProps(isSaving && { pointerEvents: 'none' });
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the bottom safe area, so the footer moves down by its safe-area padding.
   const openedOffset = Math.max(useSafeAreaInsets().bottom - CARD_GAP, 0);
@@ -32,7 +36,7 @@ export function FormBody({ footer, scrollRef, children }: FormBodyProps) {
         {...scrollProps}
         keyboardDismissMode="interactive"
       >
-        {children}
+        <FieldLockContext value={isSaving}>{children}</FieldLockContext>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: openedOffset }}>
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>

@@ -1,10 +1,12 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useId } from 'react';
 import { type FlexStyle, Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { RootSiblingParent } from 'react-native-root-siblings';
 
+import { FieldLockContext } from '@/components/ui/field-lock';
 import { layoutStyles } from '@/components/ui/layout';
 import { useIsModalVisible } from '@/components/ui/modal-queue';
+import { acceptTap } from '@/components/ui/repeated-tap';
 import { useTopInset } from '@/components/ui/screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useTheme } from '@/hooks/app/use-theme';
@@ -21,6 +23,7 @@ export function ModalLayer({ label, justify, onClose, children }: ModalLayerProp
   const paddingTop = useTopInset();
   const isOffline = useIsOffline();
   const isVisible = useIsModalVisible();
+  const controlId = useId();
 
   return (
     <Modal
@@ -42,10 +45,10 @@ export function ModalLayer({ label, justify, onClose, children }: ModalLayerProp
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => acceptTap(event, { controlId }) && onClose()}
           style={StyleSheet.absoluteFill}
         />
-        {children}
+        <FieldLockContext value={false}>{children}</FieldLockContext>
       </KeyboardAvoidingView>
       {/* A native modal covers the app's toasts, so the offline toast gets a host inside it. */}
       {isOffline && <RootSiblingParent>{null}</RootSiblingParent>}

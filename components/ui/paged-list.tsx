@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, FlatList, type FlatListProps, RefreshControl } from 'react-native';
+import { FlatList, type FlatListProps, RefreshControl } from 'react-native';
 
 import { QueryContent } from '@/components/ui/query-content';
 import { useScrollProps } from '@/components/ui/screen';
+import { Spinner } from '@/components/ui/spinner';
 import type { PagedQuery } from '@/hooks/app/query-options';
 import { useTheme } from '@/hooks/app/use-theme';
 
@@ -76,11 +77,7 @@ export function PagedList<Item>({
           onEndReached={() => void loadNextPage()}
           ListHeaderComponent={ListHeaderComponent}
           ListEmptyComponent={emptyState}
-          ListFooterComponent={
-            isFetchingNextPage ? (
-              <ActivityIndicator aria-label="Loading more" color={colors.primary} />
-            ) : null
-          }
+          ListFooterComponent={isFetchingNextPage ? <Spinner label="Loading more" /> : null}
           refreshControl={
             <RefreshControl
               refreshing={isRefreshing}

@@ -26,6 +26,7 @@ export function Stepper({ value, range, unit, onChange, ...fieldProps }: Stepper
         aria-label={`${verb} ${fieldProps.label.toLowerCase()}`}
         accessibilityValue={{ text: valueText }}
         haptic="selection"
+        isRepeatable
         isDisabled={isOutOfRange}
         onPress={() => onChange(nextValue)}
         style={styles.button}

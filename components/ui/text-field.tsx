@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { Field, type FieldProps, useInputBoxStyle } from '@/components/ui/field';
+import { FieldLockContext } from '@/components/ui/field-lock';
 import { MAX_FONT_SCALE } from '@/components/ui/text';
 import { SPACING, TEXT_STYLES } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
@@ -34,6 +35,7 @@ export function TextBox({
 }: TextBoxProps) {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isLocked = use(FieldLockContext);
 
   return (
     <View style={[useInputBoxStyle({ isInvalid, isFocused }), boxStyle]}>
@@ -58,6 +60,7 @@ export function TextBox({
           onBlur?.(event);
         }}
         {...inputProps}
+        readOnly={isLocked || inputProps.readOnly}
       />
       {trailing}
     </View>

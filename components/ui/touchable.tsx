@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useId, useState } from 'react';
 import {
   type AccessibilityProps,
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -10,6 +11,8 @@ import {
 } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { FieldLockContext } from '@/components/ui/field-lock';
+import { acceptTap } from '@/components/ui/repeated-tap';
 import { DURATIONS_MS } from '@/constants/theme';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
@@ -28,6 +31,8 @@ export type TouchableProps = AccessibilityProps &
   Pick<PressableProps, 'hitSlop'> & {
     onPress: () => void;
     isDisabled?: boolean;
+    /** Accepts taps in quick succession, as a stepper does. */
+    isRepeatable?: boolean;
     /**
      * Marks a control that writes, and completes the toast "You’re offline. Reconnect to …".
      * Such a control needs an aria-label.
@@ -72,11 +77,12 @@ function OfflineControl({
   );
 }
 
-/** The base of every control: press feedback, haptics and the offline behavior. */
+/** The base of every control: press feedback, haptics, second taps and the offline behavior. */
 export function Touchable(props: TouchableProps) {
   const {
     onPress,
     isDisabled,
+    isRepeatable,
     offlineAction,
     haptic,
     style,
@@ -87,20 +93,28 @@ export function Touchable(props: TouchableProps) {
   const { isMotionReduced } = useTheme();
   const isOffline = useIsOffline();
   const [isPressed, setIsPressed] = useState(false);
+  const controlId = useId();
+  const isInactive = use(FieldLockContext) || isDisabled;
 
   if (offlineAction && isOffline) return <OfflineControl {...props} />;
 
-  function handlePress() {
+  function activateControl() {
     if (haptic) playHaptic(haptic);
     onPress();
+  }
+
+  function handlePress(event: GestureResponderEvent) {
+    if (acceptTap(event, { controlId, isRepeatable })) activateControl();
   }
 
   const pressedStyle = isMotionReduced ? styles.dimmed : styles.scaled;
   return (
     <AnimatedPressable
       role={role}
-      disabled={isDisabled}
+      disabled={isInactive}
       onPress={handlePress}
+      // Without this handler VoiceOver simulates a touch, which could count as a second tap.
+      onAccessibilityTap={isInactive ? undefined : activateControl}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[style, !isMotionReduced && TRANSITIONS, isPressed && pressedStyle]}

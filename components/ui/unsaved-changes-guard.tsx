@@ -3,8 +3,23 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 
+const DISCARD_TEXTS = {
+  title: 'Discard your changes?',
+  message: 'You haven’t saved them yet.',
+  confirmLabel: 'Discard changes',
+  cancelLabel: 'Keep editing',
+};
+const SAVING_TEXTS = {
+  title: 'Leave while it’s saving?',
+  message: 'We haven’t confirmed your changes yet. Leaving doesn’t undo them.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
+
+type UnsavedChangesGuardProps = { hasUnsavedChanges: boolean; isSaving?: boolean };
+
 /** Asks before the screen closes, by its button, Android back or the iOS swipe. */
-export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function UnsavedChangesGuard({ hasUnsavedChanges, isSaving }: UnsavedChangesGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
@@ -15,17 +30,16 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: 
   }
 
   if (!blockedAction) return null;
+  const { confirmLabel, ...texts } = isSaving ? SAVING_TEXTS : DISCARD_TEXTS;
   return (
     <ConfirmDialog
       icon="create"
-      title="Discard your changes?"
-      message="You haven’t saved them yet."
+      {...texts}
       confirmButton={{
-        label: 'Discard changes',
+        label: confirmLabel,
         variant: 'danger',
         onPress: () => discardChanges(blockedAction),
       }}
-      cancelLabel="Keep editing"
       onCancel={() => setBlockedAction(null)}
     />
   );

@@ -1,10 +1,12 @@
 import { useSession } from '@/hooks/app/use-session';
 
 export function useSignOut(): () => void {
-  const { api, endSession } = useSession();
+  const { createBackgroundApi, endSession } = useSession();
   return () => {
     // Signing out works offline too. A session that the server did not revoke expires unused.
-    api.delete('/auth/session').catch(() => undefined);
-    void endSession();
+    createBackgroundApi()
+      .delete('/auth/session')
+      .catch(() => undefined);
+    void endSession('signedOut');
   };
 }

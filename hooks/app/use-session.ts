@@ -1,18 +1,34 @@
 import { createContext, use } from 'react';
 
 import type { ApiClient } from '@/services/api/ApiTypes';
-import { ServerClock } from '@/services/api/ServerClock';
+import type { ServerClock } from '@/services/api/ServerClock';
+import type { UnconfirmedWrites } from '@/services/api/UnconfirmedWrites';
 import type { StoredSession } from '@/services/device/Adapters';
+import type { DraftStore } from '@/services/storage/DraftStore';
 import type { UserStorage } from '@/services/storage/UserStorage';
 
-export type SessionScope = {
+/** 'expired' means that the server refused the token. */
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
+
+export type SessionState = {
   session: StoredSession | null;
+  /** Why the previous session ended, while no user is signed in. */
+  endReason?: SessionEndReason;
+};
+
+export type SessionScope = SessionState & {
+  /** A write whose response is lost stays pending in unconfirmedWrites. */
   api: ApiClient;
+  /** Returns a client for writes that the user does not wait for. A lost response rejects. */
+  createBackgroundApi: (idempotencyKey?: string) => ApiClient;
+  unconfirmedWrites: UnconfirmedWrites;
   storage: UserStorage;
+  draftStore: DraftStore;
   serverClock: ServerClock;
+  /** Removes all stored data, except the drafts and queued writes of the same user. */
   startSession(session: StoredSession): Promise<void>;
-  /** Removes the token and the user's data from the phone, and returns to Welcome. */
-  endSession(): Promise<void>;
+  /** Removes the token and the stored data. 'expired' keeps the drafts and queued writes. */
+  endSession(reason: SessionEndReason): Promise<void>;
 };
 
 export const SessionContext = createContext<SessionScope | null>(null);

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { flattenPages } from '@/hooks/app/query-options';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
-import { useApi, useSession } from '@/hooks/app/use-session';
+import { useSession } from '@/hooks/app/use-session';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
 import { useNotificationSettingsQuery } from '@/hooks/notifications/use-notification-settings';
 import {
@@ -25,13 +25,13 @@ function getFetchedData<Data>(
 /** Sends the push token to the server once the permission is granted. It never shows the prompt. */
 export function usePushTokenRegistration(): void {
   const { pushGateway } = useAdapters();
-  const api = useApi();
+  const { createBackgroundApi } = useSession();
   const isGranted = usePushPermission() === 'granted';
   const isOffline = useIsOffline();
   const { mutate: registerToken, isSuccess: isRegistered } = useMutation({
     async mutationFn() {
       const pushToken = await pushGateway.register();
-      if (pushToken) await api.put('/me/push-token', { body: { pushToken } });
+      if (pushToken) await createBackgroundApi().put('/me/push-token', { body: { pushToken } });
     },
   });
 

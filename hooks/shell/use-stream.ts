@@ -46,6 +46,6 @@ export function useStream(): void {
   }, [pushGateway, session]);
 
   useEffect(() => {
-    if (session) return stream.connect(session.token, () => void endSession());
+    if (session) return stream.connect(session.token, () => void endSession('expired'));
   }, [stream, session, endSession]);
 }

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import {
   type AxiosAdapter,
   type AxiosRequestConfig,
@@ -6,16 +7,21 @@ import {
 } from 'axios';
 
 import { SECOND_MS } from '@/server/src/shared/durations';
-import { ApiError, OfflineError } from '@/services/api/ApiErrors';
+import { ApiError, isOutcomeUnknown, OfflineError } from '@/services/api/ApiErrors';
 import type { ApiClient, HttpMethod } from '@/services/api/ApiTypes';
 import { IdempotencyKeys } from '@/services/api/IdempotencyKeys';
+import type { UnconfirmedWrites } from '@/services/api/UnconfirmedWrites';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-type ApiClientOptions = {
+export type ApiClientOptions = {
   apiUrl: string;
   token?: string;
   httpAdapter?: AxiosAdapter;
+  /** The Idempotency-Key of every write. By default the client creates one for each. */
+  idempotencyKey?: string;
+  /** Resends a write whose response was lost. Without it, such a write rejects. */
+  unconfirmedWrites?: UnconfirmedWrites;
   onReachabilityChange?: (isReachable: boolean) => void;
   /** Receives the Date header of each response, in epoch milliseconds. */
   onServerTime?: (serverTime: number) => void;
@@ -55,6 +61,25 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
+  async function fetchBody(config: AxiosRequestConfig): Promise<unknown> {
+    const { status, data } = await sendWithTimeout(config);
+    if (status === 401) options.onUnauthorized?.();
+    if (status >= 400) throw new ApiError(status, data);
+    return data;
+  }
+
+  async function sendWrite(config: AxiosRequestConfig): Promise<unknown> {
+    const { unconfirmedWrites } = options;
+    // A write that the user starts while offline fails. Only the write queue defers such writes.
+    const wasOnline = onlineManager.isOnline();
+    try {
+      return await fetchBody(config);
+    } catch (error) {
+      if (!unconfirmedWrites || !wasOnline || !isOutcomeUnknown(error)) throw error;
+      return unconfirmedWrites.resendWrite(() => fetchBody(config));
+    }
+  }
+
   async function sendRequest(
     method: HttpMethod,
     pathTemplate: string,
@@ -64,24 +89,22 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const url = pathTemplate.replace(/\{(\w+)\}/g, (_, name: string) =>
       encodeURIComponent(path[name] ?? ''),
     );
-    const key = method === 'get' ? undefined : idempotencyKeys.acquireKey({ method, url, body });
+    if (method === 'get') return fetchBody({ method, url, params: query });
+
+    const key = options.idempotencyKey ?? idempotencyKeys.acquireKey({ method, url, body });
     const headers = {
-      ...(key && { 'Idempotency-Key': key }),
+      'Idempotency-Key': key,
       ...(body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
     };
-
-    const { status, data } = await sendWithTimeout({
-      method,
-      url,
-      params: query,
-      data: body,
-      headers,
-    });
-    // A proxy can respond 5xx after the write was committed, so that outcome is still unknown.
-    if (key && status < 500) idempotencyKeys.releaseKey(key);
-    if (status === 401) options.onUnauthorized?.();
-    if (status >= 400) throw new ApiError(status, data);
-    return data;
+    try {
+      const data = await sendWrite({ method, url, params: query, data: body, headers });
+      idempotencyKeys.releaseKey(key);
+      return data;
+    } catch (error) {
+      // After a 5xx the write may have been committed, so a retry by the user keeps the key.
+      if (error instanceof ApiError && error.status < 500) idempotencyKeys.releaseKey(key);
+      throw error;
+    }
   }
 
   function bindMethod(method: HttpMethod) {

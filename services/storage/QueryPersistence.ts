@@ -4,6 +4,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { z } from 'zod';
 
 import { DAY_MS } from '@/server/src/shared/durations';
 import { clearUserEntries, type UserStorage } from '@/services/storage/UserStorage';
@@ -22,12 +23,23 @@ export const MAX_CACHE_LENGTH = 600_000;
 const CACHE_KEY = 'query-cache';
 const SERIALIZATION_DELAY_MS = 250;
 
+const storedCacheSchema = z.object({
+  clientState: z.object({
+    queries: z.array(z.object({ state: z.object({ dataUpdatedAt: z.number() }) })),
+  }),
+});
+
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
 function getPriority(query: PersistedQuery): number {
   return query.meta?.persistence === 'required'
     ? Number.MAX_SAFE_INTEGER
     : query.state.dataUpdatedAt;
+}
+
+/** A time in the future means that the phone's clock was set back. */
+function isExpired({ state }: Pick<PersistedQuery, 'state'>): boolean {
+  return Math.abs(Date.now() - state.dataUpdatedAt) > CACHE_LIFETIME_MS;
 }
 
 /** A query whose refetch failed still has its last data, and is restored as a success. */
@@ -58,6 +70,17 @@ async function serializeCache(client: PersistedClient): Promise<string> {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+/** The persister's maxAge cannot expire a query, because every save renews its timestamp. */
+async function restoreCache(storage: UserStorage): Promise<PersistedClient | undefined> {
+  const client = await storage.getJson<PersistedClient>(CACHE_KEY);
+  if (!client || !storedCacheSchema.safeParse(client).success) {
+    await storage.removeItem(CACHE_KEY);
+    return undefined;
+  }
+  const queries = client.clientState.queries.filter((query) => !isExpired(query));
+  return { ...client, clientState: { queries, mutations: [] } };
+}
+
 /** Keeps drafts, which the server cannot send again. */
 export function clearStoredQueries(): Promise<void> {
   return clearUserEntries(CACHE_KEY);
@@ -69,14 +92,14 @@ export function createPersistOptions(
   return {
     persister: {
       ...createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize: serializeCache }),
-      restoreClient: () => storage.getJson<PersistedClient>(CACHE_KEY),
+      restoreClient: () => restoreCache(storage),
     },
     maxAge: CACHE_LIFETIME_MS,
     // Another app version may expect other response shapes.
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
-        query.state.data !== undefined && query.meta?.persistence !== 'none',
+        query.state.data !== undefined && query.meta?.persistence !== 'none' && !isExpired(query),
     },
   };
 }

@@ -2,13 +2,37 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const KEY_PREFIX = 'housewarm/users/';
 
+export const DRAFT_KEY_SUFFIX = '-draft';
+export const WRITE_QUEUE_KEY = 'write-queue';
+/** Version 1.0.0 stored unsent notes under this key. */
+export const LEGACY_NOTE_DRAFTS_KEY = 'note-drafts';
+
+function getKeyPrefix(userId: string): string {
+  return `${KEY_PREFIX}${userId}/`;
+}
+
+/** True for what userId wrote and the server cannot send again. */
+function isUnsentData(key: string, userId: string): boolean {
+  return (
+    key.startsWith(getKeyPrefix(userId)) &&
+    [DRAFT_KEY_SUFFIX, WRITE_QUEUE_KEY, LEGACY_NOTE_DRAFTS_KEY].some((suffix) =>
+      key.endsWith(suffix),
+    )
+  );
+}
+
 async function listUserKeys(): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
 }
 
-/** Removes the stored data of every user. */
-export async function clearUserData(): Promise<void> {
-  await AsyncStorage.multiRemove(await listUserKeys());
+/** Removes every user's data, except the drafts and queued writes of the user id keepUnsentDataOf. */
+export async function clearUserData({
+  keepUnsentDataOf,
+}: { keepUnsentDataOf?: string } = {}): Promise<void> {
+  const userKeys = await listUserKeys();
+  await AsyncStorage.multiRemove(
+    userKeys.filter((key) => !keepUnsentDataOf || !isUnsentData(key, keepUnsentDataOf)),
+  );
 }
 
 /** Removes every user's entry for key. */
@@ -23,19 +47,26 @@ export class UserStorage {
   private isClosed = false;
 
   constructor(userId: string) {
-    this.keyPrefix = `${KEY_PREFIX}${userId}/`;
+    this.keyPrefix = getKeyPrefix(userId);
+  }
+
+  async listKeys(): Promise<string[]> {
+    return (await listUserKeys())
+      .filter((key) => key.startsWith(this.keyPrefix))
+      .map((key) => key.slice(this.keyPrefix.length));
   }
 
   getItem(key: string): Promise<string | null> {
     return AsyncStorage.getItem(this.keyPrefix + key);
   }
 
-  /** Returns undefined for a missing or unreadable entry. */
+  /** Returns undefined for a missing entry, and for an unreadable one, which it removes. */
   async getJson<Value>(key: string): Promise<Value | undefined> {
     try {
       const json = await this.getItem(key);
       return json === null ? undefined : (JSON.parse(json) as Value);
     } catch {
+      await this.removeItem(key);
       return undefined;
     }
   }
@@ -48,8 +79,8 @@ export class UserStorage {
     return this.setItem(key, JSON.stringify(value));
   }
 
-  removeItem(key: string): Promise<void> {
-    return AsyncStorage.removeItem(this.keyPrefix + key);
+  async removeItem(key: string): Promise<void> {
+    if (!this.isClosed) await AsyncStorage.removeItem(this.keyPrefix + key);
   }
 
   /** Drops every later write, such as that of a response which arrives after sign-out. */

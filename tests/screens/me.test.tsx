@@ -130,5 +130,5 @@ test('warns that sign-out deletes unsent notes', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Sign out' }));
 
-  expect(screen.getByText(/Some notes are only on this phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/Some changes are only on this phone/)).toBeOnTheScreen();
 });

@@ -34,6 +34,8 @@ jest.mock('expo-localization', () => {
   const getLocales = () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }];
   return { getCalendars, useCalendars: getCalendars, getLocales, useLocales: getLocales };
 });
+// Jest has no layout, so every press is at (0, 0) and would count as a second tap.
+jest.mock('@/components/ui/repeated-tap', () => ({ acceptTap: () => true }));
 
 beforeEach(async () => {
   await AsyncStorage.clear();

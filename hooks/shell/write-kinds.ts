@@ -1,0 +1,5 @@
+import { noteWrite } from '@/hooks/notes/note-write';
+import type { WriteKind } from '@/services/write-queue/WriteKind';
+
+/** Lists every kind of queued write, so that a restart sends them without opening their screens. */
+export const WRITE_KINDS: WriteKind<unknown>[] = [noteWrite];
