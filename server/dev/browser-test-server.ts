@@ -1,5 +1,6 @@
-// The entry that Playwright forks once per test. It sends { port } over IPC when it is ready.
-import { parseArgs } from 'node:util';
+// The entry that each Playwright worker forks. It starts and stops one server per test on IPC
+// commands, and answers each command with { port }.
+import { once } from 'node:events';
 
 import express from 'express';
 import { z } from 'zod';
@@ -14,6 +15,13 @@ import { grantHostRole } from './seed/sample-users';
 import { prepareSeedData } from './seed/seed-data';
 import { type DevServer, startDevServer } from './start-dev-server';
 
+const startCommandSchema = z.object({
+  type: z.literal('start'),
+  dataDirectory: z.string(),
+  port: z.int(),
+  hasSampleData: z.boolean(),
+});
+const stopCommandSchema = z.object({ type: z.literal('stop') });
 const sessionInputSchema = z.object({ email: z.email(), isHost: z.boolean().optional() });
 const clockInputSchema = z.object({ epochMs: z.int() });
 
@@ -46,27 +54,31 @@ function addControlRoutes(
   router.get('/test/mails', (_request, response) => void response.json(receivedMails));
 }
 
-runCommand(async () => {
-  process.once('disconnect', () => process.exit());
-  const { values } = parseArgs({
-    options: {
-      'data-directory': { type: 'string', default: '' },
-      port: { type: 'string', default: '0' },
-      'sample-data': { type: 'boolean', default: false },
-    },
-  });
+async function startTestServer(command: z.infer<typeof startCommandSchema>): Promise<DevServer> {
+  const { dataDirectory, port, hasSampleData } = command;
   const clock = new MovableClock();
-  const server = await startDevServer({
-    dataDirectory: values['data-directory'],
-    listenAddress: '127.0.0.1',
-    port: Number(values.port),
-    clock,
-  });
+  const server = await startDevServer({ dataDirectory, listenAddress: '127.0.0.1', port, clock });
   addControlRoutes(server, clock);
-  if (values['sample-data']) {
+  if (hasSampleData) {
     await prepareSeedData(server.context);
     // Every test starts at the beginning of the same round, however old its copy of the data is.
     server.context.transactions.run(() => resetLiveEvent(server.context));
   }
-  process.send?.({ port: server.port });
+  return server;
+}
+
+async function receiveCommand(): Promise<unknown> {
+  const messageArguments: unknown[] = await once(process, 'message');
+  return messageArguments[0];
+}
+
+runCommand(async () => {
+  process.once('disconnect', () => process.exit());
+  while (process.connected) {
+    const server = await startTestServer(startCommandSchema.parse(await receiveCommand()));
+    process.send?.({ port: server.port });
+    stopCommandSchema.parse(await receiveCommand());
+    await server.stop();
+    process.send?.({ port: server.port });
+  }
 });

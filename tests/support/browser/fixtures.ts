@@ -2,6 +2,7 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { ConsoleErrorLog } from './console-errors';
 import { assertAccessibility, saveScreenshots } from './screen-capture';
+import { installTapClock } from './tap-clock';
 import { TestServer } from './test-server';
 
 const API_URL_STORAGE_KEY = 'housewarm.dev.apiUrl';
@@ -55,6 +56,7 @@ export const test = baseTest.extend({
       });
       contexts.push(context);
       consoleErrors.observeContext(context);
+      await installTapClock(context);
       if (process.env.HOUSEWARM_PREVIEW_URL) {
         // The handler never connects to Metro, so a file change cannot reload the page.
         await context.routeWebSocket(

@@ -13,7 +13,7 @@ import { startServerProcess } from './server-process';
 
 async function seedSampleData(dataDirectory) {
   const serverProcess = await startServerProcess({ dataDirectory, hasSampleData: true });
-  await serverProcess.stop();
+  await serverProcess.kill();
   return dataDirectory;
 }
 

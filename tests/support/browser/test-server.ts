@@ -11,7 +11,7 @@ import { createApiClient } from './api-client';
 import { createProfileBody } from './profile-body';
 import { startServerProcess } from './server-process';
 
-/** One test's own server process, data directory, SMTP server and clock. */
+/** One test's own server, data directory, SMTP server and clock. */
 export class TestServer {
   private readonly clock = new MovableClock();
   readonly url;
@@ -45,7 +45,7 @@ export class TestServer {
   /** Starts a new process with the same port, data and clock. */
   async restart() {
     const { dataDirectory, serverProcess } = this;
-    await serverProcess.stop();
+    await serverProcess.kill();
     this.serverProcess = await startServerProcess({ dataDirectory, port: serverProcess.port });
     await this.setClock(this.getTime());
   }
