@@ -1,6 +1,7 @@
 /** A directory of src/features/ imports only itself and the directories after it. */
 export const SERVER_FEATURES = [
   'legal',
+  'mail-delivery',
   'reports',
   'connections',
   'event-editor',

@@ -67,6 +67,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     router,
     async stop() {
       await Promise.all([server.stop(), jobs.stop()]);
+      mailer.close();
       await smtpServer.stop();
       database.$client.close();
     },

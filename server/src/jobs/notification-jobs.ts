@@ -1,7 +1,8 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import type { AppContext } from '../features/app-context';
-import { deliverMail, findDueMail } from '../features/mail/mail-outbox';
+import { findDueMail } from '../features/mail/mail-outbox';
+import { deliverMail } from '../features/mail-delivery/outbox-delivery';
 import {
   continueAnnouncement,
   findPendingAnnouncement,
@@ -29,6 +30,7 @@ export async function sendDueReminders(context: AppContext, signal?: AbortSignal
   }
 }
 
+/** Sends one mail at a time, so a backlog never queues ahead of a sign-in code in the SMTP pool. */
 export async function deliverQueuedMail(context: AppContext, signal?: AbortSignal): Promise<void> {
   while (!signal?.aborted) {
     const mail = findDueMail(context);

@@ -143,3 +143,11 @@ test('drops mail to a deleted account', async () => {
 
   expect(server.mailer.sentMessages).toEqual([]);
 });
+
+test('sends queued mail after the clock steps back an hour', async () => {
+  const { server, attendee } = await setUpFailedDelivery();
+
+  await runJobsAfter(server, -60 * MINUTE_MS);
+
+  expect(listSubjects(server, attendee)).toHaveLength(1);
+});

@@ -3,9 +3,8 @@ import { randomInt } from 'node:crypto';
 import { and, eq, gt, lt, lte } from 'drizzle-orm';
 
 import { signInCodes } from '../../database/schema/accounts';
-import { ApiError } from '../../lib/api-error';
 import { calculateHmac } from '../../lib/hashing';
-import { describeMailError } from '../../lib/mailer';
+import { deliverSignInMail } from '../mail/sign-in-delivery';
 import { MINUTE_MS, SECOND_MS } from '../../shared/durations';
 import {
   SIGN_IN_CODE_LENGTH,
@@ -45,7 +44,7 @@ function findUsableCode({ database, clock, hmacSecret }: AppContext, email: stri
 }
 
 export async function sendSignInCode(context: AppContext, source: SignInSource): Promise<void> {
-  const { database, clock, mailer, logger } = context;
+  const { database, clock } = context;
   const { email } = source;
   const previousCode = findUsableCode(context, email);
   if (previousCode && clock.now() - previousCode.createdAt < RESEND_INTERVAL_MS) return;
@@ -64,10 +63,7 @@ export async function sendSignInCode(context: AppContext, source: SignInSource):
     .onConflictDoUpdate({ target: signInCodes.emailHmac, set: row })
     .run();
 
-  try {
-    await mailer.sendMail({ to: email, ...renderSignInCodeMail(code) });
-  } catch (error) {
-    logger.error(describeMailError(error), 'sign-in code mail failed');
+  await deliverSignInMail(context, { to: email, ...renderSignInCodeMail(code) }, () => {
     // Reverting the row lets the user retry at once, and keeps previousCode valid.
     const isUnsentCode = and(
       eq(signInCodes.emailHmac, row.emailHmac),
@@ -75,8 +71,7 @@ export async function sendSignInCode(context: AppContext, source: SignInSource):
     );
     if (previousCode) database.update(signInCodes).set(previousCode).where(isUnsentCode).run();
     else database.delete(signInCodes).where(isUnsentCode).run();
-    throw new ApiError(503, 'MAIL_UNAVAILABLE', 'We couldn’t send your code. Try again.');
-  }
+  });
   // Every mailed code counts as unused until the address signs in.
   recordSignInFailure(context, 'unusedCode', source);
 }

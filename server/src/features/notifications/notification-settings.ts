@@ -9,7 +9,10 @@ type NotificationSettings = {
   newEvent: boolean;
   eventReminder: boolean;
   newFollower: boolean;
+  isEmailEnabled: boolean;
 };
+
+export type NotificationSetting = keyof NotificationSettings;
 
 export function getNotificationSettings(context: AppContext, userId: string): NotificationSettings {
   const user = getUser(context, userId);
@@ -17,6 +20,7 @@ export function getNotificationSettings(context: AppContext, userId: string): No
     newEvent: user.notifyNewEvent,
     eventReminder: user.notifyEventReminder,
     newFollower: user.notifyNewFollower,
+    isEmailEnabled: user.notifyByEmail,
   };
 }
 
@@ -32,6 +36,7 @@ export function updateNotificationSettings(
       notifyNewEvent: settings.newEvent,
       notifyEventReminder: settings.eventReminder,
       notifyNewFollower: settings.newFollower,
+      notifyByEmail: settings.isEmailEnabled,
     })
     .where(eq(users.id, userId))
     .run();
@@ -46,4 +51,13 @@ export function isAlertEnabled(settings: NotificationSettings, type: Notificatio
     eventCancelled: true,
   };
   return enabledByType[type];
+}
+
+export function isOptionalMailEnabled(
+  context: AppContext,
+  userId: string,
+  requiredSetting: NotificationSetting,
+): boolean {
+  const settings = getNotificationSettings(context, userId);
+  return settings.isEmailEnabled && settings[requiredSetting];
 }

@@ -1,0 +1,56 @@
+import {
+  describeMailError,
+  isUnknownRecipientError,
+  type MailErrorDescription,
+} from '../../lib/mail-errors';
+import type { AppContext } from '../app-context';
+import { recordMailFailure, recordSmtpSuccess } from '../mail/mail-failures';
+import { deleteQueuedMail, type QueuedMail, scheduleMailRetry } from '../mail/mail-outbox';
+import { findRecipientAddress } from './mail-recipient';
+
+// The fifth attempt comes about four minutes after the first.
+const MIN_ATTEMPT_COUNT_FOR_ERROR_LOG = 5;
+
+function dropMail(
+  context: AppContext,
+  mail: QueuedMail,
+  reason: 'expired' | 'rejected',
+  description?: MailErrorDescription,
+): void {
+  deleteQueuedMail(context, mail);
+  recordMailFailure(context, reason, description);
+  context.logger.error({ mailId: mail.id, reason, ...description }, 'mail dropped');
+}
+
+function handleDeliveryError(context: AppContext, mail: QueuedMail, error: unknown): void {
+  const description = describeMailError(error);
+  if (isUnknownRecipientError(error)) return dropMail(context, mail, 'rejected', description);
+
+  recordMailFailure(context, 'deferred', description);
+  const attemptCount = mail.attemptCount + 1;
+  const level = attemptCount < MIN_ATTEMPT_COUNT_FOR_ERROR_LOG ? 'warn' : 'error';
+  context.logger[level]({ mailId: mail.id, attemptCount, ...description }, 'mail delivery failed');
+}
+
+/** Removes mail from the outbox, unless its delivery fails and a retry could succeed. */
+export async function deliverMail(context: AppContext, mail: QueuedMail): Promise<void> {
+  const { clock, mailer, transactions } = context;
+  const to = findRecipientAddress(context, mail);
+  if (!to) return deleteQueuedMail(context, mail);
+  if (clock.now() >= mail.expiresAt) {
+    return transactions.run(() => dropMail(context, mail, 'expired'));
+  }
+
+  // The retry is scheduled before sending, so a locked database cannot cause a resend loop.
+  scheduleMailRetry(context, mail);
+  const { subject, text, html, attachments } = mail;
+  try {
+    await mailer.sendMail({ to, subject, text, html, attachments });
+  } catch (error) {
+    return transactions.run(() => handleDeliveryError(context, mail, error));
+  }
+  transactions.run(() => {
+    deleteQueuedMail(context, mail);
+    recordSmtpSuccess(context);
+  });
+}
