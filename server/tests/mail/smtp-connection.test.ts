@@ -40,7 +40,9 @@ test('sends EHLO with the domain of the sender', async () => {
 test.each(['smtp', 'smtps'])('authenticates over TLS with %s://', async (protocol) => {
   const { smtp, trustQuery } = await startTlsSmtpServer({ secure: protocol === 'smtps' });
 
-  await smtp.createMailer({ protocol, credentials: CREDENTIALS, query: trustQuery }).sendMail(MESSAGE);
+  await smtp
+    .createMailer({ protocol, credentials: CREDENTIALS, query: trustQuery })
+    .sendMail(MESSAGE);
 
   expect(smtp.receivedMails).toMatchObject([{ isSecure: true }]);
 });
@@ -49,7 +51,11 @@ test.each([{}, { requireTLS: false }, { ignoreTLS: true }])(
   'sends no password to a server without STARTTLS, with the URL query %o',
   async (query) => {
     const onAuth = vi.fn(authenticateUser);
-    const smtp = await startSmtpServer({ disabledCommands: ['STARTTLS'], allowInsecureAuth: true, onAuth });
+    const smtp = await startSmtpServer({
+      disabledCommands: ['STARTTLS'],
+      allowInsecureAuth: true,
+      onAuth,
+    });
     const mailer = smtp.createMailer({ credentials: CREDENTIALS, query });
 
     await expect(mailer.sendMail(MESSAGE)).rejects.toMatchObject({ code: 'ETLS' });
@@ -63,7 +69,9 @@ test('sends no password to a server with an untrusted certificate', async () => 
   const onAuth = vi.fn(authenticateUser);
   const { smtp } = await startTlsSmtpServer({ onAuth });
 
-  await expect(smtp.createMailer({ credentials: CREDENTIALS }).sendMail(MESSAGE)).rejects.toThrow(/certificate/);
+  await expect(smtp.createMailer({ credentials: CREDENTIALS }).sendMail(MESSAGE)).rejects.toThrow(
+    /certificate/,
+  );
 
   expect(onAuth).not.toHaveBeenCalled();
 });
@@ -89,7 +97,10 @@ test('logs an error without the password when the startup check cannot authentic
 test('needs attention from a failed startup check until a check passes', async () => {
   const { server, smtp, trustQuery } = await setUpFailedCheck();
   server.clock.advanceBy(2 * DAY_MS);
-  expect(getMailStatus(server.context)).toMatchObject({ needsAttention: true, lastFailure: { code: 'EAUTH' } });
+  expect(getMailStatus(server.context)).toMatchObject({
+    needsAttention: true,
+    lastFailure: { code: 'EAUTH' },
+  });
 
   const mailer = smtp.createMailer({ credentials: CREDENTIALS, query: trustQuery });
   await checkSmtpConnection({ ...server.context, mailer });

@@ -36,7 +36,12 @@ export async function startSmtpServer(serverOptions = {}) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       const mail = await simpleParser(stream);
       await smtp.waitBeforeAccepting(mail);
-      smtp.receivedMails.push({ ...mail, recipients, ehloName: hostNameAppearsAs, isSecure: secure });
+      smtp.receivedMails.push({
+        ...mail,
+        recipients,
+        ehloName: hostNameAppearsAs,
+        isSecure: secure,
+      });
       callback();
     },
     ...serverOptions,

@@ -4,7 +4,6 @@ import { and, eq, gt, lt, lte } from 'drizzle-orm';
 
 import { signInCodes } from '../../database/schema/accounts';
 import { calculateHmac } from '../../lib/hashing';
-import { deliverSignInMail } from '../mail/sign-in-delivery';
 import { MINUTE_MS, SECOND_MS } from '../../shared/durations';
 import {
   SIGN_IN_CODE_LENGTH,
@@ -12,6 +11,7 @@ import {
   SIGN_IN_CODE_RESEND_SECONDS,
 } from '../../shared/limits';
 import type { AppContext } from '../app-context';
+import { deliverSignInMail } from '../mail/sign-in-delivery';
 import {
   assertBelowFailureLimit,
   recordSignInFailure,

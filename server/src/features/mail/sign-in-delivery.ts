@@ -14,7 +14,9 @@ async function sendSignInMail(context: AppContext, message: MailMessage): Promis
     await context.mailer.sendMail(message);
   } catch (error) {
     if (isUnknownRecipientError(error)) {
-      throw createValidationError({ email: 'That address can’t receive email. Check the spelling.' });
+      throw createValidationError({
+        email: 'That address can’t receive email. Check the spelling.',
+      });
     }
     context.logger.error(describeMailError(error), 'sign-in code mail failed');
     recordMailFailure(context, 'unavailable', describeMailError(error));
