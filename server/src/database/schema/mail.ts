@@ -47,3 +47,9 @@ export const mailFailures = sqliteTable(
     index('mail_failures_created').on(table.createdAt),
   ],
 );
+
+/** One row, with the SEQUENCE of the latest calendar file. */
+export const calendarSequence = sqliteTable('calendar_sequence', {
+  id: integer().primaryKey(),
+  value: integer().notNull(),
+});
