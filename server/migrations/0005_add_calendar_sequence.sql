@@ -1,0 +1,4 @@
+CREATE TABLE `calendar_sequence` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`value` integer NOT NULL
+);
