@@ -3,6 +3,7 @@ import { pino } from 'pino';
 import { loadConfig } from './config';
 import { createApp } from './create-app';
 import { openDatabase } from './database/connection';
+import { lockDataDirectory } from './database/data-directory-lock';
 import { startJobs } from './jobs/job-runner';
 import { systemClock } from './lib/clock';
 import { createSmtpMailer } from './lib/mailer';
@@ -18,6 +19,7 @@ runCommand(async () => {
   const stopSignal = waitForStopSignal();
   const config = loadConfig();
   const logger = pino();
+  const lock = lockDataDirectory(config.dataDirectory);
   const database = openDatabase(config.dataDirectory);
   const mailer = createSmtpMailer(config.smtpUrl, config.mailFrom);
   const app = createApp({ config, database, mailer, clock: systemClock, logger });
@@ -28,5 +30,6 @@ runCommand(async () => {
   logger.info({ signal: await stopSignal }, 'server stopping');
   await Promise.all([server.stop(), jobs.stop()]);
   database.$client.close();
+  lock.release();
   logger.info('server stopped');
 });

@@ -10,8 +10,6 @@ import { calculateDistanceKm } from '../shared/distance';
 export const DATABASE_FILE_NAME = 'housewarm.db';
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
-// The driver is synchronous, so waiting for another process's write lock blocks every request.
-const BUSY_TIMEOUT_MS = 200;
 // The operating system caches the file too, so the driver's default of 16 MB only adds to RSS.
 const PAGE_CACHE_KIBIBYTES = 4096;
 
@@ -20,9 +18,7 @@ export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 /** Opens or creates the database in dataDirectory and applies pending migrations. */
 export function openDatabase(dataDirectory: string): Database {
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
-  const client = new Sqlite(path.join(dataDirectory, DATABASE_FILE_NAME), {
-    timeout: BUSY_TIMEOUT_MS,
-  });
+  const client = new Sqlite(path.join(dataDirectory, DATABASE_FILE_NAME));
   client.pragma('journal_mode = WAL');
   // The driver's default under WAL, NORMAL, can lose commits on power failure.
   client.pragma('synchronous = FULL');
@@ -41,5 +37,7 @@ export function openDatabase(dataDirectory: string): Database {
   client.pragma('foreign_keys = OFF');
   migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
   client.pragma('foreign_keys = ON');
+  // The driver is synchronous, so its wait for a lock would block every request. See retryWhileLocked.
+  client.pragma('busy_timeout = 0');
   return database;
 }

@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { retryWhileLocked } from '../database/write-lock';
 import type { AppContext } from '../features/app-context';
+import { isDiskFullError } from '../lib/storage-errors';
 import { MINUTE_MS, SECOND_MS } from '../shared/durations';
 import { enforceBans, purgeAccounts } from './account-jobs';
 import { deleteExpiredRows } from './cleanup-job';
@@ -34,9 +36,10 @@ export async function runJobsOnce(context: AppContext): Promise<void> {
 async function repeatJob(context: AppContext, job: Job, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
     try {
-      await job.run(context, signal);
+      await retryWhileLocked(context.database, () => job.run(context, signal));
     } catch (error) {
-      context.logger.error({ err: error, job: job.run.name }, 'job failed');
+      const message = isDiskFullError(error) ? 'disk full' : 'job failed';
+      context.logger.error({ err: error, job: job.run.name }, message);
     }
     // sleep rejects only when signal aborts, which also ends the loop.
     await sleep(job.intervalMs, undefined, { signal }).catch(() => undefined);

@@ -1,28 +1,26 @@
-import { SqliteError } from 'better-sqlite3';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 
 import { ApiError } from '../lib/api-error';
+import { isDatabaseUnavailableError, isDiskFullError } from '../lib/storage-errors';
 import { createBodyTooLargeError } from './body-parsers';
 
-const RECOVERABLE_SQLITE_CODE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN)/;
-const DISK_FULL_CODES: unknown[] = ['ENOSPC', 'EDQUOT'];
 const STORAGE_RETRY_AFTER_SECONDS = 5;
 
-function isStorageUnavailable(error: unknown): boolean {
-  if (error instanceof SqliteError) return RECOVERABLE_SQLITE_CODE.test(error.code);
-  if (!(error instanceof Error)) return false;
-  if ('code' in error && DISK_FULL_CODES.includes(error.code)) return true;
-  // Drizzle wraps the driver's error when it runs raw SQL.
-  return isStorageUnavailable(error.cause);
+function createStorageError(message: string): ApiError {
+  return new ApiError(503, 'STORAGE_UNAVAILABLE', message, {
+    retryAfterSeconds: STORAGE_RETRY_AFTER_SECONDS,
+  });
 }
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (isStorageUnavailable(error)) {
-    const message = 'We can’t save that right now. Try again in a moment.';
-    return new ApiError(503, 'STORAGE_UNAVAILABLE', message, {
-      retryAfterSeconds: STORAGE_RETRY_AFTER_SECONDS,
-    });
+  if (isDiskFullError(error)) {
+    return createStorageError(
+      'We can’t save that because our server’s disk is full. Try again later.',
+    );
+  }
+  if (isDatabaseUnavailableError(error)) {
+    return createStorageError('We can’t save that right now. Try again in a moment.');
   }
 
   // Express and its body parser set status on the errors that a request caused.
@@ -41,7 +39,9 @@ export const handleError: ErrorRequestHandler = (error: unknown, request, respon
   if (response.headersSent) return next(error);
 
   const { status, code, message, details } = convertToApiError(error);
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status >= 500) {
+    request.log.error({ err: error }, isDiskFullError(error) ? 'disk full' : 'request failed');
+  }
   if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
   response.status(status).json({ code, message, fieldErrors: details.fieldErrors });
 };

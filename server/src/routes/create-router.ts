@@ -1,6 +1,7 @@
 import { type Request, type RequestHandler, Router } from 'express';
 import { z } from 'zod';
 
+import { retryWhileLocked } from '../database/write-lock';
 import type { AppContext } from '../features/app-context';
 import type { Session } from '../features/auth/sessions';
 import { loadViewer } from '../features/profiles/viewer';
@@ -40,14 +41,16 @@ function createRouteHandler(route: Route, context: AppContext): RequestHandler {
   const responseSchema = route.response && z.compile(route.response);
   return async (request, response) => {
     const { session } = response.locals;
-    const result = await route.handle({
+    const input = {
       context,
       clientAddress: getClientAddress(request),
       params: parseInput(route.params, request.params),
       query: parseInput(route.query, request.query),
       body: parseInput(route.body, request.body),
       ...(session && createSignedInInput(context, session, request)),
-    });
+    };
+    // A handler is safe to repeat, since a client also repeats it after a 503.
+    const result = await retryWhileLocked(context.database, () => route.handle(input));
 
     response.set('Cache-Control', 'no-store');
     if (!responseSchema) response.status(204).end();

@@ -98,3 +98,18 @@ test('exits with status 1 when the port is in use', async () => {
     stderr: expect.stringContaining('EADDRINUSE'),
   });
 });
+
+test('refuses a second process on the data directory until the first is killed', async () => {
+  const dataDirectory = createTemporaryDirectory();
+  const firstProcess = await startServerProcess(dataDirectory);
+
+  await expect(runEntryPoint(['src/index.ts'], { dataDirectory })).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(`${dataDirectory} is in use`),
+  });
+  firstProcess.sendSignal('SIGKILL');
+  await firstProcess.waitForExit();
+
+  const nextProcess = await startServerProcess(dataDirectory);
+  await supertest(nextProcess.url).get('/health').expect(200);
+});
