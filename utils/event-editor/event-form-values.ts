@@ -11,7 +11,7 @@ import {
 } from '@/utils/time/zoned-time';
 
 /** The fields that a host edits, as the API has them. */
-export type EventFields = Required<EventInput>;
+export type EventFields = Required<Omit<EventInput, 'id'>>;
 
 export type SavedEvent = Pick<Event, keyof EventFields | 'timeZone'>;
 

@@ -6,7 +6,7 @@ import { cancelRsvp, createRsvp } from '../features/rsvps/rsvp-changes';
 import { findRsvpView, type RsvpView } from '../features/rsvps/rsvp-records';
 import { defineRoute } from './define-route';
 import { idParams, pageQuery } from './schemas/common';
-import { eventPageSchema, eventSchema, rsvpSchema } from './schemas/events';
+import { eventPageSchema, eventSchema, rsvpInputSchema, rsvpSchema } from './schemas/events';
 
 function getRsvpResponse(context: AppContext, event: EventRecord, userId: string): RsvpView {
   return findRsvpView(context, event, userId) ?? { state: 'cancelled', waitlistPos: null };
@@ -50,10 +50,11 @@ export const eventRoutes = [
     summary: 'Take a seat, or join the waitlist',
     access: 'user',
     params: idParams,
+    body: rsvpInputSchema.optional(),
     response: rsvpSchema,
-    handle({ context, session, params, writeOnce }) {
+    handle({ context, session, params, body, writeOnce }) {
       const event = getVisibleEvent(context, session.userId, params.id);
-      writeOnce(() => createRsvp(context, event, session.userId));
+      writeOnce(() => createRsvp(context, event, session.userId, body?.expectedTimeAndVenue));
       return getRsvpResponse(context, event, session.userId);
     },
   }),

@@ -19,7 +19,8 @@ export const hostingRoutes = [
     response: eventSchema,
     handle({ context, session, getViewer, body, createOnce }) {
       const eventId = createOnce(
-        () => createEvent(context, { ...body, id: randomUUID(), hostId: session.userId }).id,
+        () =>
+          createEvent(context, { ...body, id: body.id ?? randomUUID(), hostId: session.userId }).id,
       );
       return getEventView(context, getViewer(), eventId);
     },

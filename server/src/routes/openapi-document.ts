@@ -40,7 +40,7 @@ function describeRoute(route: Route): RouteConfig {
       query,
       headers: access !== 'public' && method !== 'get' ? idempotencyHeaders : undefined,
       body: body && {
-        required: true,
+        required: !(body instanceof z.ZodOptional),
         content: { [route.bodyType ?? JSON_TYPE]: { schema: body } },
       },
     },

@@ -100,6 +100,25 @@ describe('GET /me/events', () => {
     expect(listedIds).toEqual([5, 6, 3, 2, 1].map((dayOffset) => eventIds[dayOffset]));
   });
 
+  test('sorts drafts, even past ones, between imminent and later hosted events', async () => {
+    const server = await startTestServer();
+    const host = createTestUser(server, { isHost: true });
+    const eventIds = await createEventsOnDays(server, host, [2, 4, 6]);
+    const pastDraft = await createDraftEvent(server, { host, startsInMs: DAY_MS });
+    const futureDraft = await createDraftEvent(server, { host, startsInMs: 9 * DAY_MS });
+    server.clock.advanceBy(3.5 * DAY_MS);
+
+    const listedIds = await fetchEventIds(host, '/me/events');
+
+    expect(listedIds).toEqual([
+      eventIds[4],
+      pastDraft.id,
+      futureDraft.id,
+      eventIds[6],
+      eventIds[2],
+    ]);
+  });
+
   test('lists a joined event that is distant, cancelled and past', async () => {
     const { server, event, attendee } = await setUpConfirmedRsvp(getVenuePoint(300));
     await cancelEvent(event).expect(200);

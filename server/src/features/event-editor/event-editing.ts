@@ -1,54 +1,54 @@
-import findTimeZone from '@photostructure/tz-lookup';
 import { eq } from 'drizzle-orm';
 
 import { events } from '../../database/schema/events';
 import { ApiError, assertNoFieldErrors } from '../../lib/api-error';
 import { encodeGeohash } from '../../lib/geohash';
+import { getTimeZone } from '../../lib/time-zones';
 import type { Coordinates } from '../../shared/distance';
-import { getEventStatus, isCheckInOpen } from '../../shared/event-status';
+import { listTimeAndVenueChanges, type TimeAndVenueField } from '../../shared/event-changes';
+import { getEventStatus } from '../../shared/event-status';
 import { validateEventCapacity, validateEventSchedule } from '../../shared/event-validation';
 import type { FieldErrors } from '../../shared/field-errors';
 import type { AppContext } from '../app-context';
-import { assertNotCancelled, assertNotEnded, type EventRecord } from '../events/event-records';
-import { resetAttendance } from '../live-events/attendance';
-import { deleteRounds, findCurrentRound } from '../live-events/round-records';
+import {
+  assertNotCancelled,
+  assertNotEnded,
+  type EventRecord,
+  findEvent,
+} from '../events/event-records';
+import { findCurrentRound } from '../live-events/round-records';
 import { storeNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 import { assertHasProfile } from '../profiles/profile-records';
 import { broadcastEventUpdate, notifyAttendees } from '../rsvps/event-updates';
 import { promoteWaitlistedRsvps } from '../rsvps/rsvp-changes';
 import { getOccupancy } from '../rsvps/rsvp-records';
-
-/** A change to one of these fields sends eventChanged. */
-const TIME_AND_VENUE_FIELDS = [
-  'startsAt',
-  'endsAt',
-  'venueName',
-  'venueAddress',
-  'lat',
-  'lng',
-] as const;
+import { resetOutdatedCheckIns } from './event-postponement';
+import { assertCanCreateDraft } from './hosting-limits';
 
 export type EventInput = Pick<
   EventRecord,
-  | (typeof TIME_AND_VENUE_FIELDS)[number]
-  | 'title'
-  | 'description'
-  | 'capacity'
-  | 'roundMinutes'
-  | 'roundCount'
+  TimeAndVenueField | 'title' | 'description' | 'capacity' | 'roundMinutes' | 'roundCount'
 >;
 
 export function locateVenue(venue: Coordinates): { geohash5: string; timeZone: string } {
-  return { geohash5: encodeGeohash(venue, 5), timeZone: findTimeZone(venue.lat, venue.lng) };
+  return { geohash5: encodeGeohash(venue, 5), timeZone: getTimeZone(venue) };
 }
 
+/** Returns the host's event with input.id unchanged if there is one, so a retry creates nothing. */
 export function createEvent(
   context: AppContext,
   input: EventInput & { id: string; hostId: string },
 ): EventRecord {
+  const existingEvent = findEvent(context, input.id);
+  if (existingEvent?.hostId === input.hostId) return existingEvent;
+  if (existingEvent) {
+    throw new ApiError(409, 'EVENT_ID_TAKEN', 'This event now has another host. Start a new one.');
+  }
+
   const now = context.clock.now();
   assertHasProfile(context, input.hostId);
   assertNoFieldErrors(validateEventSchedule(input, now));
+  assertCanCreateDraft(context, input);
 
   const location = locateVenue(input);
   storeNeighborhoodLabel(context, location.geohash5);
@@ -82,12 +82,19 @@ function validateUpdate(
 export function updateEvent(
   context: AppContext,
   savedEvent: EventRecord,
-  changes: Partial<EventInput>,
+  {
+    confirmsCheckInReset = false,
+    ...changes
+  }: Partial<EventInput & { confirmsCheckInReset: boolean }>,
 ): void {
   assertNotCancelled(savedEvent);
   assertNotEnded(context, savedEvent);
   const editedEvent = { ...savedEvent, ...changes };
-  const location = locateVenue(editedEvent);
+  const changedFields = listTimeAndVenueChanges(savedEvent, editedEvent);
+  // The host entered the times in the stored timeZone, so it changes only with the coordinates.
+  const isPinMoved = changedFields.includes('lat') || changedFields.includes('lng');
+  const { geohash5, timeZone } = isPinMoved ? locateVenue(editedEvent) : savedEvent;
+  const location = { geohash5, timeZone };
   const event = { ...editedEvent, ...location };
   assertNoFieldErrors(validateUpdate(context, savedEvent, event));
 
@@ -99,14 +106,11 @@ export function updateEvent(
     .run();
   if (event.publicationState === 'draft') return;
 
-  // Postponing an event after check-in opened discards the check-ins and rounds made so far.
-  if (!isCheckInOpen(event, context.clock.now())) {
-    resetAttendance(context, event.id);
-    deleteRounds(context, event.id);
-  }
-  if (TIME_AND_VENUE_FIELDS.some((field) => event[field] !== savedEvent[field])) {
-    notifyAttendees(context, event, 'eventChanged');
-  }
+  resetOutdatedCheckIns(context, event.id, {
+    shiftMs: event.startsAt - savedEvent.startsAt,
+    isConfirmed: confirmsCheckInReset,
+  });
+  if (changedFields.length > 0) notifyAttendees(context, event, 'eventChanged', changedFields);
   promoteWaitlistedRsvps(context, event);
   broadcastEventUpdate(context, event);
 }

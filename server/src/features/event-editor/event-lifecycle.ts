@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 
+import { users } from '../../database/schema/accounts';
 import { events } from '../../database/schema/events';
 import { assertNoFieldErrors } from '../../lib/api-error';
 import { validateEventSchedule } from '../../shared/event-validation';
@@ -7,12 +8,14 @@ import type { AppContext } from '../app-context';
 import { assertNotCancelled, assertNotEnded, type EventRecord } from '../events/event-records';
 import { startAnnouncement } from '../notifications/event-announcements';
 import { broadcastEventUpdate, notifyAttendees } from '../rsvps/event-updates';
+import { assertCanPublish } from './hosting-limits';
 
 export function publishEvent(context: AppContext, event: EventRecord): void {
   if (event.publicationState === 'published') return;
   assertNotCancelled(event);
   const now = context.clock.now();
   assertNoFieldErrors(validateEventSchedule(event, now));
+  assertCanPublish(context, event);
 
   context.database
     .update(events)
@@ -33,4 +36,22 @@ export function cancelEvent(context: AppContext, event: EventRecord): void {
     .run();
   notifyAttendees(context, event, 'eventCancelled');
   broadcastEventUpdate(context, event);
+}
+
+/** Lists the published and live events whose host no longer has the host role. */
+export function listEventsOfRevokedHosts({ database, clock }: AppContext): EventRecord[] {
+  // CROSS JOIN makes events the outer loop, so that the events_ends index skips past events.
+  return database
+    .select(getTableColumns(events))
+    .from(events)
+    .crossJoin(users)
+    .where(
+      and(
+        gt(events.endsAt, clock.now()),
+        eq(events.publicationState, 'published'),
+        eq(users.id, events.hostId),
+        eq(users.isHost, false),
+      ),
+    )
+    .all();
 }

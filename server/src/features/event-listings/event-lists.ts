@@ -3,10 +3,14 @@ import { and, eq, gt, isNotNull, lte, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { events } from '../../database/schema/events';
 import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
+import { REMINDER_LEAD_MS } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
-import { listHostedEvents, listJoinedEvents } from '../events/event-records';
+import { type EventRecord, listHostedEvents, listJoinedEvents } from '../events/event-records';
 import type { Viewer } from '../profiles/viewer';
 import { createEventView, type EventView } from './event-view';
+
+// Exceeds every timestamp, so adding a multiple of it sorts one group after another.
+const SORT_GROUP_SPAN = 1e15;
 
 const selectNearbyEvents = definePreparedQuery((database) => {
   const now = sql.placeholder('now');
@@ -48,7 +52,18 @@ export function listNearbyEvents(
   return mapPage(page, (event) => createEventView(context, viewer, event));
 }
 
-/** Lists joined and hosted events: future ones soonest first, then past ones latest first. */
+/**
+ * The app schedules reminders and finds a live event from the first page, so joined and imminent
+ * events come first. Drafts follow, then later hosted events, then past events, latest first.
+ */
+function getOwnEventSortValue(event: EventRecord, viewerId: string, now: number): number {
+  if (event.publicationState === 'draft') return SORT_GROUP_SPAN + event.startsAt;
+  if (event.endsAt <= now) return Number.MAX_SAFE_INTEGER - event.startsAt;
+  const isLaterHostedEvent = event.hostId === viewerId && event.startsAt > now + REMINDER_LEAD_MS;
+  return isLaterHostedEvent ? 2 * SORT_GROUP_SPAN + event.startsAt : event.startsAt;
+}
+
+/** Lists joined and hosted events. */
 export function listOwnEvents(
   context: AppContext,
   viewer: Viewer,
@@ -60,7 +75,7 @@ export function listOwnEvents(
     ...listHostedEvents(context, viewer.userId),
   ];
   const page = selectPage(ownEvents, request, (event) => ({
-    sortValue: event.endsAt > now ? event.startsAt : Number.MAX_SAFE_INTEGER - event.startsAt,
+    sortValue: getOwnEventSortValue(event, viewer.userId, now),
     id: event.id,
   }));
   return mapPage(page, (event) => createEventView(context, viewer, event));

@@ -46,12 +46,6 @@ export function setAttendance(
   sendEventUpdate(context, event.id, [event.hostId, userId]);
 }
 
-export function resetAttendance(context: AppContext, eventId: string): void {
-  for (const userId of listArrivedUserIds(context, eventId)) {
-    setRsvpState(context, eventId, userId, 'confirmed');
-  }
-}
-
 /** Lists the attendees who checked in, including those who have departed. */
 export function listArrivedUserIds(context: AppContext, eventId: string): string[] {
   return listAdmittedRsvps(context, eventId)

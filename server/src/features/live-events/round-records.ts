@@ -63,7 +63,3 @@ export function areRoundsFinished(context: AppContext, event: EventRecord): bool
   if (status === 'ended' || status === 'cancelled' || round?.isFinished) return true;
   return round?.roundNumber === event.roundCount && round.pausedAt === null && now >= round.endsAt;
 }
-
-export function deleteRounds({ database }: AppContext, eventId: string): void {
-  database.delete(rounds).where(eq(rounds.eventId, eventId)).run();
-}

@@ -7,15 +7,17 @@ import { ApiError } from '../../lib/api-error';
 import { countDuePromotions, getStateAfterRsvp } from '../../shared/rsvp-transitions';
 import { IS_BANNED_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
-import {
-  assertNotCancelled,
-  type EventRecord,
-  isEventActive,
-  listJoinedEvents,
-} from '../events/event-records';
+import { type EventRecord, isEventActive, listJoinedEvents } from '../events/event-records';
 import { createMailedNotifications } from '../notifications/notification-delivery';
 import { assertHasProfile } from '../profiles/profile-records';
 import { sendAvailabilityUpdate, sendHostUpdate, sendWaitlistPositions } from './event-updates';
+import {
+  assertBelowRsvpLimit,
+  assertEventHasHost,
+  assertRsvpsOpen,
+  assertTimeAndVenueUnchanged,
+  type TimeAndVenue,
+} from './rsvp-preconditions';
 import { findRsvp, getOccupancy, listWaitlistedRsvps, setRsvpState } from './rsvp-records';
 
 const selectNewlyBannedAttendees = definePreparedQuery((database) => {
@@ -30,13 +32,6 @@ const selectNewlyBannedAttendees = definePreparedQuery((database) => {
       and(inArray(rsvps.userId, newlyBannedIds), eq(rsvps.eventId, sql.placeholder('eventId'))),
     );
 });
-
-function assertRsvpsOpen({ clock }: AppContext, event: EventRecord): void {
-  assertNotCancelled(event);
-  if (clock.now() >= event.startsAt) {
-    throw new ApiError(409, 'RSVP_CLOSED', 'RSVPs closed when this event started.');
-  }
-}
 
 function listBannedAttendees({ database }: AppContext, eventId: string): { userId: string }[] {
   return selectNewlyBannedAttendees(database).all({ eventId });
@@ -57,7 +52,13 @@ export function promoteWaitlistedRsvps(context: AppContext, event: EventRecord):
   createMailedNotifications(context, promotedIds, 'promoted', event);
 }
 
-export function createRsvp(context: AppContext, event: EventRecord, userId: string): void {
+/** expectedTimeAndVenue is what the user saw. Release 1.0.0 does not send it. */
+export function createRsvp(
+  context: AppContext,
+  event: EventRecord,
+  userId: string,
+  expectedTimeAndVenue: TimeAndVenue = event,
+): void {
   assertHasProfile(context, userId);
   if (event.hostId === userId) {
     throw new ApiError(
@@ -67,6 +68,7 @@ export function createRsvp(context: AppContext, event: EventRecord, userId: stri
     );
   }
   assertRsvpsOpen(context, event);
+  assertEventHasHost(context, event);
 
   for (const attendee of listBannedAttendees(context, event.id)) {
     releaseRsvp(context, event, attendee.userId);
@@ -76,6 +78,8 @@ export function createRsvp(context: AppContext, event: EventRecord, userId: stri
   const currentState = findRsvp(context, event.id, userId)?.state ?? 'cancelled';
   const nextState = getStateAfterRsvp(currentState, occupancy, context.clock.now());
   if (nextState === currentState) return;
+  assertTimeAndVenueUnchanged(event, expectedTimeAndVenue);
+  if (currentState === 'cancelled') assertBelowRsvpLimit(context, userId);
   setRsvpState(context, event.id, userId, nextState);
   sendHostUpdate(context, event);
   if (nextState === 'confirmed' && occupancy.confirmedCount + 1 === event.capacity) {

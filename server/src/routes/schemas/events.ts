@@ -34,12 +34,38 @@ const eventFieldsSchema = z.object({
 
 export const eventInputSchema = eventFieldsSchema
   .extend({
+    id: z
+      .uuid()
+      .optional()
+      .describe('Repeating an id returns that event as it is, and creates none.'),
     description: eventFieldsSchema.shape.description.default(''),
     roundCount: eventFieldsSchema.shape.roundCount.default(DEFAULT_ROUND_COUNT),
   })
   .meta({ id: 'EventInput' });
 
-export const eventChangesSchema = eventFieldsSchema.partial().meta({ id: 'EventChanges' });
+export const eventChangesSchema = eventFieldsSchema
+  .extend({
+    confirmsCheckInReset: z
+      .boolean()
+      .describe('Must be true for a move of startsAt that clears check-ins.'),
+  })
+  .partial()
+  .meta({ id: 'EventChanges' });
+
+export const rsvpInputSchema = z
+  .object({
+    expectedTimeAndVenue: z
+      .object({
+        startsAt: timestampInputSchema,
+        endsAt: timestampInputSchema,
+        venueName: z.string(),
+        venueAddress: z.string(),
+        ...coordinatesSchema.shape,
+      })
+      .optional()
+      .describe('What the user saw. If the event differs, the response is 409 EVENT_CHANGED.'),
+  })
+  .meta({ id: 'RsvpInput' });
 
 export const rsvpSchema = z
   .object({ state: z.enum(RSVP_STATES), waitlistPos: z.int().nullable() })
