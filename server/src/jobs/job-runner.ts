@@ -6,6 +6,7 @@ import { isDiskFullError } from '../lib/storage-errors';
 import { MINUTE_MS, SECOND_MS } from '../shared/durations';
 import { enforceBans, purgeAccounts } from './account-jobs';
 import { deleteExpiredRows } from './cleanup-job';
+import { cancelEventsOfRevokedHosts } from './event-jobs';
 import {
   announceEvents,
   deleteExpiredNotifications,
@@ -21,6 +22,7 @@ type Job = {
 // Every job reads its work from the database, so a restart or a failed run loses nothing.
 const JOBS: Job[] = [
   { run: enforceBans, intervalMs: 15 * SECOND_MS },
+  { run: cancelEventsOfRevokedHosts, intervalMs: 15 * SECOND_MS },
   { run: announceEvents, intervalMs: SECOND_MS },
   { run: sendDueReminders, intervalMs: 15 * SECOND_MS },
   { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },
