@@ -1,4 +1,8 @@
-import { normalizeDigits, normalizeSearchText, splitSearchTerms } from '@/server/src/shared/text';
+import {
+  createSearchableText,
+  createSearchMatcher,
+  normalizeSearchText,
+} from '@/server/src/shared/search';
 import type { Attendee, Round } from '@/types/api.generated';
 import { getAttendeeCode } from '@/utils/live-event/attendee-code';
 import { type CheckInPhase, hasEventEnded } from '@/utils/live-event/round-timing';
@@ -24,11 +28,10 @@ export function searchAttendees<Item extends Attendee>(
   attendees: Item[],
   searchText: string,
 ): Item[] {
-  const searchTerms = splitSearchTerms(normalizeDigits(searchText));
-  return attendees.filter(({ firstName, userId }) => {
-    const searchableText = normalizeSearchText(`${firstName} ${getAttendeeCode(userId)}`);
-    return searchTerms.every((term) => searchableText.includes(term));
-  });
+  const matchesSearch = createSearchMatcher(searchText);
+  return attendees.filter(({ firstName, userId }) =>
+    matchesSearch(createSearchableText(`${firstName} ${getAttendeeCode(userId)}`)),
+  );
 }
 
 /** Once the event has ended, a departed attendee counts as present, as in the host's summary. */

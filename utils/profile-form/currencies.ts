@@ -1,5 +1,5 @@
 import { CURRENCIES, FALLBACK_CURRENCY } from '@/constants/currencies';
-import { normalizeSearchText, splitSearchTerms } from '@/server/src/shared/text';
+import { normalizeSearchText, splitSearchTerms } from '@/server/src/shared/search';
 import { formatMoney } from '@/utils/text/format-number';
 
 export function getDefaultCurrency(regionCurrency: string | null | undefined): string {

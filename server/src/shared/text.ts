@@ -8,29 +8,12 @@ const INVISIBLE_CHARACTERS =
   /[\0-\x08\v-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // Only white space, joiners, Hangul fillers, blank Braille cells and variation selectors.
 const BLANK_TEXT = /^(?:[\s\u115f\u1160\u2800\u3164\uffa0\u200c\u200d]|[\ufe00-\ufe0f])*$/;
-// The accents of Latin, Greek and Cyrillic, and the vowel marks of Hebrew and Arabic.
-const COMBINING_ACCENTS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u05c1-\u05c2]|[\u064b-\u065f]/g;
-const SEARCH_TERM_SEPARATORS = /[\s,.;!?"“”]+/;
 
 /** The digit zero of the Arabic, Indic and Southeast Asian scripts. 1 to 9 follow each. */
 const ZERO_CODE_POINTS = [
   0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
   0x1040, 0x17e0,
 ];
-
-/** Search equivalents of the characters that Unicode does not decompose. */
-const SEARCH_EQUIVALENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  đ: 'd',
-  ł: 'l',
-  ı: 'i',
-  ς: 'σ',
-  '’': "'",
-  '-': ' ',
-};
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -63,21 +46,6 @@ export function normalizeDigits(text: string): string {
 
 export function normalizeSignInCode(code: string): string {
   return normalizeDigits(normalizeSingleLineText(code)).replace(/[\s\u2010-\u2015-]/g, '');
-}
-
-/** Removes case and accents, so that "zoe" finds "Zoë". */
-export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(COMBINING_ACCENTS, '')
-    .replace(/[ßæœøđłıς’-]/g, (character) => SEARCH_EQUIVALENTS[character] ?? character);
-}
-
-export function splitSearchTerms(searchText: string): string[] {
-  return normalizeSearchText(searchText)
-    .split(SEARCH_TERM_SEPARATORS)
-    .filter((term) => term !== '');
 }
 
 /** Returns the user-facing message for text outside allowedLength, or undefined. */

@@ -1,5 +1,5 @@
 import type { RoomFields, VisibleProfileFields } from '../../shared/profile-fields';
-import { normalizeSearchText } from '../../shared/text';
+import { createSearchableText } from '../../shared/search';
 import type { ProfileRecord } from '../profiles/profile-records';
 import { getMapArea } from '../profiles/profile-view';
 
@@ -54,7 +54,7 @@ export function createCandidate(record: ProfileRecord, fields: VisibleProfileFie
     requiresNonSmoker: fields.requiresNonSmoker,
     restrictedFields: fields.restrictedFields,
     geohash6: internString(record.searchArea.geohash6),
-    searchText: normalizeSearchText(
+    searchText: createSearchableText(
       [fields.firstName, fields.bio, mapArea?.neighborhoodLabel].join(' '),
     ),
   } satisfies Record<keyof Candidate, unknown>;

@@ -7,7 +7,7 @@ import {
 import { hasPetConflict } from '../../shared/conflicts';
 import type { Coordinates } from '../../shared/distance';
 import type { ProfileRole } from '../../shared/profile-fields';
-import { splitSearchTerms } from '../../shared/text';
+import { createSearchMatcher } from '../../shared/search';
 import type { AppContext } from '../app-context';
 import { getProfileView, type ProfileView } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
@@ -25,7 +25,7 @@ type ProfileFilters = {
 /** A hidden value never passes a filter on its field. */
 function createCandidateFilter(viewer: Candidate, filters: ProfileFilters) {
   const { role, geohash5, hasBudgetOverlap: isOverlapRequired, isPetCompatible } = filters;
-  const searchTerms = splitSearchTerms(filters.searchText ?? '');
+  const matchesSearch = createSearchMatcher(filters.searchText ?? '');
   return (candidate: Candidate): boolean => {
     if (role && candidate.role !== role) return false;
     if (geohash5 && candidate.geohash5 !== geohash5) return false;
@@ -33,7 +33,7 @@ function createCandidateFilter(viewer: Candidate, filters: ProfileFilters) {
     if (isPetCompatible && (candidate.hasPet === undefined || hasPetConflict(viewer, candidate))) {
       return false;
     }
-    return searchTerms.every((term) => candidate.searchText.includes(term));
+    return matchesSearch(candidate.searchText);
   };
 }
 
