@@ -8,6 +8,7 @@ import type { Database } from './database/connection';
 import { TransactionRunner } from './database/transaction-runner';
 import type { AppContext } from './features/app-context';
 import { CandidateIndex } from './features/discover/candidate-index';
+import { ListingQuota } from './features/discover/listing-quota';
 import type { Clock } from './lib/clock';
 import type { Mailer } from './lib/mailer';
 import { SocketRegistry } from './lib/socket-registry';
@@ -38,6 +39,7 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
     transactions: new TransactionRunner(database, logger),
     sockets: new SocketRegistry(),
     candidateIndex: new CandidateIndex(database),
+    listingQuota: new ListingQuota(clock, config.rateLimits.listedProfile),
     publicUrl: config.publicUrl,
     hmacSecret: config.hmacSecret,
     supportEmail: config.supportEmail,

@@ -6,6 +6,7 @@ import type { Clock } from '../lib/clock';
 import type { Mailer } from '../lib/mailer';
 import type { SocketRegistry } from '../lib/socket-registry';
 import type { CandidateIndex } from './discover/candidate-index';
+import type { ListingQuota } from './discover/listing-quota';
 import type { NotificationView } from './notifications/notification-view';
 
 export type StreamMessage =
@@ -13,6 +14,7 @@ export type StreamMessage =
   | { type: 'heartbeat' }
   | { type: 'notification'; notification: NotificationView }
   | { type: 'waitlistMoved'; eventId: string; waitlistPos: number; waitlistCount: number }
+  | { type: 'profileUpdated'; userId: string }
   | { type: 'eventUpdated'; eventId: string };
 
 /**
@@ -27,6 +29,7 @@ export type AppContext = {
   logger: Logger;
   sockets: SocketRegistry<StreamMessage>;
   candidateIndex: CandidateIndex;
+  listingQuota: ListingQuota;
   /** The origin of links in pages, QR codes and mail, without a trailing slash. */
   publicUrl: string;
   hmacSecret: string;

@@ -14,6 +14,9 @@ export const DEFAULT_RATE_LIMITS = {
   codeVerification: { limit: 600, windowMs: HOUR_MS },
   photoUpload: { limit: 30, windowMs: HOUR_MS },
   follow: { limit: 200, windowMs: HOUR_MS },
+  block: { limit: 100, windowMs: HOUR_MS },
+  // Counts the profiles in responses of GET /profiles, not requests.
+  listedProfile: { limit: 1500, windowMs: MINUTE_MS },
   report: { limit: 20, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;
 

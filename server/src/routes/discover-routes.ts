@@ -46,7 +46,12 @@ export const discoverRoutes = [
         .optional(),
     }),
     response: createPageSchema(profileSchema).meta({ id: 'ProfilePage' }),
-    handle: ({ context, getViewer, query }) => listRankedProfiles(context, getViewer(), query),
+    handle({ context, session, getViewer, query }) {
+      context.listingQuota.assertCapacity(session.userId, query.limit);
+      const page = listRankedProfiles(context, getViewer(), query);
+      context.listingQuota.recordListing(session.userId, page.items.length);
+      return page;
+    },
   }),
   defineRoute({
     method: 'get',

@@ -12,8 +12,17 @@ import {
   idSchema,
   pageQuery,
   profileSummarySchema,
+  timestampSchema,
   userIdParams,
 } from './schemas/common';
+
+const blockedProfileSchema = z
+  .object({
+    ...profileSummarySchema.shape,
+    firstName: z.string().describe('Empty when the profile is unavailable, whatever the cause.'),
+    blockedAt: timestampSchema,
+  })
+  .meta({ id: 'BlockedProfile' });
 
 export const moderationRoutes = [
   defineRoute({
@@ -23,15 +32,16 @@ export const moderationRoutes = [
     summary: 'List the users I have blocked',
     access: 'user',
     query: pageQuery,
-    response: createPageSchema(profileSummarySchema),
+    response: createPageSchema(blockedProfileSchema),
     handle: ({ context, session, query }) => listBlockedProfiles(context, session.userId, query),
   }),
   defineRoute({
     method: 'post',
     path: '/blocks',
     operationId: 'blockUser',
-    summary: 'Block a user',
+    summary: 'Block a user, available or not',
     access: 'user',
+    rateLimit: 'block',
     body: z.object({ targetId: idSchema }),
     handle({ context, session, body, writeOnce }) {
       writeOnce(() => blockUser(context, session.userId, body.targetId));
@@ -52,7 +62,7 @@ export const moderationRoutes = [
     method: 'post',
     path: '/reports',
     operationId: 'createReport',
-    summary: 'Report a profile',
+    summary: 'Report a profile, available or not',
     access: 'user',
     rateLimit: 'report',
     body: z.object({ targetId: idSchema, reason: createMultilineSchema(TEXT_LENGTHS.reason) }),

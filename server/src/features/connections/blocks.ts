@@ -1,63 +1,101 @@
 import { and, eq } from 'drizzle-orm';
 
-import { users } from '../../database/schema/accounts';
-import { blocks } from '../../database/schema/connections';
+import { blocks, orphanedBlocks } from '../../database/schema/connections';
 import { profiles } from '../../database/schema/profiles';
 import { createValidationError } from '../../lib/api-error';
-import { type Page, type PageRequest, selectPage } from '../../lib/pagination';
-import { IS_ACTIVE_USER } from '../accounts/users';
+import { formatTimestamp } from '../../lib/clock';
+import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
+import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { deleteFollowNotifications } from '../notifications/notification-delivery';
-import { findProfileRecord } from '../profiles/profile-records';
-import { createProfileNotFoundError, type ProfileSummary } from '../profiles/profile-view';
-import { unfollowUser } from './follows';
+import { sendProfileUpdate } from '../profiles/profile-updates';
+import { matchAvailableUser } from '../relationships/availability';
+import { loadRelationships } from '../relationships/relationships';
+import { deleteFollow } from './follows';
 
-function matchBlock(blockerId: string, targetId: string) {
-  return and(eq(blocks.blockerId, blockerId), eq(blocks.targetId, targetId));
-}
+type BlockedProfile = { userId: string; firstName: string; blockedAt: string };
 
-function hasBlocked({ database }: AppContext, blockerId: string, targetId: string): boolean {
-  return database.select().from(blocks).where(matchBlock(blockerId, targetId)).get() !== undefined;
-}
-
-/**
- * Checks the target of a block or report. A target whom the user has blocked passes. A target who
- * has blocked the user gives the same 404 as an unknown one, which keeps that block silent.
- */
-export function assertTargetExists(context: AppContext, userId: string, targetId: string): void {
+/** Every other targetId of a block or report passes, since a refusal would reveal its state. */
+export function assertOtherUser(userId: string, targetId: string): void {
   if (targetId === userId) throw createValidationError({ targetId: 'That’s your own profile.' });
-  const isHidden = hasBlocked(context, targetId, userId) && !hasBlocked(context, userId, targetId);
-  if (isHidden || !findProfileRecord(context, targetId)) throw createProfileNotFoundError();
 }
 
 export function blockUser(context: AppContext, blockerId: string, targetId: string): void {
-  assertTargetExists(context, blockerId, targetId);
+  assertOtherUser(blockerId, targetId);
   context.database
-    .insert(blocks)
+    .insert(findUser(context, targetId) ? blocks : orphanedBlocks)
     .values({ blockerId, targetId, createdAt: context.clock.now() })
     .onConflictDoNothing()
     .run();
-  unfollowUser(context, blockerId, targetId);
-  unfollowUser(context, targetId, blockerId);
+
+  // The target gets an update only where a deletion or ban of the blocker would also send one.
+  const { following, followers } = loadRelationships(context, blockerId);
+  if (following.has(targetId) || followers.has(targetId)) {
+    sendProfileUpdate(context, blockerId, [targetId]);
+    sendProfileUpdate(context, targetId, [blockerId]);
+  }
+  deleteFollow(context, blockerId, targetId);
+  deleteFollow(context, targetId, blockerId);
   deleteFollowNotifications(context, blockerId, targetId);
   deleteFollowNotifications(context, targetId, blockerId);
 }
 
 export function unblockUser({ database }: AppContext, blockerId: string, targetId: string): void {
-  database.delete(blocks).where(matchBlock(blockerId, targetId)).run();
+  for (const table of [blocks, orphanedBlocks]) {
+    database
+      .delete(table)
+      .where(and(eq(table.blockerId, blockerId), eq(table.targetId, targetId)))
+      .run();
+  }
+}
+
+/** Keeps the blocks of targetId in their blockers' lists once its users row is deleted. */
+export function orphanBlocks({ database }: AppContext, targetId: string): void {
+  database
+    .insert(orphanedBlocks)
+    .select(database.select().from(blocks).where(eq(blocks.targetId, targetId)))
+    .onConflictDoNothing()
+    .run();
+}
+
+/** The order does not depend on the table that holds a row. */
+export function selectOwnBlocks({ database }: AppContext, blockerId: string) {
+  return database
+    .select()
+    .from(blocks)
+    .where(eq(blocks.blockerId, blockerId))
+    .union(database.select().from(orphanedBlocks).where(eq(orphanedBlocks.blockerId, blockerId)))
+    .orderBy(blocks.targetId);
+}
+
+function findAvailableName({ database }: AppContext, viewerId: string, userId: string) {
+  return database
+    .select({ firstName: profiles.firstName })
+    .from(blocks)
+    .innerJoin(profiles, eq(profiles.userId, blocks.targetId))
+    .where(
+      and(
+        eq(blocks.blockerId, viewerId),
+        eq(blocks.targetId, userId),
+        matchAvailableUser(viewerId, blocks.targetId),
+      ),
+    )
+    .get()?.firstName;
 }
 
 export function listBlockedProfiles(
-  { database }: AppContext,
+  context: AppContext,
   blockerId: string,
   request: PageRequest,
-): Page<ProfileSummary> {
-  const rows = database
-    .select({ userId: users.id, firstName: profiles.firstName, createdAt: blocks.createdAt })
-    .from(blocks)
-    .innerJoin(users, eq(users.id, blocks.targetId))
-    .innerJoin(profiles, eq(profiles.userId, users.id))
-    .where(and(eq(blocks.blockerId, blockerId), IS_ACTIVE_USER))
-    .all();
-  return selectPage(rows, request, (row) => ({ sortValue: -row.createdAt, id: row.userId }));
+): Page<BlockedProfile> {
+  const rows = selectOwnBlocks(context, blockerId).all();
+  const page = selectPage(rows, request, (row) => ({
+    sortValue: -row.createdAt,
+    id: row.targetId,
+  }));
+  return mapPage(page, ({ targetId, createdAt }) => ({
+    userId: targetId,
+    firstName: findAvailableName(context, blockerId, targetId) ?? '',
+    blockedAt: formatTimestamp(createdAt),
+  }));
 }

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 
 import { followHistory, follows } from '../../database/schema/connections';
 import { createValidationError } from '../../lib/api-error';
@@ -6,6 +6,8 @@ import type { AppContext } from '../app-context';
 import { findEvent } from '../events/event-records';
 import { hasAttended } from '../live-events/attendance';
 import { createFollowNotification } from '../notifications/notification-delivery';
+import { findProfileRecord } from '../profiles/profile-records';
+import { sendProfileUpdate } from '../profiles/profile-updates';
 import { getAccessibleRecord } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
 
@@ -25,6 +27,35 @@ function getVerifiedSourceEventId(
   return isVerified ? event.id : null;
 }
 
+function matchFollow(
+  table: typeof follows | typeof followHistory,
+  followerId: string,
+  followeeId: string,
+) {
+  return and(eq(table.followerId, followerId), eq(table.followeeId, followeeId));
+}
+
+/** The follower also gets an update, for their other phones. */
+function sendFollowUpdates(context: AppContext, followerId: string, followeeId: string): void {
+  sendProfileUpdate(context, followerId, [followeeId]);
+  sendProfileUpdate(context, followeeId, [followerId]);
+}
+
+function notifyFirstMutualFollow(context: AppContext, firstId: string, secondId: string): void {
+  const isPair = or(
+    matchFollow(followHistory, firstId, secondId),
+    matchFollow(followHistory, secondId, firstId),
+  );
+  const { changes } = context.database
+    .update(followHistory)
+    .set({ hasBeenMutual: true })
+    .where(and(isPair, eq(followHistory.hasBeenMutual, false)))
+    .run();
+  if (changes === 0) return;
+  createFollowNotification(context, firstId, 'mutual', secondId);
+  createFollowNotification(context, secondId, 'mutual', firstId);
+}
+
 export function followUser(context: AppContext, viewer: Viewer, input: FollowInput): void {
   const { database, clock } = context;
   const { followeeId } = input;
@@ -35,11 +66,12 @@ export function followUser(context: AppContext, viewer: Viewer, input: FollowInp
   getAccessibleRecord(context, viewer, followeeId);
 
   const sourceEventId = getVerifiedSourceEventId(context, followerId, input);
-  database
+  const followInsert = database
     .insert(follows)
     .values({ followerId, followeeId, sourceEventId, createdAt: clock.now() })
     .onConflictDoNothing()
     .run();
+  if (followInsert.changes === 0) return;
 
   const historyInsert = database
     .insert(followHistory)
@@ -47,22 +79,24 @@ export function followUser(context: AppContext, viewer: Viewer, input: FollowInp
     .onConflictDoNothing()
     .run();
   const isFirstFollow = historyInsert.changes > 0;
-  if (!isFirstFollow) return;
-
-  createFollowNotification(context, followeeId, 'newFollower', followerId);
-  if (viewer.followers.has(followeeId)) {
-    createFollowNotification(context, followeeId, 'mutual', followerId);
-    createFollowNotification(context, followerId, 'mutual', followeeId);
-  }
+  if (isFirstFollow) createFollowNotification(context, followeeId, 'newFollower', followerId);
+  if (viewer.followers.has(followeeId)) notifyFirstMutualFollow(context, followeeId, followerId);
+  sendFollowUpdates(context, followerId, followeeId);
 }
 
-export function unfollowUser(
+/** Returns false when there was no such follow. */
+export function deleteFollow(
   { database }: AppContext,
   followerId: string,
   followeeId: string,
-): void {
-  database
-    .delete(follows)
-    .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)))
-    .run();
+): boolean {
+  const isFollow = matchFollow(follows, followerId, followeeId);
+  return database.delete(follows).where(isFollow).run().changes > 0;
+}
+
+export function unfollowUser(context: AppContext, followerId: string, followeeId: string): void {
+  // The follow of a banned user still has a row, and an update for it would reveal the ban.
+  if (deleteFollow(context, followerId, followeeId) && findProfileRecord(context, followeeId)) {
+    sendFollowUpdates(context, followerId, followeeId);
+  }
 }

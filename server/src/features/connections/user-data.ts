@@ -1,14 +1,36 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 
 import { blocks, followHistory, follows, orphanedBlocks } from '../../database/schema/connections';
+import { getUser } from '../accounts/users';
+import { listConnectedIds, sendProfileUpdate } from '../profiles/profile-updates';
+import { matchAvailableUser } from '../relationships/availability';
+import { loadRelationships } from '../relationships/relationships';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
+import { orphanBlocks, selectOwnBlocks } from './blocks';
 
 export const connectionUserData: UserDataDeclaration = {
   tables: [follows, followHistory, blocks, orphanedBlocks],
-  exportData: ({ database }, userId) => ({
+  exportData: (context, userId) => ({
     follows: formatExportRows(
-      database.select().from(follows).where(eq(follows.followerId, userId)),
+      context.database
+        .select()
+        .from(follows)
+        .where(and(eq(follows.followerId, userId), matchAvailableUser(userId, follows.followeeId))),
     ),
-    blocks: formatExportRows(database.select().from(blocks).where(eq(blocks.blockerId, userId))),
+    blocks: formatExportRows(selectOwnBlocks(context, userId)),
   }),
+  /** Each connection gets one update, as after a block, although the purge calls this again. */
+  withdrawUser(context, userId) {
+    const { deleted, bannedAt } = getUser(context, userId);
+    const wasWithdrawnByBan = deleted && bannedAt !== null;
+    if (!wasWithdrawnByBan) {
+      sendProfileUpdate(context, userId, listConnectedIds(loadRelationships(context, userId)));
+    }
+    if (!deleted) return;
+    context.database
+      .delete(follows)
+      .where(or(eq(follows.followerId, userId), eq(follows.followeeId, userId)))
+      .run();
+  },
+  purgeData: (context, user) => orphanBlocks(context, user.id),
 };

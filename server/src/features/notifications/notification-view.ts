@@ -29,7 +29,7 @@ export type NotificationView = {
   shouldAlert: boolean;
   event?: EventSummary;
   eventChange?: EventChange;
-  profile?: ProfileSummary & FollowState;
+  profile?: ProfileSummary & FollowState & { hasContactText?: boolean };
 };
 
 /** Returns the function that converts the rows of the recipient userId. */
@@ -46,6 +46,9 @@ export function createNotificationMapper(
       record && {
         ...createProfileSummary(relationships, record),
         ...getFollowState(relationships, actorId),
+        ...(relationships.mutualIds.has(actorId) && {
+          hasContactText: record.privacy.contactText !== '',
+        }),
       }
     );
   }

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 
 import { pendingAnnouncements, sentReminders } from '../../database/schema/events';
 import { notifications } from '../../database/schema/notifications';
+import { matchAvailableUser } from '../relationships/availability';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
 import { getNotificationSettings } from './notification-settings';
 
@@ -10,7 +11,15 @@ export const notificationUserData: UserDataDeclaration = {
   exportData: (context, userId) => ({
     notificationSettings: getNotificationSettings(context, userId),
     notifications: formatExportRows(
-      context.database.select().from(notifications).where(eq(notifications.userId, userId)),
+      context.database
+        .select()
+        .from(notifications)
+        .where(
+          and(
+            eq(notifications.userId, userId),
+            or(isNull(notifications.actorId), matchAvailableUser(userId, notifications.actorId)),
+          ),
+        ),
     ),
   }),
 };

@@ -2,10 +2,10 @@ import { and, isNotNull, isNull, or } from 'drizzle-orm';
 
 import { reports } from '../../database/schema/connections';
 import { DAY_MS } from '../../shared/durations';
-import { getUser } from '../accounts/users';
+import { findUser } from '../accounts/users';
 import { scheduleVacuum } from '../accounts/vacuum-schedule';
 import type { AppContext } from '../app-context';
-import { assertTargetExists } from '../connections/blocks';
+import { assertOtherUser } from '../connections/blocks';
 import { enqueueMail } from '../mail/mail-outbox';
 import { renderReportMail } from './report-mail';
 
@@ -14,13 +14,15 @@ const REPORT_MAIL_LIFETIME_MS = 7 * DAY_MS;
 type ReportInput = { id: string; reporterId: string; targetId: string; reason: string };
 
 export function createReport(context: AppContext, report: ReportInput): void {
-  assertTargetExists(context, report.reporterId, report.targetId);
+  assertOtherUser(report.reporterId, report.targetId);
+  const target = findUser(context, report.targetId);
   const now = context.clock.now();
   context.database
     .insert(reports)
     .values({
       ...report,
-      targetEmailHmac: getUser(context, report.targetId).emailHmac,
+      targetId: target?.id ?? null,
+      targetEmailHmac: target?.emailHmac ?? '',
       createdAt: now,
     })
     .run();

@@ -1,18 +1,25 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 
 import { reports } from '../../database/schema/connections';
+import { matchAvailableUser } from '../relationships/availability';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
 
 export const reportUserData: UserDataDeclaration = {
   tables: [reports],
   exportData({ database }, userId) {
-    const { targetId, reason, createdAt } = reports;
+    // A report about any unavailable user is exported as a purge leaves it: without targetId while
+    // it is open, and not at all once it is closed.
+    const isTargetAvailable = matchAvailableUser(userId, reports.targetId);
+    const targetId = sql`CASE WHEN ${isTargetAvailable} THEN ${reports.targetId} END`;
+    const { reason, createdAt } = reports;
     return {
       reports: formatExportRows(
         database
           .select({ targetId, reason, createdAt })
           .from(reports)
-          .where(eq(reports.reporterId, userId)),
+          .where(
+            and(eq(reports.reporterId, userId), or(isNull(reports.closedAt), isTargetAvailable)),
+          ),
       ),
     };
   },

@@ -24,7 +24,13 @@ export const notificationSchema = z
       })
       .optional()
       .describe('For eventChanged: what the edit changed, and the current end and address.'),
-    profile: z.object({ ...profileSummarySchema.shape, ...followStateSchema.shape }).optional(),
+    profile: z
+      .object({
+        ...profileSummarySchema.shape,
+        ...followStateSchema.shape,
+        hasContactText: z.boolean().optional().describe('Present while the follow is mutual.'),
+      })
+      .optional(),
   })
   .meta({ id: 'NotificationRecord' });
 
@@ -37,6 +43,7 @@ export const streamMessageSchema = z
     z.object({ type: z.literal('ready') }),
     z.object({ type: z.literal('heartbeat') }),
     z.object({ type: z.literal('notification'), notification: notificationSchema }),
+    z.object({ type: z.literal('profileUpdated'), userId: z.string() }),
     z.object({ type: z.literal('eventUpdated'), eventId: z.string() }),
     z.object({
       type: z.literal('waitlistMoved'),
