@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { ContactTextRow } from '@/components/connections/contact-text-row';
+import { CONTACT_ROW_HEIGHT, ContactTextRow } from '@/components/connections/contact-text-row';
 import { FollowButton } from '@/components/connections/follow-button';
 import { ProfileName } from '@/components/profiles/profile-name';
 import { ProfileTint } from '@/components/profiles/profile-tint';
@@ -24,8 +24,11 @@ const COMPACT_AVATAR_WIDTH = 44;
 function ConnectionSource({ connection }: { connection: Connection }) {
   const isCompactLayout = useIsCompactLayout();
   if (!connection.sourceEvent) {
-    const label = connection.isFollowing ? 'Found in Discover' : 'Found you in Discover';
-    return <IconFact icon="compass" label={label} />;
+    return connection.isFollower ? (
+      <IconFact icon="people" label="Follows you" />
+    ) : (
+      <IconFact icon="compass" label="Found in Discover" />
+    );
   }
   const { startsAt, timeZone, neighborhoodLabel } = connection.sourceEvent;
   const dateLabel = `Met ${formatDate(startsAt, timeZone, 'day')}`;
@@ -60,7 +63,12 @@ export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
       {connection.isFollowing ? (
         <ContactTextRow profile={connection} />
       ) : (
-        <FollowButton profile={connection} sourceEventId={connection.sourceEvent?.id} isCompact />
+        <FollowButton
+          profile={connection}
+          sourceEventId={connection.sourceEvent?.id}
+          isCompact
+          style={styles.followButton}
+        />
       )}
     </Card>
   );
@@ -73,7 +81,7 @@ export function ConnectionSkeleton() {
         <SkeletonProfileRow avatarWidth={AVATAR_WIDTH}>
           <SkeletonBlock width={SCORE_RING_SIZE} height={SCORE_RING_SIZE} />
         </SkeletonProfileRow>
-        <SkeletonBlock height={48} radius={RADII.input} />
+        <SkeletonBlock height={CONTACT_ROW_HEIGHT} radius={RADII.input} />
       </Card>
     </Skeleton>
   );
@@ -81,5 +89,7 @@ export function ConnectionSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: 14 },
+  // A follow back swaps the button for the contact row, which must not move the cards below.
+  followButton: { minHeight: CONTACT_ROW_HEIGHT },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });

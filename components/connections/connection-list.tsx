@@ -10,14 +10,17 @@ import { IconFact } from '@/components/ui/icon-fact';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
+import { DeferredRowsButton, RowSlot } from '@/components/ui/stable-rows';
 import { SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { flattenPages } from '@/hooks/app/query-options';
+import { useStableRows } from '@/hooks/app/use-stable-rows';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useConnectionsQuery } from '@/hooks/connections/use-connections';
 import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
 import { CONNECTION_LABELS } from '@/utils/connections/connection-labels';
-import type { RelationshipType } from '@/utils/connections/follow-state';
+import { RELATIONSHIP_FLAGS, type RelationshipType } from '@/utils/connections/follow-state';
+import { formatCount } from '@/utils/text/format-number';
 
 type SegmentProps = { relationshipType: RelationshipType };
 
@@ -66,21 +69,38 @@ function EmptySegment({ relationshipType }: SegmentProps) {
 export function ConnectionList({ relationshipType }: SegmentProps) {
   const viewer = useOwnProfile();
   const query = useConnectionsQuery(relationshipType);
-  const connections = flattenPages(query.data);
+  const { rows, deferredItems, resetOrder, resetCount } = useStableRows({
+    // Another response can end a follow before this list is refetched.
+    items: flattenPages(query.data).filter((item) => item[RELATIONSHIP_FLAGS[relationshipType]]),
+    getKey: (connection) => connection.userId,
+    isFetching: query.isFetching,
+  });
 
   return (
-    <PagedList
-      query={query}
-      items={connections}
-      getKey={(connection) => connection.userId}
-      renderItem={({ item }) => <ConnectionCard viewer={viewer} connection={item} />}
-      ListHeaderComponent={
-        connections.length > 0 ? <SegmentHeader relationshipType={relationshipType} /> : null
-      }
-      skeleton={<ConnectionSkeleton />}
-      emptyState={<EmptySegment relationshipType={relationshipType} />}
-      scrollResetKey={relationshipType}
-    />
+    <Column fills>
+      {deferredItems.length > 0 && (
+        <DeferredRowsButton
+          label={formatCount(deferredItems.length, 'new connection')}
+          onPress={resetOrder}
+        />
+      )}
+      <PagedList
+        query={query}
+        items={rows}
+        getKey={(row) => row.key}
+        renderItem={({ item: { item: connection } }) => (
+          <RowSlot removedLabel="No longer in this list">
+            {connection && <ConnectionCard viewer={viewer} connection={connection} />}
+          </RowSlot>
+        )}
+        ListHeaderComponent={
+          rows.length > 0 ? <SegmentHeader relationshipType={relationshipType} /> : null
+        }
+        skeleton={<ConnectionSkeleton />}
+        emptyState={<EmptySegment relationshipType={relationshipType} />}
+        scrollResetKey={String(resetCount)}
+      />
+    </Column>
   );
 }
 

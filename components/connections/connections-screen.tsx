@@ -40,7 +40,7 @@ export function ConnectionsScreen() {
           onChange={setSelectedType}
         />
       </ScreenSubheader>
-      <ConnectionList relationshipType={relationshipType} />
+      <ConnectionList key={relationshipType} relationshipType={relationshipType} />
       <ContactTextInvitation />
     </Screen>
   );

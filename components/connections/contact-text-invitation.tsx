@@ -4,13 +4,18 @@ import { useState } from 'react';
 import { ContactTextSheet } from '@/components/privacy/contact-text-sheet';
 import { useContactTextInvitation } from '@/hooks/connections/use-contact-text-invitation';
 
+type ContactTextInvitationProps = {
+  /** The mutual follow whom the screen shows. The default is the latest one. */
+  subjectName?: string;
+};
+
 /** Opens a sheet once, when the user has a mutual follow and no contactText. */
-export function ContactTextInvitation() {
+export function ContactTextInvitation({ subjectName }: ContactTextInvitationProps) {
   const isFocused = useIsFocused();
   const { mutualFollow, dismissInvitation } = useContactTextInvitation();
   // State keeps the sheet and its typed text when the phone goes offline or the follow ends.
   const [firstName, setFirstName] = useState<string>();
-  if (!firstName && isFocused && mutualFollow) setFirstName(mutualFollow.firstName);
+  if (!firstName && isFocused && mutualFollow) setFirstName(subjectName ?? mutualFollow.firstName);
 
   function closeSheet() {
     dismissInvitation();

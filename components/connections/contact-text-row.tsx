@@ -11,6 +11,8 @@ import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { Profile } from '@/types/api.generated';
 
+export const CONTACT_ROW_HEIGHT = 48;
+
 function CopyButton({ contactText }: { contactText: string }) {
   const { colors } = useTheme();
   const showToast = useShowToast();
@@ -69,7 +71,7 @@ export function ContactTextRow({ profile }: ContactTextRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 48,
+    minHeight: CONTACT_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,6 +1,9 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
+
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/constants/icons';
-import { useToggleFollow } from '@/hooks/connections/use-follow';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useIsFollowPending, useToggleFollow } from '@/hooks/connections/use-follow';
 import type { FollowState, ProfileSummary } from '@/types/api.generated';
 
 type FollowButtonProps = {
@@ -11,6 +14,7 @@ type FollowButtonProps = {
   isCompact?: boolean;
   /** One word and no icon, for a narrow row. */
   hasShortLabel?: boolean;
+  style?: ViewStyle;
 };
 
 function getLabel({ profile, isCompact, hasShortLabel }: FollowButtonProps): string {
@@ -30,6 +34,8 @@ export function FollowButton(props: FollowButtonProps) {
   const { profile, sourceEventId, isCompact } = props;
   const { firstName, isFollowing } = profile;
   const toggleFollow = useToggleFollow(profile, sourceEventId);
+  const isPending = useIsFollowPending(profile.userId);
+  const isUnconfirmed = useIsOffline() && isPending;
 
   return (
     <Button
@@ -41,7 +47,14 @@ export function FollowButton(props: FollowButtonProps) {
       isCompact={isCompact}
       haptic="lightImpact"
       offlineAction={isFollowing ? 'unfollow' : 'follow'}
+      isLoading={isUnconfirmed}
       onPress={toggleFollow}
+      style={[props.hasShortLabel && styles.shortButton, props.style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits either label, so that a press does not rewrap the text beside the button.
+  shortButton: { minWidth: 100 },
+});

@@ -12,10 +12,11 @@ import MapView, {
 
 import { getCircleStyle, getGoogleMapStyle } from '@/constants/map-style';
 import { DURATIONS_MS } from '@/constants/theme';
+import { PhotoDisplayContext } from '@/hooks/app/use-photo-display-listener';
 import { useIsScreenReaderEnabled } from '@/hooks/app/use-screen-reader';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { Coordinates } from '@/server/src/shared/distance';
-import type { MapMarker, MapSurfaceProps } from '@/services/device/MapSurface';
+import type { MapArea, MapMarker, MapSurfaceProps } from '@/services/device/MapSurface';
 import { calculateZoom, getFitRegion } from '@/utils/location/map-projection';
 
 // Apple Maps also reports a marker press as a map press, once its double-tap recognizer fails.
@@ -36,15 +37,17 @@ type NativeMarkerProps = {
   onPress: (marker: MapMarker) => void;
 };
 
+// Android shows a bitmap of the content. tracksViewChanges, which is on by default, renews it for a
+// few frames after a layout change and then stops, so it misses a new color or a loaded photo.
+function redrawMarker(marker: MarkerHandle | null): void {
+  if (Platform.OS === 'android') marker?.redraw();
+}
+
 function NativeMarker({ marker, hasTitle, onPress }: NativeMarkerProps) {
   const { colors } = useTheme();
   const markerRef = useRef<MarkerHandle>(null);
 
-  // Android shows a bitmap of the content. tracksViewChanges, which is on by default, renews it
-  // for a few frames after a layout change and then stops, so it misses a change of color.
-  useEffect(() => {
-    if (Platform.OS === 'android') markerRef.current?.redraw();
-  }, [marker.content, colors]);
+  useEffect(() => redrawMarker(markerRef.current), [marker.content, colors]);
 
   return (
     <Marker
@@ -56,7 +59,11 @@ function NativeMarker({ marker, hasTitle, onPress }: NativeMarkerProps) {
       onPress={() => onPress(marker)}
     >
       {/* The marker takes the size of its first native child, so that view must not be flattened. */}
-      <View collapsable={false}>{marker.content}</View>
+      <View collapsable={false}>
+        <PhotoDisplayContext value={() => redrawMarker(markerRef.current)}>
+          {marker.content}
+        </PhotoDisplayContext>
+      </View>
     </Marker>
   );
 }
@@ -77,16 +84,35 @@ export function NativeMap({
   // Screen readers speak a marker's title, but a title also opens a callout on each press.
   const hasMarkerTitles = useIsScreenReaderEnabled();
   const mapRef = useRef<MapView>(null);
+  const pendingAreaRef = useRef<MapArea>(undefined);
   const widthRef = useRef(0);
   const markerPressedAtRef = useRef(-Infinity);
   // Android detaches a covered map, which then keeps every marker that is removed meanwhile. So the
   // map unmounts instead, and mounts again at restoredRegion.
   const isMapMounted = useIsFocused() || Platform.OS !== 'android';
   const [restoredRegion, setRestoredRegion] = useState<Region>();
+  // Android applies mapPadding to a GoogleMap that is null until onMapReady, and crashes.
+  const [isMapReady, setIsMapReady] = useState(false);
+  if (isMapReady && !isMapMounted) setIsMapReady(false);
 
   const duration = isMotionReduced ? 0 : DURATIONS_MS.sheet;
+
+  function animateToArea(area: MapArea) {
+    mapRef.current?.animateToRegion(getFitRegion(area), duration);
+  }
+
+  function handleMapReady() {
+    setIsMapReady(true);
+    if (pendingAreaRef.current) animateToArea(pendingAreaRef.current);
+    pendingAreaRef.current = undefined;
+  }
+
   useImperativeHandle(ref, () => ({
-    showArea: (area) => mapRef.current?.animateToRegion(getFitRegion(area), duration),
+    showArea(area) {
+      // Android discards a camera command that arrives before onMapReady.
+      if (isMapReady) animateToArea(area);
+      else pendingAreaRef.current = area;
+    },
     showPoint(point) {
       const camera = { center: toLatLng(point) };
       if (isMotionReduced) mapRef.current?.setCamera(camera);
@@ -127,7 +153,7 @@ export function NativeMap({
       <MapView
         ref={mapRef}
         initialRegion={restoredRegion ?? getFitRegion(initialArea)}
-        mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+        mapPadding={isMapReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         customMapStyle={getGoogleMapStyle(colors)}
         liteMode={isStatic}
@@ -137,6 +163,7 @@ export function NativeMap({
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         poiClickEnabled={false}
+        onMapReady={handleMapReady}
         onPress={handleMapPress}
         onRegionChangeComplete={reportCamera}
         style={StyleSheet.absoluteFill}

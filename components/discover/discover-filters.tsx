@@ -18,7 +18,7 @@ const ROLE_OPTIONS = [
 
 const TOGGLE_FILTERS = [
   { name: 'hasBudgetOverlap', label: 'Budget overlap', icon: 'wallet-outline' },
-  { name: 'isPetCompatible', label: 'Pets', icon: 'paw-outline' },
+  { name: 'isPetCompatible', label: 'Pet match', icon: 'paw-outline' },
 ] as const;
 
 type DiscoverFiltersProps = {

@@ -1,3 +1,4 @@
+import { ListingLimitNotice } from '@/components/discover/listing-limit-notice';
 import { MatchCard } from '@/components/discover/match-card';
 import { MatchSkeleton } from '@/components/discover/match-skeleton';
 import { JoinEventButton, WidenRadiusButton } from '@/components/location/empty-state-buttons';
@@ -41,17 +42,20 @@ export function MatchList({
   const hasFilters = Object.values(filters).some(Boolean);
 
   return (
-    <PagedList
-      query={query}
-      items={flattenPages(query.data)}
-      getKey={(profile) => profile.userId}
-      renderItem={({ item }) => <MatchCard viewer={viewer} profile={item} />}
-      skeleton={<MatchSkeleton />}
-      emptyState={
-        hasFilters ? <NoResultsState onClearFilters={onClearFilters} /> : <EmptyAreaState />
-      }
-      initialNumToRender={3}
-      scrollResetKey={JSON.stringify(filters)}
-    />
+    <>
+      <ListingLimitNotice query={query} />
+      <PagedList
+        query={query}
+        items={flattenPages(query.data)}
+        getKey={(profile) => profile.userId}
+        renderItem={({ item }) => <MatchCard viewer={viewer} profile={item} />}
+        skeleton={<MatchSkeleton />}
+        emptyState={
+          hasFilters ? <NoResultsState onClearFilters={onClearFilters} /> : <EmptyAreaState />
+        }
+        initialNumToRender={3}
+        scrollResetKey={JSON.stringify(filters)}
+      />
+    </>
   );
 }

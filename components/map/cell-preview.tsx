@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ListingLimitNotice } from '@/components/discover/listing-limit-notice';
 import { PREVIEW_AVATAR_WIDTH, ProfilePreview } from '@/components/map/profile-preview';
 import { Button } from '@/components/ui/button';
 import { IconFact } from '@/components/ui/icon-fact';
@@ -11,9 +12,9 @@ import { Skeleton, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { CARD_GAP, SCREEN_INSET } from '@/constants/theme';
-import { flattenPages } from '@/hooks/app/query-options';
+import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import { useRankedProfilesQuery } from '@/hooks/discover/use-ranked-profiles';
+import { useCellProfiles } from '@/hooks/map/use-cell-profiles';
 import type { MapCell, Profile } from '@/types/api.generated';
 import { describeCells } from '@/utils/map/format-map';
 import {
@@ -45,24 +46,27 @@ function CellSkeleton({ profileCount }: { profileCount: number }) {
 /** Previews the cell's only profile, or lists its profiles by score. */
 export function CellPreview({ cell }: { cell: MapCell }) {
   const navigation = useStackNavigation();
-  const query = useRankedProfilesQuery({ geohash5: cell.geohash5 });
-  const profiles = flattenPages(query.data);
+  const { query, profiles } = useCellProfiles(cell);
+  useRefetchOnFocus(query);
   const [firstProfile] = profiles;
   const openProfile = ({ userId }: Profile) => navigation.navigate('Profile', { userId });
 
   if (firstProfile && profiles.length === 1) {
     return (
-      <ScreenScrollView alwaysBounceVertical={false}>
-        <ProfilePreview
-          profile={firstProfile}
-          details={[
-            `Near ${cell.neighborhoodLabel}`,
-            formatDistanceBand(firstProfile.distanceBand),
-          ]}
-        />
-        <PinPrivacyNote />
-        <Button isCompact label="View profile" onPress={() => openProfile(firstProfile)} />
-      </ScreenScrollView>
+      <>
+        <QueryBanner query={query} />
+        <ScreenScrollView alwaysBounceVertical={false}>
+          <ProfilePreview
+            profile={firstProfile}
+            details={[
+              `Near ${cell.neighborhoodLabel}`,
+              formatDistanceBand(firstProfile.distanceBand),
+            ]}
+          />
+          <PinPrivacyNote />
+          <Button isCompact label="View profile" onPress={() => openProfile(firstProfile)} />
+        </ScreenScrollView>
+      </>
     );
   }
 
@@ -74,6 +78,7 @@ export function CellPreview({ cell }: { cell: MapCell }) {
         </Text>
         <PinPrivacyNote />
       </Column>
+      <ListingLimitNotice query={query} />
       {query.isLoadingError ? (
         <QueryBanner query={query} />
       ) : (

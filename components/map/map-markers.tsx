@@ -9,8 +9,7 @@ import {
   RadiusLabel,
 } from '@/components/location/map-pins';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
-import { flattenPages } from '@/hooks/app/query-options';
-import { useRankedProfilesQuery } from '@/hooks/discover/use-ranked-profiles';
+import { useCellProfiles } from '@/hooks/map/use-cell-profiles';
 import type { IndexedMapContent } from '@/hooks/map/use-map-content';
 import type { MapSelection } from '@/hooks/map/use-map-selection';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
@@ -32,7 +31,7 @@ type MarkerOptions = {
 /** Shows the avatar and score when the cell has one profile. */
 function SelectedCellPin({ cell }: { cell: MapCell }) {
   const viewer = useOwnProfile();
-  const [profile] = flattenPages(useRankedProfilesQuery({ geohash5: cell.geohash5 }).data);
+  const [profile] = useCellProfiles(cell).profiles;
   return profile && cell.profileCount === 1 ? (
     <ProfilePin profile={profile} score={calculateCompatibilityScore(viewer, profile)} />
   ) : (

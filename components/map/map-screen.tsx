@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CellPreview } from '@/components/map/cell-preview';
@@ -19,6 +19,7 @@ import { useMapContentQuery } from '@/hooks/map/use-map-content';
 import { useMapSelection } from '@/hooks/map/use-map-selection';
 import type { MapArea, MapSurfaceHandle } from '@/services/device/MapSurface';
 import { getFitArea, type MapCamera } from '@/utils/location/map-projection';
+import { getOverviewArea } from '@/utils/map/overview-area';
 
 function SearchAreaMap({ searchArea }: { searchArea: MapArea }) {
   const { colors, isDark } = useTheme();
@@ -30,6 +31,17 @@ function SearchAreaMap({ searchArea }: { searchArea: MapArea }) {
   const selection = useMapSelection(query.data);
   const mapRef = useRef<MapSurfaceHandle>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
+
+  const overviewArea = query.data ? getOverviewArea(searchArea, query.data) : searchArea;
+  const showOverview = () => mapRef.current?.showArea(overviewArea);
+  // Only the first content moves the camera, because the user may have moved it since.
+  const hasContent = query.data !== undefined;
+  const handleFirstContent = useEffectEvent(() => {
+    if (overviewArea.radiusKm > searchArea.radiusKm) showOverview();
+  });
+  useEffect(() => {
+    if (hasContent) handleFirstContent();
+  }, [hasContent]);
 
   // Keeps the selected pin clear of the sheet.
   const { lat, lng } = selection.cell ?? selection.events[0] ?? {};
@@ -55,7 +67,7 @@ function SearchAreaMap({ searchArea }: { searchArea: MapArea }) {
       <MapSurface
         ref={mapRef}
         accessibilityLabel="Map of people and events"
-        initialArea={searchArea}
+        initialArea={overviewArea}
         circle={searchArea}
         bottomInset={selection.hasSelection ? sheetHeight : 0}
         onPress={selection.clearSelection}
@@ -67,17 +79,22 @@ function SearchAreaMap({ searchArea }: { searchArea: MapArea }) {
         style={[styles.statusBarFade, { height: topInset + SPACING.xxl }]}
       />
       <MapHeader content={query.data} isLoading={query.isLoading} />
-      {!selection.hasSelection && <MapStatus query={query} />}
+      {/* A cell's preview shows the banner of its own query. */}
+      {!selection.cell && <MapStatus query={query} />}
       <IconButton
         icon="locate"
         label="Back to my search area"
-        onPress={() => mapRef.current?.showArea(searchArea)}
+        onPress={showOverview}
         style={styles.recenterButton}
       />
       {selection.hasSelection && (
         <MapSheet onHeightChange={setSheetHeight} onClose={selection.clearSelection}>
           {selection.cell ? (
-            <CellPreview key={selection.cell.geohash5} cell={selection.cell} />
+            // A new profileCount remounts the preview, which refetches its profiles.
+            <CellPreview
+              key={`${selection.cell.geohash5}-${selection.cell.profileCount}`}
+              cell={selection.cell}
+            />
           ) : (
             <EventsPreview events={selection.events} />
           )}

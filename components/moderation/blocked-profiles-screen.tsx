@@ -1,67 +1,54 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import {
+  BlockedProfileCard,
+  BlockedProfileSkeleton,
+} from '@/components/moderation/blocked-profile-card';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { EmptyState } from '@/components/ui/empty-state';
-import { layoutStyles, Row } from '@/components/ui/layout';
-import { ErrorNotice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Skeleton, SkeletonProfileRow } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { flattenPages } from '@/hooks/app/query-options';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { useBlockedProfilesQuery, useUnblockUser } from '@/hooks/moderation/use-blocks';
-import type { ProfileSummary } from '@/types/api.generated';
+import {
+  getTargetName,
+  getTargetTitle,
+  type ModerationTarget,
+} from '@/utils/moderation/moderation-target';
 
-const AVATAR_WIDTH = 44;
-
-function BlockedProfileCard({ profile }: { profile: ProfileSummary }) {
+function UnblockDialog({ target, onClose }: { target: ModerationTarget; onClose: () => void }) {
   const showToast = useShowToast();
-  const unblock = useUnblockUser(profile.userId, () =>
-    showToast(`${profile.firstName} is unblocked.`),
-  );
-
+  const unblock = useUnblockUser(target.userId, () => {
+    onClose();
+    showToast(`${getTargetTitle(target)} is unblocked.`);
+  });
   return (
-    <Card style={styles.card}>
-      <Row gap="md" justify="flex-end" wraps>
-        <Row gap="lg" style={styles.identity}>
-          <Avatar profile={profile} width={AVATAR_WIDTH} />
-          <Text variant="headline" align="left" style={layoutStyles.shrink}>
-            {profile.firstName}
-          </Text>
-        </Row>
-        <Button
-          label="Unblock"
-          aria-label={`Unblock ${profile.firstName}`}
-          variant="outlined"
-          isCompact
-          offlineAction="unblock someone"
-          isLoading={unblock.isPending}
-          onPress={() => unblock.mutate()}
-        />
-      </Row>
-      <ErrorNotice error={unblock.error} />
-    </Card>
-  );
-}
-
-function BlockedProfilesSkeleton() {
-  return (
-    <Skeleton repeatCount={3}>
-      <Card style={styles.card}>
-        <SkeletonProfileRow avatarWidth={AVATAR_WIDTH} />
-      </Card>
-    </Skeleton>
+    <ConfirmDialog
+      icon="lock-open"
+      title={`Unblock ${getTargetName(target)}?`}
+      message="You may see each other in the app again, and share a table at an event."
+      confirmButton={{
+        label: 'Unblock',
+        offlineAction: 'unblock someone',
+        isLoading: unblock.isPending,
+        onPress: () => unblock.mutate(),
+      }}
+      cancelLabel="Keep blocked"
+      error={unblock.error}
+      onCancel={onClose}
+    />
   );
 }
 
 export function BlockedProfilesScreen() {
   const query = useBlockedProfilesQuery();
   const profiles = flattenPages(query.data);
+  const [unblockTarget, setUnblockTarget] = useState<ModerationTarget>();
 
   return (
     <Screen>
@@ -70,9 +57,10 @@ export function BlockedProfilesScreen() {
         query={query}
         items={profiles}
         getKey={(profile) => profile.userId}
-        renderItem={({ item }) => <BlockedProfileCard profile={item} />}
-        initialNumToRender={10}
-        skeleton={<BlockedProfilesSkeleton />}
+        renderItem={({ item }) => (
+          <BlockedProfileCard profile={item} onUnblock={() => setUnblockTarget(item)} />
+        )}
+        skeleton={<BlockedProfileSkeleton />}
         ListHeaderComponent={
           profiles.length > 0 ? (
             <Text variant="footnote" color="textSecondary" style={styles.hint}>
@@ -90,12 +78,13 @@ export function BlockedProfilesScreen() {
           />
         }
       />
+      {unblockTarget && (
+        <UnblockDialog target={unblockTarget} onClose={() => setUnblockTarget(undefined)} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: SPACING.lg },
-  identity: { flexGrow: 1, flexBasis: '60%' },
   hint: { paddingHorizontal: SPACING.xs },
 });

@@ -13,9 +13,9 @@ import {
 } from '@/utils/moderation/report-form';
 import { formatTextLength } from '@/utils/text/text-length';
 
-type ReportFieldsProps = { control: ReportForm['control']; firstName: string };
+type ReportFieldsProps = { control: ReportForm['control']; targetTitle: string };
 
-export function ReportFields({ control, firstName }: ReportFieldsProps) {
+export function ReportFields({ control, targetTitle }: ReportFieldsProps) {
   const {
     field: { value: presetReason, onChange: setQuickReason },
   } = useController({ control, name: 'presetReason', rules: { deps: 'details' } });
@@ -28,7 +28,7 @@ export function ReportFields({ control, firstName }: ReportFieldsProps) {
     <>
       {!isKeyboardVisible && (
         <>
-          <Text color="textSecondary">{firstName} won’t be told about your report.</Text>
+          <Text color="textSecondary">{targetTitle} won’t be told about your report.</Text>
           <Row role="radiogroup" aria-label="Reason" gap="md" wraps>
             {PRESET_REASONS.map((reason) => (
               <Chip

@@ -6,23 +6,27 @@ import { NotificationSkeleton } from '@/components/notification-list/notificatio
 import { Button } from '@/components/ui/button';
 import { CardSegment } from '@/components/ui/card-segment';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Column } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader, TabHeader } from '@/components/ui/screen-header';
 import { SectionTitle } from '@/components/ui/section-title';
+import { DeferredRowsButton, RowSlot } from '@/components/ui/stable-rows';
 import { SPACING } from '@/constants/theme';
 import { useServerTime } from '@/hooks/app/use-current-time';
+import type { StableRow } from '@/hooks/app/use-stable-rows';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useNotificationSections } from '@/hooks/notification-list/use-notification-sections';
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import type { NotificationRecord } from '@/types/api.generated';
+import { formatCount } from '@/utils/text/format-number';
 
-function createSectionRows(notifications: NotificationRecord[], { isNew }: { isNew: boolean }) {
-  return notifications.map((notification, index) => ({
-    notification,
+function createSectionRows(rows: StableRow<NotificationRecord>[], { isNew }: { isNew: boolean }) {
+  return rows.map((row, index) => ({
+    ...row,
     isNew,
     isFirst: index === 0,
-    isLast: index === notifications.length - 1,
+    isLast: index === rows.length - 1,
   }));
 }
 
@@ -43,11 +47,12 @@ function NoNotificationsState() {
 }
 
 export function NotificationsScreen() {
-  const { query, newItems, earlierItems } = useNotificationSections();
+  const { query, newRows, earlierRows, deferredItems, resetOrder, resetCount } =
+    useNotificationSections();
   const now = useServerTime(MINUTE_MS);
   const rows = [
-    ...createSectionRows(newItems, { isNew: true }),
-    ...createSectionRows(earlierItems, { isNew: false }),
+    ...createSectionRows(newRows, { isNew: true }),
+    ...createSectionRows(earlierRows, { isNew: false }),
   ];
 
   return (
@@ -56,23 +61,36 @@ export function NotificationsScreen() {
       <View style={styles.title}>
         <TabHeader title="Notifications" />
       </View>
-      <PagedList
-        query={query}
-        items={rows}
-        getKey={(row) => row.notification.id}
-        renderItem={({ item: { notification, isNew, isFirst, isLast } }) => (
-          <>
-            {isFirst && <SectionTitle>{isNew ? 'New' : 'Earlier'}</SectionTitle>}
-            <CardSegment isFirst={isFirst} isLast={isLast}>
-              <NotificationRow notification={notification} isNew={isNew} now={now} />
-            </CardSegment>
-          </>
+      <Column fills>
+        {deferredItems.length > 0 && (
+          <DeferredRowsButton
+            label={formatCount(deferredItems.length, 'new notification')}
+            onPress={resetOrder}
+          />
         )}
-        skeleton={<NotificationSkeleton />}
-        emptyState={<NoNotificationsState />}
-        initialNumToRender={8}
-        contentContainerStyle={styles.list}
-      />
+        <PagedList
+          query={query}
+          items={rows}
+          getKey={(row) => row.key}
+          renderItem={({ item: { item: notification, isNew, isFirst, isLast } }) => (
+            <>
+              {isFirst && <SectionTitle>{isNew ? 'New' : 'Earlier'}</SectionTitle>}
+              <CardSegment isFirst={isFirst} isLast={isLast}>
+                <RowSlot removedLabel="No longer available">
+                  {notification && (
+                    <NotificationRow notification={notification} isNew={isNew} now={now} />
+                  )}
+                </RowSlot>
+              </CardSegment>
+            </>
+          )}
+          skeleton={<NotificationSkeleton />}
+          emptyState={<NoNotificationsState />}
+          initialNumToRender={8}
+          contentContainerStyle={styles.list}
+          scrollResetKey={String(resetCount)}
+        />
+      </Column>
       <ContactTextInvitation />
     </Screen>
   );

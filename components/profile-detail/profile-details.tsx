@@ -47,7 +47,7 @@ export function ProfileDetails({ profile, sourceEventId, onScroll }: ProfileDeta
       <ScreenFooter>
         <FollowButton profile={profile} sourceEventId={sourceEventId} />
       </ScreenFooter>
-      {profile.isMutual && <ContactTextInvitation />}
+      {profile.isMutual && <ContactTextInvitation subjectName={profile.firstName} />}
     </>
   );
 }

@@ -1,22 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProfileMenu } from '@/components/moderation/profile-menu';
+import { ModerationSheet, type ModerationStep } from '@/components/moderation/moderation-sheet';
 import { FloatingHeader } from '@/components/profile-detail/floating-header';
 import { ProfileDetails } from '@/components/profile-detail/profile-details';
 import { ProfileSkeleton } from '@/components/profile-detail/profile-skeleton';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { QueryContent } from '@/components/ui/query-content';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryContent, QueryFailure } from '@/components/ui/query-content';
 import { Redirect } from '@/components/ui/redirect';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { TextButton } from '@/components/ui/text-button';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useProfileQuery } from '@/hooks/profiles/use-profile';
+import { isResourceUnavailable } from '@/services/api/ApiErrors';
+import { getTargetTitle } from '@/utils/moderation/moderation-target';
 
 /** The scroll offset at which the name reaches the header. */
 const NAME_SCROLL_OFFSET = 64;
@@ -26,13 +30,17 @@ type ProfileScreenProps = {
   /** The event from which the profile was opened. A follow records it. */
   sourceEventId?: string;
 };
-type ProfileContentProps = ProfileScreenProps & { onBlocked: (firstName: string) => void };
+type ProfileContentProps = ProfileScreenProps & { onBlocked: (targetTitle: string) => void };
 
 function ProfileContent({ userId, sourceEventId, onBlocked }: ProfileContentProps) {
   const query = useProfileQuery(userId);
   const profile = query.data;
   const hasBanner = useIsOffline() || query.isError;
   const [isScrolled, setIsScrolled] = useState(false);
+  const [moderationStep, setModerationStep] = useState<ModerationStep>();
+  const target = { userId, firstName: profile?.firstName };
+  const openMenu = () => setModerationStep('options');
+  const isUnavailable = isResourceUnavailable(query.error);
 
   return (
     <>
@@ -40,30 +48,43 @@ function ProfileContent({ userId, sourceEventId, onBlocked }: ProfileContentProp
         title={profile?.firstName}
         isOpaque={isScrolled && profile !== undefined && !hasBanner}
         trailing={
-          profile && (
-            <ProfileMenu profile={profile} onBlocked={() => onBlocked(profile.firstName)} />
+          (profile || isUnavailable) && (
+            <IconButton icon="ellipsis-horizontal" label="More options" onPress={openMenu} />
           )
         }
       />
       {hasBanner && <View style={styles.headerSpacer} />}
-      <QueryContent query={query} skeleton={<ProfileSkeleton />}>
-        {(loadedProfile) => (
-          <ProfileDetails
-            profile={loadedProfile}
-            sourceEventId={sourceEventId}
-            onScroll={({ nativeEvent }) =>
-              setIsScrolled(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
-            }
-          />
-        )}
-      </QueryContent>
+      {isUnavailable ? (
+        <QueryFailure query={query}>
+          <TextButton label="Report or block" onPress={openMenu} />
+        </QueryFailure>
+      ) : (
+        <QueryContent query={query} skeleton={<ProfileSkeleton />}>
+          {(loadedProfile) => (
+            <ProfileDetails
+              profile={loadedProfile}
+              sourceEventId={sourceEventId}
+              onScroll={({ nativeEvent }) =>
+                setIsScrolled(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+              }
+            />
+          )}
+        </QueryContent>
+      )}
+      {/* The sheet stays mounted when the profile becomes unavailable during a report. */}
+      <ModerationSheet
+        target={target}
+        step={moderationStep}
+        onStepChange={setModerationStep}
+        onBlocked={() => onBlocked(getTargetTitle(target))}
+      />
     </>
   );
 }
 
-function BlockedContent({ firstName }: { firstName: string }) {
+function BlockedContent({ targetTitle }: { targetTitle: string }) {
   const closeScreen = useCloseScreen();
-  const title = `${firstName} is blocked`;
+  const title = `${targetTitle} is blocked`;
   useAnnouncement(title);
 
   return (
@@ -90,7 +111,7 @@ export function ProfileScreen({ userId, sourceEventId }: ProfileScreenProps) {
   return (
     <Screen>
       {blockedName ? (
-        <BlockedContent firstName={blockedName} />
+        <BlockedContent targetTitle={blockedName} />
       ) : (
         <ProfileContent userId={userId} sourceEventId={sourceEventId} onBlocked={setBlockedName} />
       )}

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/layout';
 import { AVATAR_PALETTES } from '@/constants/avatar-palettes';
 import { FONTS, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/hooks/app/use-adapters';
+import { usePhotoDisplayListener } from '@/hooks/app/use-photo-display-listener';
 import { useSession } from '@/hooks/app/use-session';
 import { useTheme } from '@/hooks/app/use-theme';
 import { getAuthorizationHeader } from '@/services/api/ApiClient';
@@ -36,6 +37,7 @@ export function getArchStyle(width: number): ViewStyle {
 function AvatarPhoto({ photoUrl }: { photoUrl: string }) {
   const { apiUrl } = useAdapters();
   const { session } = useSession();
+  const onDisplay = usePhotoDisplayListener();
   if (!session) return null;
   // A disk cache would outlive the session and the owner's choice to hide the photo.
   return (
@@ -44,6 +46,7 @@ function AvatarPhoto({ photoUrl }: { photoUrl: string }) {
       cachePolicy="memory"
       recyclingKey={photoUrl}
       accessibilityLabel=""
+      onDisplay={onDisplay}
       style={StyleSheet.absoluteFill}
     />
   );

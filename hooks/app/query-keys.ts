@@ -2,6 +2,8 @@
 export const queryKeyPrefixes = {
   /** Every query that holds other users' profiles. */
   profiles: ['profiles'],
+  /** The lists of Discover and the map, which count against the limit on listed profiles. */
+  rankedProfiles: ['profiles', 'ranked'],
   /** Every query that holds events. */
   events: ['events'],
 } as const;

@@ -18,8 +18,10 @@ import {
 
 type ConnectionData = InfiniteData<ConnectionPage>;
 
+export const CONNECTIONS_KEY = [...queryKeyPrefixes.profiles, 'connections'];
+
 export function getConnectionsKey(relationshipType: RelationshipType) {
-  return [...queryKeyPrefixes.profiles, 'connections', relationshipType];
+  return [...CONNECTIONS_KEY, relationshipType];
 }
 
 /** Adds the profile to the list if its new flags select that list, and otherwise removes it. */

@@ -16,7 +16,9 @@ export function useContactTextInvitation() {
   const isOffline = useIsOffline();
   const hasPendingFollows = useHasPendingFollows();
   const isContactTextEmpty = usePrivacyQuery().data?.contactText === '';
-  const [latestMutualFollow] = flattenPages(useConnectionsQuery('mutual').data);
+  const { data, isFetching } = useConnectionsQuery('mutual');
+  // Until a refetch ends, the first item can be an earlier or an ended follow.
+  const [latestMutualFollow] = isFetching ? [] : flattenPages(data);
   const { data: isDismissed = true } = useQuery({
     queryKey: [DISMISSAL_KEY],
     queryFn: async () => (await storage.getJson<boolean>(DISMISSAL_KEY)) ?? false,

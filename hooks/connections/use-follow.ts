@@ -1,4 +1,9 @@
-import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useIsMutating,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { useAdapters } from '@/hooks/app/use-adapters';
@@ -24,6 +29,14 @@ export function useHasPendingFollows(): boolean {
   return useIsMutating({ mutationKey: [FOLLOW_MUTATION_KEY] }) > 0;
 }
 
+export function isFollowPending(queryClient: QueryClient, userId: string): boolean {
+  return queryClient.isMutating({ mutationKey: [FOLLOW_MUTATION_KEY, userId] }) > 0;
+}
+
+export function useIsFollowPending(userId: string): boolean {
+  return useIsMutating({ mutationKey: [FOLLOW_MUTATION_KEY, userId] }) > 0;
+}
+
 /** Returns a function that follows or unfollows target, and updates the cache optimistically. */
 export function useToggleFollow(target: FollowTarget, sourceEventId?: string): () => void {
   const api = useApi();
@@ -40,9 +53,8 @@ export function useToggleFollow(target: FollowTarget, sourceEventId?: string): (
     redactCachedProfile(recordCache, userId, fields);
   }
 
-  const mutationKey = [FOLLOW_MUTATION_KEY, userId];
   const { mutate } = useMutation({
-    mutationKey,
+    mutationKey: [FOLLOW_MUTATION_KEY, userId],
     mutationFn: ({ optimisticTarget }: FollowChange) =>
       optimisticTarget.isFollowing
         ? api.post('/follows', { body: { followeeId: userId, sourceEventId } })
@@ -63,7 +75,7 @@ export function useToggleFollow(target: FollowTarget, sourceEventId?: string): (
 
   return () => {
     // With one request at a time for each user, previousTarget is always the confirmed state.
-    if (queryClient.isMutating({ mutationKey }) > 0) return;
+    if (isFollowPending(queryClient, userId)) return;
     const previousTarget = { ...recordCache.findProfile(userId)?.record, ...target };
     const optimisticTarget = applyFollowing(previousTarget, !target.isFollowing);
     // A refetch that is already running would overwrite the optimistic state.

@@ -6,7 +6,7 @@ import type { QueryRecords } from '@/services/api/RecordCache';
 import type { MapContent } from '@/types/api.generated';
 import { createClusterIndex } from '@/utils/map/map-clusters';
 
-const MAP_CONTENT_KEY = [...queryKeyPrefixes.events, 'map'];
+export const MAP_CONTENT_KEY = [...queryKeyPrefixes.events, 'map'];
 
 export const mapContentRecords: QueryRecords<MapContent> = {
   queryKey: MAP_CONTENT_KEY,

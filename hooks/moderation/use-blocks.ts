@@ -5,12 +5,13 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { PAGED_QUERY_OPTIONS } from '@/hooks/app/query-options';
 import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useApi } from '@/hooks/app/use-session';
 import { invalidateRelationships, removeCachedProfile } from '@/hooks/profiles/profile-cache';
 import type { Page } from '@/services/api/ApiTypes';
-import type { ProfileSummary } from '@/types/api.generated';
+import type { BlockedProfile } from '@/types/api.generated';
 
 const BLOCKED_PROFILES_KEY = ['blocks'];
 
@@ -42,7 +43,7 @@ export function useUnblockUser(userId: string, onUnblocked: () => void) {
   const api = useApi();
   const queryClient = useQueryClient();
 
-  function omitUser(page: Page<ProfileSummary>): Page<ProfileSummary> {
+  function omitUser(page: Page<BlockedProfile>): Page<BlockedProfile> {
     return { ...page, items: page.items.filter((profile) => profile.userId !== userId) };
   }
 
@@ -50,11 +51,12 @@ export function useUnblockUser(userId: string, onUnblocked: () => void) {
     mutationFn: () => api.delete('/blocks/{userId}', { path: { userId } }),
     onSuccess() {
       onUnblocked();
-      queryClient.setQueryData<InfiniteData<Page<ProfileSummary>>>(
+      queryClient.setQueryData<InfiniteData<Page<BlockedProfile>>>(
         BLOCKED_PROFILES_KEY,
         (data) => data && { ...data, pages: data.pages.map(omitUser) },
       );
       invalidateRelationships(queryClient);
+      void queryClient.invalidateQueries({ queryKey: queryKeyPrefixes.rankedProfiles });
       void queryClient.invalidateQueries({ queryKey: BLOCKED_PROFILES_KEY });
     },
   });

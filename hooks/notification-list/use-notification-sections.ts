@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { flattenPages } from '@/hooks/app/query-options';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useIsScreenVisible, useStableRows } from '@/hooks/app/use-stable-rows';
 import {
   useMarkNotificationsRead,
   useNotificationsQuery,
@@ -19,15 +18,12 @@ function listUnreadIds(data: NotificationsQuery['data']): string[] {
 }
 
 /** Marks every notification read while the screen is visible, loading the pages that hold any. */
-function useReadMarking(query: NotificationsQuery): void {
+function useReadMarking(query: NotificationsQuery, isEveryItemShown: boolean): void {
   const { data, isFetching, isError, hasNextPage, fetchNextPage } = query;
   const { mutate: markRead } = useMarkNotificationsRead();
-  const isScreenFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isVisible = useIsScreenVisible();
   const isOffline = useIsOffline();
-  const isEnabled = isScreenFocused && isInForeground && !isOffline && !isFetching && !isError;
+  const isEnabled = isVisible && isEveryItemShown && !isOffline && !isFetching && !isError;
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -37,19 +33,24 @@ function useReadMarking(query: NotificationsQuery): void {
   }, [isEnabled, data, hasNextPage, fetchNextPage, markRead]);
 }
 
-/** A notification that was unread at any time since the screen opened stays in newItems. */
+/** A notification that was unread at any time since the screen opened stays in newRows. */
 export function useNotificationSections() {
   const query = useNotificationsQuery();
   const [newIds, setNewIds] = useState<ReadonlySet<string>>(new Set());
-  useReadMarking(query);
+  const { rows, ...order } = useStableRows({
+    items: flattenPages(query.data),
+    getKey: (notification) => notification.id,
+    isFetching: query.isFetching,
+  });
+  useReadMarking(query, order.deferredItems.length === 0);
 
   const unreadIds = listUnreadIds(query.data);
   if (unreadIds.some((id) => !newIds.has(id))) setNewIds(new Set([...newIds, ...unreadIds]));
 
-  const items = flattenPages(query.data);
   return {
     query,
-    newItems: items.filter(({ id }) => newIds.has(id)),
-    earlierItems: items.filter(({ id }) => !newIds.has(id)),
+    newRows: rows.filter(({ key }) => newIds.has(key)),
+    earlierRows: rows.filter(({ key }) => !newIds.has(key)),
+    ...order,
   };
 }

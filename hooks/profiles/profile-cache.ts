@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { getNoteKey } from '@/hooks/notes/use-note';
@@ -10,7 +10,10 @@ type PublicField = 'userId' | 'firstName' | 'role' | keyof FollowState;
 type LocationField = 'distanceBand' | 'geohash5' | 'neighborhoodLabel';
 
 /** Every field that its owner can limit to mutual follows. */
-const REDACTED_FIELDS: Record<Exclude<keyof Profile, PublicField | LocationField>, undefined> = {
+export const REDACTED_FIELDS: Record<
+  Exclude<keyof Profile, PublicField | LocationField>,
+  undefined
+> = {
   birthYear: undefined,
   photoUrl: undefined,
   bio: undefined,
@@ -44,7 +47,7 @@ const REDACTED_FIELDS: Record<Exclude<keyof Profile, PublicField | LocationField
   sharedEvent: undefined,
 };
 
-function removeMutualAttendee(recordCache: RecordCache, userId: string): void {
+export function removeMutualAttendee(recordCache: RecordCache, userId: string): void {
   recordCache.mapEvents((event) => ({
     ...event,
     mutualAttendees: event.mutualAttendees.filter((attendee) => attendee.userId !== userId),
@@ -74,9 +77,18 @@ export function redactCachedProfile(
   recordCache.updateProfile({ userId, fields: { ...REDACTED_FIELDS, ...publicFields } });
 }
 
+/** A ranked list can hold hundreds of profiles, so its copies are updated from other responses. */
+export function invalidateUnrankedProfiles(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({
+    queryKey: queryKeyPrefixes.profiles,
+    predicate: (query) => !matchQuery({ queryKey: queryKeyPrefixes.rankedProfiles }, query),
+  });
+}
+
 /** Refetches the responses that depend on whom the user follows or blocks. */
 export function invalidateRelationships(queryClient: QueryClient): void {
-  for (const queryKey of [queryKeyPrefixes.profiles, queryKeyPrefixes.events, NOTIFICATIONS_KEY])
+  invalidateUnrankedProfiles(queryClient);
+  for (const queryKey of [queryKeyPrefixes.events, NOTIFICATIONS_KEY])
     void queryClient.invalidateQueries({ queryKey });
 }
 

@@ -8,7 +8,7 @@ import { isResourceUnavailable } from '@/services/api/ApiErrors';
 import { applyProfileChange, type QueryRecords } from '@/services/api/RecordCache';
 import type { Profile } from '@/types/api.generated';
 
-const PROFILE_DETAIL_KEY = [...queryKeyPrefixes.profiles, 'detail'];
+export const PROFILE_DETAIL_KEY = [...queryKeyPrefixes.profiles, 'detail'];
 
 export const profileDetailRecords: QueryRecords<Profile> = {
   queryKey: PROFILE_DETAIL_KEY,

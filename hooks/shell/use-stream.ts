@@ -10,6 +10,7 @@ import { NEARBY_EVENTS_KEY } from '@/hooks/events/use-nearby-events';
 import { OWN_EVENTS_KEY } from '@/hooks/events/use-own-events';
 import { MET_PROFILES_KEY } from '@/hooks/live-event/use-met-profiles';
 import { NOTIFICATIONS_KEY } from '@/hooks/notifications/use-notifications';
+import { useProfileSynchronization } from '@/hooks/shell/use-profile-synchronization';
 import type { NotificationRecord } from '@/types/api.generated';
 
 /** Keeps the stream open, and refetches the queries that its messages make stale. */
@@ -17,6 +18,7 @@ export function useStream(): void {
   const { stream, pushGateway } = useAdapters();
   const { session, endSession } = useSession();
   const queryClient = useQueryClient();
+  useProfileSynchronization();
 
   function invalidateQueries(...keys: QueryKey[]) {
     for (const queryKey of keys) void invalidateChangedQueries(queryClient, queryKey);

@@ -1,4 +1,9 @@
-import { type QueryClient, type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
+import {
+  type Query,
+  type QueryClient,
+  type QueryKey,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
 
 import type { Event, FollowState, Note, Profile, ProfileSummary } from '@/types/api.generated';
 
@@ -49,6 +54,13 @@ export class RecordCache {
     return this.findLatestRecord((records, data) =>
       records.listProfiles?.(data).find((profile) => profile.userId === userId),
     );
+  }
+
+  /** Lists every copy in sourceQuery, or by default in all queries. */
+  listProfiles(sourceQuery?: Query): Profile[] {
+    return this.listLoadedQueries()
+      .filter(({ query }) => !sourceQuery || query === sourceQuery)
+      .flatMap(({ records, query }) => records.listProfiles?.(query.state.data) ?? []);
   }
 
   updateProfile(change: ProfileChange): void {

@@ -90,6 +90,7 @@ test('receives notifications after a server restart, with permission denied', as
 }) => {
   const user = await server.createUser();
   const follower = await server.createUser({ firstName: 'Luis' });
+  for (const { api } of [user, follower]) await api.put('/me/privacy', { contactText: '555-0142' });
   const page = await openApp(user, null);
   await page.addInitScript(() =>
     localStorage.setItem('housewarm.dev.deniedPermissions', 'notifications'),
@@ -102,6 +103,7 @@ test('receives notifications after a server restart, with permission denied', as
 
   await openUnreadNotification(page);
   await page.getByRole('button', { name: 'Follow back Luis' }).click();
+  await page.getByRole('button', { name: '1 new notification' }).click();
   await expect(page.getByText(/Contact details are now open/)).toBeVisible();
 });
 

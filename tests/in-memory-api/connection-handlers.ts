@@ -1,5 +1,6 @@
 import { ApiError } from '@/services/api/ApiErrors';
 import type { InMemoryRouter } from '@/tests/in-memory-api/in-memory-router';
+import { createProfile } from '@/tests/in-memory-api/sample-records';
 import type { FollowState, Profile } from '@/types/api.generated';
 import {
   applyFollowing,
@@ -7,6 +8,8 @@ import {
   type RelationshipType,
   UNCONNECTED_STATE,
 } from '@/utils/connections/follow-state';
+
+const BLOCKED_AT = '2026-01-15T17:00:00.000Z';
 
 type ConnectionState = { profiles: Profile[]; blockedProfiles: Profile[] };
 
@@ -46,12 +49,18 @@ export function addConnectionHandlers(router: InMemoryRouter, state: ConnectionS
   router.setHandler('post', '/follows', ({ body }) => setFollowing(body.followeeId, true));
   router.setHandler('delete', '/follows/{userId}', ({ path }) => setFollowing(path.userId, false));
   router.setHandler('get', '/blocks', () => ({
-    items: state.blockedProfiles.map(({ userId, firstName }) => ({ userId, firstName })),
+    items: state.blockedProfiles.map(({ userId, firstName }) => ({
+      userId,
+      firstName,
+      blockedAt: BLOCKED_AT,
+    })),
     nextCursor: null,
   }));
-  router.setHandler('post', '/blocks', ({ body }) =>
-    moveProfile(body.targetId, state.profiles, state.blockedProfiles),
-  );
+  router.setHandler('post', '/blocks', ({ body: { targetId } }) => {
+    if (state.profiles.some(({ userId }) => userId === targetId))
+      moveProfile(targetId, state.profiles, state.blockedProfiles);
+    else state.blockedProfiles.push(createProfile({ userId: targetId, firstName: '' }));
+  });
   router.setHandler('delete', '/blocks/{userId}', ({ path }) =>
     moveProfile(path.userId, state.blockedProfiles, state.profiles),
   );

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 
 async function openProfileMenu(server, openApp) {
@@ -42,12 +43,23 @@ test('blocked people, listed and empty', async ({ server, openApp, captureScreen
     const { userId } = await server.createUser({ firstName });
     await viewer.api.post('/blocks', { targetId: userId });
   }
-  const page = await openApp(viewer, '/settings/blocked');
+  const page = await openApp(viewer, '/profiles/unknown');
+  await expect(page.getByText('This profile isn’t available.')).toBeVisible();
+  await captureScreen(page, 'profile-unavailable-report');
+  await pressButton(page, 'Report or block');
+  await pressButton(page, /^Block/);
+  await pressButton(page, 'Block this person');
+  await expect(page.getByText('This person is blocked')).toBeVisible();
+
+  await page.goto('/settings/blocked');
   await expect(page.getByText('Theo')).toBeVisible();
   await captureScreen(page, 'blocked-people');
 
-  for (const firstName of firstNames)
-    await page.getByRole('button', { name: `Unblock ${firstName}` }).click();
+  for (const name of [...firstNames, 'the person you blocked']) {
+    await page.getByRole('button', { name: `Unblock ${name}` }).click();
+    if (name === 'Theo') await captureScreen(page, 'unblock-confirmation');
+    await pressButton(page, 'Unblock');
+  }
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await expect(page.getByText(/is unblocked/)).toHaveCount(0);
   await captureScreen(page, 'blocked-people-empty');

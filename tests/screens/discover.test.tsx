@@ -46,7 +46,7 @@ test('combines the role, budget and pet filters', async () => {
   const { api, user } = await renderDiscover();
 
   await user.press(await screen.findByRole('checkbox', { name: 'Budget overlap' }));
-  await user.press(screen.getByRole('checkbox', { name: 'Pets' }));
+  await user.press(screen.getByRole('checkbox', { name: 'Pet match' }));
   await user.press(screen.getByRole('button', { name: 'Any role' }));
   await user.press(screen.getByRole('radio', { name: 'Has a room' }));
 
@@ -59,14 +59,14 @@ test('combines the role, budget and pet filters', async () => {
 
 test('clears the search and filters from the no-results state', async () => {
   const { user } = await renderDiscover(({ searchText }) => createPage(searchText ? [] : [PRIYA]));
-  await user.press(await screen.findByRole('checkbox', { name: 'Pets' }));
+  await user.press(await screen.findByRole('checkbox', { name: 'Pet match' }));
   await user.type(screen.getByLabelText('Search by name or neighborhood'), 'zed');
 
   await user.press(await screen.findByRole('button', { name: 'Show everyone' }));
 
   expect(await screen.findByText('Priya')).toBeVisible();
   expect(screen.getByLabelText('Search by name or neighborhood')).toHaveDisplayValue('');
-  expect(screen.getByRole('checkbox', { name: 'Pets' })).not.toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Pet match' })).not.toBeChecked();
 });
 
 test('appends the next page, and lists a repeated profile once', async () => {
@@ -107,7 +107,7 @@ test('shows no unfiltered results under a filter that is selected offline', asyn
   api.isReachable = true;
   api.setHandler('get', '/profiles', () => new Promise(() => {}));
 
-  await user.press(screen.getByRole('checkbox', { name: 'Pets' }));
+  await user.press(screen.getByRole('checkbox', { name: 'Pet match' }));
 
   expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeVisible();
   expect(screen.queryByText('Priya')).toBeNull();

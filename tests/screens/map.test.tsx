@@ -14,7 +14,10 @@ const CELL = {
 };
 
 function createMapApi({ cells = [], events = [], profiles = [createProfile()] } = {}) {
-  const api = createInMemoryApi({ events, profiles });
+  const api = createInMemoryApi({
+    events,
+    profiles: profiles.map((profile) => ({ ...profile, geohash5: CELL.geohash5 })),
+  });
   api.setHandler('get', '/map', () => ({ cells, events }));
   return api;
 }

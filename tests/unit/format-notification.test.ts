@@ -16,11 +16,11 @@ const EVENT = {
   timeZone: TIME_ZONE,
 };
 
-function formatMessage(type, { event, isMutual = true } = {}) {
+function formatMessage(type, { event, isMutual = true, hasContactText = isMutual } = {}) {
   const notification = {
     type,
     event: { ...EVENT, ...event },
-    profile: { firstName: 'Priya', isMutual },
+    profile: { firstName: 'Priya', isMutual, hasContactText },
   };
   return joinNotificationText(describeNotification(notification, NOW, CLOCK));
 }
@@ -54,6 +54,12 @@ describe('describeNotification', () => {
     expect(
       formatMessage('eventReminder', { event: { startsAt: '2027-01-08T00:00:00Z' } }),
     ).toContain('was set for Jan 7 at 19:00');
+  });
+
+  test('promises no contact details when the other user has none', () => {
+    expect(formatMessage('mutual', { hasContactText: false })).toBe(
+      'You and Priya follow each other.',
+    );
   });
 
   test('promises no contact details after a mutual follow has ended', () => {

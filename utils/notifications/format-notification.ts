@@ -22,8 +22,9 @@ function formatEventDay({ startsAt, timeZone }: EventSummary, now: number): stri
 function describeFollow({ type, profile }: NotificationContent): NotificationText {
   const name = profile?.firstName ?? 'Someone';
   if (type === 'newFollower') return { emphasis: name, suffix: ' followed you.' };
+  const suffix = profile?.hasContactText ? ' Contact details are now open.' : '';
   return profile?.isMutual
-    ? { emphasis: `You and ${name} follow each other.`, suffix: ' Contact details are now open.' }
+    ? { emphasis: `You and ${name} follow each other.`, suffix }
     : { prefix: 'You and ', emphasis: name, suffix: ' followed each other.' };
 }
 

@@ -1,4 +1,4 @@
-import { type ComponentProps, useState } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlockEffects } from '@/components/moderation/block-effects';
@@ -6,23 +6,34 @@ import { ReportFields } from '@/components/moderation/report-fields';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
-import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useShowToast } from '@/hooks/app/use-show-toast';
 import { useBlockUser } from '@/hooks/moderation/use-blocks';
 import { type ReportForm, useReportForm } from '@/hooks/moderation/use-report-form';
-import type { ProfileSummary } from '@/types/api.generated';
+import {
+  getTargetName,
+  getTargetTitle,
+  type ModerationTarget,
+} from '@/utils/moderation/moderation-target';
 
 const REPORT_SENT_TITLE = 'Report sent';
 
-type MenuStep = 'options' | 'report' | 'reported' | 'block';
+export type ModerationStep = 'options' | 'report' | 'reported' | 'block';
 type SheetContent = Omit<ComponentProps<typeof BottomSheet>, 'onClose'>;
-type ProfileMenuProps = { profile: ProfileSummary; onBlocked: () => void };
+type ModerationSheetProps = {
+  target: ModerationTarget;
+  /** The sheet is closed while this is undefined. */
+  step: ModerationStep | undefined;
+  onStepChange: (step: ModerationStep | undefined) => void;
+  /** Omit it for a target who is already blocked. */
+  onBlocked?: () => void;
+};
 
-function MenuOptions({ onSelect }: { onSelect: (step: MenuStep) => void }) {
+function MenuOptions({ onSelect }: { onSelect: (step: ModerationStep) => void }) {
   return (
     <View>
       <ListRow
@@ -60,17 +71,18 @@ function ReportActions({ form }: { form: ReportForm }) {
   );
 }
 
-function BlockActions({
-  profile,
-  onBlocked,
-  onCancel,
-}: ProfileMenuProps & { onCancel: () => void }) {
-  const block = useBlockUser(profile.userId, onBlocked);
+type BlockActionsProps = {
+  name: string;
+  block: ReturnType<typeof useBlockUser>;
+  onCancel: () => void;
+};
+
+function BlockActions({ name, block, onCancel }: BlockActionsProps) {
   return (
     <Column gap="md" style={styles.actions}>
       <ErrorNotice error={block.error} />
       <Button
-        label={`Block ${profile.firstName}`}
+        label={`Block ${name}`}
         variant="danger"
         offlineAction="block someone"
         isLoading={block.isPending}
@@ -82,26 +94,29 @@ function BlockActions({
 }
 
 /** Every step shares one sheet, because iOS cannot present a modal while another is closing. */
-export function ProfileMenu({ profile, onBlocked }: ProfileMenuProps) {
-  const { userId, firstName } = profile;
-  const [step, setStep] = useState<MenuStep | null>(null);
+export function ModerationSheet({ target, step, onStepChange, onBlocked }: ModerationSheetProps) {
+  const showToast = useShowToast();
+  const closeSheet = () => onStepChange(undefined);
+  const block = useBlockUser(target.userId, () => onBlocked?.());
   // The form outlives the sheet, so closing the sheet loses no typed text.
-  const reportForm = useReportForm(userId, () => setStep('reported'));
+  const reportForm = useReportForm(target.userId, () => {
+    if (onBlocked) return onStepChange('reported');
+    closeSheet();
+    showToast(`${REPORT_SENT_TITLE}. We’ll look into it.`);
+  });
   useAnnouncement(step === 'reported' ? REPORT_SENT_TITLE : undefined);
 
-  const closeSheet = () => setStep(null);
-  const blockActions = (
-    <BlockActions profile={profile} onBlocked={onBlocked} onCancel={closeSheet} />
-  );
-  const contentByStep: Record<MenuStep, SheetContent> = {
-    options: { title: firstName, children: <MenuOptions onSelect={setStep} /> },
+  const name = getTargetName(target);
+  const blockActions = <BlockActions name={name} block={block} onCancel={closeSheet} />;
+  const contentByStep: Record<ModerationStep, SheetContent> = {
+    options: { title: getTargetTitle(target), children: <MenuOptions onSelect={onStepChange} /> },
     report: {
-      title: `Report ${firstName}`,
-      children: <ReportFields control={reportForm.control} firstName={firstName} />,
+      title: `Report ${name}`,
+      children: <ReportFields control={reportForm.control} targetTitle={getTargetTitle(target)} />,
       footer: <ReportActions form={reportForm} />,
     },
     reported: {
-      title: `Also block ${firstName}?`,
+      title: `Also block ${name}?`,
       children: (
         <>
           <Notice
@@ -115,19 +130,10 @@ export function ProfileMenu({ profile, onBlocked }: ProfileMenuProps) {
       ),
       footer: blockActions,
     },
-    block: { title: `Block ${firstName}?`, children: <BlockEffects />, footer: blockActions },
+    block: { title: `Block ${name}?`, children: <BlockEffects />, footer: blockActions },
   };
 
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More options"
-        onPress={() => setStep('options')}
-      />
-      {step && <BottomSheet {...contentByStep[step]} onClose={closeSheet} />}
-    </>
-  );
+  return step && <BottomSheet {...contentByStep[step]} onClose={closeSheet} />;
 }
 
 const styles = StyleSheet.create({
