@@ -20,6 +20,7 @@ RUN install -d -o node -g node -m 700 /var/lib/housewarm /var/backups/housewarm
 # Root owns the code, so the server cannot modify it.
 WORKDIR /opt/housewarm/server
 COPY package.json ./
+COPY assets assets
 COPY migrations migrations
 COPY --from=builder /opt/housewarm/server/node_modules node_modules
 COPY --from=builder /opt/housewarm/server/dist dist

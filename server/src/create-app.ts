@@ -14,6 +14,8 @@ import type { Mailer } from './lib/mailer';
 import { SocketRegistry } from './lib/socket-registry';
 import { handleError, handleUnknownRoute } from './middleware/errors';
 import { createRequestLogger } from './middleware/request-logger';
+import { createBrowserErrorHandler, createPageRouter } from './pages/create-page-router';
+import { PAGE_ROUTES } from './pages/page-routes';
 import { API_ROUTES } from './routes/api-routes';
 import { createRouter } from './routes/create-router';
 
@@ -48,11 +50,12 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
 
   const expressApp = express();
   expressApp.set('trust proxy', config.trustedProxyCount);
-  // Every response has Cache-Control: no-store, so no client would send an ETag back.
+  // Every API response and page has Cache-Control: no-store, so no client would send an ETag back.
   expressApp.set('etag', false);
   expressApp.use(createRequestLogger(logger), helmet());
   expressApp.use(compression({ chunkSize: COMPRESSION_CHUNK_BYTES }));
   expressApp.use(createRouter(API_ROUTES, context, config.rateLimits));
-  expressApp.use(handleUnknownRoute, handleError);
+  expressApp.use(createPageRouter(PAGE_ROUTES, context, config.rateLimits));
+  expressApp.use(handleUnknownRoute, createBrowserErrorHandler(context), handleError);
   return { expressApp, context };
 }

@@ -5,6 +5,7 @@ import { ApiError, createValidationError } from '../lib/api-error';
 import { MAX_PHOTO_MEGABYTES } from '../shared/limits';
 
 const MAX_JSON_BYTES = 64 * 1024;
+const MAX_FORM_BYTES = 16 * 1024;
 const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
@@ -76,6 +77,12 @@ const readPhoto: RequestHandler = (request, response, next) => {
 };
 
 export const parseJsonBody = limitBodySize(readJson, MAX_JSON_BYTES, createBodyTooLargeError);
+
+export const parseFormBody = limitBodySize(
+  express.urlencoded({ limit: MAX_FORM_BYTES }),
+  MAX_FORM_BYTES,
+  createBodyTooLargeError,
+);
 
 /** Reads the multipart field "photo" into request.body.photo as a Buffer. */
 export const parsePhotoBody = limitBodySize(

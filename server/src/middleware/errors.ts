@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'express';
 
 import { ApiError } from '../lib/api-error';
 import { isDatabaseUnavailableError, isDiskFullError } from '../lib/storage-errors';
@@ -35,13 +35,25 @@ export const handleUnknownRoute: RequestHandler = () => {
   throw new ApiError(404, 'ROUTE_NOT_FOUND', 'We couldn’t find that.');
 };
 
-export const handleError: ErrorRequestHandler = (error: unknown, request, response, next) => {
-  if (response.headersSent) return next(error);
+/** Logs a server fault and sets Retry-After. sendError writes the status and the body. */
+export function createErrorHandler(
+  sendError: (error: ApiError, request: Request, response: Response) => void,
+): ErrorRequestHandler {
+  return (error: unknown, request, response, next) => {
+    if (response.headersSent) return next(error);
 
-  const { status, code, message, details } = convertToApiError(error);
-  if (status >= 500) {
-    request.log.error({ err: error }, isDiskFullError(error) ? 'disk full' : 'request failed');
-  }
-  if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
-  response.status(status).json({ code, message, fieldErrors: details.fieldErrors });
-};
+    const apiError = convertToApiError(error);
+    const { status, details } = apiError;
+    if (status >= 500) {
+      request.log.error({ err: error }, isDiskFullError(error) ? 'disk full' : 'request failed');
+    }
+    if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
+    sendError(apiError, request, response);
+  };
+}
+
+export const handleError = createErrorHandler(
+  ({ status, code, message, details }, _request, response) => {
+    response.status(status).json({ code, message, fieldErrors: details.fieldErrors });
+  },
+);

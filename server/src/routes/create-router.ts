@@ -7,13 +7,14 @@ import type { Session } from '../features/auth/sessions';
 import { loadViewer } from '../features/profiles/viewer';
 import { createValidationError } from '../lib/api-error';
 import { parseJsonBody, parsePhotoBody } from '../middleware/body-parsers';
-import { createIdempotentWriter } from '../middleware/idempotency';
+import { createIdempotentWriter, IDEMPOTENCY_HEADER } from '../middleware/idempotency';
 import { createRateLimiter, getClientAddress, type RateLimits } from '../middleware/rate-limit';
 import { createSessionGuard, requireHostRole } from '../middleware/session';
 import type { FieldErrors } from '../shared/field-errors';
 import type { Route, SignedInInput } from './define-route';
 
-function parseInput<Output>(schema: z.ZodType<Output> | undefined, input: unknown): Output {
+/** Throws a 422 ApiError with the first message of each invalid field. */
+export function parseInput<Output>(schema: z.ZodType<Output> | undefined, input: unknown): Output {
   if (!schema) return {} as Output;
   const result = schema.safeParse(input ?? {});
   if (result.success) return result.data;
@@ -44,6 +45,7 @@ function createRouteHandler(route: Route, context: AppContext): RequestHandler {
     const input = {
       context,
       clientAddress: getClientAddress(request),
+      idempotencyKey: request.get(IDEMPOTENCY_HEADER),
       params: parseInput(route.params, request.params),
       query: parseInput(route.query, request.query),
       body: parseInput(route.body, request.body),
@@ -59,6 +61,10 @@ function createRouteHandler(route: Route, context: AppContext): RequestHandler {
   };
 }
 
+export function toExpressPath(openApiPath: string): string {
+  return openApiPath.replace(/\{(\w+)\}/g, ':$1');
+}
+
 export function createRouter(routes: Route[], context: AppContext, rateLimits: RateLimits): Router {
   const router = Router();
   const requireSession = createSessionGuard(context);
@@ -72,8 +78,11 @@ export function createRouter(routes: Route[], context: AppContext, rateLimits: R
     if (route.access === 'host') middleware.push(requireHostRole);
     if (route.body) middleware.push(route.bodyType ? parsePhotoBody : parseJsonBody);
 
-    const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
-    router[route.method](expressPath, ...middleware, createRouteHandler(route, context));
+    router[route.method](
+      toExpressPath(route.path),
+      ...middleware,
+      createRouteHandler(route, context),
+    );
   }
   return router;
 }

@@ -17,6 +17,8 @@ export type SignedInInput = IdempotentWriter & {
 type RouteInput<RouteAccess extends Access, Params, Query, Body> = {
   context: AppContext;
   clientAddress: string;
+  /** For a public route. A signed-in route has writeOnce and createOnce. */
+  idempotencyKey: string | undefined;
   params: z.output<Params>;
   query: z.output<Query>;
   body: z.output<Body>;

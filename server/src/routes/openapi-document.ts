@@ -6,7 +6,6 @@ import {
 import { z } from 'zod';
 
 import { IDEMPOTENCY_HEADER, MAX_IDEMPOTENCY_KEY_LENGTH } from '../middleware/idempotency';
-import { API_ROUTES } from './api-routes';
 import type { Route } from './define-route';
 import { errorSchema } from './schemas/common';
 import { streamMessageSchema } from './schemas/notifications';
@@ -17,7 +16,9 @@ const idempotencyHeaders = z.object({
   [IDEMPOTENCY_HEADER]: z.string().max(MAX_IDEMPOTENCY_KEY_LENGTH).optional(),
 });
 
-function describeRoute(route: Route): RouteConfig {
+export type Operation = Omit<Route, 'handle'>;
+
+function describeRoute(route: Operation): RouteConfig {
   const { method, path, operationId, summary, access, params, query, body, response } = route;
   const successResponse: RouteConfig['responses'] = response
     ? {
@@ -27,6 +28,10 @@ function describeRoute(route: Route): RouteConfig {
         },
       }
     : { 204: { description: 'Success' } };
+  const errorContent =
+    route.responseType === 'text/html'
+      ? { 'text/html': { schema: z.string() } }
+      : { [JSON_TYPE]: { schema: errorSchema } };
 
   return {
     method,
@@ -46,15 +51,17 @@ function describeRoute(route: Route): RouteConfig {
     },
     responses: {
       ...successResponse,
-      default: { description: 'Error', content: { [JSON_TYPE]: { schema: errorSchema } } },
+      default: { description: 'Error', content: errorContent },
     },
   };
 }
 
-export function createOpenApiDocument(): ReturnType<OpenApiGeneratorV31['generateDocument']> {
+export function createOpenApiDocument(
+  operations: Operation[],
+): ReturnType<OpenApiGeneratorV31['generateDocument']> {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'sessionToken', { type: 'http', scheme: 'bearer' });
-  for (const route of API_ROUTES) registry.registerPath(describeRoute(route));
+  for (const operation of operations) registry.registerPath(describeRoute(operation));
 
   return new OpenApiGeneratorV31([...registry.definitions, streamMessageSchema]).generateDocument({
     openapi: '3.1.0',

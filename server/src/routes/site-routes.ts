@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
 import { users } from '../database/schema/accounts';
-import { renderLegalPage } from '../features/legal/legal-page';
-import { PRIVACY_POLICY } from '../features/legal/privacy-policy';
-import { TERMS_OF_USE } from '../features/legal/terms-of-use';
 import { ApiError } from '../lib/api-error';
 import { defineRoute } from './define-route';
 
@@ -23,25 +20,5 @@ export const siteRoutes = [
       }
       return { status: 'ok' as const };
     },
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/privacy',
-    operationId: 'getPrivacyPolicy',
-    summary: 'Read the privacy policy',
-    access: 'public',
-    response: z.string(),
-    responseType: 'text/html',
-    handle: ({ context }) => renderLegalPage(PRIVACY_POLICY, context.supportEmail),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/terms',
-    operationId: 'getTerms',
-    summary: 'Read the terms of use',
-    access: 'public',
-    response: z.string(),
-    responseType: 'text/html',
-    handle: ({ context }) => renderLegalPage(TERMS_OF_USE, context.supportEmail),
   }),
 ];

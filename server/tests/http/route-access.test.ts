@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { PAGE_OPERATIONS } from '../../src/pages/page-routes';
 import { API_ROUTES } from '../../src/routes/api-routes';
 import { API_OPERATIONS, fillPath } from '../support/access-levels';
 import { createAttendees, createPublishedEvent } from '../support/test-events';
@@ -31,7 +32,9 @@ async function sendHostRequest({ method, path }, userOptions) {
 }
 
 test('openapi.json lists every route with its access level', () => {
-  expect(formatOperations(API_OPERATIONS)).toEqual(formatOperations(API_ROUTES));
+  expect(formatOperations(API_OPERATIONS)).toEqual(
+    formatOperations([...API_ROUTES, ...PAGE_OPERATIONS]),
+  );
 });
 
 test('only health, the legal pages and sign-in are public', () => {

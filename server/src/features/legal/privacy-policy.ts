@@ -1,4 +1,4 @@
-import type { LegalDocument } from './legal-page';
+import type { LegalDocument } from './legal-document';
 
 export const PRIVACY_POLICY: LegalDocument = {
   title: 'Privacy policy',
@@ -10,7 +10,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'Your email address, profile and photo, the center and radius of your search, your privacy and notification settings, your RSVPs and attendance, who you follow or block, your notifications, your private notes, any events you host, any reports you send, and a random identifier for each phone you’re signed in on.',
         'Notifications are deleted after 90 days. To get a copy of your data, open Me and choose Download my data.',
-        'To stop people guessing sign-in codes, we also keep a scrambled form of the email and network address behind each attempt, for one day.',
+        'To stop people guessing sign-in codes, we also keep a scrambled form of the email and network address behind each attempt or sign-in link, for up to one day.',
       ],
     },
     {

@@ -1,4 +1,4 @@
-import type { LegalDocument } from './legal-page';
+import type { LegalDocument } from './legal-document';
 
 export const TERMS_OF_USE: LegalDocument = {
   title: 'Terms of use',
@@ -17,6 +17,16 @@ export const TERMS_OF_USE: LegalDocument = {
         'We don’t tolerate harassment, threats, hate, sexual content, scams, advertising or unlawful discrimination in housing, in the app or at an event. Don’t pass on what someone shared with you without asking them.',
         'You can report or block anyone from their profile. We review every report, and may remove an account that breaks these terms.',
       ],
+    },
+    {
+      id: 'child-safety',
+      heading: 'Child safety standards',
+      paragraphs: [
+        'Housewarm is for adults only, and prohibits child sexual abuse and exploitation in every form. That includes sexual material involving anyone under 18, and grooming, sextortion or trafficking, in the app or at an event.',
+        'If you see any of this, or think a member is under 18, choose Report on their profile or write to us. If a child is in danger, call your local emergency number first.',
+        'We handle these reports before any others. When we learn of such material or conduct we remove it, ban the account, and report it to the authority responsible, such as the National Center for Missing & Exploited Children in the United States. We close accounts that belong to anyone under 18.',
+      ],
+      contactLabel: 'Child safety contact',
     },
     {
       heading: 'Events',

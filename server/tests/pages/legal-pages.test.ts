@@ -26,8 +26,21 @@ test('/privacy states the location precision and credits GeoNames', async () => 
   expect(text).toMatch(/GeoNames.*CC BY 4\.0/);
 });
 
-test('escapes the support address', async () => {
-  const { api } = await startTestServer({ configOverrides: { supportEmail: "o'b&c@example.com" } });
+test('/terms has child safety standards with a contact address', async () => {
+  const { api } = await startTestServer();
 
-  expect((await api.get('/terms')).text).toContain('o&#39;b&amp;c@example.com');
+  const [section] = /<section id="child-safety".*?<\/section>/.exec((await api.get('/terms')).text);
+
+  expect(section).toContain('prohibits child sexual abuse and exploitation');
+  expect(section).toContain('href="mailto:support@example.com"');
+});
+
+test('escapes the support address', async () => {
+  const { api } = await startTestServer({
+    configOverrides: { supportEmail: '"<b>&"@example.com' },
+  });
+
+  expect((await api.get('/terms')).text).toContain(
+    'href="mailto:&quot;&lt;b>&amp;&quot;@example.com">&quot;&lt;b>&amp;&quot;@example.com</a>',
+  );
 });

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import type { Operation } from '../routes/openapi-document';
+import { legalPages } from './legal-pages';
+import type { PageRoute } from './page-route';
+
+export const PAGE_ROUTES: PageRoute[] = [...legalPages];
+
+export const PAGE_OPERATIONS: Operation[] = PAGE_ROUTES.flatMap(({ method, path, operation }) =>
+  operation
+    ? {
+        method,
+        path,
+        ...operation,
+        access: 'public',
+        response: z.string(),
+        responseType: 'text/html',
+      }
+    : [],
+);

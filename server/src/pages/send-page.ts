@@ -1,0 +1,25 @@
+import type { Response } from 'express';
+import { renderToString } from 'preact-render-to-string';
+
+import type { PageResponse } from './page-route';
+
+const PAGE_HEADERS = {
+  'Cache-Control': 'no-store',
+  // No script, inline style, frame or resource from another origin.
+  'Content-Security-Policy': [
+    "default-src 'none'",
+    "style-src 'self'",
+    "font-src 'self'",
+    "img-src 'self'",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
+};
+
+export function sendPage(response: Response, pageResponse: PageResponse): void {
+  response.set(PAGE_HEADERS);
+  if ('redirectTo' in pageResponse) return response.redirect(303, pageResponse.redirectTo);
+  const { page, status = 200 } = pageResponse;
+  response.status(status).send(`<!doctype html>${renderToString(page)}`);
+}
