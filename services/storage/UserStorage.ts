@@ -60,10 +60,10 @@ export class UserStorage {
     return AsyncStorage.getItem(this.keyPrefix + key);
   }
 
-  /** Returns undefined for a missing entry, and for an unreadable one, which it removes. */
+  /** Returns undefined for a missing or unreadable entry, and removes one that is not JSON. */
   async getJson<Value>(key: string): Promise<Value | undefined> {
+    const json = await this.getItem(key).catch(() => null);
     try {
-      const json = await this.getItem(key);
       return json === null ? undefined : (JSON.parse(json) as Value);
     } catch {
       await this.removeItem(key);

@@ -1,17 +1,21 @@
+import { z } from 'zod';
+
 import type { ApiClient } from '@/services/api/ApiTypes';
 import type { RecordCache } from '@/services/api/RecordCache';
 
-export type QueuedWrite<Payload> = {
+export const queuedWriteSchema = z.object({
   /** A UUID. It is the Idempotency-Key of every attempt, and can serve as the record's client id. */
-  id: string;
-  kindName: string;
-  lane: string;
+  id: z.string(),
+  kindName: z.string(),
+  lane: z.string(),
   /** When the user acted, by the server's clock, as an ISO 8601 timestamp. */
-  occurredAt: string;
-  payload: Payload;
+  occurredAt: z.string(),
+  payload: z.unknown(),
   /** Set on a write that was refused and kept. It is not sent again until retryWrite. */
-  refusal?: { code?: string; message: string };
-};
+  refusal: z.object({ code: z.string().optional(), message: z.string() }).optional(),
+});
+
+export type QueuedWrite<Payload> = z.infer<typeof queuedWriteSchema> & { payload: Payload };
 
 export type WriteContext<Payload> = {
   /** Sends the write's id as the Idempotency-Key. */

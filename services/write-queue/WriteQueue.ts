@@ -1,5 +1,6 @@
 import { onlineManager, replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 
 import { SECOND_MS } from '@/server/src/shared/durations';
 import { ApiError, getErrorMessage, isTemporaryFailure } from '@/services/api/ApiErrors';
@@ -7,7 +8,7 @@ import type { ApiClient } from '@/services/api/ApiTypes';
 import type { RecordCache } from '@/services/api/RecordCache';
 import { HandlerSet, type Unsubscribe } from '@/services/HandlerSet';
 import { type UserStorage, WRITE_QUEUE_KEY } from '@/services/storage/UserStorage';
-import type { QueuedWrite, WriteKind } from '@/services/write-queue/WriteKind';
+import { type QueuedWrite, queuedWriteSchema, type WriteKind } from '@/services/write-queue/WriteKind';
 
 export const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -38,8 +39,9 @@ export class WriteQueue {
 
   /** Must finish before any other method is called. */
   async loadWrites(): Promise<void> {
-    const storedWrites = await this.options.storage.getJson<AnyWrite[]>(WRITE_QUEUE_KEY);
-    this.writes = Array.isArray(storedWrites) ? storedWrites : [];
+    const storedWrites = await this.options.storage.getJson(WRITE_QUEUE_KEY);
+    const writes = z.array(queuedWriteSchema).safeParse(storedWrites).data ?? [];
+    this.writes = writes.filter(({ kindName }) => this.findKind(kindName));
   }
 
   /** Sends now, on reconnection and every RETRY_INTERVAL_MS, until the result is called. */
@@ -109,8 +111,12 @@ export class WriteQueue {
     };
   }
 
+  private findKind(kindName: string): WriteKind<unknown> | undefined {
+    return this.options.kinds.find(({ name }) => name === kindName);
+  }
+
   private getKind(kindName: string): WriteKind<unknown> {
-    const kind = this.options.kinds.find(({ name }) => name === kindName);
+    const kind = this.findKind(kindName);
     if (!kind) throw new Error(`WriteKind "${kindName}" is missing from WRITE_KINDS`);
     return kind;
   }

@@ -1,11 +1,13 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/services/api/ApiErrors';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
-import { renderApp } from '@/tests/support/render-app';
+import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 const PATH = '/settings/delete-account';
+const UNAUTHORIZED_ERROR = new ApiError(401, { code: 'UNAUTHORIZED', message: 'Sign in again.' });
 
 async function submitConfirmation(text, deleteAccount = () => {}) {
   const app = await renderApp({ path: PATH });
@@ -38,6 +40,46 @@ test('keeps the session when the request fails', async () => {
 
   expect(await screen.findByText(error.message)).toBeVisible();
   expect(await adapters.tokenStore.readSession()).toEqual(SAMPLE_SESSION);
+});
+
+describe('after a lost response', () => {
+  async function restartAfterLostResponse(getAccountError?) {
+    const app = await submitConfirmation('DELETE', () => Promise.reject(new Error('reset')));
+    await screen.findByText('Not confirmed yet');
+    app.unmount();
+    onlineManager.setOnline(true);
+    const api = createInMemoryApi();
+    if (getAccountError) api.setHandler('get', '/me', () => Promise.reject(getAccountError));
+    return renderApp({ api });
+  }
+
+  test('Welcome reports the deletion when the next launch gets a 401', async () => {
+    await restartAfterLostResponse(UNAUTHORIZED_ERROR);
+
+    expect(await screen.findByText('Your account has been deleted.')).toBeVisible();
+  });
+
+  test('a 401 is not reported as a deletion once the account has loaded again', async () => {
+    const app = await restartAfterLostResponse();
+    await advanceTime(1000);
+    app.api.setHandler('get', '/me', () => Promise.reject(UNAUTHORIZED_ERROR));
+
+    await app.setConnected(false);
+    await app.setConnected(true);
+
+    expect(await screen.findByText('You’ve been signed out')).toBeVisible();
+  });
+});
+
+test('does not report a deletion when the session had already expired', async () => {
+  const app = await renderApp({ path: PATH });
+  await app.enterText('Type DELETE to confirm', 'DELETE');
+  for (const method of ['get', 'delete'])
+    app.api.setHandler(method, '/me', () => Promise.reject(UNAUTHORIZED_ERROR));
+
+  await app.pressButton('Delete my account');
+
+  expect(await screen.findByText('You’ve been signed out')).toBeVisible();
 });
 
 test('tells a host that hosted events are cancelled', async () => {
