@@ -3,6 +3,9 @@ type Currency = { name: string; symbols: string[] };
 
 export const FALLBACK_CURRENCY = 'USD';
 
+/** Prices in these are written like 150.000 for 150. Those in IQD omit their decimals. */
+export const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
+
 /** Currencies by ISO 4217 code. Names are from Unicode CLDR, since Hermes cannot list them. */
 export const CURRENCIES: Record<string, Currency> = {
   AED: { name: 'United Arab Emirates Dirham', symbols: [] },
@@ -19,7 +22,7 @@ export const CURRENCIES: Record<string, Currency> = {
   BBD: { name: 'Barbadian Dollar', symbols: ['$'] },
   BDT: { name: 'Bangladeshi Taka', symbols: ['৳'] },
   BGN: { name: 'Bulgarian Lev', symbols: [] },
-  BHD: { name: 'Bahraini Dinar', symbols: [] },
+  BHD: { name: 'Bahraini Dinar', symbols: ['BD'] },
   BIF: { name: 'Burundian Franc', symbols: [] },
   BMD: { name: 'Bermudan Dollar', symbols: ['$'] },
   BND: { name: 'Brunei Dollar', symbols: ['$'] },
@@ -69,7 +72,7 @@ export const CURRENCIES: Record<string, Currency> = {
   IRR: { name: 'Iranian Rial', symbols: [] },
   ISK: { name: 'Icelandic Króna', symbols: ['kr'] },
   JMD: { name: 'Jamaican Dollar', symbols: ['$'] },
-  JOD: { name: 'Jordanian Dinar', symbols: [] },
+  JOD: { name: 'Jordanian Dinar', symbols: ['JD'] },
   JPY: { name: 'Japanese Yen', symbols: ['¥', '円'] },
   KES: { name: 'Kenyan Shilling', symbols: ['KSh'] },
   KGS: { name: 'Kyrgyz Som', symbols: ['⃀'] },
@@ -77,7 +80,7 @@ export const CURRENCIES: Record<string, Currency> = {
   KMF: { name: 'Comorian Franc', symbols: ['CF'] },
   KPW: { name: 'North Korean Won', symbols: ['₩'] },
   KRW: { name: 'South Korean Won', symbols: ['₩', '원'] },
-  KWD: { name: 'Kuwaiti Dinar', symbols: [] },
+  KWD: { name: 'Kuwaiti Dinar', symbols: ['KD'] },
   KYD: { name: 'Cayman Islands Dollar', symbols: ['$'] },
   KZT: { name: 'Kazakhstani Tenge', symbols: ['₸'] },
   LAK: { name: 'Laotian Kip', symbols: ['₭'] },
@@ -85,7 +88,7 @@ export const CURRENCIES: Record<string, Currency> = {
   LKR: { name: 'Sri Lankan Rupee', symbols: ['Rs'] },
   LRD: { name: 'Liberian Dollar', symbols: ['$'] },
   LSL: { name: 'Lesotho Loti', symbols: [] },
-  LYD: { name: 'Libyan Dinar', symbols: [] },
+  LYD: { name: 'Libyan Dinar', symbols: ['LD'] },
   MAD: { name: 'Moroccan Dirham', symbols: [] },
   MDL: { name: 'Moldovan Leu', symbols: [] },
   MGA: { name: 'Malagasy Ariary', symbols: ['Ar'] },
@@ -106,7 +109,7 @@ export const CURRENCIES: Record<string, Currency> = {
   NOK: { name: 'Norwegian Krone', symbols: ['kr'] },
   NPR: { name: 'Nepalese Rupee', symbols: ['Rs'] },
   NZD: { name: 'New Zealand Dollar', symbols: ['$', 'NZ$'] },
-  OMR: { name: 'Omani Rial', symbols: [] },
+  OMR: { name: 'Omani Rial', symbols: ['RO'] },
   PAB: { name: 'Panamanian Balboa', symbols: [] },
   PEN: { name: 'Peruvian Sol', symbols: ['S/'] },
   PGK: { name: 'Papua New Guinean Kina', symbols: [] },
@@ -136,7 +139,7 @@ export const CURRENCIES: Record<string, Currency> = {
   THB: { name: 'Thai Baht', symbols: ['฿', 'บาท'] },
   TJS: { name: 'Tajikistani Somoni', symbols: [] },
   TMT: { name: 'Turkmenistani Manat', symbols: [] },
-  TND: { name: 'Tunisian Dinar', symbols: [] },
+  TND: { name: 'Tunisian Dinar', symbols: ['DT'] },
   TOP: { name: 'Tongan Paʻanga', symbols: ['T$'] },
   TRY: { name: 'Turkish Lira', symbols: ['₺', 'TL'] },
   TTD: { name: 'Trinidad & Tobago Dollar', symbols: ['$'] },

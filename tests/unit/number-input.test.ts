@@ -51,6 +51,20 @@ describe('parseAmount', () => {
 
   test.each([
     ['0', 'USD', 0],
+    ['95.00', 'USD', 95],
+    ['95,00 €', 'EUR', 95],
+    ['650 €/Monat', 'EUR', 650],
+    ['650 € par mois', 'EUR', 650],
+    ['650€ al mes', 'EUR', 650],
+    ['650,-- € mtl.', 'EUR', 650],
+    ['6 500:-', 'SEK', 6500],
+    ['6 500 kr/mån', 'SEK', 6500],
+    ['80,000円/月', 'JPY', 80_000],
+    ['150.000', 'KWD', 150],
+    ['KD 1,200.000', 'KWD', 1200],
+    ['2,000', 'KWD', 2000],
+    ['150.000', 'CLP', 150_000],
+    ['500.000', 'IQD', 500_000],
     ['1.15k', 'USD', 1150],
     ['$950', 'CAD', 950],
     ['950 €', 'EUR', 950],
@@ -88,6 +102,16 @@ describe('parseAmount', () => {
   });
 
   test.each([
+    ['1.200', 'KWD', 'more than one amount'],
+    ['650,000', 'TND', 'more than one amount'],
+    ['150.500', 'BHD', 'Leave out the decimals, like 150.'],
+    ['1,00', 'EUR', 'more than one amount'],
+    ['150 €/Woche', 'EUR', '“€/woche”'],
+  ])('refuses %j in %s with a message containing %j', (text, currency, expectedCause) => {
+    expect(parseAmount(text, currency)).toEqual({ error: expect.stringContaining(expectedCause) });
+  });
+
+  test.each([
     ['', 'in digits'],
     ['twelve hundred', 'in digits'],
     ['800-1200', 'not a range'],
@@ -98,6 +122,10 @@ describe('parseAmount', () => {
     ['14,400 a year', 'for one month'],
     ['1,199.50', 'Leave out the decimals, like 1,199.'],
     ['-800', 'negative'],
+    ['−800', 'negative'],
+    ['(800)', '“(”'],
+    ['800-', '“-”'],
+    ['95.50', 'Leave out the decimals, like 95.'],
     ['€800', 'another currency'],
     ['800 GBP', 'another currency'],
     ['1.2m', '“m”'],

@@ -1,5 +1,5 @@
 // Reads numbers as users type or paste them. Input with two possible meanings is an error.
-import { CURRENCIES } from '@/constants/currencies';
+import { CURRENCIES, THREE_DECIMAL_CURRENCIES } from '@/constants/currencies';
 import { NUMBER_RANGES } from '@/server/src/shared/limits';
 import { MISSING_ANSWER_MESSAGES } from '@/server/src/shared/profile-messages';
 import { normalizeDigits, normalizeSingleLineText } from '@/server/src/shared/text';
@@ -12,14 +12,26 @@ export type ParsedNumber =
 const MAX_INPUT_LENGTH = 40;
 const AMOUNT_EXAMPLE = 'like 1,200';
 
-const MONTHLY_SUFFIX = /(?:(?:\/|\bper |\ba ) ?(?:month|mth|mo|m)|monthly|pcm|p[./]?m)\.?$/;
+// A rent is often pasted from a listing in the local language.
+const MONTH_WORDS =
+  'month|mth|mo|m|monat|mois|mes|mês|mese|maand|mnd|mån|månad|månaden|måned|måneden|md|kk|' +
+  'miesiąc|mies|měsíc|měs|hó|lună|ay|месяц|мес|bulan|tháng|月|월|شهر|חודש';
+const MONTHLY_WORDS = 'monthly|pcm|p[./]?m|monatlich|mtl|mensuales|mensili|mensais|miesięcznie';
+const MONTHLY_SUFFIX = new RegExp(
+  `(?:(?:/ ?| (?:per|a|pro|im|par|al|por|i|в) )(?:${MONTH_WORDS})|${MONTHLY_WORDS})\\.?$`,
+);
 const OTHER_PERIOD_SUFFIX = /(?:week|wk|year|yr|day|night|annum|annual|p[./]?[wa]|\/w)(?:ly)?\.?$/;
-/** "1200,-" and "1200/-" mark a whole amount. */
-const WHOLE_AMOUNT_MARK = /(\d)[.,/][-–](?!.*\d)/;
+/** "1200,-", "1200:-" and "1200/-" mark a whole amount. */
+const WHOLE_AMOUNT_MARK = /(\d)[.,:/][-–]+(?!.*\d)/;
 const AMOUNT_RANGE = /\d\D*(?:[-–—~〜]|to)\D*\d/;
 const AMOUNT_PARTS = /^(\D*)(\d(?:.*\d)?)( ?k(?![a-zč]))?(\D*)$/;
 /** Three digits come first, since "12,00" may be a mistyped 1,200. */
 const AMOUNT_WITH_CENTS = /^(.*\d{3})([.,])(\d{1,2})$/;
+const SHORT_AMOUNT_WITH_CENTS = /^(\d{2})(\.)(\d{2}|0)$/;
+const SHORT_EURO_AMOUNT_WITH_CENTS = /^(\d{2})([.,])(\d{2}|0)$/;
+const AMOUNT_WITH_THREE_DECIMALS = /^(.*\d{2})(\.)(\d{3})$/;
+/** Where a currency has three decimals, either mark in "1.200" and "650,000" could begin them. */
+const AMBIGUOUS_THREE_DECIMALS = /^(?:\d\.|\d{3},)\d{3}$/;
 const THOUSANDS_COUNT = /^\d+(?:[.,]\d{1,2})?$/;
 const INTEGER_PATTERNS = [
   /^\d+$/,
@@ -65,9 +77,20 @@ function parseThousands(numberText: string): ParsedNumber {
   return { value: Math.round(Number(numberText.replace(',', '.')) * 1000) };
 }
 
-function parseWholeAmount(numberText: string): ParsedNumber {
+/** Matches the integer part, the decimal mark and the decimals. */
+function matchDecimals(numberText: string, currency: string): RegExpExecArray | null {
+  const shortPattern = currency === 'EUR' ? SHORT_EURO_AMOUNT_WITH_CENTS : SHORT_AMOUNT_WITH_CENTS;
+  const match = AMOUNT_WITH_CENTS.exec(numberText) ?? shortPattern.exec(numberText);
+  if (match || !THREE_DECIMAL_CURRENCIES.includes(currency)) return match;
+  return AMOUNT_WITH_THREE_DECIMALS.exec(numberText);
+}
+
+function parseWholeAmount(numberText: string, currency: string): ParsedNumber {
+  if (THREE_DECIMAL_CURRENCIES.includes(currency) && AMBIGUOUS_THREE_DECIMALS.test(numberText)) {
+    return createAmbiguityError(numberText);
+  }
   const [, integerText = numberText, decimalMark, cents = '0'] =
-    AMOUNT_WITH_CENTS.exec(numberText) ?? [];
+    matchDecimals(numberText, currency) ?? [];
   const reusesDecimalMark = decimalMark !== undefined && integerText.includes(decimalMark);
   if (reusesDecimalMark || !INTEGER_PATTERNS.some((pattern) => pattern.test(integerText))) {
     return createAmbiguityError(numberText);
@@ -93,7 +116,9 @@ export function parseAmount(text: string, currency: string): ParsedNumber {
   const affixError = getAffixError(prefix, currency) ?? getAffixError(suffix, currency);
   if (affixError) return { error: affixError };
 
-  const amount = thousandsSuffix ? parseThousands(numberText) : parseWholeAmount(numberText);
+  const amount = thousandsSuffix
+    ? parseThousands(numberText)
+    : parseWholeAmount(numberText, currency);
   const { max } = NUMBER_RANGES.amount;
   const isTooLarge = amount.value !== undefined && amount.value > max;
   return isTooLarge ? { error: `Enter ${formatNumber(max)} or less.` } : amount;
