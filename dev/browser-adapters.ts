@@ -33,7 +33,7 @@ async function pickPhotoFile(): Promise<PhotoPickResult> {
   if (!file) return { status: 'cancelled' };
   const formData = new FormData();
   formData.append('photo', file);
-  return { status: 'picked', formData };
+  return { status: 'picked', formData, deleteFile() {} };
 }
 
 async function downloadFile(fileName: string, content: string): Promise<void> {

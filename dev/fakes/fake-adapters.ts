@@ -36,6 +36,7 @@ export function createFakeAdapters(): Adapters {
     addCalendarEntry: async () => {},
     shareText: async () => {},
     shareJsonFile: async () => {},
+    deletePickedPhotos: async () => {},
     deleteSharedFiles: async () => {},
     keepScreenAwake: () => () => {},
     MapSurface: FakeMap,

@@ -4,6 +4,7 @@ import { ACCOUNT_KEY, useAccount } from '@/hooks/account/use-account';
 import { OWN_PROFILE_KEY } from '@/hooks/account/use-own-profile';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useApi } from '@/hooks/app/use-session';
+import type { PickedPhoto } from '@/services/device/Adapters';
 
 export type ProfilePhoto = ReturnType<typeof useProfilePhoto>;
 
@@ -15,14 +16,15 @@ export function useProfilePhoto({ onSaveError }: { onSaveError: () => void }) {
   const account = useAccount();
 
   const photoSave = useMutation({
-    mutationFn: (formData: FormData | null) =>
-      formData ? api.put('/me/photo', { body: formData }) : api.delete('/me/photo'),
-    onSuccess({ photoUrl }) {
+    mutationFn: (photo: PickedPhoto | null) =>
+      photo ? api.put('/me/photo', { body: photo.formData }) : api.delete('/me/photo'),
+    onSuccess({ photoUrl }, photo) {
       for (const queryKey of [ACCOUNT_KEY, OWN_PROFILE_KEY]) {
         queryClient.setQueryData<object>(queryKey, (record) => record && { ...record, photoUrl });
         // This also cancels a read that started earlier, which would restore the old photoUrl.
         void queryClient.invalidateQueries({ queryKey });
       }
+      photo?.deleteFile();
     },
     onError: onSaveError,
   });
@@ -30,7 +32,7 @@ export function useProfilePhoto({ onSaveError }: { onSaveError: () => void }) {
   const photoPick = useMutation({
     mutationFn: () => pickPhoto(),
     onSuccess(result) {
-      if (result.status === 'picked') photoSave.mutate(result.formData);
+      if (result.status === 'picked') photoSave.mutate(result);
     },
   });
 

@@ -8,11 +8,12 @@ import { useSession } from '@/hooks/app/use-session';
  * which also covers a sign-out that a crash interrupted.
  */
 export function useSignedOutCleanup(): void {
-  const { pushGateway, deleteSharedFiles } = useAdapters();
+  const { pushGateway, deleteSharedFiles, deletePickedPhotos } = useAdapters();
   const { session } = useSession();
   useEffect(() => {
     if (session) return;
     void pushGateway.clearUserState();
     void deleteSharedFiles();
-  }, [pushGateway, deleteSharedFiles, session]);
+    void deletePickedPhotos();
+  }, [pushGateway, deleteSharedFiles, deletePickedPhotos, session]);
 }

@@ -20,9 +20,15 @@ export type HapticKind =
 export type LocationResult =
   { status: 'found'; point: Coordinates } | { status: 'denied' | 'unavailable' };
 
-/** formData holds a JPEG in its "photo" field. */
-export type PhotoPickResult =
-  { status: 'picked'; formData: FormData } | { status: 'cancelled' | 'denied' };
+export type PickedPhoto = {
+  status: 'picked';
+  /** Holds a JPEG in its "photo" field. */
+  formData: FormData;
+  /** Deletes the phone's copy, after which formData cannot be sent. */
+  deleteFile(): void;
+};
+
+export type PhotoPickResult = PickedPhoto | { status: 'cancelled' | 'denied' };
 
 export type CalendarEntry = {
   title: string;
@@ -55,6 +61,8 @@ export type Adapters = {
   playHaptic(kind: HapticKind): void;
   getCurrentLocation(): Promise<LocationResult>;
   pickPhoto(): Promise<PhotoPickResult>;
+  /** Deletes every copy that pickPhoto left on the phone. */
+  deletePickedPhotos(): Promise<void>;
   openSystemSettings(): Promise<void>;
   addCalendarEntry(entry: CalendarEntry): Promise<void>;
   shareText(text: string): Promise<void>;

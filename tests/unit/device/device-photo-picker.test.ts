@@ -1,10 +1,17 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
-import { pickPhoto } from '@/services/device/DevicePhotoPicker';
+import { deletePickedPhotos, pickPhoto } from '@/services/device/DevicePhotoPicker';
+import { fakeFiles } from '@/tests/support/fake-file-system';
+
+const ORIGINAL_URI = 'file:///cache/ImagePicker/1.heic';
+const JPEG_URI = 'file:///cache/ImageManipulator/1.jpg';
 
 const mockImage = {
-  saveAsync: jest.fn(async () => ({ uri: 'file:///cache/1.jpg' })),
+  saveAsync: jest.fn(async () => {
+    fakeFiles.set(JPEG_URI, '');
+    return { uri: JPEG_URI };
+  }),
   release: jest.fn(),
 };
 const mockContext = {
@@ -13,6 +20,7 @@ const mockContext = {
   release: jest.fn(),
 };
 
+jest.mock('expo-file-system', () => jest.requireActual('@/tests/support/fake-file-system'));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -22,7 +30,8 @@ jest.mock('expo-image-manipulator', () => ({
 globalThis.FormData = NativeFormData;
 
 function pickPhotoOfWidth(width) {
-  const assets = [{ uri: 'file:///cache/1.heic', width }];
+  fakeFiles.set(ORIGINAL_URI, '');
+  const assets = [{ uri: ORIGINAL_URI, width }];
   jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets });
   return pickPhoto();
 }
@@ -45,6 +54,8 @@ function installFakeXmlHttpRequest() {
   };
   return request;
 }
+
+beforeEach(() => fakeFiles.clear());
 
 test('returns cancelled when the picker is dismissed', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: true, assets: null });
@@ -76,7 +87,32 @@ test('uploads the file as a multipart part, and leaves the boundary to React Nat
   );
 
   expect(request.body.getParts()).toMatchObject([
-    { fieldName: 'photo', uri: 'file:///cache/1.jpg', headers: { 'content-type': 'image/jpeg' } },
+    { fieldName: 'photo', uri: JPEG_URI, headers: { 'content-type': 'image/jpeg' } },
   ]);
   expect(request.headers).not.toHaveProperty('Content-Type');
+});
+
+test('keeps only the JPEG, until deleteFile is called', async () => {
+  const { deleteFile } = await pickPhotoOfWidth(800);
+  expect([...fakeFiles.keys()]).toEqual([JPEG_URI]);
+
+  deleteFile();
+
+  expect(fakeFiles.size).toBe(0);
+});
+
+test('deletes the picked copy when the conversion fails', async () => {
+  mockImage.saveAsync.mockRejectedValueOnce(new Error('Encoding failed'));
+
+  await expect(pickPhotoOfWidth(800)).rejects.toThrow('Encoding failed');
+
+  expect(fakeFiles.size).toBe(0);
+});
+
+test('deletePickedPhotos deletes the files of both libraries and no other', async () => {
+  for (const uri of [ORIGINAL_URI, JPEG_URI, 'file:///cache/font.ttf']) fakeFiles.set(uri, '');
+
+  await deletePickedPhotos();
+
+  expect([...fakeFiles.keys()]).toEqual(['file:///cache/font.ttf']);
 });
