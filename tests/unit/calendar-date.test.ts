@@ -1,10 +1,13 @@
 import {
   formatCalendarDate,
+  formatCalendarMonth,
   formatCalendarRange,
   parseLocalDateTime,
   toCalendarDate,
   toLocalDateTime,
 } from '@/utils/time/calendar-date';
+
+jest.useFakeTimers({ now: Date.parse('2027-01-08T12:00:00Z') });
 
 test.each([0, 23])('toCalendarDate returns the local date at hour %i', (hour) => {
   expect(toCalendarDate(new Date(2027, 0, 5, hour, 30))).toBe('2027-01-05');
@@ -23,8 +26,18 @@ test('formatCalendarDate omits the leading zero of the day', () => {
 });
 
 test.each([
-  ['2027-03-15', 'Feb 1 – Mar 15'],
-  ['2027-02-01', 'Feb 1'],
-])('formatCalendarRange formats 2027-02-01 to %s as "%s"', (to, expectedText) => {
-  expect(formatCalendarRange('2027-02-01', to)).toBe(expectedText);
+  ['2027-02-01', 'Feb'],
+  ['2028-02-01', 'Feb 2028'],
+])('formatCalendarMonth formats %s as "%s"', (date, expectedText) => {
+  expect(formatCalendarMonth(date)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-02-01', '2027-03-15', 'Feb 1 – Mar 15'],
+  ['2027-02-01', '2027-02-01', 'Feb 1'],
+  ['2026-02-01', '2026-02-01', 'Feb 1, 2026'],
+  ['2028-02-01', '2028-03-15', 'Feb 1 – Mar 15, 2028'],
+  ['2027-02-01', '2028-02-01', 'Feb 1, 2027 – Feb 1, 2028'],
+])('formatCalendarRange formats %s to %s as "%s"', (from, to, expectedText) => {
+  expect(formatCalendarRange(from, to)).toBe(expectedText);
 });

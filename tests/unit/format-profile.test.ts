@@ -11,8 +11,8 @@ const HOLDER = createProfile({ role: 'holder', roomRent: 0 });
 describe.each([
   ['formatBudget', formatBudget, '$800–1,200'],
   ['formatRent', formatRent, '$0'],
-  ['formatMoveInMonth', formatMoveInMonth, 'Feb'],
-  ['formatMoveInWindow', formatMoveInWindow, 'Feb 1 – Mar 15'],
+  ['formatMoveInMonth', formatMoveInMonth, 'Feb 2099'],
+  ['formatMoveInWindow', formatMoveInWindow, 'Feb 1 – Mar 15, 2099'],
 ])('%s', (_, formatFields, expectedText) => {
   test('formats visible fields', () => {
     expect(formatFields(HOLDER)).toBe(expectedText);

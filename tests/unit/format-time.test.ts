@@ -4,6 +4,17 @@ const CLOCK = { timeZone: 'America/New_York', uses24HourClock: true };
 /** 19:00 on January 14 in New York. */
 const TIMESTAMP = Date.parse('2027-01-15T00:00:00Z');
 
+jest.useFakeTimers({ now: Date.parse('2027-01-08T12:00:00Z') });
+
+test.each([
+  ['2028-01-01T04:59:00Z', 'day', 'Dec 31'],
+  ['2028-01-01T05:00:00Z', 'day', 'Jan 1, 2028'],
+  ['2026-12-31T12:00:00Z', 'long', 'Thursday, Dec 31, 2026'],
+  ['2026-12-31T12:00:00Z', 'weekday', 'Thursday'],
+])('formatDate formats %s in style %s as "%s" during 2027', (timestamp, style, expectedText) => {
+  expect(formatDate(timestamp, CLOCK.timeZone, style)).toBe(expectedText);
+});
+
 test('formatDate uses the date in the given time zone', () => {
   expect(formatDate(TIMESTAMP, CLOCK.timeZone, 'short')).toBe('Thu, Jan 14');
 });

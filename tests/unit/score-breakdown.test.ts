@@ -21,7 +21,7 @@ test.each([
   ['budget', { budgetMin: 1100, budgetMax: 1600 }, '$1,100–1,600'],
   ['budget', { currency: 'EUR' }, '€800–1,200\nCounts as half'],
   ['pets', { hasPet: true }, 'No conflict'],
-  ['moveIn', {}, 'Feb 1 – Mar 15'],
+  ['moveIn', {}, 'Feb 1 – Mar 15, 2099'],
 ])('describeComparison describes %s with %j as %j', (category, fields, expectedPhrase) => {
   const profile = createProfile(fields);
   const score = calculateScoreBreakdown(VIEWER, profile).find((row) => row.category === category);
@@ -79,6 +79,32 @@ test.each([
   [{}, ROOM_FIELDS, 'The room is $1,350, and your budget is $800–1,200.'],
   [ROOM_FIELDS, {}, 'Your room is $1,350, and Priya’s budget is $800–1,200.'],
   [ROOM_FIELDS, ROOM_FIELDS, 'Each of you is looking for someone to move in.'],
+  [
+    { acceptedGenders: ['woman', 'nonbinary'] },
+    { gender: 'man' },
+    'You’d only live with women or non-binary people.',
+  ],
+  [{ smoking: 'outside' }, { requiresNonSmoker: true }, 'Priya would only live with non-smokers.'],
+  [
+    {},
+    { budgetMin: 1300, budgetMax: 1500 },
+    'Priya’s budget is $1,300–1,500, and yours is $800–1,200.',
+  ],
+  [
+    {},
+    { moveInFrom: '2099-06-01', moveInTo: '2099-06-30' },
+    'Priya’s dates are Jun 1 – Jun 30, 2099, and your dates are Feb 1 – Mar 15, 2099.',
+  ],
+  [
+    {},
+    { role: 'holder', roomAvailable: '2099-06-01', moveInFrom: undefined, moveInTo: undefined },
+    'The room is free from Jun 1, 2099, and your dates are Feb 1 – Mar 15, 2099.',
+  ],
+  [
+    { role: 'holder', roomAvailable: '2099-06-01' },
+    {},
+    'Your room is free from Jun 1, 2099, and Priya’s dates are Feb 1 – Mar 15, 2099.',
+  ],
 ])('explainConflict explains viewer %j with profile %j', (viewerFields, fields, expectedText) => {
   const viewer = createOwnProfile(viewerFields);
   const profile = createProfile(fields);

@@ -37,24 +37,41 @@ export function parseLocalDateTime(text: string): Date {
   return new Date(year, month - 1, day, hours, minutes);
 }
 
-/** "Feb" */
-export function formatCalendarMonth(date: string): string {
+function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
+function getMonthName(date: string): string {
   return MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '';
 }
 
-/** "Feb 1" */
-export function formatCalendarDay(date: string): string {
-  return `${formatCalendarMonth(date)} ${Number(date.slice(8, 10))}`;
+function formatMonthAndDay(date: string): string {
+  return `${getMonthName(date)} ${Number(date.slice(8, 10))}`;
+}
+
+function isInCurrentYear(date: string): boolean {
+  return getYear(date) === new Date().getFullYear();
+}
+
+/** "Feb", or "Feb 2028" in another year. */
+export function formatCalendarMonth(date: string): string {
+  return isInCurrentYear(date) ? getMonthName(date) : `${getMonthName(date)} ${getYear(date)}`;
 }
 
 /** "Feb 1, 2027" */
 export function formatCalendarDate(date: string): string {
-  return `${formatCalendarDay(date)}, ${date.slice(0, 4)}`;
+  return `${formatMonthAndDay(date)}, ${getYear(date)}`;
 }
 
-/** "Feb 1 – Mar 15" */
+/** "Feb 1", or "Feb 1, 2028" in another year. */
+export function formatCalendarDay(date: string): string {
+  return isInCurrentYear(date) ? formatMonthAndDay(date) : formatCalendarDate(date);
+}
+
+/** "Feb 1 – Mar 15", "Feb 1 – Mar 15, 2028" or "Dec 1, 2027 – Jan 15, 2028". */
 export function formatCalendarRange(from: string, to: string): string {
-  return from === to
-    ? formatCalendarDay(from)
-    : `${formatCalendarDay(from)} – ${formatCalendarDay(to)}`;
+  if (from === to) return formatCalendarDay(from);
+  return getYear(from) === getYear(to)
+    ? `${formatMonthAndDay(from)} – ${formatCalendarDay(to)}`
+    : `${formatCalendarDate(from)} – ${formatCalendarDate(to)}`;
 }

@@ -30,12 +30,24 @@ const DATE_STYLES = {
   year: { month: 'short', day: 'numeric', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+function isInCurrentYear(date: Date, timeZone: string): boolean {
+  const year = getDateTimeFormat({ year: 'numeric', timeZone }).format(date);
+  return Number(year) === new Date().getFullYear();
+}
+
+/** Every style with a month adds the year when it is not the phone's current year. */
 export function formatDate(
   timestamp: Timestamp,
   timeZone: string,
   style: keyof typeof DATE_STYLES,
 ): string {
-  return getDateTimeFormat({ ...DATE_STYLES[style], timeZone }).format(new Date(timestamp));
+  const date = new Date(timestamp);
+  const isYearNeeded = style !== 'weekday' && !isInCurrentYear(date, timeZone);
+  return getDateTimeFormat({
+    ...DATE_STYLES[style],
+    ...(isYearNeeded && { year: 'numeric' }),
+    timeZone,
+  }).format(date);
 }
 
 export function isSameDay(first: Timestamp, second: Timestamp, timeZone: string): boolean {
