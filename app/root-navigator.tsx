@@ -13,6 +13,7 @@ import { useAccountQuery } from '@/hooks/account/use-account';
 import { useOwnProfileQuery } from '@/hooks/account/use-own-profile';
 import { useSession } from '@/hooks/app/use-session';
 import { useTheme } from '@/hooks/app/use-theme';
+import { useHasUnsavedOnboardingEdits } from '@/hooks/onboarding/use-onboarding-draft';
 import { useSignedOutCleanup } from '@/hooks/shell/use-signed-out-cleanup';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -32,7 +33,8 @@ export function RootNavigator() {
   const isSignedIn = useSession().session !== null;
   const isRestoringCache = useIsRestoring();
   const accountQuery = useAccountQuery();
-  const hasProfile = accountQuery.data?.hasProfile === true;
+  const hasUnsavedOnboardingEdits = useHasUnsavedOnboardingEdits();
+  const hasProfile = accountQuery.data?.hasProfile === true && !hasUnsavedOnboardingEdits;
   const isHost = accountQuery.data?.roles.includes('host') === true;
   const profileQuery = useOwnProfileQuery({ enabled: hasProfile });
   useSignedOutCleanup();

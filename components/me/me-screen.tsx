@@ -15,13 +15,15 @@ import { Screen, useScrollProps } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { useOwnProfile, useOwnProfileQuery } from '@/hooks/account/use-own-profile';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
+import { usePrivacyQuery, useUnsavedPrivacyChanges } from '@/hooks/privacy/use-privacy';
 import { summarizePrivacy } from '@/utils/privacy/privacy';
 
 function SettingsLinks() {
   const navigation = useStackNavigation();
   const { neighborhoodLabel, radiusKm } = useOwnProfile().searchArea;
   const privacy = usePrivacyQuery().data;
+  const privacySummary = privacy ? summarizePrivacy(privacy) : 'Choose who sees what';
+  const unsavedChanges = useUnsavedPrivacyChanges();
   return (
     <RowGroup>
       <ListRow
@@ -33,7 +35,7 @@ function SettingsLinks() {
       />
       <ListRow
         title="Privacy"
-        subtitle={privacy ? summarizePrivacy(privacy) : 'Choose who sees what'}
+        subtitle={unsavedChanges ? 'Your last change isn’t saved yet' : privacySummary}
         icon="shield-checkmark"
         tone="success"
         onPress={() => navigation.navigate('Privacy')}

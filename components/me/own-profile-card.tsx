@@ -13,7 +13,7 @@ import { DARK_COLORS, RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import type { OwnProfile } from '@/types/api.generated';
-import { formatBudget, formatMoveInWindow } from '@/utils/profiles/format-profile';
+import { formatBudget, formatMoveInWindow, formatRoomDate } from '@/utils/profiles/format-profile';
 import { SMOKING_LABELS } from '@/utils/profiles/profile-labels';
 import { listProfileTraits } from '@/utils/profiles/profile-traits';
 
@@ -42,7 +42,13 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
         </Column>
         {!isCompactLayout && editButton}
       </Row>
+      <Text variant="footnote" color="textSecondary">
+        {[`Born ${profile.birthYear}`, profile.bio].filter(Boolean).join(' · ')}
+      </Text>
       <Row gap="md" justify="space-between" wraps>
+        {profile.role === 'holder' && (
+          <ProfileFact label="Room from" value={formatRoomDate(profile)} />
+        )}
         <ProfileFact label="Budget" value={formatBudget(profile)} />
         <ProfileFact label="Move-in" value={formatMoveInWindow(profile)} />
         <ProfileFact label="Smoking" value={SMOKING_LABELS[profile.smoking]} />

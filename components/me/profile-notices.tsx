@@ -2,11 +2,16 @@ import { Notice } from '@/components/ui/notice';
 import { TextButton } from '@/components/ui/text-button';
 import { useToday } from '@/hooks/app/use-current-time';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import { useChangePrivacy, usePrivacyQuery } from '@/hooks/privacy/use-privacy';
+import {
+  useChangePrivacy,
+  usePrivacyQuery,
+  useUnsavedPrivacyChanges,
+} from '@/hooks/privacy/use-privacy';
 
 export function PausedProfileNotice() {
   const privacy = usePrivacyQuery().data;
   const changePrivacy = useChangePrivacy();
+  const isResuming = useUnsavedPrivacyChanges()?.isPaused === false;
   if (!privacy?.isPaused) return null;
   return (
     <Notice
@@ -16,7 +21,8 @@ export function PausedProfileNotice() {
       message="You’re not in Discover or on the map."
       trailing={
         <TextButton
-          label="Resume"
+          label={isResuming ? 'Resuming…' : 'Resume'}
+          isDisabled={isResuming}
           color="personAccent"
           offlineAction="resume your profile"
           onPress={() => changePrivacy({ isPaused: false })}

@@ -31,9 +31,11 @@ function SignOutButton() {
 
 export function OnboardingHeader({
   stepNumber,
+  isSaving,
   onBack,
 }: {
   stepNumber: number;
+  isSaving: boolean;
   onBack: () => void;
 }) {
   const { isDark } = useTheme();
@@ -46,7 +48,7 @@ export function OnboardingHeader({
       {stepNumber === 1 ? (
         <SignOutButton />
       ) : (
-        <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+        <IconButton icon="chevron-back" label="Back" isDisabled={isSaving} onPress={onBack} />
       )}
       <Column fills>
         <StepProgress

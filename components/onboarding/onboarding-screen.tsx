@@ -10,8 +10,8 @@ import { RowGroup } from '@/components/ui/list-row';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useInitialDraft, useOnboarding } from '@/hooks/onboarding/use-onboarding';
-import type { ProfileDraft, ProfileSection } from '@/utils/profile-form/profile-form-values';
+import { useOnboarding } from '@/hooks/onboarding/use-onboarding';
+import type { ProfileSection } from '@/utils/profile-form/profile-form-values';
 
 const SEEKER_TITLES: Record<ProfileSection, string> = {
   basics: 'Let’s start with you',
@@ -21,19 +21,20 @@ const SEEKER_TITLES: Record<ProfileSection, string> = {
 };
 const HOLDER_TITLES = { ...SEEKER_TITLES, housing: 'Your place', location: 'Where’s your room?' };
 
-function OnboardingSteps({ initialDraft }: { initialDraft: ProfileDraft }) {
+export function OnboardingScreen() {
   const { profileForm, stepNumber, isLastStep, isSaving, completeStep, openPreviousStep } =
-    useOnboarding(initialDraft);
+    useOnboarding();
   const { form, section, scrollRef, requestError } = profileForm;
   const role = useWatch({ control: form.control, name: 'role' });
   const titles = role === 'holder' ? HOLDER_TITLES : SEEKER_TITLES;
 
   return (
-    <>
-      <OnboardingHeader stepNumber={stepNumber} onBack={openPreviousStep} />
+    <Screen>
+      <OnboardingHeader stepNumber={stepNumber} isSaving={isSaving} onBack={openPreviousStep} />
       <FormBody
         key={section}
         scrollRef={scrollRef}
+        isSaving={isSaving}
         footer={
           <>
             {isLastStep && <ErrorNotice error={requestError} />}
@@ -63,11 +64,6 @@ function OnboardingSteps({ initialDraft }: { initialDraft: ProfileDraft }) {
           </RowGroup>
         )}
       </FormBody>
-    </>
+    </Screen>
   );
-}
-
-export function OnboardingScreen() {
-  const initialDraft = useInitialDraft();
-  return <Screen>{initialDraft && <OnboardingSteps initialDraft={initialDraft} />}</Screen>;
 }

@@ -10,7 +10,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useAdapters } from '@/hooks/app/use-adapters';
-import { usePrivacyQuery, useUpdatePrivacy } from '@/hooks/privacy/use-privacy';
+import { usePrivacyQuery, useSaveContactText } from '@/hooks/privacy/use-privacy';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
 import { createSingleLineSchema } from '@/utils/text/form-schemas';
 
@@ -27,29 +27,33 @@ export function ContactTextSheet({
   onClose,
 }: ContactTextSheetProps) {
   const { playHaptic } = useAdapters();
-  const privacy = usePrivacyQuery().data;
-  const privacyUpdate = useUpdatePrivacy();
+  const privacy = usePrivacyQuery({ refetchOnMount: 'always' }).data;
+  const contactSave = useSaveContactText();
   const [isDiscardOffered, setIsDiscardOffered] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(contactFormSchema),
-    defaultValues: { contactText: privacy?.contactText ?? '' },
+    values: { contactText: privacy?.contactText ?? '' },
+    resetOptions: { keepDirtyValues: true },
   });
   const { isDirty } = useFormState({ control });
+  const hasUnsentText = isDirty && !contactSave.isPending;
   // On a small phone, message would push the field behind the keyboard.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  const submitForm = handleSubmit(
-    (changes) => privacyUpdate.mutate(changes, { onSuccess: onClose }),
-    () => playHaptic('error'),
-  );
+  function saveContactText({ contactText }: z.infer<typeof contactFormSchema>) {
+    if (isDirty) contactSave.mutate(contactText, { onSuccess: onClose });
+    else onClose();
+  }
+  const submitForm = handleSubmit(saveContactText, () => playHaptic('error'));
 
   return (
     <BottomSheet
       title={title}
-      onClose={isDirty && !isDiscardOffered ? () => setIsDiscardOffered(true) : onClose}
+      isSaving={contactSave.isPending}
+      onClose={hasUnsentText && !isDiscardOffered ? () => setIsDiscardOffered(true) : onClose}
       footer={
         <>
-          {isDiscardOffered && (
+          {hasUnsentText && isDiscardOffered && (
             <Notice
               tone="danger"
               icon="create"
@@ -60,7 +64,7 @@ export function ContactTextSheet({
           <Button
             label="Save"
             offlineAction="save your contact details"
-            isLoading={privacyUpdate.isPending}
+            isLoading={contactSave.isPending}
             onPress={() => void submitForm()}
           />
         </>
@@ -78,7 +82,7 @@ export function ContactTextSheet({
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />
-      <ErrorNotice error={privacyUpdate.error} />
+      <ErrorNotice error={contactSave.error} />
     </BottomSheet>
   );
 }

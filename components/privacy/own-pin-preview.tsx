@@ -8,21 +8,25 @@ import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useTheme } from '@/hooks/app/use-theme';
 import { useNeighborhoodQuery } from '@/hooks/location/use-neighborhood';
+import { redactProfile } from '@/server/src/shared/redaction';
+import type { Privacy } from '@/types/api.generated';
 
 const PREVIEW_RADIUS_KM = 1.2;
 
-/** Shows where others see the user's pin: at the center of the geohash5 cell. */
-export function OwnPinPreview({ hasPin }: { hasPin: boolean }) {
+/** Shows the user's pin as a stranger sees it, at the center of the geohash5 cell. */
+export function OwnPinPreview({ privacy }: { privacy: Privacy }) {
   const { colors } = useTheme();
   const { MapSurface } = useAdapters();
   const profile = useOwnProfile();
+  const { photoUrl } = redactProfile(profile, privacy.fieldVisibility, 'everyone');
+  const hasPin = privacy.showOnMap && !privacy.isPaused;
   const cell = useNeighborhoodQuery(profile.searchArea).data;
   const marker = cell && {
     id: cell.geohash5,
     lat: cell.lat,
     lng: cell.lng,
     accessibilityLabel: `Your pin, near ${cell.neighborhoodLabel}`,
-    content: <ProfilePin profile={profile} />,
+    content: <ProfilePin profile={{ ...profile, photoUrl }} />,
   };
 
   return (

@@ -1,4 +1,6 @@
 import { PrivacySettings } from '@/components/privacy/privacy-settings';
+import { UnsavedPrivacyNotice } from '@/components/privacy/unsaved-privacy-notice';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
@@ -8,7 +10,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
+import { usePrivacyQuery, useUnsavedPrivacyChanges } from '@/hooks/privacy/use-privacy';
 
 function PrivacySkeleton() {
   return (
@@ -27,15 +29,20 @@ function PrivacySkeleton() {
 
 export function PrivacyScreen() {
   const navigation = useStackNavigation();
-  const privacyQuery = usePrivacyQuery();
+  const privacyQuery = usePrivacyQuery({ refetchOnMount: 'always' });
+  const isSaving = useUnsavedPrivacyChanges() !== undefined;
   return (
     <Screen>
-      <ScreenHeader title="Privacy" />
+      <ScreenHeader
+        title="Privacy"
+        trailing={isSaving && <Badge tone="accent" label="Saving…" />}
+      />
       <QueryContent query={privacyQuery} skeleton={<PrivacySkeleton />}>
         {(privacy) => (
           <>
-            <PrivacySettings privacy={privacy} />
+            <PrivacySettings savedPrivacy={privacy} />
             <ScreenFooter>
+              {isSaving && <UnsavedPrivacyNotice />}
               <Button
                 label="See my profile as others do"
                 icon="eye-outline"

@@ -11,21 +11,24 @@ import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
-import { useChangePrivacy } from '@/hooks/privacy/use-privacy';
+import { useChangePrivacy, useUnsavedPrivacyChanges } from '@/hooks/privacy/use-privacy';
 import { VISIBILITY_KEYS } from '@/server/src/shared/redaction';
 import type { Privacy } from '@/types/api.generated';
+import { applyPrivacyChanges } from '@/utils/privacy/privacy';
 import { VISIBILITY_KEY_LABELS } from '@/utils/privacy/privacy-labels';
 
 const OFFLINE_ACTION = 'change your privacy settings';
 
-export function PrivacySettings({ privacy }: { privacy: Privacy }) {
+export function PrivacySettings({ savedPrivacy }: { savedPrivacy: Privacy }) {
+  const unsavedChanges = useUnsavedPrivacyChanges() ?? {};
+  const privacy = applyPrivacyChanges(savedPrivacy, unsavedChanges);
   const changePrivacy = useChangePrivacy();
   const [isContactSheetOpen, setIsContactSheetOpen] = useState(false);
 
   return (
     <ScreenScrollView>
       <Card style={styles.rows}>
-        <OwnPinPreview hasPin={privacy.showOnMap && !privacy.isPaused} />
+        <OwnPinPreview privacy={savedPrivacy} />
         <SwitchRow
           title="Show me on the map"
           subtitle="A general area, never your address"
@@ -65,6 +68,7 @@ export function PrivacySettings({ privacy }: { privacy: Privacy }) {
             key={key}
             label={VISIBILITY_KEY_LABELS[key].label}
             value={privacy.fieldVisibility[key]}
+            isSaved={!unsavedChanges.fieldVisibility?.[key]}
             onChange={(level) => changePrivacy({ fieldVisibility: { [key]: level } })}
           />
         ))}

@@ -13,32 +13,36 @@ const TRACK_PADDING = 3;
 
 type SegmentColors = { fill: ColorName; border: ColorName; content: ColorName };
 
-const SEGMENT_COLORS: Record<VisibilityLevel | 'unselected', SegmentColors> = {
+const SEGMENT_COLORS: Record<VisibilityLevel | 'unselected' | 'unsaved', SegmentColors> = {
   everyone: { fill: 'surface', border: 'borderStrong', content: 'textPrimary' },
   mutual: { fill: 'personAccent', border: 'personAccent', content: 'onPerson' },
   hidden: { fill: 'primary', border: 'primary', content: 'onPrimary' },
+  unsaved: { fill: 'accentContainer', border: 'onAccentContainer', content: 'onAccentContainer' },
   unselected: { fill: 'surfaceMuted', border: 'surfaceMuted', content: 'textSecondary' },
 };
 
 type VisibilityControlProps = {
   label: string;
   value: VisibilityLevel;
+  isSaved: boolean;
   onChange: (level: VisibilityLevel) => void;
 };
 
-export function VisibilityControl({ label, value, onChange }: VisibilityControlProps) {
+export function VisibilityControl({ label, value, isSaved, onChange }: VisibilityControlProps) {
   const { colors } = useTheme();
   const isCompactLayout = useIsCompactLayout();
+  const selectedState = isSaved ? value : 'unsaved';
 
   function renderSegment(level: VisibilityLevel) {
     const isSelected = level === value;
-    const { fill, border, content } = SEGMENT_COLORS[isSelected ? level : 'unselected'];
+    const { fill, border, content } = SEGMENT_COLORS[isSelected ? selectedState : 'unselected'];
     return (
       <Touchable
         key={level}
         role="radio"
         aria-label={`${label}: ${VISIBILITY_LEVEL_LABELS[level]}`}
         aria-checked={isSelected}
+        aria-busy={isSelected && !isSaved}
         haptic="selection"
         hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
         offlineAction="change who sees this"

@@ -8,10 +8,8 @@ import { Screen, ScreenSubheader } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
-import { useOwnProfile } from '@/hooks/account/use-own-profile';
-import { type ProfileForm, useProfileForm } from '@/hooks/profile-form/use-profile-form';
-import { useProfileUpdate } from '@/hooks/profile-form/use-profile-update';
-import { type ProfileSection, toProfileFormValues } from '@/utils/profile-form/profile-form-values';
+import { type ProfileEditor, useProfileEditor } from '@/hooks/profile-form/use-profile-editor';
+import type { ProfileSection } from '@/utils/profile-form/profile-form-values';
 
 const SECTION_OPTIONS: SegmentOption<ProfileSection>[] = [
   { value: 'basics', label: 'Basics' },
@@ -19,21 +17,12 @@ const SECTION_OPTIONS: SegmentOption<ProfileSection>[] = [
   { value: 'housing', label: 'Housing' },
 ];
 
-function useSavedProfileForm(section: ProfileSection): ProfileForm {
-  const profile = useOwnProfile();
-  return useProfileForm({ section, values: toProfileFormValues(profile) }, profile);
-}
-
-type EditScreenProps = PropsWithChildren<{
-  title: string;
-  savedMessage: string;
-  profileForm: ProfileForm;
-}>;
+type EditScreenProps = PropsWithChildren<{ title: string; editor: ProfileEditor }>;
 
 /** children sit between the header and the fields. */
-function EditScreen({ title, savedMessage, profileForm, children }: EditScreenProps) {
+function EditScreen({ title, editor, children }: EditScreenProps) {
+  const { profileForm, hasUnsavedChanges, isSaving, saveProfile } = editor;
   const { section, scrollRef, requestError } = profileForm;
-  const { hasUnsavedChanges, isSaving, saveProfile } = useProfileUpdate(profileForm, savedMessage);
 
   return (
     <Screen>
@@ -42,6 +31,7 @@ function EditScreen({ title, savedMessage, profileForm, children }: EditScreenPr
       <FormBody
         key={section}
         scrollRef={scrollRef}
+        isSaving={isSaving}
         footer={
           <>
             <ErrorNotice error={requestError} />
@@ -57,7 +47,7 @@ function EditScreen({ title, savedMessage, profileForm, children }: EditScreenPr
       >
         <SectionFields profileForm={profileForm} />
       </FormBody>
-      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} isSaving={isSaving} />
     </Screen>
   );
 }
@@ -65,16 +55,17 @@ function EditScreen({ title, savedMessage, profileForm, children }: EditScreenPr
 /** An unknown initialSection opens Basics. */
 export function EditProfileScreen({ initialSection }: { initialSection?: string }) {
   const initialOption = SECTION_OPTIONS.find(({ value }) => value === initialSection);
-  const profileForm = useSavedProfileForm(initialOption?.value ?? 'basics');
+  const editor = useProfileEditor(initialOption?.value ?? 'basics', 'Profile saved.');
+  const { section, setSection } = editor.profileForm;
 
   return (
-    <EditScreen title="Edit profile" savedMessage="Profile saved." profileForm={profileForm}>
+    <EditScreen title="Edit profile" editor={editor}>
       <ScreenSubheader>
         <SegmentedControl
           label="Profile section"
           options={SECTION_OPTIONS}
-          value={profileForm.section}
-          onChange={profileForm.setSection}
+          value={section}
+          onChange={setSection}
         />
       </ScreenSubheader>
     </EditScreen>
@@ -82,12 +73,6 @@ export function EditProfileScreen({ initialSection }: { initialSection?: string 
 }
 
 export function EditLocationScreen() {
-  const profileForm = useSavedProfileForm('location');
-  return (
-    <EditScreen
-      title="Location and radius"
-      savedMessage="Location and radius saved."
-      profileForm={profileForm}
-    />
-  );
+  const editor = useProfileEditor('location', 'Location and radius saved.');
+  return <EditScreen title="Location and radius" editor={editor} />;
 }

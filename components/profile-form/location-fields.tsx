@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { DeviceLocationButton } from '@/components/location/device-location-button';
@@ -79,6 +79,16 @@ export function LocationFields({ profileForm }: { profileForm: ProfileForm }) {
   function fitRadius(releasedRadiusKm: number) {
     if (center) mapRef.current?.showArea({ ...center, radiusKm: releasedRadiusKm });
   }
+
+  // A center that another phone saved can arrive after the map has opened at the cached one.
+  const savedCenter = useFormState({ control: form.control }).defaultValues?.searchCenter;
+  const savedCenterKey = `${savedCenter?.lat},${savedCenter?.lng}`;
+  const shownCenterKeyRef = useRef(savedCenterKey);
+  const showCurrentArea = useEffectEvent(() => fitRadius(radiusKm));
+  useEffect(() => {
+    if (shownCenterKeyRef.current !== savedCenterKey) showCurrentArea();
+    shownCenterKeyRef.current = savedCenterKey;
+  }, [savedCenterKey]);
 
   return (
     <View ref={getSectionRef('searchCenter', 'radiusKm')} style={styles.section}>

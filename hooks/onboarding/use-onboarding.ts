@@ -1,57 +1,40 @@
-import { getLocales } from 'expo-localization';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useSaveProfile } from '@/hooks/account/use-own-profile';
+import { useCreateProfile } from '@/hooks/account/use-own-profile';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useAndroidBack } from '@/hooks/app/use-android-back';
-import { useSession } from '@/hooks/app/use-session';
+import { useOnboardingDraft } from '@/hooks/onboarding/use-onboarding-draft';
 import { useProfileForm } from '@/hooks/profile-form/use-profile-form';
-import type { UserStorage } from '@/services/storage/UserStorage';
 import type { ProfileInput } from '@/types/api.generated';
-import { getDefaultCurrency } from '@/utils/profile-form/currencies';
-import {
-  createEmptyProfileValues,
-  PROFILE_SECTIONS,
-  type ProfileDraft,
-  profileDraftSchema,
-  SECTION_FIELD_NAMES,
-} from '@/utils/profile-form/profile-form-values';
-
-export const ONBOARDING_DRAFT_KEY = 'onboarding-draft';
-
-async function readDraft(storage: UserStorage): Promise<ProfileDraft> {
-  const storedDraft = profileDraftSchema.safeParse(
-    await storage.getJson(ONBOARDING_DRAFT_KEY),
-  ).data;
-  const currency = getDefaultCurrency(getLocales()[0]?.currencyCode);
-  return storedDraft ?? { section: 'basics', values: createEmptyProfileValues(currency) };
-}
-
-/** Returns the stored draft, an empty one if none is readable, or undefined while reading. */
-export function useInitialDraft(): ProfileDraft | undefined {
-  const { storage } = useSession();
-  const [draft, setDraft] = useState<ProfileDraft>();
-  useEffect(() => void readDraft(storage).then(setDraft), [storage]);
-  return draft;
-}
+import { PROFILE_SECTIONS, SECTION_FIELD_NAMES } from '@/utils/profile-form/profile-form-values';
 
 /** Steps through the profile form, and stores its draft after every change. */
-export function useOnboarding(initialDraft: ProfileDraft) {
-  const { storage } = useSession();
+export function useOnboarding() {
   const { playHaptic } = useAdapters();
-  const profileSave = useSaveProfile();
+  const { initialDraft, saveDraft, removeDraft } = useOnboardingDraft();
+  const saveStateRef = useRef(initialDraft.saveState);
+  const profileSave = useCreateProfile();
   const profileForm = useProfileForm(initialDraft);
   const { form, section, setSection, openInvalidSection, revealErrors, submitForm } = profileForm;
   const stepIndex = PROFILE_SECTIONS.indexOf(section);
   const previousSection = PROFILE_SECTIONS[stepIndex - 1];
   const nextSection = PROFILE_SECTIONS[stepIndex + 1];
 
-  useEffect(() => {
-    const storeDraft = () =>
-      void storage.setJson(ONBOARDING_DRAFT_KEY, { section, values: form.getValues() });
+  function storeDraft() {
+    saveDraft({ section, values: form.getValues(), saveState: saveStateRef.current });
+  }
+
+  const handleStepChange = useEffectEvent(() => storeDraft());
+  useEffect(() => handleStepChange(), [section]);
+
+  const handleValueChange = useEffectEvent(() => {
+    if (saveStateRef.current === 'sent') saveStateRef.current = 'edited';
     storeDraft();
-    return form.subscribe({ formState: { values: true }, callback: storeDraft });
-  }, [form, section, storage]);
+  });
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => handleValueChange() }),
+    [form],
+  );
 
   // A date in a completed step may have passed since the draft was stored.
   const validateCompletedSteps = useEffectEvent(async () => {
@@ -61,9 +44,11 @@ export function useOnboarding(initialDraft: ProfileDraft) {
   useEffect(() => void validateCompletedSteps(), []);
 
   async function createProfile(profile: ProfileInput) {
+    if (saveStateRef.current === 'unsent') saveStateRef.current = 'sent';
+    storeDraft();
     await profileSave.mutateAsync(profile);
     playHaptic('success');
-    await storage.removeItem(ONBOARDING_DRAFT_KEY);
+    removeDraft();
   }
 
   async function completeStep() {
@@ -73,7 +58,7 @@ export function useOnboarding(initialDraft: ProfileDraft) {
   }
 
   function openPreviousStep() {
-    if (previousSection) setSection(previousSection);
+    if (previousSection && !profileSave.isPending) setSection(previousSection);
   }
   useAndroidBack(previousSection !== undefined, openPreviousStep);
 

@@ -1,46 +1,55 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { cacheWriteResult } from '@/hooks/app/query-cache';
-import { usePendingChanges } from '@/hooks/app/use-pending-changes';
 import { useApi } from '@/hooks/app/use-session';
-import { useShowErrorToast } from '@/hooks/app/use-show-toast';
-import type { Privacy, PrivacyInput } from '@/types/api.generated';
+import { useQueuedWrites, useWriteQueue } from '@/hooks/app/use-write-queue';
+import { DEALBREAKER_FIELDS } from '@/server/src/shared/profile-fields';
+import type { WriteKind } from '@/services/write-queue/WriteKind';
+import type { PrivacyInput } from '@/types/api.generated';
+import { applyPrivacyChanges } from '@/utils/privacy/privacy';
 
 const PRIVACY_KEY = ['me', 'privacy'];
 
-function applyPrivacyChanges(privacy: Privacy, changes: PrivacyInput): Privacy {
-  const fieldVisibility = { ...privacy.fieldVisibility, ...changes.fieldVisibility };
-  return { ...privacy, ...changes, fieldVisibility };
-}
+export const privacyWrite: WriteKind<PrivacyInput> = {
+  name: 'privacy',
+  getLane: () => 'privacy',
+  async send({ payload }, { api, recordCache: { queryClient } }) {
+    const privacy = await api.put('/me/privacy', { body: payload });
+    await cacheWriteResult(queryClient, PRIVACY_KEY, privacy);
+    // The visibility of these fields changes the user's own restrictedFields, and whom they match.
+    if (DEALBREAKER_FIELDS.some((field) => payload.fieldVisibility?.[field]))
+      void queryClient.invalidateQueries();
+  },
+  describeRefusal: () => 'Your privacy change wasn’t saved.',
+};
 
-/** The saved settings with every pending change applied. */
-export function usePrivacyQuery() {
+/** The settings that the server has confirmed, which decide what others see. */
+export function usePrivacyQuery({ refetchOnMount }: { refetchOnMount?: 'always' } = {}) {
   const api = useApi();
-  const pendingChanges = usePendingChanges<PrivacyInput>(PRIVACY_KEY);
-  return useQuery({
-    queryKey: PRIVACY_KEY,
-    queryFn: () => api.get('/me/privacy'),
-    select: (privacy) => pendingChanges.reduce<Privacy>(applyPrivacyChanges, privacy),
-  });
+  return useQuery({ queryKey: PRIVACY_KEY, queryFn: () => api.get('/me/privacy'), refetchOnMount });
 }
 
-export function useUpdatePrivacy() {
+/** Returns the queued changes as one, or undefined when there are none. */
+export function useUnsavedPrivacyChanges(): PrivacyInput | undefined {
+  const changes = useQueuedWrites(privacyWrite).map(({ payload }) => payload);
+  return changes.length > 0 ? changes.reduce(applyPrivacyChanges) : undefined;
+}
+
+/** Queues a change, which is sent until the server answers, after a restart too. */
+export function useChangePrivacy(): (changes: PrivacyInput) => void {
+  const writeQueue = useWriteQueue();
+  return (changes) => void writeQueue.addWrite(privacyWrite, changes);
+}
+
+export function useSaveContactText() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationKey: PRIVACY_KEY,
     // Mutations that share a scope run one at a time, in order.
-    scope: { id: 'privacy' },
-    mutationFn: (changes: PrivacyInput) => api.put('/me/privacy', { body: changes }),
+    scope: { id: 'contactText' },
+    mutationFn: (contactText: string) => api.put('/me/privacy', { body: { contactText } }),
     onSuccess: (privacy) => cacheWriteResult(queryClient, PRIVACY_KEY, privacy),
     // The server may have saved a change whose response was lost.
     onError: () => void queryClient.invalidateQueries({ queryKey: PRIVACY_KEY }),
   });
-}
-
-/** Saves a change in the background, and shows a toast if it fails. */
-export function useChangePrivacy(): (changes: PrivacyInput) => void {
-  const { mutateAsync } = useUpdatePrivacy();
-  const showErrorToast = useShowErrorToast();
-  return (changes) => void mutateAsync(changes).catch(showErrorToast);
 }

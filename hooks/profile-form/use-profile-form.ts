@@ -15,12 +15,16 @@ import {
   type ProfileFormValues,
   type ProfileSection,
   SECTION_FIELD_NAMES,
+  toProfileFormValues,
 } from '@/utils/profile-form/profile-form-values';
 
 export type ProfileControl = Control<ProfileFormValues, unknown, ProfileInput>;
 export type ProfileForm = ReturnType<typeof useProfileForm>;
 
-/** One form that shows one section at a time. savedProfile is undefined during onboarding. */
+/**
+ * One form that shows one section at a time. savedProfile is undefined during onboarding. When it
+ * changes, so does every field that the user has not edited.
+ */
 export function useProfileForm(initialDraft: ProfileDraft, savedProfile?: OwnProfile) {
   const showToast = useShowToast();
   const today = useToday();
@@ -31,6 +35,8 @@ export function useProfileForm(initialDraft: ProfileDraft, savedProfile?: OwnPro
   const form = useForm({
     resolver,
     defaultValues: initialDraft.values,
+    values: savedProfile && toProfileFormValues(savedProfile),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
     reValidateMode: 'onSubmit',
     shouldFocusError: false,
   });

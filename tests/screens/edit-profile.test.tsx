@@ -3,9 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '@/services/api/ApiErrors';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { createOwnProfile } from '@/tests/in-memory-api/sample-records';
-import { advanceTime, renderApp } from '@/tests/support/render-app';
+import { advanceTime, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 const PHOTO_URL = '/photos/photo-1';
+const RESPONSE_DELAY_MS = 5000;
+const deleteFile = jest.fn();
+
+beforeEach(() => deleteFile.mockClear());
 
 async function openScreen(path, { profile = {}, adapters = {} } = {}) {
   const api = createInMemoryApi({ ownProfile: createOwnProfile(profile) });
@@ -15,7 +19,11 @@ async function openScreen(path, { profile = {}, adapters = {} } = {}) {
   api.setHandler('delete', '/me/photo', () =>
     Object.assign(api.state.ownProfile, { photoUrl: null }),
   );
-  const pickPhoto = jest.fn(async () => ({ status: 'picked', formData: new FormData() }));
+  const pickPhoto = jest.fn(async () => ({
+    status: 'picked',
+    formData: new FormData(),
+    deleteFile,
+  }));
   return renderApp({ path, api, adapters: { pickPhoto, ...adapters } });
 }
 
@@ -86,6 +94,84 @@ describe('Edit profile', () => {
   });
 });
 
+describe('with changes from another phone', () => {
+  test('replaces the cached values, except those being edited', async () => {
+    const app = await openScreen('/me');
+    await screen.findByText('Bed-Stuy · 5 km');
+    app.api.setHandler('get', '/me/profile', async () => {
+      await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+      return createOwnProfile({ firstName: 'May', bio: 'Night nurse.', budgetMax: 1500 });
+    });
+    await app.pressButton('Edit profile');
+    await app.enterText('First name', 'Zoë');
+
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(screen.getByLabelText('About you')).toHaveDisplayValue('Night nurse.');
+    await app.pressButton('Save');
+    expect(app.api.listRequests('patch', '/me/profile')[0].body).toEqual({ firstName: 'Zoë' });
+  });
+
+  test('saves the radius without reverting a change that it never saw', async () => {
+    const app = await openScreen('/settings/location');
+    fireEvent(await screen.findByLabelText('Search radius'), 'valueChange', 20);
+    await advanceTime(0);
+    app.api.state.ownProfile.budgetMax = 1500;
+
+    await app.pressButton('Save');
+
+    const [{ body }] = app.api.listRequests('patch', '/me/profile');
+    expect(body).toEqual({ searchArea: { radiusKm: 20 } });
+  });
+});
+
+describe('during a slow Save', () => {
+  async function startFailingSave() {
+    const app = await openScreen('/me');
+    app.api.setHandler('patch', '/me/profile', async () => {
+      await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+      throw SERVER_ERROR;
+    });
+    await app.pressButton('Edit profile');
+    await app.enterText('First name', 'Zoë');
+    await app.pressButton('Save');
+    return app;
+  }
+
+  async function leaveFailingSave() {
+    const app = await startFailingSave();
+    await app.pressButton('Back');
+    await app.pressButton('Leave');
+    return app;
+  }
+
+  test('locks the fields until it fails', async () => {
+    await startFailingSave();
+    await advanceTime(0);
+    expect(screen.getByLabelText('First name')).toHaveProp('readOnly', true);
+
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(screen.getByDisplayValue('Zoë')).not.toHaveProp('readOnly', true);
+  });
+
+  test('reopens with the values being saved', async () => {
+    const app = await leaveFailingSave();
+
+    await app.pressButton('Edit profile');
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Zoë');
+  });
+
+  test('reports a failure after the screen has closed', async () => {
+    await leaveFailingSave();
+
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(screen.getByText(SERVER_ERROR.message)).toBeOnTheScreen();
+  });
+});
+
 describe('photo', () => {
   test('uploads a picked photo without Save', async () => {
     const app = await openScreen('/settings/profile');
@@ -94,6 +180,15 @@ describe('photo', () => {
 
     expect(await screen.findByRole('button', { name: 'Change photo' })).toBeVisible();
     expect(app.api.state.ownProfile.photoUrl).toBe(PHOTO_URL);
+  });
+
+  test('deletes the picked file after the upload', async () => {
+    const app = await openScreen('/settings/profile');
+
+    await app.pressButton('Add a photo');
+
+    await screen.findByRole('button', { name: 'Change photo' });
+    expect(deleteFile).toHaveBeenCalledTimes(1);
   });
 
   test('removes the photo', async () => {
@@ -114,6 +209,7 @@ describe('photo', () => {
 
     expect(app.api.listRequests('put', '/me/photo')).toHaveLength(2);
     expect(app.adapters.pickPhoto).toHaveBeenCalledTimes(1);
+    expect(deleteFile).not.toHaveBeenCalled();
   });
 
   test('shows a toast when the upload fails while another section is open', async () => {

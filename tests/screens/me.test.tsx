@@ -25,13 +25,34 @@ test('shows the saved profile and search area', async () => {
 
   for (const text of [
     '$800–1,200',
-    'Feb 1 – Mar 15',
+    'Feb 1 – Mar 15, 2099',
+    'Born 1998',
     'Early bird',
     'Tidy',
     'Pets OK',
     'Bed-Stuy · 5 km',
   ])
     expect(screen.getByText(text)).toBeVisible();
+});
+
+test('shows the bio and the date of the room', async () => {
+  const roomFields = { role: 'holder', roomRent: 1100, roomAvailable: '2099-02-10' };
+
+  await renderMe({ ownProfile: createOwnProfile({ ...roomFields, bio: 'Night nurse.' }) });
+
+  expect(screen.getByText('Born 1998 · Night nurse.')).toBeVisible();
+  expect(screen.getByText('Feb 10, 2099')).toBeVisible();
+});
+
+test('deletes the picked photos on signing out', async () => {
+  const deletePickedPhotos = jest.fn();
+  const { pressButton } = await renderMe({}, { deletePickedPhotos });
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  await screen.findByRole('button', { name: 'Sign in with email' });
+  expect(deletePickedPhotos).toHaveBeenCalledTimes(1);
 });
 
 test('summarizes the privacy settings', async () => {

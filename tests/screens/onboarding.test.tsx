@@ -2,14 +2,15 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { BackHandler, Platform } from 'react-native';
 
 import { FAKE_DEVICE_LOCATION } from '@/dev/fakes/fake-adapters';
-import { ONBOARDING_DRAFT_KEY } from '@/hooks/onboarding/use-onboarding';
 import { ApiError } from '@/services/api/ApiErrors';
 import { UserStorage } from '@/services/storage/UserStorage';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
-import { SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
+import { createOwnProfile, SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
 import { createFormValues } from '@/tests/support/profile-form';
-import { advanceTime, renderApp } from '@/tests/support/render-app';
+import { advanceTime, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
+// Release 1.0.0 stored its drafts under this key.
+const ONBOARDING_DRAFT_KEY = 'onboarding-draft';
 const SAVE_LABEL = 'Save and see my matches';
 const MAP_LABEL = 'Map for picking your search area';
 const storage = new UserStorage(SAMPLE_SESSION.userId);
@@ -258,5 +259,49 @@ describe('saving', () => {
     await app.pressButton('Continue');
 
     expect(await screen.findByRole('button', { name: SAVE_LABEL })).toBeDisabled();
+  });
+});
+
+describe('after a failed Save that created the profile', () => {
+  async function changeAnswersAfterFailedSave() {
+    const app = await openStep('location', { showOnMap: true });
+    app.api.setHandler('put', '/me/profile', ({ body: { budgetMax } }) => {
+      const isFirstSave = app.api.state.ownProfile === null;
+      app.api.state.ownProfile = createOwnProfile({ budgetMax });
+      if (isFirstSave) throw SERVER_ERROR;
+      return app.api.state.ownProfile;
+    });
+    await app.pressButton(SAVE_LABEL);
+    await screen.findByText(SERVER_ERROR.message);
+    await app.setConnected(false);
+    await app.user.press(screen.getByRole('switch', { name: /Show me on the map/ }));
+    await app.pressButton('Back');
+    await app.enterText('Maximum', '1500');
+    await app.pressButton('Continue');
+    return app;
+  }
+
+  test('keeps the form on reconnecting, and saves the later answers', async () => {
+    const app = await changeAnswersAfterFailedSave();
+
+    await app.setConnected(true);
+    await advanceTime(100);
+    await app.pressButton(SAVE_LABEL);
+
+    expect(await screen.findByRole('heading', { name: 'Discover' })).toBeVisible();
+    expect(app.api.state).toMatchObject({
+      ownProfile: { budgetMax: 1500 },
+      privacy: { showOnMap: false },
+    });
+  });
+
+  test('keeps the form and the later answers after a restart', async () => {
+    const { api, unmount, setConnected } = await changeAnswersAfterFailedSave();
+    await setConnected(true);
+    unmount();
+
+    await renderApp({ api });
+
+    expect(await screen.findByRole('switch', { name: /Show me on the map/ })).not.toBeChecked();
   });
 });

@@ -1,5 +1,13 @@
-import type { Privacy } from '@/types/api.generated';
+import type { Privacy, PrivacyInput } from '@/types/api.generated';
 import { formatCount } from '@/utils/text/format-number';
+
+export function applyPrivacyChanges<Settings extends PrivacyInput>(
+  settings: Settings,
+  changes: PrivacyInput,
+): Settings {
+  const fieldVisibility = { ...settings.fieldVisibility, ...changes.fieldVisibility };
+  return { ...settings, ...changes, fieldVisibility };
+}
 
 /** "On the map · 3 fields limited" */
 export function summarizePrivacy({ showOnMap, isPaused, fieldVisibility }: Privacy): string {
