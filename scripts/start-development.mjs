@@ -28,6 +28,7 @@ Housewarm
   Browser preview    http://localhost:${PREVIEW_PORT}
   Metro for a phone  http://${metroHostname}:${METRO_PORT}  (open it in a development build)
   API                http://${metroHostname}:4000
+  Mail               http://localhost:4000/dev/mail
 
 In the preview, tap a test login. On a phone, enter a test address or any other:
 its sign-in code is printed here. Ctrl-C stops everything.

@@ -4,7 +4,7 @@ import cover0 from '@/assets/images/event-cover-0.webp';
 import cover1 from '@/assets/images/event-cover-1.webp';
 import cover2 from '@/assets/images/event-cover-2.webp';
 import cover3 from '@/assets/images/event-cover-3.webp';
-import { hashId, selectByHash } from '@/utils/text/hashing';
+import { getCoverIndex } from '@/server/src/shared/event-cover';
 
 const COVERS = [cover0, cover1, cover2, cover3] as const;
 
@@ -16,6 +16,6 @@ export function EventCover({
   ...imageProps
 }: { eventId: string } & Pick<ImageProps, 'style' | 'contentPosition'>) {
   return (
-    <Image source={selectByHash(COVERS, hashId(eventId))} accessibilityLabel="" {...imageProps} />
+    <Image source={COVERS[getCoverIndex(eventId)]} accessibilityLabel="" {...imageProps} />
   );
 }

@@ -1,8 +1,9 @@
 import cors from 'cors';
-import { type Request, Router } from 'express';
+import { type Request, type RequestHandler, Router } from 'express';
 
 import { normalizeEmail } from '../src/shared/text';
 import type { ReceivedMail } from './dev-smtp-server';
+import { createMailViewerRouter, MAIL_VIEWER_PATH } from './mail-viewer';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
@@ -22,7 +23,13 @@ function isLocalRequest(request: Request): boolean {
   );
 }
 
-/** Serves what only the browser preview needs: CORS headers, and the codes for its test logins. */
+const requireLocalRequest: RequestHandler = (request, response, next) => {
+  if (isLocalRequest(request)) return next();
+  const message = 'Test logins work on localhost only. Use the code in the terminal.';
+  response.status(403).json({ code: 'LOCALHOST_ONLY', message });
+};
+
+/** Serves what only a developer's browser needs: CORS headers, test login codes and received mail. */
 export function createPreviewRouter(receivedMails: ReceivedMail[]): Router {
   const router = Router();
 
@@ -38,12 +45,9 @@ export function createPreviewRouter(receivedMails: ReceivedMail[]): Router {
     ),
   );
 
+  router.use('/dev', requireLocalRequest);
+  router.use(MAIL_VIEWER_PATH, createMailViewerRouter(receivedMails));
   router.get('/dev/sign-in-codes/:email', (request, response) => {
-    if (!isLocalRequest(request)) {
-      const message = 'Test logins work on localhost only. Use the code in the terminal.';
-      response.status(403).json({ code: 'LOCALHOST_ONLY', message });
-      return;
-    }
     const email = normalizeEmail(request.params.email);
     const code = receivedMails.findLast((mail) => mail.to === email && mail.signInCode)?.signInCode;
     response.set('Cache-Control', 'no-store');

@@ -184,7 +184,16 @@ describe('settings on Me', () => {
       newEvent: true,
       eventReminder: false,
       newFollower: true,
+      isEmailEnabled: true,
     });
+  });
+
+  test('turning off Email me saves it', async () => {
+    const { api, user } = await renderWithGateway('/me');
+
+    await user.press(screen.getByRole('switch', { name: /^Email me/ }));
+
+    await waitFor(() => expect(api.state.notificationSettings.isEmailEnabled).toBe(false));
   });
 
   test('moves a toggle at once, and restores it when the save fails', async () => {

@@ -63,7 +63,7 @@ export async function sendSignInCode(context: AppContext, source: SignInSource):
     .onConflictDoUpdate({ target: signInCodes.emailHmac, set: row })
     .run();
 
-  await deliverSignInMail(context, { to: email, ...renderSignInCodeMail(code) }, () => {
+  await deliverSignInMail(context, { to: email, ...renderSignInCodeMail(context, code) }, () => {
     // Reverting the row lets the user retry at once, and keeps previousCode valid.
     const isUnsentCode = and(
       eq(signInCodes.emailHmac, row.emailHmac),

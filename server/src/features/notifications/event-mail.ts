@@ -1,54 +1,79 @@
+import { and, eq } from 'drizzle-orm';
+
+import { rsvps } from '../../database/schema/events';
+import type { MailAttachment } from '../../lib/mailer';
 import { formatChangedFields, type TimeAndVenueField } from '../../shared/event-changes';
+import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
+import { createCalendarAttachment } from '../mail/calendar-file';
+import type { MailFact } from '../mail/mail-content';
 import { type RenderedMail, renderMail } from '../mail/mail-layout';
+import { createTimeFact } from '../mail/time-fact';
 
-const EVENT_MAIL_TEXTS = {
-  promoted: {
-    subjectPrefix: 'You’re in',
-    heading: 'A seat opened up',
-    introduction: 'You’ve moved off the waitlist, and the seat is yours.',
-    closing: 'Can’t make it? Cancel in the app so the next person can come.',
-  },
-  eventChanged: {
-    subjectPrefix: 'New time or venue',
-    heading: 'Your event has changed',
-    introduction: 'The host changed the {changedFields}. Here are the new details.',
-    closing: 'Your RSVP still stands. If this no longer suits you, cancel in the app.',
-  },
-  eventCancelled: {
-    subjectPrefix: 'Cancelled',
-    heading: 'Your event was cancelled',
-    introduction: 'Sorry, this evening is no longer happening.',
-    closing: 'Open Housewarm to find another event near you.',
-  },
-};
+export type MailedNotificationType = 'promoted' | 'eventChanged' | 'eventCancelled';
 
-export type MailedNotificationType = keyof typeof EVENT_MAIL_TEXTS;
+/** Includes the street address, so it is for recipients with an RSVP. */
+export function createEventFacts(event: EventRecord): MailFact[] {
+  return [createTimeFact(event), { icon: 'location', title: event.venueName, detail: event.venueAddress }];
+}
+
+/** Returns the calendar file for a user with a confirmed RSVP, and no attachment for any other. */
+export function createEventAttachments(
+  context: AppContext,
+  userId: string,
+  event: EventRecord,
+): MailAttachment[] {
+  const { id, title, startsAt, endsAt } = event;
+  const rsvp = context.database
+    .select({ state: rsvps.state })
+    .from(rsvps)
+    .where(and(eq(rsvps.eventId, id), eq(rsvps.userId, userId)))
+    .get();
+  if (rsvp?.state !== 'confirmed') return [];
+
+  const location = `${event.venueName}, ${event.venueAddress}`;
+  const isCancelled = event.publicationState === 'cancelled';
+  const entry = { id, title, startsAt, endsAt, location, isCancelled };
+  return [createCalendarAttachment(context, userId, entry)];
+}
 
 export function renderEventMail(
+  context: AppContext,
   type: MailedNotificationType,
   event: EventRecord,
   changedFields: TimeAndVenueField[] = [],
 ): RenderedMail {
-  const { subjectPrefix, ...texts } = EVENT_MAIL_TEXTS[type];
-  const timeFormat = new Intl.DateTimeFormat('en-US', {
-    weekday: 'long',
-    month: 'long',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: event.timeZone,
-    timeZoneName: 'short',
-  });
-  return renderMail({
-    ...texts,
-    introduction: texts.introduction.replace('{changedFields}', formatChangedFields(changedFields)),
-    subject: `${subjectPrefix}: ${event.title}`,
-    highlightLines: [
-      event.title,
-      `Starts ${timeFormat.format(event.startsAt)}`,
-      `Ends ${timeFormat.format(event.endsAt)}`,
-      `${event.venueName}, ${event.venueAddress}`,
-    ],
-  });
+  const { title } = event;
+  const eventParts = { coverEventId: event.id, facts: createEventFacts(event) };
+  switch (type) {
+    case 'promoted':
+      return renderMail(context, {
+        ...eventParts,
+        subject: `You’re in: ${title}`,
+        heading: 'You’re in',
+        badge: { label: 'Seat saved', tone: 'success' },
+        paragraphs: [`A seat opened up at ${title}, and it’s yours.`],
+        note: 'Can’t make it? Cancel in the app so the next person can come.',
+      });
+    case 'eventChanged':
+      return renderMail(context, {
+        ...eventParts,
+        subject: `New time or venue: ${title}`,
+        heading: 'New details',
+        badge: { label: 'Changed', tone: 'accent' },
+        paragraphs: [
+          `The host changed the ${formatChangedFields(changedFields)}. Here’s the latest for ${title}:`,
+        ],
+        note: 'Your RSVP still stands. If this no longer suits you, cancel in the app.',
+      });
+    case 'eventCancelled':
+      return renderMail(context, {
+        ...eventParts,
+        subject: `Cancelled: ${title}`,
+        heading: 'It’s called off',
+        badge: { label: 'Cancelled', tone: 'danger' },
+        paragraphs: [`Sorry, ${title} is no longer happening.`],
+        note: 'Open Housewarm to find another event near you.',
+      });
+  }
 }

@@ -8,7 +8,7 @@ import type { TimeAndVenueField } from '../../shared/event-changes';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 import { enqueueMail } from '../mail/mail-outbox';
-import { type MailedNotificationType, renderEventMail } from './event-mail';
+import { createEventAttachments, type MailedNotificationType, renderEventMail } from './event-mail';
 import { createNotificationMapper, type NotificationRow } from './notification-view';
 
 const insertNotification = definePreparedQuery((database) =>
@@ -71,10 +71,11 @@ export function createMailedNotifications(
   event: EventRecord,
   changedFields?: TimeAndVenueField[],
 ): void {
-  const mail = renderEventMail(type, event, changedFields);
+  const mail = renderEventMail(context, type, event, changedFields);
   for (const userId of userIds) {
     createNotification(context, { userId, type, refId: event.id, actorId: null }, changedFields);
-    enqueueMail(context, { userId, ...mail, expiresAt: event.endsAt });
+    const attachments = createEventAttachments(context, userId, event);
+    enqueueMail(context, { userId, ...mail, attachments, expiresAt: event.endsAt });
   }
 }
 
