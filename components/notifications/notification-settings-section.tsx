@@ -15,7 +15,13 @@ const TOGGLES = [
   { setting: 'newEvent', title: 'New events nearby', icon: 'calendar', tone: 'event' },
   { setting: 'eventReminder', title: 'Event reminders', icon: 'alarm', tone: 'event' },
   { setting: 'newFollower', title: 'New followers', icon: 'person-add', tone: 'person' },
-  { setting: 'isEmailEnabled', title: 'Email me', subtitle: 'Get these by email too. RSVP updates always arrive.', icon: 'mail', tone: 'accent' },
+  {
+    setting: 'isEmailEnabled',
+    title: 'Email me',
+    subtitle: 'Get these by email too. RSVP updates always arrive.',
+    icon: 'mail',
+    tone: 'accent',
+  },
 ] as const;
 
 export function NotificationSettingsSection() {

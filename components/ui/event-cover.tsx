@@ -15,7 +15,5 @@ export function EventCover({
   eventId,
   ...imageProps
 }: { eventId: string } & Pick<ImageProps, 'style' | 'contentPosition'>) {
-  return (
-    <Image source={COVERS[getCoverIndex(eventId)]} accessibilityLabel="" {...imageProps} />
-  );
+  return <Image source={COVERS[getCoverIndex(eventId)]} accessibilityLabel="" {...imageProps} />;
 }

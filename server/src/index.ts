@@ -4,6 +4,7 @@ import { loadConfig } from './config';
 import { createApp } from './create-app';
 import { openDatabase } from './database/connection';
 import { lockDataDirectory } from './database/data-directory-lock';
+import { checkSmtpConnection } from './features/mail/mail-failures';
 import { startJobs } from './jobs/job-runner';
 import { systemClock } from './lib/clock';
 import { createSmtpMailer } from './lib/mailer';
@@ -26,9 +27,11 @@ runCommand(async () => {
   const server = await startServer(app, config);
   const jobs = startJobs(app.context);
   logger.info({ address: config.listenAddress, port: server.port }, 'server listening');
+  const smtpCheck = checkSmtpConnection(app.context);
 
   logger.info({ signal: await stopSignal }, 'server stopping');
-  await Promise.all([server.stop(), jobs.stop()]);
+  await Promise.all([server.stop(), jobs.stop(), smtpCheck]);
+  mailer.close();
   database.$client.close();
   lock.release();
   logger.info('server stopped');

@@ -142,7 +142,12 @@ export function createInMemoryApi(
     blockedProfiles: [],
     events: [],
     notifications: [],
-    notificationSettings: { newEvent: true, eventReminder: true, newFollower: true, isEmailEnabled: true },
+    notificationSettings: {
+      newEvent: true,
+      eventReminder: true,
+      newFollower: true,
+      isEmailEnabled: true,
+    },
     notesByUserId: {},
     ...initialState,
   };

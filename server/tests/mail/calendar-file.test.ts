@@ -2,18 +2,27 @@ import { expect, test } from 'vitest';
 
 import { calendarSequence } from '../../src/database/schema/mail';
 import { MINUTE_MS } from '../../src/shared/durations';
-import { cancelEvent, setUpConfirmedRsvp, setUpFullEvent, updateEvent } from '../support/event-scenarios';
+import {
+  cancelEvent,
+  setUpConfirmedRsvp,
+  setUpFullEvent,
+  updateEvent,
+} from '../support/event-scenarios';
 import { startSmtpServer } from '../support/smtp-server';
 
 /** Returns each property's value by name, without its parameters. */
 function parseCalendarFile({ content }) {
-  const lines = String(content).replaceAll('\r\n ', '').matchAll(/^([A-Z]+)[^:\r\n]*:(.*)$/gm);
+  const lines = String(content)
+    .replaceAll('\r\n ', '')
+    .matchAll(/^([A-Z]+)[^:\r\n]*:(.*)$/gm);
   return Object.fromEntries([...lines].map(([, name, value]) => [name, value]));
 }
 
 async function receiveCalendarFiles(server, user) {
   await server.runJobs();
-  return server.mailer.listMessagesTo(user.email).flatMap(({ attachments }) => attachments.map(parseCalendarFile));
+  return server.mailer
+    .listMessagesTo(user.email)
+    .flatMap(({ attachments }) => attachments.map(parseCalendarFile));
 }
 
 test('delivers invite.ics over SMTP as an invitation to the recipient', async () => {

@@ -50,11 +50,19 @@ test('keeps the line breaks of quote, and omits absent parts', () => {
 test.each([
   ['2027-01-15T00:00Z', '2027-01-15T02:00Z', 'Thursday, Jan 14', '7:00 – 9:00 PM EST'],
   ['2027-01-14T16:00Z', '2027-01-14T18:00Z', 'Thursday, Jan 14', '11:00 AM – 1:00 PM EST'],
-  ['2027-01-15T03:00Z', '2027-01-15T06:00Z', 'Thursday, Jan 14', '10:00 PM – Friday, Jan 15, 1:00 AM EST'],
+  [
+    '2027-01-15T03:00Z',
+    '2027-01-15T06:00Z',
+    'Thursday, Jan 14',
+    '10:00 PM – Friday, Jan 15, 1:00 AM EST',
+  ],
   ['2027-03-14T06:30Z', '2027-03-14T07:30Z', 'Sunday, Mar 14', '1:30 AM EST – 3:30 AM EDT'],
   ['2027-11-07T05:30Z', '2027-11-07T06:30Z', 'Sunday, Nov 7', '1:30 AM EDT – 1:30 AM EST'],
 ])('formats %s to %s in New York as %s, %s', (startsAt, endsAt, title, detail) => {
   const schedule = { startsAt: Date.parse(startsAt), endsAt: Date.parse(endsAt) };
 
-  expect(createTimeFact({ ...schedule, timeZone: 'America/New_York' })).toMatchObject({ title, detail });
+  expect(createTimeFact({ ...schedule, timeZone: 'America/New_York' })).toMatchObject({
+    title,
+    detail,
+  });
 });

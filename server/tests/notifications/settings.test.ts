@@ -20,7 +20,12 @@ test('keeps the value of an omitted toggle, which defaults to true', async () =>
   await updateSettings(user, { newEvent: false }).expect(200);
   await updateSettings(user, { newFollower: false }).expect(200);
 
-  const expectedSettings = { newEvent: false, eventReminder: true, newFollower: false, isEmailEnabled: true };
+  const expectedSettings = {
+    newEvent: false,
+    eventReminder: true,
+    newFollower: false,
+    isEmailEnabled: true,
+  };
   expect(await fetchJson(user, '/me/notification-settings')).toEqual(expectedSettings);
 });
 

@@ -1,3 +1,4 @@
+import { retryWhileLocked } from '../../database/write-lock';
 import {
   describeMailError,
   isUnknownRecipientError,
@@ -34,7 +35,7 @@ function handleDeliveryError(context: AppContext, mail: QueuedMail, error: unkno
 
 /** Removes mail from the outbox, unless its delivery fails and a retry could succeed. */
 export async function deliverMail(context: AppContext, mail: QueuedMail): Promise<void> {
-  const { clock, mailer, transactions } = context;
+  const { database, clock, mailer, transactions } = context;
   const to = findRecipientAddress(context, mail);
   if (!to) return deleteQueuedMail(context, mail);
   if (clock.now() >= mail.expiresAt) {
@@ -49,7 +50,7 @@ export async function deliverMail(context: AppContext, mail: QueuedMail): Promis
   } catch (error) {
     return transactions.run(() => handleDeliveryError(context, mail, error));
   }
-  transactions.run(() => {
+  await retryWhileLocked(database, () => {
     deleteQueuedMail(context, mail);
     recordSmtpSuccess(context);
   });

@@ -1,5 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { ICalAttendeeStatus, ICalCalendar, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
+import {
+  ICalAttendeeStatus,
+  ICalCalendar,
+  ICalCalendarMethod,
+  ICalEventStatus,
+} from 'ical-generator';
 
 import { calendarSequence } from '../../database/schema/mail';
 import type { MailAttachment } from '../../lib/mailer';

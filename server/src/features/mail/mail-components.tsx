@@ -59,7 +59,11 @@ type FactRowProps = { fact: MailFact; iconUrl: string; hasDivider: boolean };
 
 export function FactRow({ fact, iconUrl, hasDivider }: FactRowProps) {
   const dividerStyle = { paddingTop: '10px', borderTop: `1px solid ${COLORS.border}` };
-  const iconStyle = { display: 'block', borderRadius: '12px', backgroundColor: COLORS.eventContainer };
+  const iconStyle = {
+    display: 'block',
+    borderRadius: '12px',
+    backgroundColor: COLORS.eventContainer,
+  };
   return (
     <Box style={{ paddingTop: hasDivider ? '10px' : '16px' }}>
       <Box style={hasDivider ? dividerStyle : undefined}>

@@ -26,7 +26,13 @@ function Header({ content: { coverEventId }, publicUrl }: MailProps) {
     <Box style={{ padding: '16px', borderRadius, ...DARK_FILL }}>
       <Row>
         <td style={{ width: '36px', paddingRight: '10px' }}>
-          <img src={getImageUrl(publicUrl, 'logo')} alt="" width={36} height={36} style={logoStyle} />
+          <img
+            src={getImageUrl(publicUrl, 'logo')}
+            alt=""
+            width={36}
+            height={36}
+            style={logoStyle}
+          />
         </td>
         <td style={{ ...TEXT_STYLES.title3, color: COLORS.onPrimary }}>Housewarm</td>
       </Row>
@@ -46,9 +52,15 @@ function MainCard({ content, publicUrl }: MailProps) {
           <p style={{ ...TEXT_STYLES.body, margin: '6px 0 0' }}>{paragraph}</p>
         ))}
         {code && <Highlight text={code} style={{ ...TEXT_STYLES.code, textAlign: 'center' }} />}
-        {quote && <Highlight text={quote} style={{ ...TEXT_STYLES.body, color: COLORS.textPrimary }} />}
+        {quote && (
+          <Highlight text={quote} style={{ ...TEXT_STYLES.body, color: COLORS.textPrimary }} />
+        )}
         {facts?.map((fact, index) => (
-          <FactRow fact={fact} iconUrl={getImageUrl(publicUrl, `icon-${fact.icon}`)} hasDivider={index > 0} />
+          <FactRow
+            fact={fact}
+            iconUrl={getImageUrl(publicUrl, `icon-${fact.icon}`)}
+            hasDivider={index > 0}
+          />
         ))}
         {button && <Button link={button} variant={callToAction ? 'outlined' : 'filled'} />}
         {note && <p style={{ ...TEXT_STYLES.footnote, margin: '16px 0 0' }}>{note}</p>}
@@ -65,10 +77,18 @@ function CallToActionCard({ content: { callToAction }, publicUrl }: MailProps) {
       <Box style={{ padding: '16px', borderRadius: '24px', ...DARK_FILL }}>
         <Row>
           <td>
-            <h2 style={{ ...TEXT_STYLES.title3, color: COLORS.onPrimary }}>{callToAction.heading}</h2>
+            <h2 style={{ ...TEXT_STYLES.title3, color: COLORS.onPrimary }}>
+              {callToAction.heading}
+            </h2>
           </td>
           <td style={{ width: '100px', paddingLeft: '12px' }}>
-            <img src={getImageUrl(publicUrl, 'conversation')} alt="" width={100} height={69} style={imageStyle} />
+            <img
+              src={getImageUrl(publicUrl, 'conversation')}
+              alt=""
+              width={100}
+              height={69}
+              style={imageStyle}
+            />
           </td>
         </Row>
         <Button link={callToAction} variant="accent" />

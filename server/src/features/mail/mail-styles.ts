@@ -14,7 +14,10 @@ export const COLORS = {
   eventContainer: '#EFE9FF',
 };
 
-export const DARK_FILL = { backgroundColor: COLORS.primary, backgroundImage: 'linear-gradient(90deg,#552A3C,#33205C)' };
+export const DARK_FILL = {
+  backgroundColor: COLORS.primary,
+  backgroundImage: 'linear-gradient(90deg,#552A3C,#33205C)',
+};
 
 export const BADGE_STYLES = {
   success: { color: '#176B4B', backgroundColor: '#DFF4E8' },

@@ -1,9 +1,10 @@
+import { retryWhileLocked } from '../../database/write-lock';
 import { ApiError, createValidationError } from '../../lib/api-error';
 import { describeMailError, isUnknownRecipientError } from '../../lib/mail-errors';
 import type { MailMessage } from '../../lib/mailer';
 import { SECOND_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
-import { recordMailFailure, recordSmtpSuccess } from './mail-failures';
+import { recordSmtpAvailability } from './mail-failures';
 
 // Shorter than the app's 10 s request timeout.
 export const SIGN_IN_MAIL_DEADLINE_MS = 8 * SECOND_MS;
@@ -19,10 +20,10 @@ async function sendSignInMail(context: AppContext, message: MailMessage): Promis
       });
     }
     context.logger.error(describeMailError(error), 'sign-in code mail failed');
-    recordMailFailure(context, 'unavailable', describeMailError(error));
+    await recordSmtpAvailability(context, describeMailError(error));
     throw new ApiError(503, 'MAIL_UNAVAILABLE', 'We couldn’t send your code. Try again.');
   }
-  recordSmtpSuccess(context);
+  await recordSmtpAvailability(context);
 }
 
 /**
@@ -41,7 +42,7 @@ export async function deliverSignInMail(
   try {
     await Promise.race([sendSignInMail(context, message), deadline]);
   } catch (error) {
-    revertCode();
+    await retryWhileLocked(context.database, revertCode);
     throw error;
   } finally {
     clearTimeout(deadlineTimer);

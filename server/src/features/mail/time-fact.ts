@@ -4,9 +4,19 @@ type Schedule = { startsAt: number; endsAt: number; timeZone: string };
 
 function formatLocalTime(epochMs: number, timeZone: string) {
   const instant = new Date(epochMs);
-  const date = instant.toLocaleDateString('en-US', { timeZone, weekday: 'long', month: 'short', day: 'numeric' });
+  const date = instant.toLocaleDateString('en-US', {
+    timeZone,
+    weekday: 'long',
+    month: 'short',
+    day: 'numeric',
+  });
   const [time, dayPeriod, zone] = instant
-    .toLocaleTimeString('en-US', { timeZone, hour: 'numeric', minute: '2-digit', timeZoneName: 'short' })
+    .toLocaleTimeString('en-US', {
+      timeZone,
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZoneName: 'short',
+    })
     .split(/\s/);
   return { date, time, dayPeriod, zone };
 }

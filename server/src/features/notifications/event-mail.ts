@@ -14,7 +14,10 @@ export type MailedNotificationType = 'promoted' | 'eventChanged' | 'eventCancell
 
 /** Includes the street address, so it is for recipients with an RSVP. */
 export function createEventFacts(event: EventRecord): MailFact[] {
-  return [createTimeFact(event), { icon: 'location', title: event.venueName, detail: event.venueAddress }];
+  return [
+    createTimeFact(event),
+    { icon: 'location', title: event.venueName, detail: event.venueAddress },
+  ];
 }
 
 /** Returns the calendar file for a user with a confirmed RSVP, and no attachment for any other. */
@@ -22,6 +25,7 @@ export function createEventAttachments(
   context: AppContext,
   userId: string,
   event: EventRecord,
+  isCancelled = false,
 ): MailAttachment[] {
   const { id, title, startsAt, endsAt } = event;
   const rsvp = context.database
@@ -32,7 +36,6 @@ export function createEventAttachments(
   if (rsvp?.state !== 'confirmed') return [];
 
   const location = `${event.venueName}, ${event.venueAddress}`;
-  const isCancelled = event.publicationState === 'cancelled';
   const entry = { id, title, startsAt, endsAt, location, isCancelled };
   return [createCalendarAttachment(context, userId, entry)];
 }

@@ -74,7 +74,7 @@ export function createMailedNotifications(
   const mail = renderEventMail(context, type, event, changedFields);
   for (const userId of userIds) {
     createNotification(context, { userId, type, refId: event.id, actorId: null }, changedFields);
-    const attachments = createEventAttachments(context, userId, event);
+    const attachments = createEventAttachments(context, userId, event, type === 'eventCancelled');
     enqueueMail(context, { userId, ...mail, attachments, expiresAt: event.endsAt });
   }
 }

@@ -28,7 +28,7 @@ export function createReport(context: AppContext, report: ReportInput): void {
     .run();
   enqueueMail(context, {
     userId: null,
-    ...renderReportMail(report.id),
+    ...renderReportMail(context, report.id),
     expiresAt: now + REPORT_MAIL_LIFETIME_MS,
   });
 }

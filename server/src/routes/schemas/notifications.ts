@@ -35,7 +35,12 @@ export const notificationSchema = z
   .meta({ id: 'NotificationRecord' });
 
 export const notificationSettingsSchema = z
-  .object({ newEvent: z.boolean(), eventReminder: z.boolean(), newFollower: z.boolean() })
+  .object({
+    newEvent: z.boolean(),
+    eventReminder: z.boolean(),
+    newFollower: z.boolean(),
+    isEmailEnabled: z.boolean().describe('The "Email me" toggle, on which optional mail depends.'),
+  })
   .meta({ id: 'NotificationSettings' });
 
 export const streamMessageSchema = z
