@@ -10,6 +10,7 @@ import { NotificationDelivery } from '@/components/shell/notification-delivery';
 import { StartupScreen } from '@/components/shell/startup-screen';
 import { DURATIONS_MS } from '@/constants/theme';
 import { useAccountQuery } from '@/hooks/account/use-account';
+import { useDeletionRequestCleanup } from '@/hooks/account/use-account-deletion';
 import { useOwnProfileQuery } from '@/hooks/account/use-own-profile';
 import { useSession } from '@/hooks/app/use-session';
 import { useTheme } from '@/hooks/app/use-theme';
@@ -38,6 +39,7 @@ export function RootNavigator() {
   const isHost = accountQuery.data?.roles.includes('host') === true;
   const profileQuery = useOwnProfileQuery({ enabled: hasProfile });
   useSignedOutCleanup();
+  useDeletionRequestCleanup();
 
   useEffect(() => {
     if (!isRestoringCache) hideSplashScreen();

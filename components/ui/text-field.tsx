@@ -60,7 +60,7 @@ export function TextBox({
           onBlur?.(event);
         }}
         {...inputProps}
-        readOnly={isLocked || inputProps.readOnly}
+        editable={!isLocked && inputProps.editable}
       />
       {trailing}
     </View>
