@@ -1,14 +1,11 @@
-import { ActivityIndicator } from 'react-native';
-
 import { Icon } from '@/components/ui/icon';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SectionTitle } from '@/components/ui/section-title';
+import { Spinner } from '@/components/ui/spinner';
 import { useExportAccount } from '@/hooks/account/use-account-data';
 import { useLegalPages } from '@/hooks/app/use-legal-pages';
-import { useTheme } from '@/hooks/app/use-theme';
 
 export function DataSection() {
-  const { colors } = useTheme();
   const { openPrivacyPolicy, openTerms } = useLegalPages();
   const { mutate: exportAccount, isPending } = useExportAccount();
   const linkIcon = <Icon name="open-outline" color="textSecondary" />;
@@ -23,7 +20,7 @@ export function DataSection() {
           offlineAction="download your data"
           aria-busy={isPending}
           isDisabled={isPending}
-          trailing={isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}
+          trailing={isPending ? <Spinner /> : null}
           onPress={() => exportAccount()}
         />
         <ListRow

@@ -107,7 +107,7 @@ describe('with changes from another phone', () => {
 
     await advanceTime(RESPONSE_DELAY_MS);
 
-    expect(screen.getByLabelText('About you')).toHaveDisplayValue('Night nurse.');
+    expect(await screen.findByDisplayValue('Night nurse.')).toBeOnTheScreen();
     await app.pressButton('Save');
     expect(app.api.listRequests('patch', '/me/profile')[0].body).toEqual({ firstName: 'Zoë' });
   });

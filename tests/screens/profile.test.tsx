@@ -28,7 +28,7 @@ describe('Profile Detail', () => {
 
     expect(await screen.findByText('Born 1998')).toBeVisible();
     expect(screen.getByText('Near Williamsburg · <2 km')).toBeVisible();
-    expect(screen.getByText('From Feb 1 · Pets allowed')).toBeVisible();
+    expect(screen.getByText('From Feb 1, 2099 · Pets allowed')).toBeVisible();
     expect(screen.getByText('$1,100')).toBeVisible();
   });
 
@@ -36,7 +36,7 @@ describe('Profile Detail', () => {
     const sharedEvent = createEvent({ startsAt: '2099-01-15T01:00:00Z' });
     await renderProfile({ isFollowing: true, isFollower: true, isMutual: true, sharedEvent });
 
-    expect(await screen.findByText('Also going Jan 14')).toBeVisible();
+    expect(await screen.findByText('Also going Jan 14, 2099')).toBeVisible();
   });
 
   test('labels a breakdown row with both answers and the points', async () => {

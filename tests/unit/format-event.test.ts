@@ -23,6 +23,9 @@ const OVERNIGHT = createTimes('2027-01-14T22:00-05:00', '2027-01-15T01:00-05:00'
 const DST_START = createTimes('2027-03-14T01:00-05:00', '2027-03-14T04:00-04:00');
 const DST_END = createTimes('2027-11-07T01:30-04:00', '2027-11-07T01:30-05:00');
 
+// A date shows its year unless that is the current year.
+jest.useFakeTimers({ now: Date.parse(EVENING.startsAt) });
+
 test.each([
   ['an evening in the phone’s zone', EVENING, NEW_YORK_CLOCK, '7:00 – 9:00 PM'],
   [

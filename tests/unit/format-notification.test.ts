@@ -8,6 +8,7 @@ const TIME_ZONE = 'America/New_York';
 const CLOCK = { timeZone: TIME_ZONE, uses24HourClock: true };
 // Thursday, 18:30 in New York.
 const NOW = Date.parse('2027-01-14T23:30:00Z');
+jest.useFakeTimers({ now: NOW });
 const EVENT = {
   title: 'Spare Room Social',
   venueName: 'Lantern Hall',

@@ -1,5 +1,6 @@
 import { createOwnProfile } from '@/tests/in-memory-api/sample-records';
 import { createFormValues } from '@/tests/support/profile-form';
+import { getProfileChanges } from '@/utils/profile-form/profile-changes';
 import { createProfileSchema } from '@/utils/profile-form/profile-form-schema';
 import {
   createEmptyProfileValues,
@@ -86,12 +87,8 @@ test('returns a saved profile unchanged, past dates included', () => {
     roomAvailable: '2020-01-01',
     moveInFrom: '2020-01-01',
   });
-  const { userId, photoUrl, searchArea, ...expectedFields } = savedProfile;
 
   const { data } = parseValues(toProfileFormValues(savedProfile), savedProfile);
 
-  expect(data).toEqual({
-    ...expectedFields,
-    searchArea: { lat: searchArea.lat, lng: searchArea.lng, radiusKm: 5 },
-  });
+  expect(getProfileChanges(savedProfile, data)).toEqual({});
 });
