@@ -9,7 +9,8 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
-import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
+import { useFreshEventQuery } from '@/hooks/event-editor/use-fresh-event';
+import { useIsEventHost } from '@/hooks/events/use-event';
 import type { Event } from '@/types/api.generated';
 import { toEventFormValues } from '@/utils/event-editor/event-form-values';
 import { STATUS_BADGES } from '@/utils/events/event-badges';
@@ -39,7 +40,7 @@ function SavedEventForm({ event }: { event: Event }) {
 }
 
 export function EditEventScreen({ eventId }: { eventId: string }) {
-  const query = useEventQuery(eventId);
+  const query = useFreshEventQuery(eventId);
 
   return (
     <Screen>

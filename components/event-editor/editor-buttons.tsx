@@ -8,10 +8,14 @@ import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
 
 type SubmissionProps = {
   pendingSubmission: Submission | null;
-  onSubmit: (submission: Submission) => void;
+  onSave: () => void;
 };
 
-export function DraftButtons({ pendingSubmission, onSubmit }: SubmissionProps) {
+export function DraftButtons({
+  pendingSubmission,
+  onSave,
+  onPublish,
+}: SubmissionProps & { onPublish: () => void }) {
   return (
     <ButtonPair
       secondary={{
@@ -19,13 +23,13 @@ export function DraftButtons({ pendingSubmission, onSubmit }: SubmissionProps) {
         offlineAction: 'save',
         isLoading: pendingSubmission === 'save',
         isDisabled: pendingSubmission === 'publish',
-        onPress: () => onSubmit('save'),
+        onPress: onSave,
       }}
       primary={{
         ...EVENT_ACTION_LABELS.publish,
         isLoading: pendingSubmission === 'publish',
         isDisabled: pendingSubmission === 'save',
-        onPress: () => onSubmit('publish'),
+        onPress: onPublish,
       }}
     />
   );
@@ -39,7 +43,7 @@ type PublishedButtonsProps = SubmissionProps & {
 export function PublishedButtons({
   event,
   pendingSubmission,
-  onSubmit,
+  onSave,
   onCancelled,
 }: PublishedButtonsProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -59,7 +63,7 @@ export function PublishedButtons({
           icon: 'checkmark',
           offlineAction: 'save',
           isLoading: pendingSubmission !== null,
-          onPress: () => onSubmit('save'),
+          onPress: onSave,
         }}
       />
       {isDialogOpen && (

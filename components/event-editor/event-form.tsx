@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { CheckInResetDialog } from '@/components/event-editor/check-in-reset-dialog';
 import { DraftButtons, PublishedButtons } from '@/components/event-editor/editor-buttons';
 import { LockedValue } from '@/components/event-editor/locked-value';
 import { NumberField } from '@/components/event-editor/number-field';
+import { RoundFitNotice } from '@/components/event-editor/round-fit-notice';
 import { ScheduleFields } from '@/components/event-editor/schedule-fields';
 import { VenueFields } from '@/components/event-editor/venue-fields';
+import { PublishDialog } from '@/components/events/publish-dialog';
 import { EventCover, THUMBNAIL_POSITION } from '@/components/ui/event-cover';
 import { FieldPair } from '@/components/ui/field';
 import { FormBody } from '@/components/ui/form-body';
@@ -18,7 +21,7 @@ import { type EventFormOptions, useEventForm } from '@/hooks/event-editor/use-ev
 import { MIN_AGE_YEARS } from '@/server/src/shared/limits';
 
 export function EventForm(options: EventFormOptions) {
-  const { event } = options;
+  const { event, unsentEvent } = options;
   const isCompactLayout = useIsCompactLayout();
   const {
     control,
@@ -27,11 +30,16 @@ export function EventForm(options: EventFormOptions) {
     requestError,
     pendingSubmission,
     hasUnsavedChanges,
+    isRestored,
+    confirmation,
+    closeConfirmation,
+    confirmPublication,
     submitEvent,
     finishEditing,
     focusField,
   } = useEventForm(options);
   const isPublished = event !== undefined && event.status !== 'draft';
+  const isSaving = pendingSubmission !== null;
 
   const footer = (
     <>
@@ -40,18 +48,25 @@ export function EventForm(options: EventFormOptions) {
         <PublishedButtons
           event={event}
           pendingSubmission={pendingSubmission}
-          onSubmit={submitEvent}
+          onSave={() => submitEvent('save')}
           onCancelled={finishEditing}
         />
       ) : (
-        <DraftButtons pendingSubmission={pendingSubmission} onSubmit={submitEvent} />
+        <DraftButtons
+          pendingSubmission={pendingSubmission}
+          onSave={() => submitEvent('save')}
+          onPublish={confirmPublication}
+        />
       )}
     </>
   );
 
   return (
     <>
-      <FormBody scrollRef={scrollRef} footer={footer}>
+      <FormBody scrollRef={scrollRef} footer={footer} isSaving={isSaving}>
+        {isRestored && (
+          <Notice tone="neutral" icon="create" title="We kept what you entered last time" />
+        )}
         {isPublished && (
           <Notice
             tone="accent"
@@ -107,9 +122,27 @@ export function EventForm(options: EventFormOptions) {
         <View ref={getSectionRef('roundCount')}>
           <NumberField control={control} name="roundCount" label="Rounds" />
         </View>
+        <RoundFitNotice control={control} />
         <LockedValue value={`Ages ${MIN_AGE_YEARS}+`} note="Always on" />
       </FormBody>
-      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        isSaving={isSaving}
+        onDiscard={unsentEvent?.removeValues}
+      />
+      {confirmation?.kind === 'publish' && (
+        <PublishDialog
+          event={{ ...confirmation.fields, timeZone: confirmation.timeZone }}
+          onConfirm={() => submitEvent('publish')}
+          onClose={closeConfirmation}
+        />
+      )}
+      {confirmation?.kind === 'checkInReset' && (
+        <CheckInResetDialog
+          onConfirm={() => submitEvent('save', { confirmsCheckInReset: true })}
+          onClose={closeConfirmation}
+        />
+      )}
     </>
   );
 }

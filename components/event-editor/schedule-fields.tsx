@@ -14,6 +14,7 @@ import {
   suggestEndsAt,
   suggestStartsAt,
 } from '@/utils/event-editor/event-form-values';
+import { isTimeZoneSupported } from '@/utils/text/intl-formats';
 import { formatZoneCity, toZonedDate } from '@/utils/time/zoned-time';
 
 type ScheduleFieldsProps = { control: EventFormControl; hasStarted: boolean };
@@ -61,7 +62,9 @@ export function ScheduleFields({ control, hasStarted }: ScheduleFieldsProps) {
       </FieldPair>
       {timeZone !== clock.timeZone && (
         <Text variant="footnote" color="textSecondary">
-          Times are local to the venue ({formatZoneCity(timeZone)} time).
+          {isTimeZoneSupported(timeZone)
+            ? `Times are local to the venue (${formatZoneCity(timeZone)} time).`
+            : 'Times are in this phone’s time zone, not the venue’s.'}
         </Text>
       )}
     </Column>

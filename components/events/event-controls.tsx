@@ -1,3 +1,4 @@
+import { OverlapNotice } from '@/components/events/overlap-notice';
 import { ButtonPair } from '@/components/ui/button-pair';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
@@ -18,27 +19,28 @@ function getControlProps(actions: EventActions, action: EventAction) {
 
 export function EventFooter({ participation, actions }: EventControlsProps) {
   const { tone, icon, title, message, primaryAction, secondaryAction } = participation;
+  const { error, isPending, overlappingEvent } = actions.rsvpCreation;
   // Notice announces the danger tone by itself.
   useAnnouncement(tone === 'danger' ? undefined : title);
 
   return (
     <ScreenFooter>
-      {actions.error ? (
-        <ErrorNotice error={actions.error} />
-      ) : (
+      <ErrorNotice error={error} />
+      {!error && overlappingEvent && <OverlapNotice event={overlappingEvent} />}
+      {!error && !overlappingEvent && (
         <Notice isInline tone={tone} icon={icon} title={title} message={message} />
       )}
       <ButtonPair
         secondary={
           secondaryAction && {
             ...getControlProps(actions, secondaryAction),
-            isDisabled: actions.isPending,
+            isDisabled: isPending,
           }
         }
         primary={
           primaryAction && {
             ...getControlProps(actions, primaryAction),
-            isLoading: actions.isPending,
+            isLoading: isPending,
           }
         }
       />

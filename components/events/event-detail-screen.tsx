@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { CapacityCard } from '@/components/events/capacity-card';
 import { EventActionList, EventFooter } from '@/components/events/event-controls';
-import { CancelRsvpDialog, DeleteDraftDialog } from '@/components/events/event-dialogs';
+import {
+  CancelRsvpDialog,
+  DeleteDraftDialog,
+  EventChangedDialog,
+  PublishDraftDialog,
+} from '@/components/events/event-dialogs';
 import { EventFacts } from '@/components/events/event-facts';
 import { EventFormatCard } from '@/components/events/event-format-card';
 import { EventDetailSkeleton } from '@/components/events/event-skeletons';
@@ -75,8 +80,12 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
         </Card>
         {isEventActive(event) && !isHost && <EventFormatCard roundMinutes={event.roundMinutes} />}
       </Column>
+      <EventChangedDialog event={event} rsvpCreation={actions.rsvpCreation} />
       {actions.openDialog === 'cancelRsvp' && (
         <CancelRsvpDialog event={event} onClose={actions.closeDialog} />
+      )}
+      {actions.openDialog === 'publish' && (
+        <PublishDraftDialog event={event} onClose={actions.closeDialog} />
       )}
       {actions.openDialog === 'deleteDraft' && (
         <DeleteDraftDialog event={event} onClose={actions.closeDialog} />

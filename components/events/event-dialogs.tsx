@@ -1,10 +1,13 @@
+import { PublishDialog } from '@/components/events/publish-dialog';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
-import { useDeleteDraft } from '@/hooks/events/use-event-lifecycle';
-import { useCancelRsvp } from '@/hooks/events/use-rsvp';
+import { useDeleteDraft, usePublishEvent } from '@/hooks/events/use-event-lifecycle';
+import { type RsvpCreation, useCancelRsvp } from '@/hooks/events/use-rsvp';
 import type { Event } from '@/types/api.generated';
 import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
 import { isWaitlisted } from '@/utils/events/event-state';
+import { formatEventChange } from '@/utils/notifications/format-event-change';
 
 const CANCELLATION_TEXTS = {
   cancelRsvp: {
@@ -42,6 +45,44 @@ export function CancelRsvpDialog({ event, onClose }: EventDialogProps) {
       }}
       error={error}
       onCancel={onClose}
+    />
+  );
+}
+
+/** Opens when an RSVP was refused because the time or venue had changed. */
+export function EventChangedDialog({
+  event,
+  rsvpCreation,
+}: {
+  event: Event;
+  rsvpCreation: RsvpCreation;
+}) {
+  const clock = useClockSettings();
+  const { unseenChanges, createRsvp, clearError } = rsvpCreation;
+
+  if (unseenChanges.length === 0) return null;
+  return (
+    <ConfirmDialog
+      icon="swap-horizontal"
+      title="Does this still suit you?"
+      message={formatEventChange(unseenChanges, event, clock)}
+      confirmButton={{ label: 'Yes, RSVP', offlineAction: 'RSVP', onPress: createRsvp }}
+      cancelLabel="Not now"
+      onCancel={clearError}
+    />
+  );
+}
+
+export function PublishDraftDialog({ event, onClose }: EventDialogProps) {
+  const { mutate, isPending, error } = usePublishEvent();
+
+  return (
+    <PublishDialog
+      event={event}
+      isPending={isPending}
+      error={error}
+      onConfirm={() => mutate(event.id, { onSuccess: onClose })}
+      onClose={onClose}
     />
   );
 }

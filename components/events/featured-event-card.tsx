@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AttendeeSummary, hasAttendeeSummary } from '@/components/events/attendee-summary';
+import { EventChangedDialog } from '@/components/events/event-dialogs';
 import { EventHeadline } from '@/components/events/event-headline';
+import { OverlapNotice } from '@/components/events/overlap-notice';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { TouchableCard } from '@/components/ui/card';
@@ -28,7 +30,8 @@ export function FeaturedEventCard({ event }: { event: Event }) {
   const navigation = useStackNavigation();
   const isCompactLayout = useIsCompactLayout();
   const isHost = useIsEventHost(event);
-  const { createRsvp, isPending, error } = useCreateRsvp(event);
+  const rsvpCreation = useCreateRsvp(event);
+  const { createRsvp, isPending, error, overlappingEvent } = rsvpCreation;
   const [buttonSize, setButtonSize] = useState({ width: 72, height: MIN_TOUCH_SIZE });
   const participationBadge = getParticipationBadge(event, isHost);
   const rsvpAction = isHost ? undefined : getRsvpAction(event);
@@ -86,7 +89,9 @@ export function FeaturedEventCard({ event }: { event: Event }) {
           </View>
         )}
       </View>
+      {overlappingEvent && <OverlapNotice event={overlappingEvent} />}
       <ErrorNotice error={error} />
+      <EventChangedDialog event={event} rsvpCreation={rsvpCreation} />
     </Column>
   );
 }

@@ -16,16 +16,25 @@ const SAVING_TEXTS = {
   cancelLabel: 'Stay',
 };
 
-type UnsavedChangesGuardProps = { hasUnsavedChanges: boolean; isSaving?: boolean };
+type UnsavedChangesGuardProps = {
+  hasUnsavedChanges: boolean;
+  isSaving?: boolean;
+  onDiscard?: () => void;
+};
 
 /** Asks before the screen closes, by its button, Android back or the iOS swipe. */
-export function UnsavedChangesGuard({ hasUnsavedChanges, isSaving }: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({
+  hasUnsavedChanges,
+  isSaving,
+  onDiscard,
+}: UnsavedChangesGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   function discardChanges(action: NavigationAction) {
     setBlockedAction(null);
+    if (!isSaving) onDiscard?.();
     navigation.dispatch(action);
   }
 

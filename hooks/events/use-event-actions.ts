@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useEventExport } from '@/hooks/events/use-event-export';
-import { usePublishEvent } from '@/hooks/events/use-event-lifecycle';
 import { useCreateRsvp } from '@/hooks/events/use-rsvp';
 import type { Event } from '@/types/api.generated';
 import type { EventAction } from '@/utils/events/event-labels';
@@ -13,18 +12,14 @@ export type EventActions = ReturnType<typeof useEventActions>;
 export function useEventActions(event: Event) {
   const navigation = useStackNavigation();
   const rsvpCreation = useCreateRsvp(event);
-  const publication = usePublishEvent();
   const { addToCalendar, shareEvent } = useEventExport(event);
-  const [openDialog, setOpenDialog] = useState<'cancelRsvp' | 'deleteDraft' | null>(null);
+  const [openDialog, setOpenDialog] = useState<'cancelRsvp' | 'deleteDraft' | 'publish' | null>(
+    null,
+  );
 
   function confirmCancellation() {
     rsvpCreation.clearError();
     setOpenDialog('cancelRsvp');
-  }
-
-  function openEditor() {
-    publication.reset();
-    navigation.navigate('EditEvent', { eventId: event.id });
   }
 
   const handlers: Record<EventAction, () => void> = {
@@ -38,8 +33,8 @@ export function useEventActions(event: Event) {
     browseEvents: () => navigation.popTo('Tabs', { screen: 'Events' }),
     openLiveRound: () => navigation.navigate('LiveRound', { eventId: event.id }),
     openMetProfiles: () => navigation.navigate('MetProfiles', { eventId: event.id }),
-    edit: openEditor,
-    publish: () => publication.mutate(event.id),
+    edit: () => navigation.navigate('EditEvent', { eventId: event.id }),
+    publish: () => setOpenDialog('publish'),
     deleteDraft: () => setOpenDialog('deleteDraft'),
     openAttendeeList: () => navigation.navigate('CheckIn', { eventId: event.id }),
     openCheckIn: () => navigation.navigate('CheckIn', { eventId: event.id }),
@@ -51,8 +46,7 @@ export function useEventActions(event: Event) {
 
   return {
     handlers,
-    isPending: rsvpCreation.isPending || publication.isPending,
-    error: event.status === 'draft' ? publication.error : rsvpCreation.error,
+    rsvpCreation,
     openDialog,
     closeDialog: () => setOpenDialog(null),
   };

@@ -8,8 +8,13 @@ import {
   type PagedData,
 } from '@/hooks/app/query-options';
 import { useApi } from '@/hooks/app/use-session';
+import { MAX_DRAFT_COUNT } from '@/server/src/shared/event-limits';
+import { DEFAULT_PAGE_SIZE } from '@/server/src/shared/limits';
 import type { QueryRecords } from '@/services/api/RecordCache';
 import type { Event } from '@/types/api.generated';
+
+// The overlap warning reads the first page, which must reach past a host's drafts.
+const PAGE_SIZE = DEFAULT_PAGE_SIZE + MAX_DRAFT_COUNT;
 
 export const OWN_EVENTS_KEY = [...queryKeyPrefixes.events, 'own'];
 
@@ -24,7 +29,8 @@ export function useOwnEventsQuery() {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: OWN_EVENTS_KEY,
-    queryFn: ({ pageParam }) => api.get('/me/events', { query: { cursor: pageParam } }),
+    queryFn: ({ pageParam }) =>
+      api.get('/me/events', { query: { cursor: pageParam, limit: PAGE_SIZE } }),
     ...PAGED_QUERY_OPTIONS,
   });
 }

@@ -1,14 +1,24 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
+import { flattenPages } from '@/hooks/app/query-options';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useApi, useSession } from '@/hooks/app/use-session';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { invalidateEvents } from '@/hooks/events/event-cache';
+import { useIsEventHost } from '@/hooks/events/use-event';
+import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
 import { useRequestPushPermission } from '@/hooks/notifications/use-push-permission';
+import { listTimeAndVenueChanges } from '@/server/src/shared/event-changes';
+import { ApiError } from '@/services/api/ApiErrors';
 import type { Event, Rsvp } from '@/types/api.generated';
-import { applyRsvpChange, getRemainingCapacity } from '@/utils/events/event-state';
+import {
+  applyRsvpChange,
+  findOverlappingEvent,
+  getRemainingCapacity,
+  getRsvpAction,
+} from '@/utils/events/event-state';
 
 function useCacheRsvp(): (eventId: string, rsvp: Rsvp) => void {
   const queryClient = useQueryClient();
@@ -23,6 +33,12 @@ function useCacheRsvp(): (eventId: string, rsvp: Rsvp) => void {
   };
 }
 
+function isEventChangedError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'EVENT_CHANGED';
+}
+
+export type RsvpCreation = ReturnType<typeof useCreateRsvp>;
+
 /** The RSVP is confirmed, or waitlisted if no capacity remains when the request arrives. */
 export function useCreateRsvp(event: Event) {
   const api = useApi();
@@ -31,9 +47,15 @@ export function useCreateRsvp(event: Event) {
   const { playHaptic } = useAdapters();
   const showToast = useShowToast();
   const requestPushPermission = useRequestPushPermission();
+  const ownEvents = flattenPages(useOwnEventsQuery().data);
+  const canRsvp = !useIsEventHost(event) && getRsvpAction(event) !== undefined;
 
   const { mutate, reset, variables, error, isPending } = useMutation({
-    mutationFn: ({ id }: Event) => api.post('/events/{id}/rsvp', { path: { id } }),
+    mutationFn: ({ id, startsAt, endsAt, venueName, venueAddress, lat, lng }: Event) =>
+      api.post('/events/{id}/rsvp', {
+        path: { id },
+        body: { expectedTimeAndVenue: { startsAt, endsAt, venueName, venueAddress, lat, lng } },
+      }),
     onSuccess(rsvp, eventAtRequest) {
       const isUnexpectedlyWaitlisted =
         rsvp.state === 'waitlisted' && getRemainingCapacity(eventAtRequest) > 0;
@@ -43,17 +65,25 @@ export function useCreateRsvp(event: Event) {
         showToast('The last seat just went. You’re on the waitlist.', 'hourglass');
       requestPushPermission();
     },
+    // The change can move the event's card out of view, so a toast reports this refusal.
+    onError(requestError) {
+      if (isEventChangedError(requestError))
+        showToast('No RSVP yet: the host changed this event.', 'swap-horizontal');
+    },
     // A refusal means that the cached event is out of date, so it is refetched too.
     onSettled: () => invalidateEvents(queryClient),
   });
 
   // A response can be lost after its write succeeded. The refetched event then shows the outcome.
   const isRsvpUnchanged = variables?.rsvp?.state === event.rsvp?.state;
+  const isOutdated = variables !== undefined && isEventChangedError(error);
 
   return {
     createRsvp: () => mutate(event),
     isPending,
-    error: isRsvpUnchanged ? error : null,
+    error: isRsvpUnchanged && !isOutdated ? error : null,
+    unseenChanges: isOutdated && canRsvp ? listTimeAndVenueChanges(variables, event) : [],
+    overlappingEvent: canRsvp ? findOverlappingEvent(event, ownEvents) : undefined,
     clearError: reset,
   };
 }

@@ -8,6 +8,7 @@ import { useSession } from '@/hooks/app/use-session';
 import { useStreamMessage } from '@/hooks/app/use-stream-message';
 import { NEARBY_EVENTS_KEY } from '@/hooks/events/use-nearby-events';
 import { OWN_EVENTS_KEY } from '@/hooks/events/use-own-events';
+import { useWaitlistUpdates } from '@/hooks/events/use-waitlist-updates';
 import { MET_PROFILES_KEY } from '@/hooks/live-event/use-met-profiles';
 import { NOTIFICATIONS_KEY } from '@/hooks/notifications/use-notifications';
 import { useProfileSynchronization } from '@/hooks/shell/use-profile-synchronization';
@@ -34,6 +35,7 @@ export function useStream(): void {
       OWN_EVENTS_KEY,
     ),
   );
+  useWaitlistUpdates();
 
   const handleRecord = useEffectEvent(({ profile }: NotificationRecord) =>
     invalidateQueries(

@@ -23,7 +23,11 @@ type BodyOption<Operation> = Operation extends { requestBody: Json<infer Body> }
   ? { body: Body }
   : Operation extends { requestBody: object }
     ? { body: FormData }
-    : unknown;
+    : Operation extends { requestBody?: never }
+      ? unknown
+      : Operation extends { requestBody?: Json<infer Body> }
+        ? { body?: Body }
+        : unknown;
 
 export type ApiRequest<Operation> = PathOption<Operation> &
   QueryOption<Operation> &

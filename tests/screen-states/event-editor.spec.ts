@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../server/src/shared/durations';
-import { pressMap } from '../support/browser/controls';
+import { pressButton, pressMap } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 
 test('a new event, its errors and the venue picker', async ({ server, openApp, captureScreen }) => {
@@ -28,14 +28,21 @@ test('a draft, a failed publish and the discard dialog', async ({
   captureScreen,
   failRequests,
 }) => {
-  const draft = await server.createEvent({ isPublished: false, capacity: 24 });
+  const draft = await server.createEvent({ isPublished: false, capacity: 24, roundCount: 30 });
   const page = await openApp(draft.host, draft.path);
   await page.getByRole('button', { name: 'Edit' }).click();
   await expect(page.getByLabel('Title')).toHaveValue(draft.title);
   await captureScreen(page, 'event-editor-draft');
 
+  await page.getByText('The rounds run 30 min past the end').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-editor-round-warning');
+
   await failRequests(page, `${draft.path}/publish`);
   await page.getByRole('button', { name: 'Publish' }).click();
+  await expect(page.getByText('Publish this event?')).toBeVisible();
+  await captureScreen(page, 'event-editor-publish-dialog');
+
+  await pressButton(page, 'Publish now');
   await expect(page.getByText(/Something went wrong/)).toBeVisible();
   await captureScreen(page, 'event-editor-failed');
 

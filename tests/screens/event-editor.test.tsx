@@ -9,13 +9,14 @@ import {
   SAMPLE_NEIGHBORHOOD,
   SAMPLE_SESSION,
 } from '@/tests/in-memory-api/sample-records';
-import { renderApp } from '@/tests/support/render-app';
+import { advanceTime, readStoredText, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
+const NEXT_YEAR = new Date().getFullYear() + 1;
 const EDIT_PATH = '/events/event-1/edit';
 const COPY_PATH = '/events/new?copyFrom=event-1';
 
 function FixedDatePicker({ onConfirm }) {
-  return <Button label="Done" onPress={() => onConfirm('2099-01-15T19:00')} />;
+  return <Button label="Done" onPress={() => onConfirm(`${NEXT_YEAR}-01-15T19:00`)} />;
 }
 
 async function renderEditor(path, { eventFields = {}, adapters = {} } = {}) {
@@ -46,18 +47,20 @@ test('publishes a new event with its times in the zone of the picked venue', asy
   await pressButton('Done');
   await pressButton('Increase capacity');
   await pressButton('Publish');
+  await pressButton('Publish now');
 
   expect(await screen.findByText('Open for RSVPs')).toBeVisible();
   expect(api.listRequests('post', '/events').map(({ body }) => body)).toEqual([
     {
+      id: expect.any(String),
       title: 'Loop Mixer',
       description: '',
       venueName: 'The Annex',
       venueAddress: '1 State St',
       lat: 41.88,
       lng: -87.63,
-      startsAt: '2099-01-16T01:00:00.000Z',
-      endsAt: '2099-01-16T03:00:00.000Z',
+      startsAt: `${NEXT_YEAR}-01-16T01:00:00.000Z`,
+      endsAt: `${NEXT_YEAR}-01-16T03:00:00.000Z`,
       capacity: 25,
       roundMinutes: 5,
       roundCount: 10,
@@ -119,48 +122,128 @@ test('a retry after a failed publish reuses the draft', async () => {
   api.setHandler('post', '/events/{id}/publish', publishEvent);
 
   await pressButton('Publish');
+  await pressButton('Publish now');
   await screen.findByText('Try again shortly.');
   await enterText('Title', 'Second Attempt');
   await pressButton('Publish');
+  await pressButton('Publish now');
 
   expect(await screen.findByRole('heading', { name: 'Second Attempt' })).toBeVisible();
   expect(api.listRequests('post', '/events')).toHaveLength(1);
   expect(api.listRequests('post', '/events/event-2/publish')).toHaveLength(2);
 });
 
-test('an edited retry after a lost response replays the creation, then sends the edit', async () => {
-  const { api, pressButton, enterText, setConnected } = await renderEditor(COPY_PATH);
-  api.setHandler('post', '/events', ({ body }) => {
-    if (api.state.events[1]) return api.state.events[1];
-    api.state.events.push(
-      createEvent({ ...body, id: 'event-2', hostId: SAMPLE_SESSION.userId, status: 'draft' }),
-    );
-    throw new Error('Connection reset');
+test('Save draft does not report a draft after a publication whose response failed', async () => {
+  const { api, event, pressButton } = await renderEditor(EDIT_PATH, {
+    eventFields: { status: 'draft' },
   });
+  api.setHandler('post', '/events/{id}/publish', () => {
+    event.status = 'published';
+    throw SERVER_ERROR;
+  });
+  await pressButton('Publish');
+  await pressButton('Publish now');
+  await screen.findByText(SERVER_ERROR.message);
 
   await pressButton('Save draft');
-  await screen.findByText(/We lost the connection/);
-  await setConnected(true);
-  await enterText('Title', 'Second Attempt');
-  await pressButton('Save draft');
 
-  expect(await screen.findByRole('heading', { name: 'Second Attempt' })).toBeVisible();
-  const [firstRequest, secondRequest] = api.listRequests('post', '/events');
-  expect(secondRequest).toEqual(firstRequest);
+  expect(await screen.findByText('Changes saved.')).toBeOnTheScreen();
 });
 
-test('sends a field that is changed back after the response to its edit was lost', async () => {
-  const { api, event, pressButton, enterText, setConnected } = await renderEditor(EDIT_PATH);
+test('restores a new event after a restart', async () => {
+  const { enterText, unmount } = await renderEditor('/events/new');
+  await enterText('Title', 'Typed Title');
+  unmount();
+
+  await renderEditor('/events/new');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Typed Title');
+});
+
+test('repeats the id of an unconfirmed creation after a restart', async () => {
+  const firstApp = await renderEditor(COPY_PATH);
+  firstApp.api.setHandler('post', '/events', () => new Promise(() => {}));
+  await firstApp.enterText('Title', 'Typed Title');
+  await firstApp.pressButton('Save draft');
+  await advanceTime(100);
+  firstApp.unmount();
+  const secondApp = await renderEditor(COPY_PATH);
+
+  await secondApp.pressButton('Save draft');
+  await screen.findByText('Draft saved.');
+
+  const [firstRequest] = firstApp.api.listRequests('post', '/events');
+  expect(secondApp.api.listRequests('post', '/events')).toMatchObject([
+    { body: firstRequest.body },
+  ]);
+});
+
+test.each([[['Save draft']], [['Close', 'Discard changes']]])(
+  'removes the stored new event after %j',
+  async (labels) => {
+    const { pressButton, enterText } = await renderEditor(COPY_PATH);
+    await enterText('Title', 'Typed Title');
+    expect(await readStoredText()).toContain('new-event-');
+
+    for (const label of labels) await pressButton(label);
+
+    expect(await readStoredText()).not.toContain('new-event-');
+  },
+);
+
+test('opens with the values of the server, not of the cache', async () => {
+  const { event, pressButton } = await renderEditor('/events/event-1');
+  await screen.findByText('Open for RSVPs');
+  event.title = 'Edited Elsewhere';
+
+  await pressButton('Edit');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Edited Elsewhere');
+});
+
+async function startSlowSave() {
+  const app = await renderEditor('/events/event-1');
+  let finishSave;
+  const responsePromise = new Promise((resolve) => (finishSave = resolve));
+  app.api.setHandler('patch', '/events/{id}', ({ body }) =>
+    responsePromise.then(() => Object.assign(app.event, body)),
+  );
+  await app.pressButton('Edit');
+  await app.enterText('Title', 'Typed Title');
+  await app.pressButton('Save changes');
+  await advanceTime(100);
+  return { ...app, finishSave };
+}
+
+test('locks the fields during a save', async () => {
+  await startSlowSave();
+
+  expect(screen.getByLabelText('Title')).toBeDisabled();
+});
+
+test('reopens with the values of a save that was still pending', async () => {
+  const { pressButton, finishSave } = await startSlowSave();
+  await pressButton('Close');
+  await pressButton('Leave');
+  await pressButton('Edit');
+  await advanceTime(100);
+
+  finishSave();
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Typed Title');
+});
+
+test('sends a field that is changed back after the response to its edit failed', async () => {
+  const { api, event, pressButton, enterText } = await renderEditor(EDIT_PATH);
   const originalTitle = event.title;
   api.setHandler('patch', '/events/{id}', ({ body }) => {
     Object.assign(event, body);
-    if (body.title !== originalTitle) throw new Error('Connection reset');
+    if (body.title !== originalTitle) throw SERVER_ERROR;
     return event;
   });
   await enterText('Title', 'Second Thoughts');
   await pressButton('Save changes');
-  await screen.findByText(/We lost the connection/);
-  await setConnected(true);
+  await screen.findByText(SERVER_ERROR.message);
 
   await enterText('Title', originalTitle);
   await pressButton('Save changes');

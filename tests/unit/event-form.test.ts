@@ -1,5 +1,9 @@
 import { createEvent } from '@/tests/in-memory-api/sample-records';
-import { createEventFormSchema, getChangedFields } from '@/utils/event-editor/event-form-schema';
+import {
+  countExcessRoundMinutes,
+  createEventFormSchema,
+  getChangedFields,
+} from '@/utils/event-editor/event-form-schema';
 import {
   copyEventFormValues,
   createEmptyEventValues,
@@ -98,4 +102,27 @@ test('suggestEndsAt keeps the duration across midnight', () => {
   const schedule = { startsAt: '2027-03-04T19:00', endsAt: '2027-03-04T22:30' };
 
   expect(suggestEndsAt(schedule, '2027-03-31T22:00')).toBe('2027-04-01T01:30');
+});
+
+describe('a venue zone that the phone lacks', () => {
+  const event = { ...SAVED_EVENT, timeZone: 'America/Unlisted' };
+
+  test.each([
+    [{ endsAt: '2027-03-05T12:00' }, ['pin']],
+    [{ title: 'Another title' }, []],
+  ])('gives the edit %j the errors %j', (editedValues, expectedFields) => {
+    const values = { ...toEventFormValues(event), ...editedValues };
+
+    const fieldErrors = getFieldErrors(values, createEventFormSchema(NOW, event));
+
+    expect(Object.keys(fieldErrors)).toEqual(expectedFields);
+  });
+});
+
+test.each([
+  [{ roundCount: 24 }, 0],
+  [{ roundCount: 25 }, 5],
+  [{ roundCount: 25, endsAt: '' }, 0],
+])('5-minute rounds with %j outlast a 2-hour event by %i minutes', (values, expectedMinutes) => {
+  expect(countExcessRoundMinutes({ ...SAVED_VALUES, ...values })).toBe(expectedMinutes);
 });

@@ -1,8 +1,13 @@
 import { HOUR_MS } from '@/server/src/shared/durations';
 import { createEvent } from '@/tests/in-memory-api/sample-records';
+import { getAvailabilityBadge } from '@/utils/events/event-badges';
 import { describeParticipation } from '@/utils/events/event-participation';
 import { groupNearbyEvents } from '@/utils/events/event-sections';
-import { advanceEventStatus, applyRsvpChange } from '@/utils/events/event-state';
+import {
+  advanceEventStatus,
+  applyRsvpChange,
+  findOverlappingEvent,
+} from '@/utils/events/event-state';
 
 const STARTS_AT = '2027-01-14T19:00-05:00';
 
@@ -118,4 +123,26 @@ test('groups nearby events into Monday-to-Sunday weeks at the venue, without end
     undefined,
     'Later',
   ]);
+});
+
+test.each([
+  ['confirmed', 'Full'],
+  ['cancelled', 'Waitlist'],
+])('a full event with a %s RSVP has the badge %s', (state, expectedLabel) => {
+  const event = createEvent({ confirmedCount: 24, rsvp: createRsvp(state) });
+
+  expect(getAvailabilityBadge(event).label).toBe(expectedLabel);
+});
+
+test.each([
+  [{ startsAt: '2027-03-04T20:59Z' }, true],
+  [{ startsAt: '2027-03-04T21:00Z' }, false],
+  [{ startsAt: '2027-03-04T19:00Z', status: 'cancelled' }, false],
+])('an event with %j overlaps one from 19:00 to 21:00: %s', (fields, isExpected) => {
+  const event = createEvent({ startsAt: '2027-03-04T19:00Z' });
+  const otherEvent = createEvent({ id: 'event-2', ...fields });
+
+  expect(findOverlappingEvent(event, [event, otherEvent])).toBe(
+    isExpected ? otherEvent : undefined,
+  );
 });

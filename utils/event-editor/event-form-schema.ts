@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MINUTE_MS } from '@/server/src/shared/durations';
 import type { EventSchedule } from '@/server/src/shared/event-status';
 import { validateEventCapacity, validateEventSchedule } from '@/server/src/shared/event-validation';
 import type { FieldErrors } from '@/server/src/shared/field-errors';
@@ -16,11 +17,36 @@ import {
   createMultilineSchema,
   createSingleLineSchema,
 } from '@/utils/text/form-schemas';
+import { isTimeZoneSupported } from '@/utils/text/intl-formats';
 import { parseZonedDateTime } from '@/utils/time/zoned-time';
 
 const SCHEDULE_FIELDS = ['startsAt', 'endsAt'] as const;
 const MISSING_TIME_MESSAGE = 'Choose a date and time.';
 const SKIPPED_TIME_MESSAGE = 'The clocks go forward then, so that time doesn’t exist.';
+const UNKNOWN_ZONE_MESSAGE =
+  'This phone doesn’t know the venue’s time zone. Update its system software to set the time.';
+
+const pinSchema = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  timeZone: z.string(),
+  isPicked: z.boolean(),
+});
+
+const formValuesSchema = z.object({
+  title: z.string(),
+  description: z.string(),
+  pin: pinSchema,
+  venueName: z.string(),
+  venueAddress: z.string(),
+  startsAt: z.string(),
+  endsAt: z.string(),
+  capacity: z.int(),
+  roundMinutes: z.int(),
+  roundCount: z.int(),
+});
+
+export const unsentEventSchema = z.object({ id: z.string(), values: formValuesSchema });
 
 /** A time that is empty or does not exist is NaN. */
 function parseSchedule(values: EventFormValues, savedEvent?: SavedEvent): EventSchedule {
@@ -35,17 +61,34 @@ function parseSchedule(values: EventFormValues, savedEvent?: SavedEvent): EventS
   return { startsAt: parseTime('startsAt'), endsAt: parseTime('endsAt') };
 }
 
+/** Returns by how many minutes the rounds outlast the event, or 0 while a time is missing. */
+export function countExcessRoundMinutes(values: EventFormValues): number {
+  const { startsAt, endsAt } = parseSchedule(values);
+  const durationMinutes = (endsAt - startsAt) / MINUTE_MS;
+  return durationMinutes > 0
+    ? Math.max(values.roundCount * values.roundMinutes - durationMinutes, 0)
+    : 0;
+}
+
 function validateSchedule(
   values: EventFormValues,
   now: number,
   savedEvent?: SavedEvent,
 ): FieldErrors {
   const schedule = parseSchedule(values, savedEvent);
-  const fieldErrors = validateEventSchedule(schedule, now, savedEvent && getSchedule(savedEvent));
+  const savedSchedule = savedEvent && getSchedule(savedEvent);
+  const fieldErrors = validateEventSchedule(schedule, now, savedSchedule);
   for (const field of SCHEDULE_FIELDS) {
     if (Number.isNaN(schedule[field]))
       fieldErrors[field] = values[field] === '' ? MISSING_TIME_MESSAGE : SKIPPED_TIME_MESSAGE;
   }
+
+  // A time in an unsupported zone would be parsed in the phone's own zone.
+  const { timeZone } = values.pin;
+  const isScheduleChanged =
+    timeZone !== savedEvent?.timeZone ||
+    SCHEDULE_FIELDS.some((field) => schedule[field] !== savedSchedule?.[field]);
+  if (isScheduleChanged && !isTimeZoneSupported(timeZone)) fieldErrors.pin = UNKNOWN_ZONE_MESSAGE;
   return fieldErrors;
 }
 
@@ -63,20 +106,13 @@ function toEventFields(values: EventFormValues, savedEvent?: SavedEvent): EventF
 
 /** The steppers keep the numbers within NUMBER_RANGES. */
 export function createEventFormSchema(now: number, savedEvent?: SavedEvent, confirmedCount = 0) {
-  return z
-    .object({
+  return formValuesSchema
+    .extend({
       title: createSingleLineSchema(TEXT_LENGTHS.title, 'Give your event a title.'),
       description: createMultilineSchema(TEXT_LENGTHS.description),
-      pin: z
-        .object({ lat: z.number(), lng: z.number(), timeZone: z.string(), isPicked: z.boolean() })
-        .refine(({ isPicked }) => isPicked, 'Drop a pin on the venue.'),
+      pin: pinSchema.refine(({ isPicked }) => isPicked, 'Drop a pin on the venue.'),
       venueName: createSingleLineSchema(TEXT_LENGTHS.venueName, 'Enter the venue’s name.'),
       venueAddress: createSingleLineSchema(TEXT_LENGTHS.venueAddress, 'Enter the venue’s address.'),
-      startsAt: z.string(),
-      endsAt: z.string(),
-      capacity: z.int(),
-      roundMinutes: z.int(),
-      roundCount: z.int(),
     })
     .superRefine((values, context) =>
       addFieldIssues(context, {

@@ -2,7 +2,12 @@ import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import type { EventStatus } from '@/server/src/shared/event-status';
 import type { Event } from '@/types/api.generated';
-import { getRemainingCapacity, hasAttended, isEventActive } from '@/utils/events/event-state';
+import {
+  getRemainingCapacity,
+  hasAttended,
+  isAdmitted,
+  isEventActive,
+} from '@/utils/events/event-state';
 import { formatCount } from '@/utils/text/format-number';
 
 type EventBadge = { label: string; tone: Tone; icon?: IconName };
@@ -19,6 +24,7 @@ export const STATUS_BADGES: Record<EventStatus, EventBadge> = {
 export function getAvailabilityBadge(event: Event): EventBadge {
   if (event.status !== 'published') return STATUS_BADGES[event.status];
   const remainingCapacity = getRemainingCapacity(event);
+  if (remainingCapacity === 0 && isAdmitted(event)) return { label: 'Full', tone: 'neutral' };
   return remainingCapacity > 0
     ? { label: `${formatCount(remainingCapacity, 'seat')} left`, tone: 'event' }
     : { label: 'Waitlist', tone: 'accent', icon: 'hourglass-outline' };

@@ -66,3 +66,12 @@ export function applyRsvpChange(event: Event, rsvp: Rsvp, now: number): Event {
     waitlistCount: occupancy.waitlistCount - promotionCount,
   };
 }
+
+export function findOverlappingEvent(event: Event, otherEvents: Event[]): Event | undefined {
+  const { startsAt, endsAt } = getSchedule(event);
+  return otherEvents.find((other) => {
+    const schedule = getSchedule(other);
+    const isOverlapping = schedule.startsAt < endsAt && startsAt < schedule.endsAt;
+    return isOverlapping && other.id !== event.id && isEventActive(other);
+  });
+}

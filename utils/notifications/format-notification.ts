@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@/server/src/shared/durations';
 import type { EventSummary, NotificationRecord } from '@/types/api.generated';
+import { formatEventChange } from '@/utils/notifications/format-event-change';
 import { isKnownNotificationType } from '@/utils/notifications/notification-labels';
 import { formatCount } from '@/utils/text/format-number';
 import { type ClockSettings, formatDate, formatTime } from '@/utils/time/format-time';
@@ -7,7 +8,10 @@ import { countCalendarDays } from '@/utils/time/zoned-time';
 
 const DAYS_PER_WEEK = 7;
 
-export type NotificationContent = Pick<NotificationRecord, 'type' | 'event' | 'profile'>;
+export type NotificationContent = Pick<
+  NotificationRecord,
+  'type' | 'event' | 'eventChange' | 'profile'
+>;
 
 /** The parts of one message, in reading order. */
 type NotificationText = { prefix?: string; emphasis: string; suffix: string };
@@ -33,7 +37,7 @@ export function describeNotification(
   now: number,
   clock: ClockSettings,
 ): NotificationText {
-  const { type, event } = notification;
+  const { type, event, eventChange } = notification;
   if (!isKnownNotificationType(type))
     return { emphasis: 'There’s something new for you.', suffix: ' Update Housewarm to see it.' };
   if (type === 'newFollower' || type === 'mutual') return describeFollow(notification);
@@ -53,8 +57,13 @@ export function describeNotification(
       return { emphasis: 'You’re in!', suffix: ` A seat opened up at ${title} on ${day}.` };
     case 'eventCancelled':
       return { emphasis: title, suffix: ` on ${day} was cancelled by the host.` };
-    case 'eventChanged':
-      return { emphasis: title, suffix: ` has changed. It’s ${start}, at ${venueName}.` };
+    case 'eventChanged': {
+      // A record that release 1.0.0 stored has no eventChange.
+      const details = eventChange
+        ? formatEventChange(eventChange.changedFields, { ...event, ...eventChange }, clock)
+        : `It’s ${start}, at ${venueName}.`;
+      return { emphasis: title, suffix: ` has changed. ${details}` };
+    }
     case 'eventReminder':
       return Date.parse(event.startsAt) > now
         ? { emphasis: title, suffix: ` starts ${start}, at ${venueName}.` }
@@ -77,5 +86,5 @@ export function formatRelativeTime(timestamp: string, now: number, timeZone: str
   if (dayCount === 0) return `${formatCount(Math.floor(ageMs / HOUR_MS), 'hour')} ago`;
   if (dayCount === 1) return 'Yesterday';
   if (dayCount < DAYS_PER_WEEK) return formatDate(time, timeZone, 'weekday');
-  return formatDate(time, timeZone, dayCount < 365 ? 'day' : 'year');
+  return formatDate(time, timeZone, 'day');
 }

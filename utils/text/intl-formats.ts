@@ -31,6 +31,17 @@ export const getDateTimeFormat = memoizeFormat(
   (options: Intl.DateTimeFormatOptions & { timeZone: string }) => createDateTimeFormat(options),
 );
 
+/** False for a timeZone that getDateTimeFormat replaces with the phone's own. */
+export function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat(LOCALE, { timeZone });
+    return true;
+  } catch {
+    const alias = TIME_ZONE_ALIASES[timeZone];
+    return alias !== undefined && isTimeZoneSupported(alias);
+  }
+}
+
 export const getNumberFormat = memoizeFormat(
   (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(LOCALE, options),
 );
