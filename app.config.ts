@@ -110,8 +110,8 @@ const config: ExpoConfig = {
       'expo-calendar',
       {
         calendarPermission: 'Housewarm adds an event to your calendar when you ask it to.',
-        // The app never requests this permission, but expo-calendar calls RCTFatal at launch on iOS
-        // when the description is missing.
+        // The app never requests this permission, but expo-calendar links its API, and App Store
+        // Connect asks for the description of each linked one.
         remindersPermission: 'Housewarm doesn’t read or change your reminders.',
       },
     ],
