@@ -8,8 +8,8 @@ import figtreeBold from '@/assets/fonts/Figtree_700Bold.ttf';
 import figtreeExtraBold from '@/assets/fonts/Figtree_800ExtraBold.ttf';
 import frauncesBold from '@/assets/fonts/Fraunces_700Bold.ttf';
 import { SessionProvider } from '@/components/shell/session-provider';
-import { UnconfirmedWriteBar } from '@/components/shell/unconfirmed-write-bar';
 import { UnsentDataProvider } from '@/components/shell/unsent-data-provider';
+import { WriteStatusBar } from '@/components/shell/write-status-bar';
 import { ModalQueueProvider } from '@/components/ui/modal-queue';
 import { ToastHost } from '@/components/ui/toast-host';
 import { FONTS } from '@/constants/theme';
@@ -35,9 +35,9 @@ export function RootLayout() {
         <SessionProvider>
           <UnsentDataProvider>
             <ModalQueueProvider>
-              <UnconfirmedWriteBar>
+              <WriteStatusBar>
                 <RootNavigator />
-              </UnconfirmedWriteBar>
+              </WriteStatusBar>
             </ModalQueueProvider>
           </UnsentDataProvider>
         </SessionProvider>

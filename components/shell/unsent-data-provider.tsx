@@ -1,8 +1,7 @@
-import { type PropsWithChildren, useEffect, useEffectEvent, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { type SessionScope, useSession } from '@/hooks/app/use-session';
-import { useShowToast } from '@/hooks/app/use-show-toast';
 import { WriteQueueContext } from '@/hooks/app/use-write-queue';
 import { migrateNoteDrafts } from '@/hooks/notes/note-write';
 import { WRITE_KINDS } from '@/hooks/shell/write-kinds';
@@ -17,7 +16,6 @@ async function loadUnsentData({ storage, draftStore }: SessionScope, writeQueue:
 export function UnsentDataProvider({ children }: PropsWithChildren) {
   const scope = useSession();
   const recordCache = useRecordCache();
-  const showToast = useShowToast();
   const [isLoaded, setIsLoaded] = useState(false);
   const [writeQueue] = useState(
     () =>
@@ -34,9 +32,8 @@ export function UnsentDataProvider({ children }: PropsWithChildren) {
     void loadUnsentData(scope, writeQueue).finally(() => setIsLoaded(true));
   }, [scope, writeQueue]);
 
-  const showRefusal = useEffectEvent((message: string) => showToast(message, 'alert-circle'));
   useEffect(() => {
-    if (isLoaded) return writeQueue.startSending((message) => showRefusal(message));
+    if (isLoaded) return writeQueue.startSending();
   }, [writeQueue, isLoaded]);
 
   return isLoaded && <WriteQueueContext value={writeQueue}>{children}</WriteQueueContext>;

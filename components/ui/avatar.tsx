@@ -70,6 +70,8 @@ export function Avatar({ profile, width, isCircle, style }: AvatarProps) {
   return (
     <LinearGradient
       aria-hidden
+      // On iOS, LinearGradient is a native view that ignores aria-* props.
+      accessibilityElementsHidden
       colors={[palette.gradientStart, palette.gradientEnd]}
       style={[styles.avatar, shapeStyle, style]}
     >

@@ -2,9 +2,10 @@ import { useEffect } from 'react';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useSession } from '@/hooks/app/use-session';
+import { clearStoredQueries } from '@/services/storage/QueryPersistence';
 
 /**
- * Removes what the last user left outside the app's storage. It runs whenever no user is signed in,
+ * Removes the last user's alerts, files and cached responses. It runs whenever no user is signed in,
  * which also covers a sign-out that a crash interrupted.
  */
 export function useSignedOutCleanup(): void {
@@ -13,6 +14,7 @@ export function useSignedOutCleanup(): void {
   useEffect(() => {
     if (session) return;
     void pushGateway.clearUserState();
+    void clearStoredQueries();
     void deleteSharedFiles();
     void deletePickedPhotos();
   }, [pushGateway, deleteSharedFiles, deletePickedPhotos, session]);

@@ -33,8 +33,8 @@ export type WriteKind<Payload> = {
   getLane(payload: Payload): string;
   /** Sends at most one write request, the same on every attempt, and caches its result. */
   send(write: QueuedWrite<Payload>, context: WriteContext<Payload>): Promise<unknown>;
-  /** Returns the toast's first sentence, such as "Sam wasn’t checked in." The reason follows. */
+  /** Returns the notice's first sentence, such as "Sam wasn’t checked in." The reason follows. */
   describeRefusal(payload: Payload): string;
-  /** If true, the write stays with its refusal for the screen to show, and no toast appears. */
+  /** If true, the write stays with its refusal for the screen to show, without that notice. */
   shouldKeepRefused?(error: unknown): boolean;
 };

@@ -8,7 +8,11 @@ import type { ApiClient } from '@/services/api/ApiTypes';
 import type { RecordCache } from '@/services/api/RecordCache';
 import { HandlerSet, type Unsubscribe } from '@/services/HandlerSet';
 import { type UserStorage, WRITE_QUEUE_KEY } from '@/services/storage/UserStorage';
-import { type QueuedWrite, queuedWriteSchema, type WriteKind } from '@/services/write-queue/WriteKind';
+import {
+  type QueuedWrite,
+  queuedWriteSchema,
+  type WriteKind,
+} from '@/services/write-queue/WriteKind';
 
 export const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -26,18 +30,23 @@ type WritePredicate<Payload> = (write: QueuedWrite<Payload>) => boolean;
 /** Stores the writes of one user, and sends each until the server accepts or refuses it. */
 export class WriteQueue {
   private writes: AnyWrite[] = [];
-  /** Set while the queue is sending. */
-  private showRefusal: ((message: string) => void) | undefined;
+  private isStarted = false;
   private readonly snapshotsByKindName = new Map<string, AnyWrite[]>();
   private readonly busyLanes = new Set<string>();
   private readonly pausedLanes = new Set<string>();
   private readonly changeHandlers = new HandlerSet();
+  private readonly refusalHandlers = new HandlerSet<string>();
 
   constructor(private readonly options: WriteQueueOptions) {}
 
   readonly subscribe = (handler: () => void) => this.changeHandlers.addHandler(handler);
 
-  /** Must finish before any other method is called. */
+  /** handler receives the text for the user about each refused write that is not kept. */
+  onRefusal(handler: (message: string) => void): Unsubscribe {
+    return this.refusalHandlers.addHandler(handler);
+  }
+
+  /** Must finish before the queue is read or changed. */
   async loadWrites(): Promise<void> {
     const storedWrites = await this.options.storage.getJson(WRITE_QUEUE_KEY);
     const writes = z.array(queuedWriteSchema).safeParse(storedWrites).data ?? [];
@@ -45,13 +54,13 @@ export class WriteQueue {
   }
 
   /** Sends now, on reconnection and every RETRY_INTERVAL_MS, until the result is called. */
-  startSending(showRefusal: (message: string) => void): Unsubscribe {
+  startSending(): Unsubscribe {
     const timer = setInterval(() => this.sendWrites(), RETRY_INTERVAL_MS);
     const unsubscribe = onlineManager.subscribe(() => this.sendWrites());
-    this.showRefusal = showRefusal;
+    this.isStarted = true;
     this.sendWrites();
     return () => {
-      this.showRefusal = undefined;
+      this.isStarted = false;
       clearInterval(timer);
       unsubscribe();
     };
@@ -146,7 +155,7 @@ export class WriteQueue {
   }
 
   private findNextWrite(lane: string): AnyWrite | undefined {
-    if (!this.showRefusal || !onlineManager.isOnline() || this.pausedLanes.has(lane)) return;
+    if (!this.isStarted || !onlineManager.isOnline() || this.pausedLanes.has(lane)) return;
     return this.writes.find((write) => write.lane === lane && !write.refusal);
   }
 
@@ -174,8 +183,8 @@ export class WriteQueue {
   }
 
   private handleRefusal({ id, kindName, payload }: AnyWrite, error: unknown): void {
-    // The session has ended, or the user has removed the write since it was sent.
-    if (!this.showRefusal || !this.writes.some((write) => write.id === id)) return;
+    // The user has replaced or removed the write since it was sent.
+    if (!this.writes.some((write) => write.id === id)) return;
     const kind = this.getKind(kindName);
     const message = getErrorMessage(error);
     if (kind.shouldKeepRefused?.(error)) {
@@ -183,7 +192,7 @@ export class WriteQueue {
       this.updateWrite(id, { refusal: { code, message } });
     } else {
       this.removeWrite(id);
-      this.showRefusal(`${kind.describeRefusal(payload)} ${message}`);
+      this.refusalHandlers.callHandlers(`${kind.describeRefusal(payload)} ${message}`);
     }
   }
 }

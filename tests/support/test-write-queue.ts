@@ -19,7 +19,8 @@ export async function startWriteQueue(server, kinds) {
   });
   await queue.loadWrites();
   const refusalMessages = [];
-  const stopSending = queue.startSending((message) => refusalMessages.push(message));
+  queue.onRefusal((message) => refusalMessages.push(message));
+  const stopSending = queue.startSending();
 
   function stop() {
     stopSending();
