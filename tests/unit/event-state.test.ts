@@ -60,6 +60,7 @@ test.each([
   ['confirmed', 2, 'This event has ended', undefined, 'browseEvents'],
   ['checkedIn', 1, 'You’re checked in', 'openLiveRound', undefined],
   ['checkedIn', 2, 'You were there', 'openMetProfiles', undefined],
+  ['departed', -24, 'You’re going', 'addToCalendar', 'cancelRsvp'],
   ['departed', 2, 'You were there', 'openMetProfiles', undefined],
 ])('RSVP state %s, %d h after the start, reads "%s"', (rsvpState, hours, ...expectedValues) => {
   const { title, primaryAction, secondaryAction } = describeParticipationAt(

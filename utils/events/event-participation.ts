@@ -53,9 +53,9 @@ function getParticipation(event: Event, isHost: boolean, now: number): Participa
   if (event.status === 'cancelled')
     return hasAttended(event) ? 'cancelledAfterCheckIn' : 'cancelled';
   if (event.status === 'ended') return getEndedParticipation(event);
-  if (rsvpState === 'checkedIn') return rsvpState;
-  // Before check-in opens, 'departed' remains from a postponed event, and the seat still stands.
-  if (rsvpState === 'departed' && isCheckInOpen(getSchedule(event), now)) return rsvpState;
+  // Before check-in opens, 'departed' remains from a postponement, and the seat still stands.
+  const isBeforeCheckIn = event.status === 'published' && !isCheckInOpen(getSchedule(event), now);
+  if (rsvpState === 'checkedIn' || (rsvpState === 'departed' && !isBeforeCheckIn)) return rsvpState;
   return event.status === 'live'
     ? getLiveParticipation(event)
     : getPublishedParticipation(event, now);

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../src/features/app-context';
-import { createEvent } from '../../src/features/event-editor/event-editing';
-import { publishEvent } from '../../src/features/event-editor/event-lifecycle';
+import { insertDraft } from '../../src/features/event-editor/event-editing';
+import { storePublication } from '../../src/features/event-editor/event-lifecycle';
 import {
   type EventRecord,
   findEvent,
@@ -9,6 +9,7 @@ import {
 import { setAttendance } from '../../src/features/live-events/attendance';
 import { startRound } from '../../src/features/live-events/round-control';
 import { createRsvp } from '../../src/features/rsvps/rsvp-changes';
+import { isBelowRsvpLimit } from '../../src/features/rsvps/rsvp-preconditions';
 import { listAdmittedRsvps } from '../../src/features/rsvps/rsvp-records';
 import { HOUR_MS, MINUTE_MS } from '../../src/shared/durations';
 import { type EventTemplate, type ScheduledTemplate, UPCOMING_TEMPLATES } from './event-templates';
@@ -48,7 +49,7 @@ export function createSampleDraft(
   context: AppContext,
   { id, fields, startsAt }: EventOccurrence,
 ): EventRecord {
-  return createEvent(context, {
+  return insertDraft(context, {
     ...fields,
     ...ROUND_SETTINGS,
     id,
@@ -58,11 +59,11 @@ export function createSampleDraft(
   });
 }
 
-/** Publishes the event and creates its RSVPs. */
+/** Publishes the event and creates its RSVPs, even if a developer has reached the Host's limits. */
 export function publishSampleEvent(context: AppContext, occurrence: EventOccurrence): EventRecord {
   const { id, generatedRsvpCount, attendeeNames = [] } = occurrence;
   const draft = createSampleDraft(context, occurrence);
-  publishEvent(context, draft);
+  storePublication(context, draft);
   const event = getHostedEvent(context, draft.hostId, id);
 
   const random = new SeededRandom(Number.parseInt(id, 16));
@@ -70,7 +71,9 @@ export function publishSampleEvent(context: AppContext, occurrence: EventOccurre
     ...random.shuffleItems(listGeneratedUserIds(context)).slice(0, generatedRsvpCount),
     ...attendeeNames.flatMap((name) => findNamedUserId(context, name) ?? []),
   ];
-  for (const userId of attendeeIds) createRsvp(context, event, userId);
+  for (const userId of attendeeIds) {
+    if (isBelowRsvpLimit(context, userId)) createRsvp(context, event, userId);
+  }
   return event;
 }
 

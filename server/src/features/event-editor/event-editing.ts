@@ -30,31 +30,32 @@ export type EventInput = Pick<
   TimeAndVenueField | 'title' | 'description' | 'capacity' | 'roundMinutes' | 'roundCount'
 >;
 
+type DraftInput = EventInput & { id: string; hostId: string };
+
 export function locateVenue(venue: Coordinates): { geohash5: string; timeZone: string } {
   return { geohash5: encodeGeohash(venue, 5), timeZone: getTimeZone(venue) };
 }
 
 /** Returns the host's event with input.id unchanged if there is one, so a retry creates nothing. */
-export function createEvent(
-  context: AppContext,
-  input: EventInput & { id: string; hostId: string },
-): EventRecord {
+export function createEvent(context: AppContext, input: DraftInput): EventRecord {
   const existingEvent = findEvent(context, input.id);
   if (existingEvent?.hostId === input.hostId) return existingEvent;
   if (existingEvent) {
     throw new ApiError(409, 'EVENT_ID_TAKEN', 'This event now has another host. Start a new one.');
   }
 
-  const now = context.clock.now();
   assertHasProfile(context, input.hostId);
-  assertNoFieldErrors(validateEventSchedule(input, now));
+  assertNoFieldErrors(validateEventSchedule(input, context.clock.now()));
   assertCanCreateDraft(context, input);
+  return insertDraft(context, input);
+}
 
+export function insertDraft(context: AppContext, input: DraftInput): EventRecord {
   const location = locateVenue(input);
   storeNeighborhoodLabel(context, location.geohash5);
   return context.database
     .insert(events)
-    .values({ ...input, ...location, publicationState: 'draft', createdAt: now })
+    .values({ ...input, ...location, publicationState: 'draft', createdAt: context.clock.now() })
     .returning()
     .get();
 }

@@ -13,13 +13,15 @@ import { assertCanPublish } from './hosting-limits';
 export function publishEvent(context: AppContext, event: EventRecord): void {
   if (event.publicationState === 'published') return;
   assertNotCancelled(event);
-  const now = context.clock.now();
-  assertNoFieldErrors(validateEventSchedule(event, now));
+  assertNoFieldErrors(validateEventSchedule(event, context.clock.now()));
   assertCanPublish(context, event);
+  storePublication(context, event);
+}
 
+export function storePublication(context: AppContext, event: EventRecord): void {
   context.database
     .update(events)
-    .set({ publicationState: 'published', publishedAt: now })
+    .set({ publicationState: 'published', publishedAt: context.clock.now() })
     .where(eq(events.id, event.id))
     .run();
   startAnnouncement(context, event.id);

@@ -37,12 +37,16 @@ export function assertTimeAndVenueUnchanged(event: EventRecord, expected: TimeAn
   }
 }
 
-export function assertBelowRsvpLimit(context: AppContext, userId: string): void {
+export function isBelowRsvpLimit(context: AppContext, userId: string): boolean {
   const now = context.clock.now();
   const futureEvents = listJoinedEvents(context, userId).filter(
     (event) => getEventStatus(event, now) === 'published',
   );
-  if (futureEvents.length >= MAX_FUTURE_RSVP_COUNT) {
+  return futureEvents.length < MAX_FUTURE_RSVP_COUNT;
+}
+
+export function assertBelowRsvpLimit(context: AppContext, userId: string): void {
+  if (!isBelowRsvpLimit(context, userId)) {
     throw new ApiError(
       409,
       'RSVP_LIMIT_REACHED',
