@@ -99,6 +99,7 @@ export function ConnectionList({ relationshipType }: SegmentProps) {
         skeleton={<ConnectionSkeleton />}
         emptyState={<EmptySegment relationshipType={relationshipType} />}
         scrollResetKey={String(resetCount)}
+        onRefreshed={resetOrder}
       />
     </Column>
   );

@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SearchAreaButton } from '@/components/location/search-area-button';
 import { Row } from '@/components/ui/layout';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { CARD_GAP, MIN_TOUCH_SIZE, RADII, SCREEN_INSET } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
@@ -41,7 +42,7 @@ export function MapHeader({ content, isLoading }: MapHeaderProps) {
       )}
       {isLoading && (
         <Row style={pillStyle}>
-          <ActivityIndicator aria-label="Loading" color={colors.primary} />
+          <Spinner label="Loading" />
         </Row>
       )}
     </Row>

@@ -133,7 +133,15 @@ export function ModerationSheet({ target, step, onStepChange, onBlocked }: Moder
     block: { title: `Block ${name}?`, children: <BlockEffects />, footer: blockActions },
   };
 
-  return step && <BottomSheet {...contentByStep[step]} onClose={closeSheet} />;
+  return (
+    step && (
+      <BottomSheet
+        {...contentByStep[step]}
+        isSaving={reportForm.isPending || block.isPending}
+        onClose={closeSheet}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

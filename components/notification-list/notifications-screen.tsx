@@ -89,6 +89,7 @@ export function NotificationsScreen() {
           initialNumToRender={8}
           contentContainerStyle={styles.list}
           scrollResetKey={String(resetCount)}
+          onRefreshed={resetOrder}
         />
       </Column>
       <ContactTextInvitation />

@@ -19,6 +19,8 @@ type PagedListProps<Item> = Pick<
   emptyState: ReactElement;
   /** The list scrolls to its top when this changes, as it should for a new filter. */
   scrollResetKey?: string;
+  /** Called when a pull to refresh has ended. */
+  onRefreshed?: () => void;
 };
 
 /** A virtualized list with paging, pull to refresh, and the states of QueryContent. */
@@ -29,6 +31,7 @@ export function PagedList<Item>({
   skeleton,
   emptyState,
   scrollResetKey,
+  onRefreshed,
   renderItem,
   ListHeaderComponent,
   contentContainerStyle,
@@ -52,6 +55,7 @@ export function PagedList<Item>({
     setIsRefreshing(true);
     await refetch();
     setIsRefreshing(false);
+    onRefreshed?.();
   }
 
   async function loadNextPage() {

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 
 import { invalidateChangedQueries } from '@/hooks/app/query-cache';
 import { mapPageItems, PAGED_QUERY_OPTIONS, type PagedData } from '@/hooks/app/query-options';
-import { useApi } from '@/hooks/app/use-session';
+import { useApi, useSession } from '@/hooks/app/use-session';
 import { applyProfileChange, type QueryRecords } from '@/services/api/RecordCache';
 import type { NotificationRecord } from '@/types/api.generated';
 
@@ -32,11 +32,11 @@ export function useUnreadCount(): number {
 }
 
 export function useMarkNotificationsRead() {
-  const api = useApi();
+  const { createBackgroundApi } = useSession();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (notificationIds: string[]) =>
-      api.post('/notifications/read', { body: { notificationIds } }),
+      createBackgroundApi().post('/notifications/read', { body: { notificationIds } }),
     onSuccess: () => invalidateChangedQueries(queryClient, NOTIFICATIONS_KEY),
   });
 }

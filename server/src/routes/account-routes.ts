@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getAccountView } from '../features/profiles/account-view';
 import { getOwnProfile, saveProfile, updateProfile } from '../features/profiles/own-profile';
 import { getPrivacy, updatePrivacy } from '../features/profiles/privacy-settings';
+import { publishProfileChange } from '../features/profiles/profile-updates';
 import { PROFILE_ROLES } from '../shared/profile-fields';
 import { exportAccount } from '../user-data/account-export';
 import { deleteAccount } from '../user-data/account-removal';
@@ -73,7 +74,11 @@ export const accountRoutes = [
     body: profileInputSchema,
     response: ownProfileSchema,
     handle({ context, session, body, writeOnce }) {
-      writeOnce(() => saveProfile(context, session.userId, body));
+      writeOnce(() =>
+        publishProfileChange(context, session.userId, () =>
+          saveProfile(context, session.userId, body),
+        ),
+      );
       return getOwnProfile(context, session.userId);
     },
   }),
@@ -86,7 +91,11 @@ export const accountRoutes = [
     body: profileChangesSchema,
     response: ownProfileSchema,
     handle({ context, session, body, writeOnce }) {
-      writeOnce(() => updateProfile(context, session.userId, body));
+      writeOnce(() =>
+        publishProfileChange(context, session.userId, () =>
+          updateProfile(context, session.userId, body),
+        ),
+      );
       return getOwnProfile(context, session.userId);
     },
   }),
@@ -108,7 +117,11 @@ export const accountRoutes = [
     body: privacyInputSchema,
     response: privacySchema,
     handle({ context, session, body, writeOnce }) {
-      writeOnce(() => updatePrivacy(context, session.userId, body));
+      writeOnce(() =>
+        publishProfileChange(context, session.userId, () =>
+          updatePrivacy(context, session.userId, body),
+        ),
+      );
       return getPrivacy(context, session.userId);
     },
   }),

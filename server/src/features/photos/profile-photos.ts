@@ -5,6 +5,7 @@ import { ApiError } from '../../lib/api-error';
 import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { findProfileRecord } from '../profiles/profile-records';
+import { publishProfileChange } from '../profiles/profile-updates';
 import { createProfileNotFoundError, getVisibleFields } from '../profiles/profile-view';
 import { loadRelationships } from '../relationships/relationships';
 import { deletePhotoFile, findPhotoFile, writePhotoFile } from './photo-files';
@@ -14,7 +15,9 @@ function replacePhotoId(context: AppContext, userId: string, photoId: string | n
   const user = findUser(context, userId);
   // The account can be deleted or banned while its upload is being encoded.
   if (!user || user.deleted || user.isBanned) throw createProfileNotFoundError();
-  context.database.update(users).set({ photoId }).where(eq(users.id, userId)).run();
+  publishProfileChange(context, userId, () =>
+    context.database.update(users).set({ photoId }).where(eq(users.id, userId)).run(),
+  );
   const previousPhotoId = user.photoId;
   if (previousPhotoId) {
     context.transactions.runAfterCommit(() => deletePhotoFile(context, userId, previousPhotoId));
