@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { createEvent, createPrivacy, createProfile } from '@/tests/in-memory-api/sample-records';
-import { advanceTime, renderApp } from '@/tests/support/render-app';
+import { advanceTime, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -27,6 +27,12 @@ test('shows where a mutual follow was met', async () => {
   });
 
   expect(await screen.findByText('Met Jan 14 in Bed-Stuy')).toBeVisible();
+});
+
+test('does not say that a follower was found in Discover', async () => {
+  await renderConnections(MUTUAL_STATE);
+
+  expect(await screen.findByText('Follows you')).toBeVisible();
 });
 
 test('copies contactText to the clipboard', async () => {
@@ -62,10 +68,11 @@ test('lists a follow back under Mutual before the server responds', async () => 
 
 test('restores the counts when a follow back fails', async () => {
   const { api, user } = await renderConnections({ isFollower: true });
-  api.isReachable = false;
+  api.setHandler('post', '/follows', () => Promise.reject(SERVER_ERROR));
+  api.setHandler('get', '/follows', () => new Promise(() => {}));
 
   await user.press(await screen.findByRole('button', { name: 'Follow back Priya' }));
-  await screen.findByText(/^Offline – last updated/);
+  await screen.findByText(SERVER_ERROR.message);
 
   expect(screen.getByRole('radio', { name: 'Following 0' })).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Mutual 0' })).toBeVisible();
@@ -96,6 +103,15 @@ describe('contact text invitation', () => {
     );
 
     expect(await screen.findByText(INVITATION_TITLE)).toBeVisible();
+  });
+
+  test('names the user whose profile is open', async () => {
+    const noah = createProfile({ ...MUTUAL_STATE, userId: 'user-noah', firstName: 'Noah' });
+    const api = createInMemoryApi({ profiles: [noah, createProfile(MUTUAL_STATE)] });
+
+    await renderApp({ path: '/profiles/user-priya', api });
+
+    expect(await screen.findByText(/^You and Priya follow each other/)).toBeVisible();
   });
 
   test('stays closed when the user has contactText', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { ApiError } from '@/services/api/ApiErrors';
 import { createInMemoryApi, createPage } from '@/tests/in-memory-api/in-memory-api';
 import { createProfile } from '@/tests/in-memory-api/sample-records';
 import { advanceTime, renderApp, SERVER_ERROR } from '@/tests/support/render-app';
@@ -98,6 +99,33 @@ test('completes a running refetch before it loads the next page', async () => {
 
   expect(screen.getByText('Amara')).toBeVisible();
   expect(await screen.findByText('Noah')).toBeVisible();
+});
+
+test('replaces the results with the loading state under a new filter', async () => {
+  const { user } = await renderDiscover(({ isPetCompatible }) =>
+    isPetCompatible ? new Promise(() => {}) : createPage([PRIYA]),
+  );
+  await screen.findByText('Priya');
+
+  await user.press(screen.getByRole('checkbox', { name: 'Pet match' }));
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByText('Priya')).toBeNull();
+});
+
+test('explains a 429, and later resumes at the refused page', async () => {
+  const { api } = await renderDiscover(({ cursor }) =>
+    cursor ? Promise.reject(new ApiError(429)) : { items: [PRIYA], nextCursor: 'page-2' },
+  );
+  fireEvent(await screen.findByText('Priya'), 'endReached');
+  expect(await screen.findByText('That’s a lot of profiles at once')).toBeVisible();
+  api.setHandler('get', '/profiles', () => createPage([NOAH]));
+
+  await advanceTime(11_000);
+
+  expect(screen.getByText('Noah')).toBeVisible();
+  expect(screen.queryByText('That’s a lot of profiles at once')).toBeNull();
+  expect(listQueries(api)).toEqual([{}, { cursor: 'page-2' }, { cursor: 'page-2' }]);
 });
 
 test('shows no unfiltered results under a filter that is selected offline', async () => {

@@ -157,3 +157,31 @@ test('keeps the pins under the offline banner', async () => {
   expect(screen.getByText(/Offline – last updated/)).toBeVisible();
   expect(screen.getByRole('button', { name: '1 person near Bed-Stuy' })).toBeVisible();
 });
+
+test('keeps the offline banner while a preview is open', async () => {
+  const { setConnected } = await openProfilePreview();
+
+  await setConnected(false);
+
+  expect(screen.getByText(/Offline – last updated/)).toBeVisible();
+});
+
+test('drops a profile from the preview once Profile Detail shows it off the map', async () => {
+  const app = await openProfilePreview();
+  app.api.state.profiles[0].geohash5 = undefined;
+  app.api.setHandler('get', '/profiles', () => new Promise(() => {}));
+
+  await app.pressButton('View profile');
+  await app.pressButton('Back');
+
+  expect(await screen.findByText('No one is here anymore. Try another pin.')).toBeVisible();
+});
+
+test('widens a 1 km radius until the nearest cell is in view', async () => {
+  const api = createMapApi({ cells: [CELL] });
+  Object.assign(api.state.ownProfile.searchArea, { lat: CELL.lat, lng: -73.9, radiusKm: 1 });
+
+  await renderMap(api);
+
+  expect(await screen.findByRole('button', { name: '1 person near Bed-Stuy' })).toBeVisible();
+});

@@ -112,3 +112,32 @@ test('keeps the user listed when an unblock fails', async () => {
   await pressButtons(app, 'Keep blocked');
   expect(screen.getByText('Priya')).toBeVisible();
 });
+
+test('sends no unblock request when the confirmation is declined', async () => {
+  const app = await renderBlockedProfiles();
+
+  await pressButtons(app, 'Unblock Priya', 'Keep blocked');
+
+  expect(app.api.listRequests('delete', '/blocks/user-priya')).toEqual([]);
+});
+
+test('reports from Blocked people without offering a block', async () => {
+  const app = await renderBlockedProfiles();
+  await pressButtons(app, 'Report Priya');
+  await app.selectOption('Harassment');
+
+  await pressButtons(app, 'Send report');
+
+  expect(await screen.findByText('Report sent. We’ll look into it.')).toBeOnTheScreen();
+  expect(screen.queryByText('Also block Priya?')).toBeNull();
+});
+
+test('blocks from an unavailable profile, and lists a nameless row', async () => {
+  const app = await renderApp({ path: '/profiles/user-unknown' });
+
+  await pressButtons(app, 'Report or block', /^Block/, 'Block this person');
+  await screen.findByText('This person is blocked');
+  await app.openLink('/settings/blocked');
+
+  expect(await screen.findByText('Unavailable profile')).toBeVisible();
+});

@@ -29,15 +29,17 @@ export function listShownTitles() {
   return notificationCenter.shownRequests.map(({ content }) => content.title);
 }
 
+export function createGatewayWithStream(options) {
+  const stream = createServerStream(options.apiUrl);
+  return { stream, gateway: new DevicePushGateway({ ...options, stream }) };
+}
+
 /** Creates the gateway of a signed-in phone. Call it again with the same api to restart the app. */
 export function createGateway(api = createInMemoryApi()) {
   const sockets = installFakeWebSocket();
   const tokenStore = createFakeTokenStore(SAMPLE_SESSION);
-  const apiUrl = 'https://api.example.com';
-  const stream = createServerStream(apiUrl);
-  const gateway = new DevicePushGateway({
-    apiUrl,
-    stream,
+  const { gateway, stream } = createGatewayWithStream({
+    apiUrl: 'https://api.example.com',
     httpAdapter: api.httpAdapter,
     tokenStore,
   });

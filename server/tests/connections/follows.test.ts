@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { fetchUserIds, followUser, unfollowUser } from '../support/profile-requests';
+import { fetchUserIds, followUser, unfollowUser, updatePrivacy } from '../support/profile-requests';
 import { createSocialScenario } from '../support/social-scenario';
 import { startTestServer } from '../support/test-server';
 import {
@@ -50,6 +50,30 @@ test('sends nothing for a follow after an unfollow', async () => {
 
   expect(await fetchNotificationTypes(firstUser)).toHaveLength(2);
   expect(await fetchNotificationTypes(secondUser)).toHaveLength(2);
+});
+
+test('sends mutual to both when a repeated follow makes the pair mutual for the first time', async () => {
+  const [firstUser, secondUser] = createTestUsers(await startTestServer(), 2);
+  await followUser(firstUser, secondUser);
+  await unfollowUser(firstUser, secondUser);
+
+  await createMutualFollow(secondUser, firstUser);
+
+  expect(await fetchNotificationTypes(firstUser)).toEqual(['mutual', 'newFollower']);
+  expect(await fetchNotificationTypes(secondUser)).toEqual(['mutual', 'newFollower']);
+});
+
+test('sets hasContactText on a notification only while the follow is mutual', async () => {
+  const [viewer, follower] = createTestUsers(await startTestServer(), 2);
+  const fetchFlag = async (user) =>
+    (await fetchJson(user, '/notifications')).items[0].profile.hasContactText;
+  await updatePrivacy(follower, { contactText: '555-0142' });
+  await followUser(follower, viewer);
+  expect(await fetchFlag(viewer)).toBeUndefined();
+
+  await followUser(viewer, follower);
+
+  expect([await fetchFlag(viewer), await fetchFlag(follower)]).toEqual([true, false]);
 });
 
 test('lists each relationshipType latest first, with all three counts', async () => {

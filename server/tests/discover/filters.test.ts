@@ -11,6 +11,7 @@ test.each([
   ['isPetCompatible=true', {}, { acceptsPets: false }],
   ['isPetCompatible=true', {}, { hasPet: true }],
   ['searchText=ZOE', { firstName: 'Zoë' }, {}],
+  ['searchText=liam', { firstName: 'Liam' }, { bio: 'I love Williamsburg.' }],
   ['searchText=cafe+bread', { bio: 'I bake bread at a café.' }, { bio: 'I eat bread.' }],
   ['geohash5=dr5rm', {}, { showOnMap: false }],
 ])('%s keeps %j and omits %j', async (query, matchingFields, otherFields) => {

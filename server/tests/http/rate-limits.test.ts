@@ -23,6 +23,7 @@ test('allows one IP address 200 sign-ins an hour, then responds 429 with Retry-A
 test.each([
   ['request', 'get', '/me'],
   ['follow', 'post', '/follows'],
+  ['block', 'post', '/blocks'],
   ['report', 'post', '/reports'],
   ['photoUpload', 'put', '/me/photo'],
 ])('counts the %s limit per user', async (limitName, method, path) => {

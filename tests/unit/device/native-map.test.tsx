@@ -6,6 +6,7 @@ import MapView, { Circle, Marker } from 'react-native-maps';
 
 import { NativeMap } from '@/components/device/native-map';
 import { DARK_COLORS } from '@/constants/theme';
+import { usePhotoDisplayListener } from '@/hooks/app/use-photo-display-listener';
 import { ThemeContext } from '@/hooks/app/use-theme';
 
 // The library's JavaScript runs unchanged. Only its native module is absent.
@@ -27,7 +28,11 @@ function createMap(props) {
 
 async function renderMap(props, options = undefined) {
   render(createMap(props), options);
-  await act(async () => getMapView().children[0].props.onMapReady());
+  await emitMapReady();
+}
+
+function emitMapReady() {
+  return act(async () => getMapView().children[0].props.onMapReady());
 }
 
 function getMapView() {
@@ -189,4 +194,44 @@ test('passes the last region as initialRegion after a refocus on Android only', 
 
   const expectedLatitude = Platform.select({ android: region.latitude, ios: AREA.lat });
   expect(getMapView().props.initialRegion.latitude).toBe(expectedLatitude);
+});
+
+test('passes mapPadding only after onMapReady', async () => {
+  render(createMap({ bottomInset: 200 }));
+  expect(getMapView().props.mapPadding).toBeUndefined();
+
+  await emitMapReady();
+
+  expect(getMapView().props.mapPadding).toMatchObject({ bottom: 200 });
+});
+
+test('withholds mapPadding again from the map that Android remounts', async () => {
+  await renderMap({});
+
+  setScreenFocused(false);
+  setScreenFocused(true);
+
+  expect(getMapView().props.mapPadding === undefined).toBe(Platform.OS === 'android');
+});
+
+test('defers showArea until onMapReady', async () => {
+  const ref = createRef();
+  render(createMap({ ref }));
+  const animateToRegion = jest.spyOn(getMapView().instance, 'animateToRegion').mockReturnValue();
+  ref.current.showArea(AREA);
+  expect(animateToRegion).not.toHaveBeenCalled();
+
+  await emitMapReady();
+
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('redraws a marker on Android when its photo is displayed', async () => {
+  const Photo = () => <Text onDisplay={usePhotoDisplayListener()}>Photo</Text>;
+  await renderMap({ markers: [{ ...createMarker('a'), content: <Photo /> }] });
+  const redraw = jest.spyOn(screen.UNSAFE_getByType(Marker).instance, 'redraw').mockReturnValue();
+
+  fireEvent(screen.getByText('Photo'), 'display');
+
+  expect(redraw).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
 });
