@@ -20,7 +20,7 @@ import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useProfileQuery } from '@/hooks/profiles/use-profile';
 import { isResourceUnavailable } from '@/services/api/ApiErrors';
-import { getTargetTitle } from '@/utils/moderation/moderation-target';
+import { getTargetTitle, type ModerationTarget } from '@/utils/moderation/moderation-target';
 
 /** The scroll offset at which the name reaches the header. */
 const NAME_SCROLL_OFFSET = 64;
@@ -38,9 +38,14 @@ function ProfileContent({ userId, sourceEventId, onBlocked }: ProfileContentProp
   const hasBanner = useIsOffline() || query.isError;
   const [isScrolled, setIsScrolled] = useState(false);
   const [moderationStep, setModerationStep] = useState<ModerationStep>();
-  const target = { userId, firstName: profile?.firstName };
-  const openMenu = () => setModerationStep('options');
+  const [target, setTarget] = useState<ModerationTarget>({ userId });
   const isUnavailable = isResourceUnavailable(query.error);
+
+  /** target keeps the name, because a block makes the profile unavailable before it is confirmed. */
+  function openMenu() {
+    setTarget({ userId, firstName: profile?.firstName });
+    setModerationStep('options');
+  }
 
   return (
     <>

@@ -53,3 +53,26 @@ test('contact text invitation and reminder', async ({ server, openApp, captureSc
   await expect(page.getByText('They can’t reach you yet')).toBeVisible();
   await captureScreen(page, 'connections-no-contact-text');
 });
+
+test('Followers after changes by other users', async ({ server, openApp, captureScreen }) => {
+  const viewer = await server.createUser();
+  const [luis, priya, noah] = await Promise.all(
+    ['Luis', 'Priya', 'Noah'].map((firstName) => server.createUser({ firstName })),
+  );
+  for (const { api } of [viewer, priya]) await api.put('/me/privacy', { contactText: '555-0142' });
+  await luis.api.post('/follows', { followeeId: viewer.userId });
+  await createMutualFollow(viewer, priya);
+  const page = await openApp(viewer, '/connections');
+  await page.getByRole('radio', { name: 'Followers 2' }).click();
+  const followButton = page.getByRole('button', { name: 'Follow back Luis' });
+  const expectedBox = await followButton.boundingBox();
+  await expect(page.getByText('555-0142')).toBeVisible();
+
+  await priya.api.post('/blocks', { targetId: viewer.userId });
+  await noah.api.post('/follows', { followeeId: viewer.userId });
+
+  await expect(page.getByText('555-0142')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: '1 new connection' })).toBeVisible();
+  expect(await followButton.boundingBox()).toEqual(expectedBox);
+  await captureScreen(page, 'connections-changed');
+});

@@ -27,6 +27,10 @@ test('Notifications with the longest text', async ({ server, openApp, captureScr
   const page = await openApp(user, '/notifications');
   await expect(page.getByRole('button', { name: /^Follow back/ })).toBeVisible();
   await captureScreen(page, 'notifications-longest-text');
+
+  await server.createEvent();
+  await expect(page.getByRole('button', { name: '1 new notification' })).toBeVisible();
+  await captureScreen(page, 'notifications-deferred');
 });
 
 test('Notifications loading, failed and empty', async ({

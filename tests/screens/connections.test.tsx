@@ -26,7 +26,7 @@ test('shows where a mutual follow was met', async () => {
     sourceEvent: createEvent({ startsAt: '2026-01-15T00:00:00Z' }),
   });
 
-  expect(await screen.findByText('Met Jan 14 in Bed-Stuy')).toBeVisible();
+  expect(await screen.findByText('Met Jan 14, 2026 in Bed-Stuy')).toBeVisible();
 });
 
 test('does not say that a follower was found in Discover', async () => {

@@ -79,7 +79,7 @@ test('keeps a typed report when its target becomes unavailable', async () => {
 
   await app.pressButton('Send report');
 
-  expect(await screen.findByText('Also block this person?')).toBeVisible();
+  expect(await screen.findByText('Also block Priya?')).toBeVisible();
   expect(app.api.listRequests('post', '/reports')).toMatchObject([
     { body: { targetId: 'user-priya', reason: 'Sent threats.' } },
   ]);

@@ -96,13 +96,13 @@ test('lets the target neither notify the blocker nor lift the block', async () =
   expect(await fetchUserIds(blocker, '/blocks')).toEqual([target.userId]);
 });
 
-test('lists only the id and first name of a blocked user', async () => {
+test('lists only the id, first name and blockedAt of a blocked user', async () => {
   const [blocker, target] = createTestUsers(await startTestServer(), 2);
 
   await blockUser(blocker, target);
 
   expect((await fetchJson(blocker, '/blocks')).items).toEqual([
-    { userId: target.userId, firstName: 'Maya' },
+    { userId: target.userId, firstName: 'Maya', blockedAt: expect.any(String) },
   ]);
 });
 

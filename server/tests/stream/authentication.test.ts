@@ -82,6 +82,7 @@ test('sends a notification to its recipient only', async () => {
 
   expect(await recipientClient.drainMessages()).toMatchObject([
     { type: 'notification', notification: { type: 'newFollower', refId: follower.userId } },
+    { type: 'profileUpdated', userId: follower.userId },
   ]);
   expect(await followerClient.drainMessages()).toEqual([]);
 });

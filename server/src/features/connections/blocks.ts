@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { blocks, orphanedBlocks } from '../../database/schema/connections';
 import { profiles } from '../../database/schema/profiles';
@@ -65,7 +65,7 @@ export function selectOwnBlocks({ database }: AppContext, blockerId: string) {
     .from(blocks)
     .where(eq(blocks.blockerId, blockerId))
     .union(database.select().from(orphanedBlocks).where(eq(orphanedBlocks.blockerId, blockerId)))
-    .orderBy(blocks.targetId);
+    .orderBy(sql`target_id`);
 }
 
 function findAvailableName({ database }: AppContext, viewerId: string, userId: string) {
