@@ -49,6 +49,31 @@ test('an RSVP requests push permission', async () => {
   await waitFor(() => expect(pushGateway.hasRequestedPermission).toBe(true));
 });
 
+async function sendOutdatedRsvp() {
+  const app = await renderDetail();
+  app.event.venueName = 'The Attic';
+  app.api.setHandler('post', '/events/{id}/rsvp', ({ body }) => {
+    if (body.expectedTimeAndVenue.venueName === app.event.venueName) return applyRsvp(app.event);
+    throw new ApiError(409, { code: 'EVENT_CHANGED', message: 'The host changed the venue.' });
+  });
+  await app.pressButton('RSVP');
+  return app;
+}
+
+test('shows the change for which an RSVP was refused', async () => {
+  await sendOutdatedRsvp();
+
+  expect(await screen.findByText('The venue is now The Attic.')).toBeOnTheScreen();
+});
+
+test('confirms the RSVP once the change is accepted', async () => {
+  const { pressButton } = await sendOutdatedRsvp();
+
+  await pressButton('Yes, RSVP');
+
+  expect(await screen.findByText('You’re going')).toBeVisible();
+});
+
 test('warns of an overlap with a joined event', async () => {
   const joinedEvent = createEvent({ ...CONFIRMED, id: 'event-2', title: 'Pet People Mixer' });
   const api = createInMemoryApi({ events: [createEvent(), joinedEvent] });
@@ -139,6 +164,7 @@ test('shows a 409 inline and refetches the event', async () => {
 test('shows the confirmed state, and no error, after an RSVP whose response was lost', async () => {
   const { api, event, pressButton, setConnected } = await renderDetail();
   api.setHandler('post', '/events/{id}/rsvp', () => {
+    if (event.rsvp) return event.rsvp;
     applyRsvp(event);
     api.isReachable = false;
     throw new Error('Connection reset');
@@ -149,7 +175,7 @@ test('shows the confirmed state, and no error, after an RSVP whose response was 
   await setConnected(true);
 
   expect(await screen.findByText('You’re going')).toBeVisible();
-  expect(screen.queryByText(/Not confirmed yet/)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(/Not confirmed yet/)).toBeNull());
 });
 
 test('closes RSVPs at startsAt while the screen is open', async () => {

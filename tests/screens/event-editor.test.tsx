@@ -117,7 +117,7 @@ test('a retry after a failed publish reuses the draft', async () => {
   const publishEvent = jest
     .fn(() => createEvent({ ...api.state.events[1], status: 'published' }))
     .mockImplementationOnce(() => {
-      throw new ApiError(503, { message: 'Try again shortly.' });
+      throw new ApiError(503, { code: 'STORAGE_UNAVAILABLE', message: 'Try again shortly.' });
     });
   api.setHandler('post', '/events/{id}/publish', publishEvent);
 

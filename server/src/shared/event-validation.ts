@@ -25,7 +25,8 @@ export function validateEventSchedule(
   if (isStartChanged && schedule.startsAt > now + MAX_LEAD_MS) {
     fieldErrors.startsAt = `Choose a start within the next ${MAX_EVENT_LEAD_YEARS} years.`;
   }
-  if ((isStartChanged || isEndLater) && durationMs > MAX_EVENT_DURATION_HOURS * HOUR_MS) {
+  const isTooLong = durationMs > MAX_EVENT_DURATION_HOURS * HOUR_MS;
+  if (isTooLong && (isStartChanged || isEndLater) && !fieldErrors.startsAt) {
     fieldErrors.endsAt = `An event can last ${MAX_EVENT_DURATION_HOURS} hours at most.`;
   }
   if (isEndChanged && schedule.endsAt <= now) {
