@@ -16,10 +16,14 @@ export async function createSampleData(server) {
   const [attendee, partner] = attendees;
   const blockedUser = createTestUser(server);
 
-  const draftEvent = await createDraftEvent(server, { host });
+  const draftEvent = await createDraftEvent(server, { host, title: 'Draft Night' });
   const upcomingEvent = await createPublishedEvent(server, { host });
   const liveEvent = await createPublishedEvent(server, { host, startsInMs: HOUR_MS });
-  const finishedEvent = await createPublishedEvent(server, { host, startsInMs: HOUR_MS });
+  const finishedEvent = await createPublishedEvent(server, {
+    host,
+    title: 'Finished Night',
+    startsInMs: HOUR_MS,
+  });
   for (const event of [upcomingEvent, liveEvent, finishedEvent]) {
     await Promise.all(attendees.map((user) => user.api.post(`${event.path}/rsvp`).expect(200)));
   }
