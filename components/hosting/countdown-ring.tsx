@@ -3,13 +3,13 @@ import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useRemainingTime } from '@/hooks/live-event/use-remaining-time';
+import type { Round } from '@/types/api.generated';
 import { formatCountdown, formatSpokenCountdown } from '@/utils/live-event/format-live-event';
-import type { RoundTiming } from '@/utils/live-event/round-timing';
 
 const REGULAR_RING = { size: 204, textVariant: 'hostCountdown' } as const;
 const COMPACT_RING = { size: 166, textVariant: 'statistic' } as const;
 
-export function CountdownRing({ round }: { round: RoundTiming }) {
+export function CountdownRing({ round }: { round: Round }) {
   const remainingMs = useRemainingTime(round);
   const { size, textVariant } = useIsCompactLayout() ? COMPACT_RING : REGULAR_RING;
   const isExpired = remainingMs === 0;

@@ -12,7 +12,7 @@ import { isWithinRoundStartDebounce } from '@/utils/live-event/round-timing';
 
 type RoundButtonsProps = { liveEvent: LiveEvent; onFinish: () => void };
 
-/** The host's controls once the first round has started. */
+/** The host's controls once the first round has started. Next round is always the second. */
 export function RoundButtons({ liveEvent, onFinish }: RoundButtonsProps) {
   const { event, round, roundPhase, checkInPhase } = liveEvent;
   const navigation = useStackNavigation();
@@ -31,13 +31,20 @@ export function RoundButtons({ liveEvent, onFinish }: RoundButtonsProps) {
     <>
       <ErrorNotice error={error} />
       <Row gap="md" wraps>
-        {(roundPhase === 'running' || roundPhase === 'paused') && (
+        {isFinished ? (
+          <Button
+            {...sharedProps}
+            {...EVENT_ACTION_LABELS.openSummary}
+            onPress={() => navigation.navigate('HostSummary', { eventId: event.id })}
+          />
+        ) : (
           <Button
             {...sharedProps}
             label={round.isPaused ? 'Resume' : 'Pause'}
             icon={round.isPaused ? 'play' : 'pause'}
             variant="outlined"
             offlineAction={round.isPaused ? 'resume the round' : 'pause the round'}
+            isDisabled={sharedProps.isDisabled || roundPhase === 'expired'}
             isLoading={isPending && !isStarting}
             onPress={() => sendCommand({ type: round.isPaused ? 'resume' : 'pause' })}
           />
@@ -60,13 +67,6 @@ export function RoundButtons({ liveEvent, onFinish }: RoundButtonsProps) {
             icon="flag"
             offlineAction="finish the rounds"
             onPress={onFinish}
-          />
-        )}
-        {isFinished && (
-          <Button
-            {...sharedProps}
-            {...EVENT_ACTION_LABELS.openSummary}
-            onPress={() => navigation.navigate('HostSummary', { eventId: event.id })}
           />
         )}
       </Row>

@@ -5,9 +5,9 @@ import { Column } from '@/components/ui/layout';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { StepProgress } from '@/components/ui/step-progress';
 import { SPACING } from '@/constants/theme';
-import type { RoundTiming } from '@/utils/live-event/round-timing';
+import type { Round } from '@/types/api.generated';
 
-type LiveRoundLayoutProps = PropsWithChildren<{ round: RoundTiming; footer: ReactNode }>;
+type LiveRoundLayoutProps = PropsWithChildren<{ round: Round; footer: ReactNode }>;
 
 export function LiveRoundLayout({ round, footer, children }: LiveRoundLayoutProps) {
   return (

@@ -1,5 +1,5 @@
 import { Badge, type BadgeProps } from '@/components/ui/badge';
-import type { RoundPhase } from '@/utils/live-event/round-timing';
+import type { RoundPhase } from '@/server/src/shared/round-timer';
 
 const LIVE_BADGE: BadgeProps = { label: 'Live', tone: 'success', icon: 'radio-outline' };
 

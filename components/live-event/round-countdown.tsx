@@ -5,8 +5,9 @@ import { Text } from '@/components/ui/text';
 import { TEXT_STYLES } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useRemainingTime } from '@/hooks/live-event/use-remaining-time';
+import type { Round } from '@/types/api.generated';
 import { formatCountdown, formatSpokenCountdown } from '@/utils/live-event/format-live-event';
-import { type RoundTiming, WARNING_THRESHOLD_MS } from '@/utils/live-event/round-timing';
+import { WARNING_THRESHOLD_MS } from '@/utils/live-event/round-timing';
 
 function ExpiredCountdown() {
   useAnnouncement('Time’s up');
@@ -22,7 +23,7 @@ function ExpiredCountdown() {
   );
 }
 
-export function RoundCountdown({ round }: { round: RoundTiming }) {
+export function RoundCountdown({ round }: { round: Round }) {
   const remainingMs = useRemainingTime(round);
   if (remainingMs === 0) return <ExpiredCountdown />;
 

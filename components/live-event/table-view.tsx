@@ -6,14 +6,13 @@ import { NoteButton } from '@/components/notes/note-button';
 import { Column } from '@/components/ui/layout';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useSavedNoteText } from '@/hooks/notes/use-note';
-import type { Profile } from '@/types/api.generated';
-import type { RoundTiming } from '@/utils/live-event/round-timing';
+import type { Profile, Round } from '@/types/api.generated';
 
 export type TableAssignment = { tableNumber: number; partner: Profile };
 
 type TableViewProps = TableAssignment & {
   eventId: string;
-  round: RoundTiming;
+  round: Round;
   onEditNote: () => void;
 };
 

@@ -5,30 +5,33 @@ import { useEffect } from 'react';
 import { createEventQueryKey } from '@/hooks/app/query-keys';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useClockValue } from '@/hooks/app/use-clock-value';
-import type { ReceivedRound } from '@/hooks/live-event/use-round';
 import { SECOND_MS } from '@/server/src/shared/durations';
-import type { Event } from '@/types/api.generated';
+import { getRoundPhase, type RoundPhase } from '@/server/src/shared/round-timer';
+import type { Event, Round } from '@/types/api.generated';
 import {
   type CheckInPhase,
+  findRoundTimer,
   getCheckInPhase,
-  getRoundPhase,
-  getServerTime,
-  type RoundPhase,
 } from '@/utils/live-event/round-timing';
 
 const FALLBACK_REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 
 export type LiveEvent = {
   event: Event;
-  round: ReceivedRound;
+  round: Round;
   roundPhase: RoundPhase;
   checkInPhase: CheckInPhase;
 };
 
 /** Follows the server's clock, and re-renders only when a phase changes. */
-export function useLiveEvent(event: Event, round: ReceivedRound): LiveEvent {
-  const roundPhase = useClockValue((now) => getRoundPhase(event, round, now));
-  const checkInPhase = useClockValue((now) => getCheckInPhase(event, getServerTime(round, now)));
+export function useLiveEvent(event: Event, round: Round): LiveEvent {
+  const schedule = {
+    endsAt: Date.parse(event.endsAt),
+    roundCount: round.roundCount,
+    isCancelled: event.status === 'cancelled',
+  };
+  const roundPhase = useClockValue((now) => getRoundPhase(schedule, findRoundTimer(round), now));
+  const checkInPhase = useClockValue((now) => getCheckInPhase(event, now));
   return { event, round, roundPhase, checkInPhase };
 }
 

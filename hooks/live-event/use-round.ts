@@ -18,22 +18,14 @@ export const roundRecords: QueryRecords<Round> = {
     round.partner ? { ...round, partner: applyProfileChange(round.partner, change) } : round,
 };
 
-/** receivedAt is the phone's time when the response arrived. It is cached with the round. */
-export type ReceivedRound = Round & { receivedAt: number };
-
 type RoundCommand =
   { type: 'start'; roundNumber: number } | { type: 'pause' | 'resume' | 'finish' };
-
-function addReceiptTime(round: Round): ReceivedRound {
-  return { ...round, receivedAt: Date.now() };
-}
 
 export function useRoundQuery(eventId: string) {
   const api = useApi();
   return useQuery({
     queryKey: getRoundKey(eventId),
-    queryFn: () =>
-      api.get('/events/{id}/rounds/current', { path: { id: eventId } }).then(addReceiptTime),
+    queryFn: () => api.get('/events/{id}/rounds/current', { path: { id: eventId } }),
     staleTime: 0,
   });
 }
@@ -61,7 +53,7 @@ export function useRoundCommand(eventId: string, onApplied?: () => void) {
   const queryKey = getRoundKey(eventId);
 
   return useMutation({
-    mutationFn: (command: RoundCommand) => sendCommand(api, eventId, command).then(addReceiptTime),
+    mutationFn: (command: RoundCommand) => sendCommand(api, eventId, command),
     async onSuccess(round) {
       await cacheWriteResult(queryClient, queryKey, round);
       onApplied?.();

@@ -16,7 +16,8 @@ export function createSessionScope(
 ): SessionScope {
   const { session } = state;
   const storage = new UserStorage(session?.userId ?? 'signed-out');
-  const serverClock = new ServerClock();
+  const serverClock = new ServerClock(storage);
+  void serverClock.restoreOffset();
   const unconfirmedWrites = new UnconfirmedWrites();
   let isCurrentScope = true;
 
@@ -55,7 +56,7 @@ export function createSessionScope(
     httpAdapter,
     token: session?.token,
     onReachabilityChange: (isReachable) => onlineManager.setOnline(isReachable),
-    onServerTime: (serverTime) => serverClock.setTime(serverTime),
+    onClockSample: (sample) => serverClock.addSample(sample),
     onUnauthorized: session ? () => void endSession('expired') : undefined,
   };
   return {

@@ -29,12 +29,6 @@ function addControlRoutes(
   { router, context, receivedMails }: DevServer,
   clock: MovableClock,
 ): void {
-  // The app reads the server's time from this header, which Node sets from the system clock.
-  router.use((_request, response, next) => {
-    response.set('Date', new Date(clock.now()).toUTCString());
-    next();
-  });
-
   router.post('/test/sessions', express.json(), (request, response) => {
     const { email, isHost } = sessionInputSchema.parse(request.body);
     const session = context.transactions.run(() => {

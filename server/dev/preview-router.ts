@@ -1,6 +1,7 @@
 import cors from 'cors';
 import { type Request, type RequestHandler, Router } from 'express';
 
+import { SERVER_TIME_HEADER } from '../src/shared/server-time';
 import { normalizeEmail } from '../src/shared/text';
 import type { ReceivedMail } from './dev-smtp-server';
 import { createMailViewerRouter, MAIL_VIEWER_PATH } from './mail-viewer';
@@ -39,7 +40,7 @@ export function createPreviewRouter(receivedMails: ReceivedMail[]): Router {
     cors<Request>((request, callback) =>
       callback(null, {
         origin: hasOriginHostname(request, [...LOOPBACK_HOSTNAMES, request.hostname]),
-        exposedHeaders: ['Date', 'Retry-After'],
+        exposedHeaders: [SERVER_TIME_HEADER, 'Retry-After'],
         maxAge: PREFLIGHT_CACHE_SECONDS,
       }),
     ),

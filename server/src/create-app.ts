@@ -14,6 +14,7 @@ import type { Mailer } from './lib/mailer';
 import { SocketRegistry } from './lib/socket-registry';
 import { handleError, handleUnknownRoute } from './middleware/errors';
 import { createRequestLogger } from './middleware/request-logger';
+import { createServerTimeMiddleware } from './middleware/server-time';
 import { createBrowserErrorHandler, createPageRouter } from './pages/create-page-router';
 import { PAGE_ROUTES } from './pages/page-routes';
 import { API_ROUTES } from './routes/api-routes';
@@ -52,7 +53,7 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
   expressApp.set('trust proxy', config.trustedProxyCount);
   // Every API response and page has Cache-Control: no-store, so no client would send an ETag back.
   expressApp.set('etag', false);
-  expressApp.use(createRequestLogger(logger), helmet());
+  expressApp.use(createRequestLogger(logger), helmet(), createServerTimeMiddleware(clock));
   expressApp.use(compression({ chunkSize: COMPRESSION_CHUNK_BYTES }));
   expressApp.use(createRouter(API_ROUTES, context, config.rateLimits));
   expressApp.use(createPageRouter(PAGE_ROUTES, context, config.rateLimits));

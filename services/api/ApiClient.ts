@@ -7,9 +7,11 @@ import {
 } from 'axios';
 
 import { SECOND_MS } from '@/server/src/shared/durations';
+import { SERVER_TIME_HEADER } from '@/server/src/shared/server-time';
 import { ApiError, isOutcomeUnknown, OfflineError } from '@/services/api/ApiErrors';
 import type { ApiClient, HttpMethod } from '@/services/api/ApiTypes';
 import { IdempotencyKeys } from '@/services/api/IdempotencyKeys';
+import type { ClockSample } from '@/services/api/ServerClock';
 import type { UnconfirmedWrites } from '@/services/api/UnconfirmedWrites';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
@@ -23,8 +25,7 @@ export type ApiClientOptions = {
   /** Resends a write whose response was lost. Without it, such a write rejects. */
   unconfirmedWrites?: UnconfirmedWrites;
   onReachabilityChange?: (isReachable: boolean) => void;
-  /** Receives the Date header of each response, in epoch milliseconds. */
-  onServerTime?: (serverTime: number) => void;
+  onClockSample?: (sample: ClockSample) => void;
   onUnauthorized?: () => void;
 };
 
@@ -47,11 +48,13 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     // axios's own timeout measures idle time on iOS, not the total time.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const sentAt = Date.now();
     try {
       const response = await axios.request({ ...config, signal: controller.signal });
       options.onReachabilityChange?.(true);
-      const serverTime = Date.parse(String(response.headers.date));
-      if (!Number.isNaN(serverTime)) options.onServerTime?.(serverTime);
+      const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+      // An error page from a proxy lacks the header.
+      if (serverTime) options.onClockSample?.({ serverTime, sentAt, receivedAt: Date.now() });
       return response;
     } catch {
       options.onReachabilityChange?.(false);

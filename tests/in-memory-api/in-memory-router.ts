@@ -1,5 +1,6 @@
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
+import { SERVER_TIME_HEADER } from '@/server/src/shared/server-time';
 import { ApiError } from '@/services/api/ApiErrors';
 import type {
   ApiOperation,
@@ -54,11 +55,12 @@ export class InMemoryRouter {
   }
 
   readonly httpAdapter: AxiosAdapter = async (config) => {
+    const serverTime = Date.now() + this.clockOffsetMs;
     const createResponse = (status: number, body: unknown) => ({
       config,
       status,
       statusText: '',
-      headers: { date: new Date(Date.now() + this.clockOffsetMs).toUTCString() },
+      headers: { [SERVER_TIME_HEADER]: String(serverTime) },
       data: JSON.stringify(body),
     });
     const abortPromise = new Promise((_, reject) =>

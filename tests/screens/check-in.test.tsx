@@ -86,14 +86,39 @@ test('admits a waitlisted attendee when capacity remains', async () => {
   expect(api.listRequests('patch', EVENT_PATH)).toEqual([]);
 });
 
-test('raises capacity by one, after confirmation, to admit to a full event', async () => {
-  const { api, user } = await openCheckIn(createHostApi({ event: { capacity: 4 } }));
+describe('Admit at a full event', () => {
+  async function pressAdmit() {
+    const app = await openCheckIn(createHostApi({ event: { capacity: 4 } }));
+    await app.pressButton('Admit Wren');
+    return app;
+  }
 
-  await user.press(screen.getByRole('button', { name: 'Admit Wren' }));
-  await user.press(screen.getByRole('button', { name: 'Add a seat and admit' }));
+  test('writes nothing without the confirmation', async () => {
+    const { api, pressButton } = await pressAdmit();
 
-  expect(await screen.findByRole('heading', { name: '2 of 5 here' })).toBeVisible();
-  expect(api.state.events[0].capacity).toBe(5);
+    await pressButton('Not now');
+    await advanceTime(SECOND_MS);
+
+    expect(api.listRequests('patch', EVENT_PATH)).toEqual([]);
+    expect(listAttendanceValues(api, 'user-wren')).toEqual([]);
+  });
+
+  test('raises capacity by one before it sends the admission', async () => {
+    const { api, pressButton } = await pressAdmit();
+    const capacitiesAtAdmission = [];
+    api.setHandler('patch', '/events/{id}', async ({ body }) => {
+      await new Promise((resolve) => setTimeout(resolve, SECOND_MS));
+      return Object.assign(api.state.events[0], body);
+    });
+    api.setHandler('put', '/events/{id}/attendees/{userId}', () => {
+      capacitiesAtAdmission.push(api.state.events[0].capacity);
+    });
+
+    await pressButton('Add a seat and admit');
+    await advanceTime(2 * SECOND_MS);
+
+    expect(capacitiesAtAdmission).toEqual([5]);
+  });
 });
 
 test('follows nextCursor to count every attendee', async () => {

@@ -69,18 +69,31 @@ test('subtracts the time that the app spent suspended and offline', async () => 
   expect(screen.getByRole('timer')).toHaveTextContent('1:42');
 });
 
-test('subtracts the age of a cached round after an offline restart', async () => {
-  const { api, unmount } = await openLiveRound();
-  const receivedAt = Date.now();
+test('keeps the clock offset across an offline restart', async () => {
+  const { api, unmount } = await openLiveRound({ serverOffsetMs: 2 * MINUTE_MS });
+  const openedAt = Date.now();
   await advanceTime(2 * SECOND_MS);
   unmount();
   api.isReachable = false;
 
   await renderApp({ path: LIVE_PATH, api });
-  // renderApp resets the fake clock.
-  await suspendApp(receivedAt + MINUTE_MS - Date.now());
+  await suspendApp(openedAt + MINUTE_MS + SECOND_MS / 2 - Date.now());
 
   expect(screen.getByRole('timer')).toHaveTextContent('2:42');
+});
+
+test('subtracts the delay of a response from the countdown', async () => {
+  const app = await openLiveRound({ serverOffsetMs: 2 * MINUTE_MS });
+  app.api.setHandler('get', '/events/{id}/rounds/current', async () => {
+    const round = app.api.getRound();
+    await new Promise((resolve) => setTimeout(resolve, 4 * SECOND_MS));
+    return round;
+  });
+
+  await broadcastRoundChange(app, FOURTH_ROUND);
+  await advanceTime(5.5 * SECOND_MS);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('4:55');
 });
 
 test('holds the countdown while the round is paused', async () => {

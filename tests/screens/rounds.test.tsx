@@ -58,16 +58,34 @@ test('does not re-render the pairs on a countdown tick', async () => {
   expect(screen.getByText('Ana & Ben').props).toBe(propsBeforeTicks);
 });
 
-test('excludes a pause from the countdown', async () => {
+test('holds the countdown after Pause', async () => {
   const { user } = await openRounds();
 
   await user.press(getButton('Pause'));
   await advanceTime(20 * SECOND_MS);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('1:00');
+});
+
+test('continues the countdown after Resume', async () => {
+  const { user } = await openRounds({ isPaused: true });
+  await advanceTime(20 * SECOND_MS);
+
   await user.press(getButton('Resume'));
-  await screen.findByRole('button', { name: 'Pause' });
   await advanceTime(5 * SECOND_MS);
 
-  expect(screen.getByRole('timer')).toHaveTextContent('0:55');
+  expect(await screen.findByText('0:55')).toBeVisible();
+});
+
+test('keeps a disabled Pause before Next round at 0:00', async () => {
+  await openRounds({ remainingMs: SECOND_MS });
+
+  await advanceTime(2 * SECOND_MS);
+
+  const buttons = screen.getAllByRole('button', { name: /^(Pause|Next round)$/ });
+  expect(buttons).toHaveLength(2);
+  expect(buttons[0]).toBeDisabled();
+  expect(buttons[1]).toHaveAccessibleName('Next round');
 });
 
 test('saves roundCount and roundMinutes', async () => {

@@ -68,7 +68,7 @@ export function createLiveEventApi({
       ...storedRound,
       roundCount: liveEvent.roundCount,
       serverTime: new Date(now).toISOString(),
-      endsAt: new Date(now + remainingMs).toISOString(),
+      endsAt: storedRound.roundNumber > 0 ? new Date(now + remainingMs).toISOString() : null,
       remainingMs,
     };
   }
@@ -93,7 +93,7 @@ export function createLiveEventApi({
     const attendee = attendees.find(({ userId }) => userId === path.userId);
     attendee.state = attendance === 'absent' ? 'confirmed' : attendance;
   });
-  return Object.assign(api, { updateRound, clockOffsetMs: serverOffsetMs });
+  return Object.assign(api, { getRound, updateRound, clockOffsetMs: serverOffsetMs });
 }
 
 /** Changes the round on the server and delivers the stream's message about it. */

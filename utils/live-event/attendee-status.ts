@@ -1,7 +1,8 @@
+import type { RoundPhase } from '@/server/src/shared/round-timer';
 import type { Event, Round } from '@/types/api.generated';
 import { hasAttended } from '@/utils/events/event-state';
 import type { AttendeeStatus } from '@/utils/live-event/live-event-labels';
-import type { CheckInPhase, RoundPhase } from '@/utils/live-event/round-timing';
+import type { CheckInPhase } from '@/utils/live-event/round-timing';
 
 type LiveEventState = {
   event: Pick<Event, 'rsvp'>;

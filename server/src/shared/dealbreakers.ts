@@ -1,10 +1,8 @@
 import { DEALBREAKER_FIELDS, type DealbreakerField, type OwnProfileFields } from './profile-fields';
 
 /** Unredacted, because a requirement acts even when it is not displayed. */
-export type DealbreakerProfile = Pick<
-  OwnProfileFields,
-  DealbreakerField | 'acceptedGenders' | 'requiresNonSmoker' | 'restrictedFields'
->;
+export type DealbreakerProfile = Partial<Pick<OwnProfileFields, DealbreakerField>> &
+  Pick<OwnProfileFields, 'acceptedGenders' | 'requiresNonSmoker' | 'restrictedFields'>;
 
 type Profile = Partial<DealbreakerProfile>;
 
