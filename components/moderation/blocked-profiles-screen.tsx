@@ -33,7 +33,7 @@ function UnblockDialog({ target, onClose }: { target: ModerationTarget; onClose:
       title={`Unblock ${getTargetName(target)}?`}
       message="You may see each other in the app again, and share a table at an event."
       confirmButton={{
-        label: 'Unblock',
+        label: 'Yes, unblock',
         offlineAction: 'unblock someone',
         isLoading: unblock.isPending,
         onPress: () => unblock.mutate(),

@@ -1,8 +1,9 @@
 import { PushPermissionNotice } from '@/components/notifications/push-permission-notice';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { RowGroup, SwitchRow } from '@/components/ui/list-row';
 import { ErrorNotice } from '@/components/ui/notice';
 import { SectionTitle } from '@/components/ui/section-title';
+import { Text } from '@/components/ui/text';
 import {
   useNotificationSettingsQuery,
   usePendingSettingChanges,
@@ -28,7 +29,8 @@ export function NotificationSettingsSection() {
   const query = useNotificationSettingsQuery();
   const { mutate: updateSettings } = useUpdateNotificationSettings();
   const requestPermission = useRequestPushPermission();
-  const settings = { ...query.data, ...usePendingSettingChanges() };
+  const pendingChanges = usePendingSettingChanges();
+  const settings = { ...query.data, ...pendingChanges };
 
   function changeSetting(setting: keyof NotificationSettings, isOn: boolean) {
     updateSettings({ [setting]: isOn });
@@ -37,7 +39,14 @@ export function NotificationSettingsSection() {
 
   return (
     <Column gap="lg">
-      <SectionTitle>Notify me about</SectionTitle>
+      <Row gap="md" justify="space-between">
+        <SectionTitle>Notify me about</SectionTitle>
+        {Object.keys(pendingChanges).length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            Saving…
+          </Text>
+        )}
+      </Row>
       <PushPermissionNotice />
       {query.error && !query.data ? (
         <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />

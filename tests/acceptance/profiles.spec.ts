@@ -81,7 +81,7 @@ test('an unblocked user returns to Discover', async ({ server, openApp }) => {
   const page = await openApp(viewer, '/settings/blocked');
 
   await page.getByRole('button', { name: 'Unblock Priya' }).click();
-  await page.getByRole('button', { name: 'Unblock', exact: true }).click();
+  await page.getByRole('button', { name: 'Yes, unblock' }).click();
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 

@@ -58,7 +58,7 @@ test('blocked people, listed and empty', async ({ server, openApp, captureScreen
   for (const name of [...firstNames, 'the person you blocked']) {
     await page.getByRole('button', { name: `Unblock ${name}` }).click();
     if (name === 'Theo') await captureScreen(page, 'unblock-confirmation');
-    await pressButton(page, 'Unblock');
+    await pressButton(page, 'Yes, unblock');
   }
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await expect(page.getByText(/is unblocked/)).toHaveCount(0);

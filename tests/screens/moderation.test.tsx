@@ -97,7 +97,7 @@ test('shows a failed block inline', async () => {
 });
 
 test('removes an unblocked user from the list', async () => {
-  await pressButtons(await renderBlockedProfiles(), 'Unblock Priya', 'Unblock');
+  await pressButtons(await renderBlockedProfiles(), 'Unblock Priya', 'Yes, unblock');
 
   expect(await screen.findByText('You haven’t blocked anyone')).toBeVisible();
 });
@@ -106,7 +106,7 @@ test('keeps the user listed when an unblock fails', async () => {
   const app = await renderBlockedProfiles();
   app.api.setHandler('delete', '/blocks/{userId}', rejectRequest);
 
-  await pressButtons(app, 'Unblock Priya', 'Unblock');
+  await pressButtons(app, 'Unblock Priya', 'Yes, unblock');
 
   expect(await screen.findByText('Try again later.')).toBeVisible();
   await pressButtons(app, 'Keep blocked');

@@ -22,14 +22,14 @@ async function runJobsAfter(server, durationMs) {
   await server.runJobs();
 }
 
-test('hides a banned user at once, except as an id in another user’s own export', async () => {
+test('hides a banned user at once', async () => {
   const server = await startTestServer();
   const scenario = await createSocialScenario(server);
 
   banUser(server, scenario.subject);
 
   for (const viewer of [scenario.mutualUser, scenario.followee]) {
-    expect(await listPathsShowingSubject(viewer, scenario)).toEqual(['/me/export']);
+    expect(await listPathsShowingSubject(viewer, scenario)).toEqual([]);
   }
 });
 

@@ -11,15 +11,14 @@ import {
   fetchNotificationTypes,
 } from '../support/test-users';
 
-test('hides a deleted user at once, except as an id in another user’s own export', async () => {
+test('hides a deleted user at once', async () => {
   const scenario = await createSocialScenario(await startTestServer());
   const { subject, mutualUser, followee, host } = scenario;
 
   await subject.api.delete('/me').expect(204);
 
   for (const viewer of [mutualUser, followee, host]) {
-    const paths = await listPathsShowingSubject(viewer, scenario);
-    expect(paths.filter((path) => path !== '/me/export')).toEqual([]);
+    expect(await listPathsShowingSubject(viewer, scenario)).toEqual([]);
     await viewer.api.get(scenario.photoUrl).expect(404);
   }
 });

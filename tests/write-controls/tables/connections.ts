@@ -117,7 +117,7 @@ export const WRITE_CONTROLS = [
       connectUser: blockUser,
       buttonNames: ['Unblock Theo'],
     }),
-    getControl: locateButton('Unblock'),
+    getControl: locateButton('Yes, unblock'),
     expectServer: expectListedNames('/blocks', ['Priya']),
     async expectScreen({ page }) {
       await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -143,6 +143,7 @@ export const WRITE_CONTROLS = [
       return { ...scenario, toggle };
     },
     getControl: ({ toggle }) => toggle,
+    expectUnconfirmed: expectText('Saving…'),
     async expectServer({ user }) {
       expect(await user.api.get('/me/notification-settings')).toMatchObject({ newFollower: false });
     },
