@@ -6,6 +6,7 @@ import { RoleLabel } from '@/components/profiles/role-label';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { IconFact } from '@/components/ui/icon-fact';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { SummaryCard } from '@/components/ui/summary-card';
 import { Text } from '@/components/ui/text';
@@ -20,6 +21,7 @@ import { listProfileTraits } from '@/utils/profiles/profile-traits';
 export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
   const navigation = useStackNavigation();
   const isCompactLayout = useIsCompactLayout();
+  const roomDate = formatRoomDate(profile);
 
   const editButton = (
     <Button
@@ -39,6 +41,7 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
         <Column fills gap="xxs">
           <ProfileName firstName={profile.firstName} />
           <RoleLabel profile={profile} />
+          {roomDate && <IconFact icon="calendar" label={`From ${roomDate}`} />}
         </Column>
         {!isCompactLayout && editButton}
       </Row>
@@ -46,9 +49,6 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
         {[`Born ${profile.birthYear}`, profile.bio].filter(Boolean).join(' · ')}
       </Text>
       <Row gap="md" justify="space-between" wraps>
-        {profile.role === 'holder' && (
-          <ProfileFact label="Room from" value={formatRoomDate(profile)} />
-        )}
         <ProfileFact label="Budget" value={formatBudget(profile)} />
         <ProfileFact label="Move-in" value={formatMoveInWindow(profile)} />
         <ProfileFact label="Smoking" value={SMOKING_LABELS[profile.smoking]} />

@@ -1,16 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
+import { UnsavedPrivacyNotice } from '@/components/privacy/unsaved-privacy-notice';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useAdapters } from '@/hooks/app/use-adapters';
-import { usePrivacyQuery, useSaveContactText } from '@/hooks/privacy/use-privacy';
+import {
+  useChangePrivacy,
+  usePrivacyQuery,
+  useUnsavedPrivacyChanges,
+} from '@/hooks/privacy/use-privacy';
 import { TEXT_LENGTHS } from '@/server/src/shared/limits';
 import { createSingleLineSchema } from '@/utils/text/form-schemas';
 
@@ -28,28 +33,36 @@ export function ContactTextSheet({
 }: ContactTextSheetProps) {
   const { playHaptic } = useAdapters();
   const privacy = usePrivacyQuery({ refetchOnMount: 'always' }).data;
-  const contactSave = useSaveContactText();
+  const changePrivacy = useChangePrivacy();
+  const unsavedText = useUnsavedPrivacyChanges()?.contactText;
+  const isSaving = unsavedText !== undefined;
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const [isDiscardOffered, setIsDiscardOffered] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(contactFormSchema),
-    values: { contactText: privacy?.contactText ?? '' },
+    values: { contactText: unsavedText ?? privacy?.contactText ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
   const { isDirty } = useFormState({ control });
-  const hasUnsentText = isDirty && !contactSave.isPending;
+  const hasUnsentText = isDirty && !isSaving;
   // On a small phone, message would push the field behind the keyboard.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
+  const closeSheet = useEffectEvent(() => onClose());
+  useEffect(() => {
+    if (isSubmitted && !isSaving) closeSheet();
+  }, [isSubmitted, isSaving]);
+
   function saveContactText({ contactText }: z.infer<typeof contactFormSchema>) {
-    if (isDirty) contactSave.mutate(contactText, { onSuccess: onClose });
-    else onClose();
+    if (hasUnsentText) changePrivacy({ contactText });
+    setIsSubmitted(true);
   }
   const submitForm = handleSubmit(saveContactText, () => playHaptic('error'));
 
   return (
     <BottomSheet
       title={title}
-      isSaving={contactSave.isPending}
+      isSaving={isSaving}
       onClose={hasUnsentText && !isDiscardOffered ? () => setIsDiscardOffered(true) : onClose}
       footer={
         <>
@@ -61,10 +74,11 @@ export function ContactTextSheet({
               action={{ label: 'Discard', onPress: onClose }}
             />
           )}
+          {isSaving && <UnsavedPrivacyNotice />}
           <Button
             label="Save"
             offlineAction="save your contact details"
-            isLoading={contactSave.isPending}
+            isLoading={isSaving}
             onPress={() => void submitForm()}
           />
         </>
@@ -82,7 +96,6 @@ export function ContactTextSheet({
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />
-      <ErrorNotice error={contactSave.error} />
     </BottomSheet>
   );
 }

@@ -19,7 +19,7 @@ export function UnsavedPrivacyNotice() {
       tone="offline"
       icon="time"
       title="Not saved yet"
-      message="Your earlier settings may still apply. We’ll keep trying."
+      message="Your earlier settings may still apply."
     />
   );
 }

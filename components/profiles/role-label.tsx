@@ -6,7 +6,7 @@ import { formatRent } from '@/utils/profiles/format-profile';
 import { ROLE_LABELS } from '@/utils/profiles/profile-labels';
 
 export function RoleLabel({ profile }: { profile: VisibleProfileFields }) {
-  const separator = useIsCompactLayout() ? ' for\u00a0' : ' · ';
+  const separator = useIsCompactLayout() ? ' for ' : ' · ';
   if (profile.role === 'seeker') {
     return (
       <Text variant="footnote" color="textSecondary">

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { cacheWriteResult } from '@/hooks/app/query-cache';
 import { useApi } from '@/hooks/app/use-session';
@@ -39,17 +39,4 @@ export function useUnsavedPrivacyChanges(): PrivacyInput | undefined {
 export function useChangePrivacy(): (changes: PrivacyInput) => void {
   const writeQueue = useWriteQueue();
   return (changes) => void writeQueue.addWrite(privacyWrite, changes);
-}
-
-export function useSaveContactText() {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    // Mutations that share a scope run one at a time, in order.
-    scope: { id: 'contactText' },
-    mutationFn: (contactText: string) => api.put('/me/privacy', { body: { contactText } }),
-    onSuccess: (privacy) => cacheWriteResult(queryClient, PRIVACY_KEY, privacy),
-    // The server may have saved a change whose response was lost.
-    onError: () => void queryClient.invalidateQueries({ queryKey: PRIVACY_KEY }),
-  });
 }

@@ -155,6 +155,16 @@ describe('during a slow Save', () => {
     expect(screen.getByDisplayValue('Zoë')).not.toHaveProp('readOnly', true);
   });
 
+  test('sends the change again after it failed', async () => {
+    const app = await startFailingSave();
+    await advanceTime(RESPONSE_DELAY_MS);
+    await screen.findByText(SERVER_ERROR.message);
+
+    await app.pressButton('Save');
+
+    expect(app.api.listRequests('patch', '/me/profile')[1].body).toEqual({ firstName: 'Zoë' });
+  });
+
   test('reopens with the values being saved', async () => {
     const app = await leaveFailingSave();
 

@@ -41,7 +41,7 @@ test('shows the bio and the date of the room', async () => {
   await renderMe({ ownProfile: createOwnProfile({ ...roomFields, bio: 'Night nurse.' }) });
 
   expect(screen.getByText('Born 1998 · Night nurse.')).toBeVisible();
-  expect(screen.getByText('Feb 10, 2099')).toBeVisible();
+  expect(screen.getByText('From Feb 10, 2099')).toBeVisible();
 });
 
 test('deletes the picked photos on signing out', async () => {

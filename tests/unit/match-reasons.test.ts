@@ -25,3 +25,15 @@ test.each([
 ])('describes a shared noise value of %i as "%s"', (noise, expectedText) => {
   expect(describeAgreement('noise', createOwnProfile({ noise }))).toBe(expectedText);
 });
+
+test.each([
+  ['Budgets line up', { roomRent: 1201 }],
+  ['Dates line up', { roomAvailable: '2099-06-01' }],
+])('omits "%s" beside the conflict of a room with %j', (label, roomFields) => {
+  const profile = createProfile({ role: 'holder', ...roomFields });
+
+  const labels = listMatchReasons(createOwnProfile(), profile).map((reason) => reason.label);
+
+  expect(labels).toHaveLength(8);
+  expect(labels).not.toContain(label);
+});

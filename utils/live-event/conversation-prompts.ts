@@ -4,7 +4,7 @@ import {
   type CategoryScore,
   type ScoreCategory,
 } from '@/server/src/shared/compatibility-score';
-import { type Conflict, findConflicts } from '@/server/src/shared/conflicts';
+import { findConflicts } from '@/server/src/shared/conflicts';
 import type { ProfileFields, VisibleProfileFields } from '@/server/src/shared/profile-fields';
 import {
   CATEGORY_QUESTIONS,
@@ -13,7 +13,7 @@ import {
 } from '@/utils/live-event/conversation-questions';
 import { explainConflict } from '@/utils/profiles/conflict-explanations';
 import { formatBudget, formatMoveInWindow } from '@/utils/profiles/format-profile';
-import { describeAgreement } from '@/utils/profiles/match-reasons';
+import { CONFLICT_CATEGORIES, describeAgreement } from '@/utils/profiles/match-reasons';
 import { CATEGORY_LABELS } from '@/utils/profiles/profile-labels';
 import { hashId, selectByHash } from '@/utils/text/hashing';
 
@@ -25,15 +25,6 @@ const SCALE_PHRASES = {
   social: { lower: 'likes more time alone', higher: 'is more social at home' },
   guests: { lower: 'has guests over less often', higher: 'has guests over more often' },
   noise: { lower: 'likes a quieter home', higher: 'likes a livelier home' },
-};
-
-/** A conflict replaces the prompt for its category. */
-const CONFLICT_CATEGORIES: Partial<Record<Conflict, ScoreCategory>> = {
-  pets: 'pets',
-  smoking: 'smoking',
-  rentAboveBudget: 'budget',
-  moveInMismatch: 'moveIn',
-  budgetMismatch: 'budget',
 };
 
 type ConversationPrompt = { icon: IconName; topic: string; question: string };

@@ -3,10 +3,20 @@ import {
   calculateScoreBreakdown,
   type ScoreCategory,
 } from '@/server/src/shared/compatibility-score';
+import { type Conflict, findConflicts } from '@/server/src/shared/conflicts';
 import type { ProfileFields, VisibleProfileFields } from '@/server/src/shared/profile-fields';
 import { CATEGORY_LABELS, SLEEP_LABELS } from '@/utils/profiles/profile-labels';
 
 const SCALE_MIDPOINT = 3;
+
+/** A conflict replaces whatever else would be said of its category. */
+export const CONFLICT_CATEGORIES: Partial<Record<Conflict, ScoreCategory>> = {
+  pets: 'pets',
+  smoking: 'smoking',
+  rentAboveBudget: 'budget',
+  moveInMismatch: 'moveIn',
+  budgetMismatch: 'budget',
+};
 
 const SLEEP_PHRASES = {
   early: 'Both early birds',
@@ -42,13 +52,18 @@ export function describeAgreement(category: ScoreCategory, viewer: ProfileFields
   }
 }
 
-/** Lists the categories that earn full points, by descending weight. */
+/** Lists the categories that earn full points and have no conflict, by descending weight. */
 export function listMatchReasons(
   viewer: ProfileFields,
   profile: VisibleProfileFields,
 ): IconLabel[] {
+  const conflictCategories = findConflicts(viewer, profile).map(
+    (conflict) => CONFLICT_CATEGORIES[conflict],
+  );
   return calculateScoreBreakdown(viewer, profile)
-    .filter(({ points, weight }) => points === weight)
+    .filter(
+      ({ category, points, weight }) => points === weight && !conflictCategories.includes(category),
+    )
     .sort((first, second) => second.weight - first.weight)
     .map(({ category }) => ({
       label: describeAgreement(category, viewer),

@@ -8,6 +8,8 @@ export function installTapClock(context) {
   return context.addInitScript((defaultIntervalMs) => {
     let timeStamp = 0;
     function setTimeStamp(event) {
+      // The photo picker clicks its own hidden input, which is not a tap.
+      if (event.target.type === 'file') return;
       timeStamp += window.nextTapIntervalMs ?? defaultIntervalMs;
       Object.defineProperty(event, 'timeStamp', { value: timeStamp });
     }

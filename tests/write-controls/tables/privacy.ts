@@ -58,6 +58,8 @@ export const WRITE_CONTROLS = [
     },
     getControl: ({ page }) => getButton(page, 'Save'),
     expectServer: ({ user }) => expectPrivacy(user, { contactText: '@maya' }),
+    expectUnconfirmed: ({ page }) =>
+      expect(page.getByRole('dialog').getByText('Not saved yet')).toBeVisible(),
     async expectScreen({ page }) {
       await expect(page.getByRole('dialog')).toHaveCount(0);
       await expect(getButton(page, 'Contact for mutuals, @maya')).toBeVisible();
