@@ -67,6 +67,7 @@ function OfflineControl({
         role={role}
         aria-label={props['aria-label']}
         aria-checked={props['aria-checked']}
+        aria-busy={props['aria-busy']}
         aria-disabled
         accessibilityHint={message}
         style={[styles.disabledElement, { flexDirection, alignItems, justifyContent, gap }]}

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 
 /** item is undefined when it left the list while its row was in view. */
 export type StableRow<Item> = { key: string; item: Item | undefined };
@@ -11,21 +10,14 @@ type StableRowOptions<Item> = {
   isFetching: boolean;
 };
 
-/** True while the screen is focused and the app is in the foreground. */
-export function useIsScreenVisible(): boolean {
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
-  return useIsFocused() && isInForeground;
-}
-
 /**
- * Keeps each row at its index while the screen is visible, so that no control moves under a finger.
+ * Keeps each row at its index while the screen is focused, so that no control moves under a finger.
  * The order is fixed once the fetch that opens the screen has ended. New items that sort after
  * every row are appended. The others wait in deferredItems until resetOrder or the next visit.
  */
 export function useStableRows<Item>({ items, getKey, isFetching }: StableRowOptions<Item>) {
-  const isVisible = useIsScreenVisible();
+  // The app state is ignored, because the permission prompt after a first follow also changes it.
+  const isFocused = useIsFocused();
   const [fixedKeys, setFixedKeys] = useState<string[]>([]);
   const [resetCount, setResetCount] = useState(0);
 
@@ -37,7 +29,7 @@ export function useStableRows<Item>({ items, getKey, isFetching }: StableRowOpti
   const appendedKeys = itemKeys.slice(itemKeys.findLastIndex((key) => keptKeySet.has(key)) + 1);
   const rowKeys = [...keptKeys, ...appendedKeys];
 
-  const isFixed = isVisible && (keptKeys.length > 0 || !isFetching);
+  const isFixed = isFocused && (keptKeys.length > 0 || !isFetching);
   const nextKeys = isFixed ? rowKeys : [];
   if (nextKeys.join() !== fixedKeys.join()) setFixedKeys(nextKeys);
 

@@ -1,8 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { flattenPages } from '@/hooks/app/query-options';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
-import { useIsScreenVisible, useStableRows } from '@/hooks/app/use-stable-rows';
+import { useStableRows } from '@/hooks/app/use-stable-rows';
 import {
   useMarkNotificationsRead,
   useNotificationsQuery,
@@ -21,7 +23,10 @@ function listUnreadIds(data: NotificationsQuery['data']): string[] {
 function useReadMarking(query: NotificationsQuery, isEveryItemShown: boolean): void {
   const { data, isFetching, isError, hasNextPage, fetchNextPage } = query;
   const { mutate: markRead } = useMarkNotificationsRead();
-  const isVisible = useIsScreenVisible();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  const isVisible = useIsFocused() && isInForeground;
   const isOffline = useIsOffline();
   const isEnabled = isVisible && isEveryItemShown && !isOffline && !isFetching && !isError;
 
