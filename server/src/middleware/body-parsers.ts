@@ -6,7 +6,7 @@ import { MAX_PHOTO_MEGABYTES } from '../shared/limits';
 
 const MAX_JSON_BYTES = 64 * 1024;
 const MAX_FORM_BYTES = 16 * 1024;
-const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
 declare module 'http' {

@@ -6,10 +6,11 @@ import type { AppContext } from '../features/app-context';
 import type { Session } from '../features/auth/sessions';
 import { loadViewer } from '../features/profiles/viewer';
 import { createValidationError } from '../lib/api-error';
-import { parseJsonBody, parsePhotoBody } from '../middleware/body-parsers';
+import { parseJsonBody } from '../middleware/body-parsers';
 import { createIdempotentWriter, IDEMPOTENCY_HEADER } from '../middleware/idempotency';
 import { createRateLimiter, getClientAddress, type RateLimits } from '../middleware/rate-limit';
 import { createSessionGuard, requireHostRole } from '../middleware/session';
+import { createUploadLimiter } from '../middleware/upload-limit';
 import type { FieldErrors } from '../shared/field-errors';
 import type { Route, SignedInInput } from './define-route';
 
@@ -69,6 +70,7 @@ export function createRouter(routes: Route[], context: AppContext, rateLimits: R
   const router = Router();
   const requireSession = createSessionGuard(context);
   const limitRequests = createRateLimiter(rateLimits.request);
+  const limitUploads = createUploadLimiter();
 
   for (const route of routes) {
     const middleware: RequestHandler[] = [];
@@ -76,13 +78,11 @@ export function createRouter(routes: Route[], context: AppContext, rateLimits: R
     middleware.push(limitRequests);
     if (route.rateLimit) middleware.push(createRateLimiter(rateLimits[route.rateLimit]));
     if (route.access === 'host') middleware.push(requireHostRole);
-    if (route.body) middleware.push(route.bodyType ? parsePhotoBody : parseJsonBody);
+    if (route.body && !route.bodyType) middleware.push(parseJsonBody);
+    const handleRoute = createRouteHandler(route, context);
+    middleware.push(route.bodyType ? limitUploads(handleRoute) : handleRoute);
 
-    router[route.method](
-      toExpressPath(route.path),
-      ...middleware,
-      createRouteHandler(route, context),
-    );
+    router[route.method](toExpressPath(route.path), ...middleware);
   }
   return router;
 }
