@@ -13,5 +13,6 @@ runCommand(async () => {
   const logger = pino();
   const mailer = createSmtpMailer(config.smtpUrl, config.mailFrom);
   const result = await restoreBackup(backupPath, { config, mailer, clock: systemClock, logger });
-  logger.info({ backupPath, ...result }, 'backup restored');
+  for (const backup of result.damagedBackups) logger.warn(backup, 'later backup damaged');
+  logger.info({ backupPath, ...result.counts }, 'backup restored');
 });

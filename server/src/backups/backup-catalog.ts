@@ -8,12 +8,12 @@ import { DAY_MS } from '../shared/durations';
 // by day 29, which leaves one day for a missed run.
 const BACKUP_RETENTION_MS = 28 * DAY_MS;
 
-/** Marks a backup that is being written, or whose command was killed. */
+/** Marks a backup that is being written, whose command was killed, or that lacks photos. */
 export const PARTIAL_SUFFIX = '.partial';
 
 const BACKUP_NAME_PATTERN = /^housewarm-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z$/;
 
-type Backup = { path: string; createdAt: number; isComplete: boolean };
+export type Backup = { path: string; createdAt: number; isComplete: boolean };
 
 /** The name holds the UTC time, such as housewarm-2027-01-08T031500Z. */
 export function getBackupPath(backupDirectory: string, createdAt: number): string {
@@ -21,18 +21,31 @@ export function getBackupPath(backupDirectory: string, createdAt: number): strin
   return path.join(backupDirectory, `housewarm-${timestamp}`);
 }
 
-/** Ignores every entry of backupDirectory that getBackupPath did not name. */
+/** Newest first. Ignores every entry of backupDirectory that getBackupPath did not name. */
 export function listBackups(backupDirectory: string): Backup[] {
-  return readdirSync(backupDirectory).flatMap((name) => {
-    const match = BACKUP_NAME_PATTERN.exec(path.basename(name, PARTIAL_SUFFIX));
-    if (!match) return [];
-    const [, date, hours, minutes, seconds] = match;
-    return {
-      path: path.join(backupDirectory, name),
-      createdAt: Date.parse(`${date}T${hours}:${minutes}:${seconds}Z`),
-      isComplete: !name.endsWith(PARTIAL_SUFFIX),
-    };
-  });
+  return readdirSync(backupDirectory)
+    .flatMap((name) => {
+      const match = BACKUP_NAME_PATTERN.exec(path.basename(name, PARTIAL_SUFFIX));
+      if (!match) return [];
+      const [, date, hours, minutes, seconds] = match;
+      return {
+        path: path.join(backupDirectory, name),
+        createdAt: Date.parse(`${date}T${hours}:${minutes}:${seconds}Z`),
+        isComplete: !name.endsWith(PARTIAL_SUFFIX),
+      };
+    })
+    .sort((first, second) => second.createdAt - first.createdAt);
+}
+
+/** The backups beside backupPath that are newer than it, newest first, partial ones included. */
+export function listLaterBackupPaths(backupPath: string): string[] {
+  const backupPaths = listBackups(path.dirname(backupPath)).map((backup) => backup.path);
+  if (!backupPaths.includes(backupPath)) {
+    throw new Error(
+      `${backupPath} must be named for its UTC time, like housewarm-2027-01-08T031500Z`,
+    );
+  }
+  return backupPaths.slice(0, backupPaths.indexOf(backupPath));
 }
 
 export function deleteExpiredBackups(backupDirectory: string, now: number): void {

@@ -2,54 +2,47 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getPhotoDirectory } from '../config';
-import { type Database, DATABASE_FILE_NAME, openDatabase } from '../database/connection';
-import { findPhotoFile, writePhotoFile } from '../features/photos/photo-files';
-import { USER_DATA_DECLARATIONS } from '../user-data/declarations';
-import { deleteTransientRows } from '../user-data/transient-rows';
+import { DATABASE_FILE_NAME } from '../database/connection';
+import type { PhotoReference } from '../features/user-data-declaration';
 import { deleteExpiredBackups, getBackupPath, PARTIAL_SUFFIX } from './backup-catalog';
+import { copyPhotos, deleteTransientRows, listPhotos } from './backup-contents';
 import { accessDatabaseFile, assertIntegrity } from './database-file';
 
 type BackupOptions = { dataDirectory: string; backupDirectory: string; now: number };
 
-/** VACUUM INTO reads one snapshot, blocks no writer, and copies no deleted content. */
-function copyDatabase(dataDirectory: string, outputDirectory: string): void {
-  accessDatabaseFile(dataDirectory, (connection) =>
-    connection.prepare('VACUUM INTO ?').run(path.join(outputDirectory, DATABASE_FILE_NAME)),
-  );
-  accessDatabaseFile(outputDirectory, assertIntegrity);
-}
-
-/** Copies exactly the photos that snapshot refers to. */
-async function copyPhotos(
-  snapshot: Database,
+/**
+ * Returns the photos that had no file. The copy is not migrated, so the release that wrote the data
+ * can restore it, and a failing migration prevents no backup.
+ */
+async function writeSnapshot(
   dataDirectory: string,
   outputDirectory: string,
-): Promise<void> {
-  const source = { photoDirectory: getPhotoDirectory(dataDirectory) };
-  const destination = { photoDirectory: getPhotoDirectory(outputDirectory) };
-  await mkdir(destination.photoDirectory);
-
-  for (const photos of USER_DATA_DECLARATIONS.flatMap((declaration) => declaration.photos ?? [])) {
-    for (const { userId, photoId } of photos.listReferences(snapshot)) {
-      const jpeg = await findPhotoFile(source, userId, photoId);
-      if (jpeg) writePhotoFile(destination, userId, photoId, jpeg);
-      else photos.deleteReference(snapshot, { userId, photoId });
-    }
-  }
+): Promise<PhotoReference[]> {
+  // VACUUM INTO reads one snapshot and blocks no writer.
+  accessDatabaseFile(dataDirectory, ({ $client }) =>
+    $client.prepare('VACUUM INTO ?').run(path.join(outputDirectory, DATABASE_FILE_NAME)),
+  );
+  const missingPhotos = await copyPhotos(dataDirectory, outputDirectory);
+  accessDatabaseFile(outputDirectory, (snapshot) => {
+    for (const photo of missingPhotos) photo.deleteReference(snapshot);
+    deleteTransientRows(snapshot);
+    // Removes the bytes of the deleted rows.
+    snapshot.$client.exec('VACUUM');
+    assertIntegrity(snapshot);
+  });
+  return missingPhotos;
 }
 
-/** Migrates the copy in outputDirectory, empties its transient tables and adds its photos. */
-async function completeSnapshot(dataDirectory: string, outputDirectory: string): Promise<void> {
-  const snapshot = openDatabase(outputDirectory);
-  try {
-    await copyPhotos(snapshot, dataDirectory, outputDirectory);
-    deleteTransientRows(snapshot);
-    // A database in WAL mode cannot be opened on read-only storage.
-    snapshot.$client.pragma('journal_mode = DELETE');
-    snapshot.$client.exec('VACUUM');
-  } finally {
-    snapshot.$client.close();
-  }
+/** A photo that its user removed after the snapshot has lost its reference too, so it passes. */
+function assertNoLostPhotos(dataDirectory: string, missingPhotos: PhotoReference[]): void {
+  const missingIds = new Set(missingPhotos.map(({ photoId }) => photoId));
+  const lostIds = accessDatabaseFile(dataDirectory, listPhotos)
+    .map(({ photoId }) => photoId)
+    .filter((photoId) => missingIds.has(photoId));
+  if (lostIds.length === 0) return;
+  throw new Error(
+    `${getPhotoDirectory(dataDirectory)} lacks ${lostIds.length} of the photos that the database refers to, such as photo id ${lostIds[0]}`,
+  );
 }
 
 /** Backs up dataDirectory while the server runs, and returns the path of the new backup. */
@@ -62,12 +55,12 @@ export async function createBackup(options: BackupOptions): Promise<string> {
   const backupPath = getBackupPath(backupDirectory, now);
   const partialPath = backupPath + PARTIAL_SUFFIX;
   await mkdir(partialPath, { mode: 0o700 });
-  try {
-    copyDatabase(dataDirectory, partialPath);
-    await completeSnapshot(dataDirectory, partialPath);
-    await rename(partialPath, backupPath);
-  } finally {
-    await rm(partialPath, { recursive: true, force: true });
-  }
+  const missingPhotos = await writeSnapshot(dataDirectory, partialPath).catch(async (error) => {
+    await rm(partialPath, { recursive: true });
+    throw error;
+  });
+  // This failure keeps the partial backup, so that a restore can merge its bans and blocks.
+  assertNoLostPhotos(dataDirectory, missingPhotos);
+  await rename(partialPath, backupPath);
   return backupPath;
 }

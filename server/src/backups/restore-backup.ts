@@ -1,23 +1,23 @@
-import { cp, mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getPhotoDirectory } from '../config';
 import { type AppDependencies, createApp } from '../create-app';
 import { DATABASE_FILE_NAME, openDatabase } from '../database/connection';
-import { users } from '../database/schema/accounts';
-import type { AppContext } from '../features/app-context';
+import { LOCK_FILE_NAME, lockDataDirectory } from '../database/data-directory-lock';
+import { promoteAllWaitlists } from '../features/rsvps/restore-rules';
 import { purgeAccounts } from '../jobs/account-jobs';
-import { calculateSha256 } from '../lib/hashing';
-import { deleteAccount } from '../user-data/account-removal';
-import { deleteTransientRows } from '../user-data/transient-rows';
-import { listBackups } from './backup-catalog';
-import { accessDatabaseFile, assertIntegrity } from './database-file';
+import { restartBans } from '../user-data/account-removal';
+import { listLaterBackupPaths } from './backup-catalog';
+import { copyPhotos, deleteTransientRows } from './backup-contents';
+import { accessDatabaseFile, assertHasSchema, assertIntegrity } from './database-file';
+import { copyDatabaseFile, mergeLaterBackups, type MergeResult } from './later-backups';
 
 const STAGING_DIRECTORY_NAME = '.restore';
-const IGNORED_ENTRY_NAMES = [STAGING_DIRECTORY_NAME, 'lost+found'];
+const IGNORED_ENTRY_NAMES = [STAGING_DIRECTORY_NAME, LOCK_FILE_NAME, 'lost+found'];
 
 type RestoreDependencies = Omit<AppDependencies, 'database'>;
-type RestoreResult = { deletedAccountCount: number };
 
 async function assertEmptyDirectory(dataDirectory: string): Promise<void> {
   const names = await readdir(dataDirectory);
@@ -27,47 +27,42 @@ async function assertEmptyDirectory(dataDirectory: string): Promise<void> {
   }
 }
 
-/** Collects the tombstones of every complete backup in backupDirectory. */
-function loadDeletedUserIdHashes(backupDirectory: string): Set<unknown> {
-  const userIdHashes = listBackups(backupDirectory)
-    .filter((backup) => backup.isComplete)
-    .flatMap((backup) =>
-      accessDatabaseFile(backup.path, (connection) =>
-        connection.prepare('SELECT user_id_hash FROM account_deletions').pluck().all(),
-      ),
-    );
-  return new Set(userIdHashes);
-}
-
-/** Removes what may have been revoked, used, sent or deleted since the backup. */
-function deleteStaleData(context: AppContext, deletedUserIdHashes: Set<unknown>): RestoreResult {
-  const { database, transactions } = context;
-  const deletedUsers = database
-    .select({ id: users.id })
-    .from(users)
-    .all()
-    .filter((user) => deletedUserIdHashes.has(calculateSha256(user.id)));
-
-  transactions.run(() => {
-    deleteTransientRows(database);
-    for (const user of deletedUsers) deleteAccount(context, user.id);
-  });
-  purgeAccounts(context);
-  return { deletedAccountCount: deletedUsers.length };
+function assertRestorable(backupPath: string): void {
+  accessDatabaseFile(backupPath, assertHasSchema);
+  accessDatabaseFile(backupPath, assertIntegrity);
+  const photoDirectory = getPhotoDirectory(backupPath);
+  if (!existsSync(photoDirectory)) {
+    throw new Error(`${photoDirectory} is missing. Create it empty to restore without photos`);
+  }
 }
 
 async function stageBackup(
   backupPath: string,
   dependencies: RestoreDependencies,
-): Promise<RestoreResult> {
+): Promise<MergeResult> {
   const { dataDirectory } = dependencies.config;
-  accessDatabaseFile(backupPath, assertIntegrity);
-  const deletedUserIdHashes = loadDeletedUserIdHashes(path.dirname(backupPath));
-  await cp(backupPath, dataDirectory, { recursive: true, dereference: true });
+  assertRestorable(backupPath);
+  const laterPaths = listLaterBackupPaths(backupPath);
+  await copyDatabaseFile(backupPath, dataDirectory);
+  const missingPhotos = await copyPhotos(backupPath, dataDirectory);
 
   const database = openDatabase(dataDirectory);
   try {
-    return deleteStaleData(createApp({ ...dependencies, database }).context, deletedUserIdHashes);
+    const { context } = createApp({ ...dependencies, database });
+    context.transactions.run(() => {
+      // A backup of release 1.0.0 holds sessions and queued mail.
+      deleteTransientRows(database);
+      for (const photo of missingPhotos) photo.deleteReference(database);
+    });
+    const result = await mergeLaterBackups(context, laterPaths, path.join(dataDirectory, 'later'));
+    Object.assign(result.counts, {
+      restartedBanCount: context.transactions.run(() => restartBans(context)),
+      missingPhotoCount: missingPhotos.length,
+      laterBackupCount: laterPaths.length,
+    });
+    purgeAccounts(context);
+    context.transactions.run(() => promoteAllWaitlists(context));
+    return result;
   } finally {
     database.$client.close();
   }
@@ -77,15 +72,14 @@ async function stageBackup(
 export async function restoreBackup(
   backupPath: string,
   { config, ...dependencies }: RestoreDependencies,
-): Promise<RestoreResult> {
+): Promise<MergeResult> {
   const { dataDirectory } = config;
-  await mkdir(dataDirectory, { recursive: true, mode: 0o700 });
-  await assertEmptyDirectory(dataDirectory);
-
   const stagingDirectory = path.join(dataDirectory, STAGING_DIRECTORY_NAME);
   const removeStagingDirectory = () => rm(stagingDirectory, { recursive: true, force: true });
-  await removeStagingDirectory();
+  const lock = lockDataDirectory(dataDirectory);
   try {
+    await assertEmptyDirectory(dataDirectory);
+    await removeStagingDirectory();
     const stagingConfig = { ...config, dataDirectory: stagingDirectory };
     const result = await stageBackup(backupPath, { ...dependencies, config: stagingConfig });
     await rename(getPhotoDirectory(stagingDirectory), getPhotoDirectory(dataDirectory));
@@ -96,5 +90,6 @@ export async function restoreBackup(
     return result;
   } finally {
     await removeStagingDirectory();
+    lock.release();
   }
 }

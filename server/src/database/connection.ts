@@ -15,6 +15,10 @@ const PAGE_CACHE_KIBIBYTES = 4096;
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
+export function wrapConnection(client: Sqlite.Database): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
 /** Opens or creates the database in dataDirectory and applies pending migrations. */
 export function openDatabase(dataDirectory: string): Database {
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
@@ -31,7 +35,7 @@ export function openDatabase(dataDirectory: string): Database {
       calculateDistanceKm({ lat: originLat, lng: originLng }, { lat, lng }),
   );
 
-  const database = drizzle({ client, casing: 'snake_case' });
+  const database = wrapConnection(client);
   // A migration that rebuilds a table drops the old one, which would cascade to its child rows.
   // The pragma has no effect inside the migration's own transaction, so it is set around it.
   client.pragma('foreign_keys = OFF');

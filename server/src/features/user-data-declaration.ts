@@ -10,6 +10,13 @@ export type PhotoReference = { userId: string; photoId: string };
 
 type ExportRecord = Record<string, unknown>;
 
+/**
+ * Copies restrictions from a later backup into the restored database, and returns the number of
+ * changes. It runs in a transaction for each later backup, newest first, and laterDatabase has the
+ * current schema. It must lift nothing, because the later backup can be the damaged one.
+ */
+type RestoreRule = (context: AppContext, laterDatabase: Database) => number;
+
 /** What one feature stores about users. The export, the purge and the backup all read it. */
 export type UserDataDeclaration = {
   /** The feature's tables that hold a user id. */
@@ -22,9 +29,13 @@ export type UserDataDeclaration = {
   withdrawUser?(context: AppContext, userId: string): void;
   /** Erases what the foreign keys do not cascade to. It runs before the users row is deleted. */
   purgeData?(context: AppContext, user: typeof users.$inferSelect): void;
+  /** What a restore must not undo, by the name under which it prints the count. */
+  restoreRules?: Record<`${string}Count`, RestoreRule>;
   photos?: {
+    /** The table that holds the references. */
+    table: SQLiteTable;
     listReferences(database: Database): PhotoReference[];
-    /** Called on a backup's database for a photo that was removed after the snapshot. */
+    /** Called on a backup's or a restored database for a photo that has no file. */
     deleteReference(database: Database, reference: PhotoReference): void;
   };
 };

@@ -44,6 +44,17 @@ export function enforceBan(context: AppContext, userId: string): void {
   withdrawUser(context, userId);
 }
 
+/** Gives every ban a new reversal period, and returns their number. */
+export function restartBans(context: AppContext): number {
+  const bannedUsers = context.database
+    .select()
+    .from(users)
+    .where(and(IS_BANNED_USER, eq(users.deleted, false)))
+    .all();
+  for (const user of bannedUsers) enforceBan(context, user.id);
+  return bannedUsers.length;
+}
+
 export function listPurgeableUsers({ database, clock }: AppContext): User[] {
   const isBanFinal = and(IS_BANNED_USER, lte(users.bannedAt, clock.now() - BAN_REVERSAL_PERIOD_MS));
   // UNION ALL uses the two partial indexes, where UNION scans users twice.

@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 
 import { expect, test } from 'vitest';
 
@@ -35,7 +36,7 @@ async function createFixture() {
     otherHost: createTestUser(server, { email: 'omar@example.com', isHost: true }),
     runStatement(heading, id) {
       const statement = new Map(DOCUMENTED_STATEMENTS).get(heading);
-      return connection.prepare(statement.replace(/REPORT_ID|EVENT_ID/, id)).all();
+      return connection.prepare(statement.replace(/REPORT_ID|EVENT_ID|PHOTO_ID/, id)).all();
     },
   };
 }
@@ -117,6 +118,16 @@ const CHECKS_BY_HEADING = {
     expect(await fetchUserIds(otherHost)).toEqual([]);
   },
 
+  async 'List bans'({ server, user, runStatement }, heading) {
+    runStatement('Ban an account');
+    await server.runJobs();
+    const purgeDate = new Date(server.clock.now() + 14 * DAY_MS).toISOString().slice(0, 10);
+
+    expect(runStatement(heading)).toEqual([
+      { email: user.email, purge_at_utc: expect.stringContaining(purgeDate) },
+    ]);
+  },
+
   async 'Lift a ban'({ server, user, otherHost, runStatement }, heading) {
     await createMutualFollow(user, otherHost);
     runStatement('Ban an account');
@@ -150,6 +161,12 @@ const CHECKS_BY_HEADING = {
     expect(readDataFiles(server).includes(user.email)).toBe(false);
   },
 
+  async 'Clear a lost photo'({ user, runStatement }, heading) {
+    runStatement(heading, path.basename(await uploadPhoto(user)));
+
+    expect((await fetchJson(user, '/me')).photoUrl).toBeNull();
+  },
+
   'Find a label'({ runStatement }, heading) {
     expect(runStatement(heading)).toMatchObject([{ geohash5: 'dr5rm' }]);
   },
@@ -172,4 +189,12 @@ test('every SQL statement of docs/administration.md has a check', () => {
 
 test.each(Object.keys(CHECKS_BY_HEADING))('"%s" works on a running server', async (heading) => {
   await CHECKS_BY_HEADING[heading](await createFixture(), heading);
+});
+
+test('the console command names the data directory of .env.example without a variable', () => {
+  const exampleFile = readFileSync(path.join(__dirname, '../../.env.example'), 'utf8');
+  const [, command] = /```sh([^`]+)```/.exec(PAGE);
+
+  expect(command).toContain(` ${parseEnv(exampleFile).HOUSEWARM_DATA_DIRECTORY}/housewarm.db`);
+  expect(command).not.toContain('$');
 });

@@ -1,9 +1,10 @@
 import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createBackup } from '../../src/backups/create-backup';
+import * as photoFiles from '../../src/features/photos/photo-files';
 import { DAY_MS } from '../../src/shared/durations';
 import { readDataFiles } from '../support/data-files';
 import { openDatabaseConsole } from '../support/database-console';
@@ -49,14 +50,28 @@ test('copies only committed rows while another connection holds the write lock',
   expect(selectColumn(backupPath, 'SELECT is_banned FROM users')).toEqual([0]);
 });
 
-test('clears the reference to a photo whose file was removed before it was copied', async () => {
+test('clears the reference to a photo that its user removed after the snapshot', async () => {
   const server = await startServerWithBackups();
-  await uploadPhoto(createTestUser(server));
-  rmSync(server.context.photoDirectory, { recursive: true });
+  const user = createTestUser(server);
+  await uploadPhoto(user);
+  vi.spyOn(photoFiles, 'findPhotoFile').mockImplementationOnce(async (...parameters) => {
+    await user.api.delete('/me/photo').expect(200);
+    return photoFiles.findPhotoFile(...parameters);
+  });
 
   const backupPath = await server.createBackup();
 
   expect(selectColumn(backupPath, 'SELECT photo_id FROM users')).toEqual([null]);
+});
+
+test('fails and completes no backup when photos/ is missing', async () => {
+  const server = await startServerWithBackups();
+  await uploadPhoto(createTestUser(server));
+  rmSync(server.context.photoDirectory, { recursive: true });
+
+  await expect(server.createBackup()).rejects.toThrow(`${server.context.photoDirectory} lacks 1 `);
+
+  expect(readdirSync(server.backupDirectory)).toEqual(['housewarm-2027-01-08T180000Z.partial']);
 });
 
 test('holds no data of a deleted account after 28 daily backups', async () => {

@@ -1,5 +1,6 @@
 import { bannedEmails, users } from '../../database/schema/accounts';
 import type { UserDataDeclaration } from '../user-data-declaration';
+import { restoreRules } from './restore-rules';
 
 export const accountUserData: UserDataDeclaration = {
   tables: [users],
@@ -8,4 +9,5 @@ export const accountUserData: UserDataDeclaration = {
   purgeData({ database }, { isBanned, emailHmac }) {
     if (isBanned) database.insert(bannedEmails).values({ emailHmac }).onConflictDoNothing().run();
   },
+  restoreRules,
 };

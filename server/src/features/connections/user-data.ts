@@ -7,6 +7,7 @@ import { matchAvailableUser } from '../relationships/availability';
 import { loadRelationships } from '../relationships/relationships';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
 import { orphanBlocks, selectOwnBlocks } from './blocks';
+import { restoreRules } from './restore-rules';
 
 export const connectionUserData: UserDataDeclaration = {
   tables: [follows, followHistory, blocks, orphanedBlocks],
@@ -33,4 +34,5 @@ export const connectionUserData: UserDataDeclaration = {
       .run();
   },
   purgeData: (context, user) => orphanBlocks(context, user.id),
+  restoreRules,
 };

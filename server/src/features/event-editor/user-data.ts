@@ -4,6 +4,7 @@ import { events } from '../../database/schema/events';
 import { isEventActive, listHostedEvents } from '../events/event-records';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
 import { cancelEvent } from './event-lifecycle';
+import { restoreRules } from './restore-rules';
 
 export const hostedEventUserData: UserDataDeclaration = {
   tables: [events],
@@ -24,4 +25,5 @@ export const hostedEventUserData: UserDataDeclaration = {
     // A description is the host's own text and can name the host.
     database.update(events).set({ description: '' }).where(isHostedEvent).run();
   },
+  restoreRules,
 };

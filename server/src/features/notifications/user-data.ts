@@ -5,6 +5,7 @@ import { notifications } from '../../database/schema/notifications';
 import { matchAvailableUser } from '../relationships/availability';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
 import { getNotificationSettings } from './notification-settings';
+import { restoreRules } from './restore-rules';
 
 export const notificationUserData: UserDataDeclaration = {
   tables: [notifications, sentReminders, pendingAnnouncements],
@@ -22,4 +23,5 @@ export const notificationUserData: UserDataDeclaration = {
         ),
     ),
   }),
+  restoreRules,
 };

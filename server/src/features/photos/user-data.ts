@@ -13,6 +13,7 @@ export const photoUserData: UserDataDeclaration = {
     return { photoJpegBase64: jpeg?.toString('base64') ?? null };
   },
   photos: {
+    table: users,
     listReferences: (database) =>
       database
         .select({ userId: users.id, photoId: users.photoId })

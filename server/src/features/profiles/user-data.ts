@@ -8,6 +8,7 @@ import { getUser } from '../accounts/users';
 import { formatExportRow, type UserDataDeclaration } from '../user-data-declaration';
 import { getAccountView } from './account-view';
 import { findProfileRecord } from './profile-records';
+import { restoreRules } from './restore-rules';
 
 export const profileUserData: UserDataDeclaration = {
   // The cleanup job deletes each row of profileChanges once the candidate index has applied it.
@@ -22,4 +23,5 @@ export const profileUserData: UserDataDeclaration = {
       privacy: record?.privacy ?? null,
     };
   },
+  restoreRules,
 };

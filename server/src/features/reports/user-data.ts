@@ -3,6 +3,7 @@ import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { reports } from '../../database/schema/connections';
 import { matchAvailableUser } from '../relationships/availability';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
+import { restoreRules } from './restore-rules';
 
 export const reportUserData: UserDataDeclaration = {
   tables: [reports],
@@ -23,4 +24,5 @@ export const reportUserData: UserDataDeclaration = {
       ),
     };
   },
+  restoreRules,
 };

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { events, rsvps } from '../../database/schema/events';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
+import { restoreRules } from './restore-rules';
 import { releaseUserRsvps } from './rsvp-changes';
 
 export const rsvpUserData: UserDataDeclaration = {
@@ -20,4 +21,5 @@ export const rsvpUserData: UserDataDeclaration = {
     };
   },
   withdrawUser: releaseUserRsvps,
+  restoreRules,
 };
