@@ -11,7 +11,9 @@ RUN npm run build && npm prune --omit=dev
 
 FROM node:${NODE_VERSION}-bookworm-slim
 # VACUUM writes a temporary file as large as the database, so SQLITE_TMPDIR is on the data volume.
+# Without a fixed MALLOC_MMAP_THRESHOLD_, each thread's allocator retains its freed photo buffers.
 ENV NODE_ENV=production \
+    MALLOC_MMAP_THRESHOLD_=1048576 \
     HOUSEWARM_LISTEN_ADDRESS=0.0.0.0 \
     HOUSEWARM_DATA_DIRECTORY=/var/lib/housewarm \
     SQLITE_TMPDIR=/var/lib/housewarm

@@ -1,12 +1,15 @@
+import { createHmac } from 'node:crypto';
+
 import type { Request } from 'express';
 
 import type { AppContext } from '../features/app-context';
 import { findIdempotencyKey, recordIdempotencyKey } from '../features/auth/idempotency-keys';
 import { ApiError, createValidationError } from '../lib/api-error';
-import { calculateHmac } from '../lib/hashing';
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 export const MAX_IDEMPOTENCY_KEY_LENGTH = 128;
+// A multiple of 3, so that only the last chunk has padding.
+const BASE64_CHUNK_BYTES = 48 * 1024;
 const NO_RESOURCE_ID = '';
 
 /**
@@ -19,8 +22,13 @@ export type IdempotentWriter = {
   createOnce(this: void, create: () => string): string;
 };
 
-function serializeRequest({ method, path, rawBody }: Request): string {
-  return [method, path, rawBody?.toString('base64')].join(' ');
+/** Encodes rawBody in chunks, so that a 10 MB photo is never held as one string. */
+function calculateRequestHmac(secret: string, { method, path, rawBody }: Request): string {
+  const hmac = createHmac('sha256', secret).update(`${method} ${path} `);
+  for (let offset = 0; rawBody && offset < rawBody.length; offset += BASE64_CHUNK_BYTES) {
+    hmac.update(rawBody.toString('base64', offset, offset + BASE64_CHUNK_BYTES));
+  }
+  return hmac.digest('hex');
 }
 
 /** Returns the resourceId that write returned when the request's key was first used. */
@@ -38,7 +46,7 @@ function runUnlessRecorded(
     });
   }
 
-  const requestHmac = calculateHmac(context.hmacSecret, serializeRequest(request));
+  const requestHmac = calculateRequestHmac(context.hmacSecret, request);
   const recordedKey = findIdempotencyKey(context, userId, key);
   if (!recordedKey) {
     const resourceId = write();

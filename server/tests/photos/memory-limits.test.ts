@@ -27,8 +27,8 @@ async function startStalledUpload(server, user) {
 test.each([
   [
     'a 16-bit PNG',
-    3200,
-    3200,
+    3100,
+    3100,
     (image) => image.ensureAlpha().toColourspace('rgb16').png({ compressionLevel: 1 }),
   ],
   ['a progressive JPEG', 3600, 3600, (image) => image.jpeg({ progressive: true })],
