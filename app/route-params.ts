@@ -15,6 +15,8 @@ export type StackParams = {
   Welcome: undefined;
   SignInEmail: undefined;
   SignInCode: { email?: string } | undefined;
+  SignInLocked: { email?: string } | undefined;
+  SignInLink: { email?: string; token?: string } | undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Notifications: undefined;

@@ -22,8 +22,11 @@ import { EditLocationScreen, EditProfileScreen } from '@/components/profile-form
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { CodeScreen } from '@/components/sign-in/code-screen';
 import { EmailScreen } from '@/components/sign-in/email-screen';
+import { LinkScreen } from '@/components/sign-in/link-screen';
+import { LockedScreen } from '@/components/sign-in/locked-screen';
 import { WelcomeScreen } from '@/components/sign-in/welcome-screen';
 import { Redirect } from '@/components/ui/redirect';
+import { SIGN_IN_LINK_PATH } from '@/server/src/shared/sign-in';
 
 /** A 'member' is signed in and has a profile. */
 export type RouteAccess = 'signedOut' | 'onboarding' | 'member' | 'host' | 'public';
@@ -44,6 +47,22 @@ export const STACK_ROUTES: { [Name in keyof StackParams]: StackRoute<StackParams
     access: 'signedOut',
     renderScreen: (params) =>
       params?.email ? <CodeScreen email={params.email} /> : <Redirect name="SignInEmail" />,
+  },
+  SignInLocked: {
+    path: 'sign-in/locked',
+    access: 'signedOut',
+    renderScreen: (params) =>
+      params?.email ? <LockedScreen email={params.email} /> : <Redirect name="SignInEmail" />,
+  },
+  SignInLink: {
+    path: SIGN_IN_LINK_PATH,
+    access: 'signedOut',
+    renderScreen: ({ email, token } = {}) =>
+      email && token ? (
+        <LinkScreen key={token} email={email} token={token} />
+      ) : (
+        <Redirect name="SignInEmail" />
+      ),
   },
   Onboarding: {
     path: 'onboarding',

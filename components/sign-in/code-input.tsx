@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/text';
 import { LIGHT_COLORS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 import { SIGN_IN_CODE_LENGTH } from '@/server/src/shared/limits';
-import { readSignInCode } from '@/utils/sign-in/sign-in-code';
 
 type CodeCellProps = { digit: string | undefined; hasCursor: boolean; isInvalid: boolean };
 
@@ -15,10 +14,7 @@ function CodeCell({ digit, hasCursor, isInvalid }: CodeCellProps) {
   const { colors } = useTheme();
   if (digit) {
     return (
-      <LinearGradient
-        colors={[LIGHT_COLORS.gradientStart, colors.accent]}
-        style={[styles.cell, isInvalid && { borderWidth: 2, borderColor: colors.danger }]}
-      >
+      <LinearGradient colors={[LIGHT_COLORS.gradientStart, colors.accent]} style={styles.cell}>
         <Text variant="codeDigit" color="onAccent">
           {digit}
         </Text>
@@ -29,16 +25,23 @@ function CodeCell({ digit, hasCursor, isInvalid }: CodeCellProps) {
     ? { borderWidth: 2, borderColor: colors.primary }
     : { borderWidth: 1, borderColor: colors.borderStrong };
   return (
-    <View style={[styles.cell, borderStyle, { backgroundColor: colors.surface }]}>
+    <View
+      style={[
+        styles.cell,
+        borderStyle,
+        { backgroundColor: colors.surface },
+        isInvalid && { borderColor: colors.danger },
+      ]}
+    >
       {hasCursor && <View style={[styles.cursor, { backgroundColor: colors.primary }]} />}
     </View>
   );
 }
 
-type CodeInputProps = { code: string; isInvalid: boolean; onChange: (code: string) => void };
+type CodeInputProps = { code: string; isInvalid: boolean; onChangeText: (text: string) => void };
 
 /** One invisible input lies over the cells, so paste and one-time-code autofill work. */
-export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
+export function CodeInput({ code, isInvalid, onChangeText }: CodeInputProps) {
   const { isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -57,7 +60,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
       <TextInput
         aria-label="Sign-in code"
         value={code}
-        onChangeText={(text) => onChange(readSignInCode(text, code))}
+        onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         inputMode="numeric"

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import isEmail from 'validator/lib/isEmail';
 import { z } from 'zod';
 
 import { SignInIntro } from '@/components/sign-in/sign-in-intro';
@@ -10,34 +11,32 @@ import { Column } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useAdapters } from '@/hooks/app/use-adapters';
+import { useFormErrors } from '@/hooks/app/use-form-errors';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import { useRequestSignInCode } from '@/hooks/sign-in/use-sign-in';
-import { normalizeEmail } from '@/server/src/shared/text';
+import { isLockedError, useRequestSignInCode } from '@/hooks/sign-in/use-sign-in';
+import { applyEmailRules } from '@/server/src/shared/email';
 
-const emailFormSchema = z.object({
-  email: z
-    .string()
-    .overwrite(normalizeEmail)
-    .check(z.email('Enter an email address, like name@example.com.')),
-});
+const emailFormSchema = z.object({ email: applyEmailRules(z.string(), isEmail) });
 
 export function EmailScreen() {
   const navigation = useStackNavigation();
-  const { playHaptic } = useAdapters();
   const codeRequest = useRequestSignInCode();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
+    shouldFocusError: false,
   });
+  const { submitForm, requestError } = useFormErrors(form);
 
-  const submitForm = handleSubmit(
-    ({ email }) =>
-      codeRequest.mutate(email, {
-        onSuccess: () => navigation.navigate('SignInCode', { email }),
-      }),
-    () => playHaptic('error'),
-  );
+  function requestCode({ email }: { email: string }) {
+    return codeRequest.mutateAsync(email).then(
+      () => navigation.navigate('SignInCode', { email }),
+      (error: unknown) => {
+        if (!isLockedError(error)) throw error;
+        navigation.navigate('SignInLocked', { email });
+      },
+    );
+  }
 
   return (
     <Screen>
@@ -48,7 +47,7 @@ export function EmailScreen() {
             label="Send code"
             offlineAction="sign in"
             isLoading={codeRequest.isPending}
-            onPress={() => void submitForm()}
+            onPress={() => submitForm(requestCode)}
           />
         }
       >
@@ -58,7 +57,7 @@ export function EmailScreen() {
             address.
           </SignInIntro>
           <FormTextField
-            control={control}
+            control={form.control}
             name="email"
             label="Email"
             placeholder="name@example.com"
@@ -68,10 +67,10 @@ export function EmailScreen() {
             autoCorrect={false}
             autoFocus
             enterKeyHint="send"
-            onSubmitEditing={() => void submitForm()}
+            onSubmitEditing={() => submitForm(requestCode)}
           />
         </Column>
-        <ErrorNotice error={codeRequest.error} />
+        <ErrorNotice error={requestError} />
       </FormBody>
     </Screen>
   );

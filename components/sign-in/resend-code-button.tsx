@@ -1,29 +1,38 @@
-import { useState } from 'react';
-
 import { TextButton } from '@/components/ui/text-button';
 import { useCurrentTime } from '@/hooks/app/use-current-time';
 import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
-import { useRequestSignInCode } from '@/hooks/sign-in/use-sign-in';
+import { isLockedError, useRequestSignInCode } from '@/hooks/sign-in/use-sign-in';
 import { SECOND_MS } from '@/server/src/shared/durations';
 import { SIGN_IN_CODE_RESEND_SECONDS } from '@/server/src/shared/limits';
 
+type ResendCodeButtonProps = {
+  email: string;
+  /** Null once the last code no longer works. */
+  sentAt: number | null;
+  onResent: () => void;
+  onLocked: () => void;
+};
+
+function calculateRemainingSeconds(sentAt: number | null, now: number): number {
+  if (sentAt === null) return 0;
+  // sentAt is in the future after the phone's clock has stepped back.
+  return SIGN_IN_CODE_RESEND_SECONDS - Math.floor(Math.abs(now - sentAt) / SECOND_MS);
+}
+
 /** Counts down first, because the server sends nothing for a request made sooner. */
-export function ResendCodeButton({ email, onResent }: { email: string; onResent: () => void }) {
+export function ResendCodeButton({ email, sentAt, onResent, onLocked }: ResendCodeButtonProps) {
   const showToast = useShowToast();
   const showErrorToast = useShowErrorToast();
   const codeRequest = useRequestSignInCode();
-  const [sentAt, setSentAt] = useState(Date.now);
-  const elapsedSeconds = Math.floor(Math.max(0, useCurrentTime(SECOND_MS) - sentAt) / SECOND_MS);
-  const remainingSeconds = SIGN_IN_CODE_RESEND_SECONDS - elapsedSeconds;
+  const remainingSeconds = calculateRemainingSeconds(sentAt, useCurrentTime(SECOND_MS));
 
   function resendCode() {
     codeRequest.mutate(email, {
       onSuccess() {
-        setSentAt(Date.now());
         showToast('We sent you a new code.', 'mail');
         onResent();
       },
-      onError: showErrorToast,
+      onError: (error) => (isLockedError(error) ? onLocked() : showErrorToast(error)),
     });
   }
 

@@ -1,11 +1,19 @@
 import { SIGN_IN_CODE_LENGTH } from '@/server/src/shared/limits';
-import { normalizeDigits } from '@/server/src/shared/text';
+import { normalizeSignInCode } from '@/server/src/shared/sign-in';
 
-/** Returns the code after the input's text changed from previousCode to text. */
-export function readSignInCode(text: string, previousCode: string): string {
-  const digits = normalizeDigits(text).replace(/\D/g, '');
-  const addedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : digits;
+const WHOLE_CODE = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
+const CODE_PREFIX = new RegExp(`^\\d{0,${SIGN_IN_CODE_LENGTH}}$`);
+
+/**
+ * Returns the digits to show after the input's text changed from previousCode to text, or undefined
+ * if text holds neither one code nor the start of one.
+ */
+export function readSignInCode(text: string, previousCode: string): string | undefined {
   // A whole code that is pasted after other digits replaces them.
-  const code = addedDigits.length >= SIGN_IN_CODE_LENGTH ? addedDigits : digits;
-  return code.slice(0, SIGN_IN_CODE_LENGTH);
+  if (text.startsWith(previousCode)) {
+    const addedCode = normalizeSignInCode(text.slice(previousCode.length));
+    if (WHOLE_CODE.test(addedCode)) return addedCode;
+  }
+  const code = normalizeSignInCode(text);
+  return CODE_PREFIX.test(code) ? code : undefined;
 }

@@ -4,6 +4,8 @@ import { deleteExpiredIdempotencyKeys } from '../features/auth/idempotency-keys'
 import { deleteExpiredSessions } from '../features/auth/sessions';
 import { deleteExpiredSignInCodes } from '../features/auth/sign-in-codes';
 import { deleteExpiredSignInFailures } from '../features/auth/sign-in-failures';
+import { deleteExpiredSignInLinks } from '../features/auth/sign-in-links';
+import { deleteExpiredVerifiedRequests } from '../features/auth/verified-requests';
 
 export function deleteExpiredRows(context: AppContext): void {
   context.candidateIndex.applyChanges();
@@ -11,7 +13,9 @@ export function deleteExpiredRows(context: AppContext): void {
     context.candidateIndex.deleteAppliedChanges();
     deleteExpiredSessions(context);
     deleteExpiredSignInCodes(context);
+    deleteExpiredSignInLinks(context);
     deleteExpiredSignInFailures(context);
+    deleteExpiredVerifiedRequests(context);
     deleteExpiredIdempotencyKeys(context);
     deleteExpiredTombstones(context);
   });

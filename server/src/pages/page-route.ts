@@ -29,5 +29,5 @@ export type PageRoute = {
   rateLimit?: RateLimitName;
   handle(input: PageInput): PageResponse | Promise<PageResponse>;
   /** Shows the form again after a failed request, in place of the error page. */
-  renderError?(input: PageInput, error: ApiError): VNode;
+  renderError?(input: PageInput, error: ApiError): VNode | undefined;
 };

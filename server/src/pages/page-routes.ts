@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import type { Operation } from '../routes/openapi-document';
+import { deleteAccountPages } from './delete-account-pages';
 import { legalPages } from './legal-pages';
 import type { PageRoute } from './page-route';
+import { signInLinkPage } from './sign-in-link-page';
 
-export const PAGE_ROUTES: PageRoute[] = [...legalPages];
+export const PAGE_ROUTES: PageRoute[] = [...legalPages, ...deleteAccountPages, signInLinkPage];
 
 export const PAGE_OPERATIONS: Operation[] = PAGE_ROUTES.flatMap(({ method, path, operation }) =>
   operation

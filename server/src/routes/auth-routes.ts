@@ -1,26 +1,11 @@
 import { z } from 'zod';
 
 import { revokeSession } from '../features/auth/sessions';
-import { signInWithCode } from '../features/auth/sign-in';
+import { signInWithCode, signInWithLink } from '../features/auth/sign-in';
 import { sendSignInCode } from '../features/auth/sign-in-codes';
-import { MAX_EMAIL_LENGTH, SIGN_IN_CODE_LENGTH } from '../shared/limits';
-import { normalizeEmail, normalizeSignInCode } from '../shared/text';
+import { sendSignInLink } from '../features/auth/sign-in-links';
 import { defineRoute } from './define-route';
-
-const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
-const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code from your email.`;
-
-const emailSchema = z
-  .string(EMAIL_MESSAGE)
-  .overwrite(normalizeEmail)
-  .max(MAX_EMAIL_LENGTH, { abort: true })
-  .check(z.email(EMAIL_MESSAGE));
-
-const codeSchema = z
-  .string(CODE_MESSAGE)
-  .overwrite(normalizeSignInCode)
-  .length(SIGN_IN_CODE_LENGTH)
-  .regex(/^\d+$/);
+import { codeSchema, emailSchema, sessionSchema } from './schemas/auth';
 
 export const authRoutes = [
   defineRoute({
@@ -32,7 +17,7 @@ export const authRoutes = [
     rateLimit: 'codeRequest',
     body: z.object({ email: emailSchema }),
     handle: ({ context, body, clientAddress }) =>
-      sendSignInCode(context, { ...body, clientAddress }),
+      sendSignInCode(context, { ...body, clientAddress }, 'signIn'),
   }),
   defineRoute({
     method: 'post',
@@ -42,11 +27,31 @@ export const authRoutes = [
     access: 'public',
     rateLimit: 'codeVerification',
     body: z.object({ email: emailSchema, code: codeSchema }),
-    response: z
-      .object({ token: z.string(), userId: z.string(), hasProfile: z.boolean() })
-      .meta({ id: 'Session' }),
-    handle: ({ context, body, clientAddress }) =>
-      signInWithCode(context, { ...body, clientAddress }),
+    response: sessionSchema,
+    handle: ({ context, body, clientAddress, idempotencyKey }) =>
+      signInWithCode(context, { ...body, clientAddress, idempotencyKey }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/link',
+    operationId: 'requestSignInLink',
+    summary: 'Email a sign-in link, which works while codes are refused',
+    access: 'public',
+    rateLimit: 'codeRequest',
+    body: z.object({ email: emailSchema }),
+    handle: ({ context, body }) => sendSignInLink(context, body.email),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/link/verify',
+    operationId: 'verifySignInLink',
+    summary: 'Exchange the token of a sign-in link for a session token',
+    access: 'public',
+    rateLimit: 'codeVerification',
+    body: z.object({ email: emailSchema, token: z.string() }),
+    response: sessionSchema,
+    handle: ({ context, body, idempotencyKey }) =>
+      signInWithLink(context, { ...body, idempotencyKey }),
   }),
   defineRoute({
     method: 'delete',

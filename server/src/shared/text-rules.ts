@@ -4,7 +4,7 @@ import { getTextLengthError } from './text';
 type IssueContext = { addIssue(issue: { code: 'custom'; message: string }): void };
 
 /** The part of a zod string schema that is used here. The app and the server each install zod. */
-type StringSchema<Schema> = {
+export type StringSchema<Schema> = {
   overwrite(transform: (text: string) => string): Schema;
   superRefine(check: (text: string, context: IssueContext) => void): Schema;
 };

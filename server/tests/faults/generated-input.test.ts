@@ -11,7 +11,7 @@ import {
 } from '../support/openapi-operations';
 import { createSampleData } from '../support/sample-data';
 import { createValidArbitrary, listMalformedArbitraries } from '../support/schema-arbitraries';
-import { requestCode } from '../support/sign-in';
+import { requestCode, requestLink } from '../support/sign-in';
 import { createEventInput } from '../support/test-inputs';
 import { createImage } from '../support/test-photos';
 import { startTestServer } from '../support/test-server';
@@ -59,6 +59,7 @@ async function createFixture() {
     targetId: userIds,
     email: [host.email],
     code: [await requestCode(server, host.email)],
+    token: [(await requestLink(server, host.email)).token],
     photo: [await createImage().jpeg().toBuffer()],
     near: ['40.6872,-73.9418'],
     geohash5: [events[0].geohash5],

@@ -42,6 +42,8 @@ test('only health, the legal pages and sign-in are public', () => {
 
   expect(publicOperations.map(({ path }) => path).sort()).toEqual([
     '/auth/code',
+    '/auth/link',
+    '/auth/link/verify',
     '/auth/verify',
     '/health',
     '/privacy',

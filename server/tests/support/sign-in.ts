@@ -22,3 +22,16 @@ export function verifyCode(server, code, email = TEST_EMAIL) {
 export async function signIn(server, email = TEST_EMAIL) {
   return verifyCode(server, await requestCode(server, email), email);
 }
+
+/** Requests a sign-in link, and returns the latest one that FakeMailer received for the email. */
+export async function requestLink(server, email = TEST_EMAIL) {
+  await server.api.post('/auth/link').send({ email }).expect(204);
+  const url = new URL(
+    /\S+\/sign-in\/link\S+/.exec(server.mailer.listMessagesTo(email).at(-1).text),
+  );
+  return { url, path: url.pathname + url.search, ...Object.fromEntries(url.searchParams) };
+}
+
+export function verifyLink(server, { email, token }) {
+  return server.api.post('/auth/link/verify').send({ email, token });
+}

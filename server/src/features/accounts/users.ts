@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
-import { bannedEmails, users } from '../../database/schema/accounts';
+import { users } from '../../database/schema/accounts';
 import { calculateHmac } from '../../lib/hashing';
 import type { AppContext } from '../app-context';
 
@@ -31,7 +31,7 @@ export function getUser(context: AppContext, userId: string): User {
   return user;
 }
 
-function findUserByEmail({ database }: AppContext, email: string): User | undefined {
+export function findUserByEmail({ database }: AppContext, email: string): User | undefined {
   return database.select().from(users).where(eq(users.email, email)).get();
 }
 
@@ -54,13 +54,4 @@ export function findOrCreateUser(context: AppContext, email: string): User {
     })
     .returning()
     .get();
-}
-
-export function isEmailBanned(context: AppContext, email: string): boolean {
-  const bannedEmail = context.database
-    .select()
-    .from(bannedEmails)
-    .where(eq(bannedEmails.emailHmac, calculateHmac(context.hmacSecret, email)))
-    .get();
-  return bannedEmail !== undefined || findUserByEmail(context, email)?.isBanned === true;
 }

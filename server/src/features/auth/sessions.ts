@@ -1,15 +1,13 @@
-import { randomBytes } from 'node:crypto';
-
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, notInArray, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
 import { sessions, users } from '../../database/schema/accounts';
-import { calculateSha256 } from '../../lib/hashing';
+import { calculateSha256, createRandomToken } from '../../lib/hashing';
 import { DAY_MS, HOUR_MS } from '../../shared/durations';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 
-const TOKEN_BYTE_COUNT = 32;
+const MAX_SESSIONS_PER_USER = 20;
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 const RENEWAL_INTERVAL_MS = HOUR_MS;
 
@@ -36,13 +34,32 @@ const selectSession = definePreparedQuery((database) =>
 
 /** Returns the session token. Only its hash is stored. */
 export function createSession({ database, clock }: AppContext, userId: string): string {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = createRandomToken();
   const now = clock.now();
   database
     .insert(sessions)
     .values({ tokenHash: calculateSha256(token), userId, createdAt: now, lastUsedAt: now })
     .run();
   return token;
+}
+
+export function evictOldestSessions(context: AppContext, userId: string): void {
+  const { database, transactions, sockets } = context;
+  // rowid gives the order of creation even if the clock has stepped back.
+  const newestSessions = database
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(sql`rowid`))
+    .limit(MAX_SESSIONS_PER_USER);
+  const { changes } = database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), notInArray(sessions.tokenHash, newestSessions)))
+    .run();
+  // A socket checks its session before each message, so this closes those of the evicted sessions.
+  if (changes > 0) {
+    transactions.runAfterCommit(() => sockets.sendToUser(userId, { type: 'heartbeat' }));
+  }
 }
 
 export function findSession({ database, clock }: AppContext, token: string): Session | undefined {

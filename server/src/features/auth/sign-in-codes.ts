@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { and, eq, gt, lt, lte } from 'drizzle-orm';
+import { and, eq, gt, lt, notBetween } from 'drizzle-orm';
 
 import { signInCodes } from '../../database/schema/accounts';
 import { calculateHmac } from '../../lib/hashing';
@@ -14,16 +14,17 @@ import type { AppContext } from '../app-context';
 import { deliverSignInMail } from '../mail/sign-in-delivery';
 import {
   assertBelowFailureLimit,
+  isUnusedCode,
   recordSignInFailure,
   type SignInSource,
 } from './sign-in-failures';
-import { renderSignInCodeMail } from './sign-in-mail';
+import { type CodePurpose, renderSignInCodeMail } from './sign-in-mail';
 
 const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
 const RESEND_INTERVAL_MS = SIGN_IN_CODE_RESEND_SECONDS * SECOND_MS;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
-type CodeCheckResult = 'valid' | 'incorrect' | 'expired';
+type CodeCheckResult = 'valid' | 'incorrect' | 'replaced' | 'exhausted' | 'expired';
 
 function calculateCodeHmac({ hmacSecret }: AppContext, email: string, code: string): string {
   return calculateHmac(hmacSecret, `${email} ${code}`);
@@ -43,11 +44,17 @@ function findUsableCode({ database, clock, hmacSecret }: AppContext, email: stri
     .get();
 }
 
-export async function sendSignInCode(context: AppContext, source: SignInSource): Promise<void> {
+export async function sendSignInCode(
+  context: AppContext,
+  source: SignInSource,
+  purpose: CodePurpose,
+): Promise<void> {
   const { database, clock } = context;
   const { email } = source;
+  assertBelowFailureLimit(context, 'incorrectCode', source);
   const previousCode = findUsableCode(context, email);
-  if (previousCode && clock.now() - previousCode.createdAt < RESEND_INTERVAL_MS) return;
+  // createdAt is in the future after the clock has stepped back.
+  if (previousCode && Math.abs(clock.now() - previousCode.createdAt) < RESEND_INTERVAL_MS) return;
   assertBelowFailureLimit(context, 'unusedCode', source);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -63,44 +70,52 @@ export async function sendSignInCode(context: AppContext, source: SignInSource):
     .onConflictDoUpdate({ target: signInCodes.emailHmac, set: row })
     .run();
 
-  await deliverSignInMail(context, { to: email, ...renderSignInCodeMail(context, code) }, () => {
-    // Reverting the row lets the user retry at once, and keeps previousCode valid.
-    const isUnsentCode = and(
-      eq(signInCodes.emailHmac, row.emailHmac),
-      eq(signInCodes.codeHmac, row.codeHmac),
-    );
-    if (previousCode) database.update(signInCodes).set(previousCode).where(isUnsentCode).run();
-    else database.delete(signInCodes).where(isUnsentCode).run();
-  });
+  await deliverSignInMail(
+    context,
+    { to: email, ...renderSignInCodeMail(context, code, purpose) },
+    () => {
+      // Reverting the row lets the user retry at once, and keeps previousCode valid.
+      const isUnsentCode = and(
+        eq(signInCodes.emailHmac, row.emailHmac),
+        eq(signInCodes.codeHmac, row.codeHmac),
+      );
+      if (previousCode) database.update(signInCodes).set(previousCode).where(isUnsentCode).run();
+      else database.delete(signInCodes).where(isUnsentCode).run();
+    },
+  );
   // Every mailed code counts as unused until the address signs in.
-  recordSignInFailure(context, 'unusedCode', source);
+  recordSignInFailure(context, 'unusedCode', source, row.codeHmac);
 }
 
-/** Deletes the stored code when it matches, and counts an attempt when it does not. */
+/** Deletes the stored code when it matches, and counts an attempt for a code that was never sent. */
 export function consumeSignInCode(
   context: AppContext,
-  email: string,
+  source: SignInSource,
   code: string,
 ): CodeCheckResult {
-  const storedCode = findUsableCode(context, email);
+  assertBelowFailureLimit(context, 'incorrectCode', source);
+  const storedCode = findUsableCode(context, source.email);
   if (!storedCode) return 'expired';
 
+  const codeHmac = calculateCodeHmac(context, source.email, code);
   const isStoredCode = eq(signInCodes.emailHmac, storedCode.emailHmac);
-  if (storedCode.codeHmac === calculateCodeHmac(context, email, code)) {
+  if (storedCode.codeHmac === codeHmac) {
     context.database.delete(signInCodes).where(isStoredCode).run();
     return 'valid';
   }
-  context.database
-    .update(signInCodes)
-    .set({ attemptCount: storedCode.attemptCount + 1 })
-    .where(isStoredCode)
-    .run();
-  return 'incorrect';
+  if (isUnusedCode(context, source.email, codeHmac)) return 'replaced';
+
+  const attemptCount = storedCode.attemptCount + 1;
+  context.database.update(signInCodes).set({ attemptCount }).where(isStoredCode).run();
+  recordSignInFailure(context, 'incorrectCode', source);
+  return attemptCount < MAX_ATTEMPTS_PER_CODE ? 'incorrect' : 'exhausted';
 }
 
+/** Also deletes a code whose lifetime a step back of the clock has more than doubled. */
 export function deleteExpiredSignInCodes({ database, clock }: AppContext): void {
+  const now = clock.now();
   database
     .delete(signInCodes)
-    .where(lte(signInCodes.createdAt, clock.now() - CODE_LIFETIME_MS))
+    .where(notBetween(signInCodes.createdAt, now - CODE_LIFETIME_MS, now + CODE_LIFETIME_MS))
     .run();
 }

@@ -4,6 +4,7 @@ import { signInFailures } from '../../database/schema/accounts';
 import { ApiError } from '../../lib/api-error';
 import { calculateHmac } from '../../lib/hashing';
 import { DAY_MS, SECOND_MS } from '../../shared/durations';
+import { SIGN_IN_ERROR_CODES } from '../../shared/sign-in';
 import type { AppContext } from '../app-context';
 
 const FAILURE_WINDOW_MS = DAY_MS;
@@ -13,11 +14,11 @@ const MAX_FAILURES_PER_EMAIL = 30;
 /** Each type has its own count: incorrectCode limits guessing, and unusedCode limits mail floods. */
 const LIMIT_ERRORS = {
   incorrectCode: {
-    code: 'TOO_MANY_SIGN_IN_FAILURES',
+    code: SIGN_IN_ERROR_CODES.incorrectCodeLimit,
     message: 'Too many wrong codes for this email. Try again tomorrow.',
   },
   unusedCode: {
-    code: 'TOO_MANY_UNUSED_CODES',
+    code: SIGN_IN_ERROR_CODES.unusedCodeLimit,
     message: 'We’ve sent a lot of codes to this email. Check your spam, or try again tomorrow.',
   },
 };
@@ -67,15 +68,32 @@ export function recordSignInFailure(
   context: AppContext,
   type: FailureType,
   source: SignInSource,
+  codeHmac?: string,
 ): void {
   context.database
     .insert(signInFailures)
     .values({
       emailHmac: calculateEmailHmac(context, type, source.email),
       ipAddressHmac: calculateHmac(context.hmacSecret, source.clientAddress),
+      codeHmac,
       createdAt: context.clock.now(),
     })
     .run();
+}
+
+/** Whether the code was mailed to the address within a day, and since it last signed in. */
+export function isUnusedCode(context: AppContext, email: string, codeHmac: string): boolean {
+  const failure = context.database
+    .select()
+    .from(signInFailures)
+    .where(
+      and(
+        eq(signInFailures.emailHmac, calculateEmailHmac(context, 'unusedCode', email)),
+        eq(signInFailures.codeHmac, codeHmac),
+      ),
+    )
+    .get();
+  return failure !== undefined;
 }
 
 export function deleteSignInFailures(context: AppContext, type: FailureType, email: string): void {

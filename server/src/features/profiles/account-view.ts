@@ -1,3 +1,4 @@
+import { toUnicodeEmail } from '../../lib/email-address';
 import type { ProfileRole } from '../../shared/profile-fields';
 import { getUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
@@ -19,7 +20,7 @@ export function getAccountView(context: AppContext, userId: string): AccountView
   if (user.isHost) roles.push('host');
   return {
     id: user.id,
-    email: user.email ?? '',
+    email: toUnicodeEmail(user.email ?? ''),
     roles,
     hasProfile: profileRecord !== undefined,
     photoUrl: getPhotoUrl(user.photoId),

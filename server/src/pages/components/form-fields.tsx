@@ -1,7 +1,7 @@
 import type { InputHTMLAttributes } from 'preact';
 
 import type { ApiError } from '../../lib/api-error';
-import { SIGN_IN_CODE_LENGTH } from '../../shared/limits';
+import type { TextValues } from '../page-route';
 import { Icon } from './icon';
 
 type FieldState = { value?: string; error?: ApiError };
@@ -47,17 +47,10 @@ export function EmailField(fieldState: FieldState) {
   );
 }
 
-export function CodeField(fieldState: FieldState) {
-  return (
-    <TextField
-      name="code"
-      label={`${SIGN_IN_CODE_LENGTH}-digit code`}
-      inputmode="numeric"
-      autocomplete="one-time-code"
-      autofocus
-      {...fieldState}
-    />
-  );
+export function HiddenFields({ values }: { values: TextValues }) {
+  return Object.entries(values).map(([name, value]) => (
+    <input type="hidden" name={name} value={value} />
+  ));
 }
 
 /** Shows an error that belongs to no field. */
