@@ -58,10 +58,13 @@ test.each([
   ],
   ['2027-03-14T06:30Z', '2027-03-14T07:30Z', 'Sunday, Mar 14', '1:30 AM EST – 3:30 AM EDT'],
   ['2027-11-07T05:30Z', '2027-11-07T06:30Z', 'Sunday, Nov 7', '1:30 AM EDT – 1:30 AM EST'],
+  ['2028-01-15T00:00Z', '2028-01-15T02:00Z', 'Friday, Jan 14, 2028', '7:00 – 9:00 PM EST'],
 ])('formats %s to %s in New York as %s, %s', (startsAt, endsAt, title, detail) => {
   const schedule = { startsAt: Date.parse(startsAt), endsAt: Date.parse(endsAt) };
 
-  expect(createTimeFact({ ...schedule, timeZone: 'America/New_York' })).toMatchObject({
+  expect(
+    createTimeFact({ ...schedule, timeZone: 'America/New_York' }, Date.UTC(2027, 0, 9)),
+  ).toMatchObject({
     title,
     detail,
   });

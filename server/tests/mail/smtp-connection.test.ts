@@ -5,8 +5,9 @@ import { checkSmtpConnection } from '../../src/features/mail/mail-failures';
 import { getMailStatus } from '../../src/features/mail/mail-status';
 import { DAY_MS } from '../../src/shared/durations';
 import { createErrorLog } from '../support/error-log';
+import { startServerProcess } from '../support/server-process';
 import { createSmtpError, startSmtpServer } from '../support/smtp-server';
-import { startTestServer } from '../support/test-server';
+import { createTemporaryDirectory, startTestServer } from '../support/test-server';
 
 const MESSAGE = { to: 'maya@example.com', subject: 'Hello', text: 'Text', html: '<p>Text</p>' };
 const PASSWORD = 'p@ss/word';
@@ -106,4 +107,15 @@ test('needs attention from a failed startup check until a check passes', async (
   await checkSmtpConnection({ ...server.context, mailer });
 
   expect(getMailStatus(server.context).needsAttention).toBe(false);
+});
+
+test('checks SMTP when the production entry point starts, and serves requests after a failure', async () => {
+  const { url, waitForLogEntry } = await startServerProcess(createTemporaryDirectory());
+
+  const entry = await waitForLogEntry(
+    'SMTP check failed: no mail can be sent through HOUSEWARM_SMTP_URL',
+  );
+
+  expect(entry.level).toBe(50);
+  expect((await fetch(`${url}/health`)).status).toBe(200);
 });

@@ -104,10 +104,18 @@ export class TestServer {
     return attendees;
   }
 
-  /** Returns { to, subject, signInCode? } for each mail that the address received, oldest first. */
+  /** Returns each ReceivedMail of the address, oldest first. */
   async listMails(email) {
     const mails = await this.api.get('/test/mails');
     return mails.filter((mail) => mail.to === email);
+  }
+
+  /** Waits until the address has received a mail whose subject matches, and returns the latest. */
+  async waitForMail(email, subjectPattern) {
+    const findMail = async () =>
+      (await this.listMails(email)).findLast(({ subject }) => subjectPattern.test(subject));
+    await expect.poll(findMail, { timeout: 30_000 }).toBeDefined();
+    return findMail();
   }
 
   /** Waits until the address has received a sign-in code, and returns the latest. */

@@ -7,6 +7,7 @@ import {
 import type { AppContext } from '../app-context';
 import { recordMailFailure, recordSmtpSuccess } from '../mail/mail-failures';
 import { deleteQueuedMail, type QueuedMail, scheduleMailRetry } from '../mail/mail-outbox';
+import { createUnsubscribeUrl } from '../notifications/optional-mail';
 import { findRecipientAddress } from './mail-recipient';
 
 // The fifth attempt comes about four minutes after the first.
@@ -44,9 +45,11 @@ export async function deliverMail(context: AppContext, mail: QueuedMail): Promis
 
   // The retry is scheduled before sending, so a locked database cannot cause a resend loop.
   scheduleMailRetry(context, mail);
-  const { subject, text, html, attachments } = mail;
+  const { userId, subject, text, html, attachments, requiredSetting } = mail;
+  const unsubscribeUrl =
+    userId && requiredSetting ? createUnsubscribeUrl(context, userId) : undefined;
   try {
-    await mailer.sendMail({ to, subject, text, html, attachments });
+    await mailer.sendMail({ to, subject, text, html, attachments, unsubscribeUrl });
   } catch (error) {
     return transactions.run(() => handleDeliveryError(context, mail, error));
   }

@@ -13,9 +13,9 @@ import { createTimeFact } from '../mail/time-fact';
 export type MailedNotificationType = 'promoted' | 'eventChanged' | 'eventCancelled';
 
 /** Includes the street address, so it is for recipients with an RSVP. */
-export function createEventFacts(event: EventRecord): MailFact[] {
+export function createEventFacts({ clock }: AppContext, event: EventRecord): MailFact[] {
   return [
-    createTimeFact(event),
+    createTimeFact(event, clock.now()),
     { icon: 'location', title: event.venueName, detail: event.venueAddress },
   ];
 }
@@ -47,7 +47,7 @@ export function renderEventMail(
   changedFields: TimeAndVenueField[] = [],
 ): RenderedMail {
   const { title } = event;
-  const eventParts = { coverEventId: event.id, facts: createEventFacts(event) };
+  const eventParts = { coverEventId: event.id, facts: createEventFacts(context, event) };
   switch (type) {
     case 'promoted':
       return renderMail(context, {
