@@ -4,9 +4,15 @@ import type { Operation } from '../routes/openapi-document';
 import { deleteAccountPages } from './delete-account-pages';
 import { legalPages } from './legal-pages';
 import type { PageRoute } from './page-route';
+import { unsubscribePages } from './unsubscribe-pages';
 import { signInLinkPage } from './sign-in-link-page';
 
-export const PAGE_ROUTES: PageRoute[] = [...legalPages, ...deleteAccountPages, signInLinkPage];
+export const PAGE_ROUTES: PageRoute[] = [
+  ...legalPages,
+  ...unsubscribePages,
+  ...deleteAccountPages,
+  signInLinkPage,
+];
 
 export const PAGE_OPERATIONS: Operation[] = PAGE_ROUTES.flatMap(({ method, path, operation }) =>
   operation

@@ -33,7 +33,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Email',
       paragraphs: [
-        'We email your sign-in codes, and tell you when you get a seat from a waitlist or when an event you joined changes or is cancelled. We send no marketing.',
+        'We email your sign-in codes, and tell you when you get a seat from a waitlist or when an event you joined changes or is cancelled. Any other email follows your “Email me” setting, and has a link to unsubscribe. Our emails have no tracking, and we send no advertising.',
       ],
     },
     {
