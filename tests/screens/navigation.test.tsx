@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STACK_ROUTES } from '@/app/stack-routes';
-import { ONBOARDING_DRAFT_KEY } from '@/hooks/onboarding/use-onboarding';
 import { UserStorage } from '@/services/storage/UserStorage';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import {
@@ -55,7 +54,7 @@ test('opens a link that arrived on Welcome after sign-in', async () => {
 
 test('opens a link after onboarding', async () => {
   const draft = { section: 'location', values: createFormValues() };
-  await new UserStorage(SAMPLE_SESSION.userId).setJson(ONBOARDING_DRAFT_KEY, draft);
+  await new UserStorage(SAMPLE_SESSION.userId).setJson('onboarding-draft', draft);
   const app = await renderApp({
     path: '/events/event-2',
     api: createEventApi({ ownProfile: null }),
