@@ -1,8 +1,8 @@
 import cors from 'cors';
 import { type Request, type RequestHandler, Router } from 'express';
 
+import { normalizeEmail } from '../src/shared/email';
 import { SERVER_TIME_HEADER } from '../src/shared/server-time';
-import { normalizeEmail } from '../src/shared/text';
 import type { ReceivedMail } from './dev-smtp-server';
 import { createMailViewerRouter, MAIL_VIEWER_PATH } from './mail-viewer';
 

@@ -28,11 +28,6 @@ export function normalizeSingleLineText(text: string): string {
   return normalizeMultilineText(text).replace(/\s+/g, ' ');
 }
 
-/** Also undoes the smart punctuation that a phone keyboard applies to an apostrophe. */
-export function normalizeEmail(email: string): string {
-  return normalizeSingleLineText(email).normalize('NFKC').toLowerCase().replace(/’/g, "'");
-}
-
 function toAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
   const zeroCodePoint = ZERO_CODE_POINTS.find((zero) => codePoint >= zero && codePoint <= zero + 9);
@@ -42,10 +37,6 @@ function toAsciiDigit(character: string): string {
 /** Converts full-width digits and those of the scripts in ZERO_CODE_POINTS to ASCII. */
 export function normalizeDigits(text: string): string {
   return text.normalize('NFKC').replace(/[\u0660-\u17e9]/g, toAsciiDigit);
-}
-
-export function normalizeSignInCode(code: string): string {
-  return normalizeDigits(normalizeSingleLineText(code)).replace(/[\s\u2010-\u2015-]/g, '');
 }
 
 /** Returns the user-facing message for text outside allowedLength, or undefined. */

@@ -142,13 +142,15 @@ const CHECKS_BY_HEADING = {
     expect((await fetchJson(otherHost, '/profiles')).items).toMatchObject([{ isMutual: true }]);
   },
 
-  async 'Ban the address of a deleted account'({ server, user, otherHost, runStatement }, heading) {
+  async 'Ban the address of a deleted account'({ server, otherHost, runStatement }, heading) {
+    const user = createTestUser(server, { email: 'sam+1@example.com' });
     await reportUser(otherHost, user);
     await user.api.delete('/me').expect(204);
     await server.runJobs();
 
     runStatement(heading, runStatement('List open reports')[0].id);
 
+    expect((await signIn(server, 'sam+2@example.com')).body.code).toBe('ACCOUNT_BANNED');
     expect((await signIn(server, user.email)).body.code).toBe('ACCOUNT_BANNED');
   },
 

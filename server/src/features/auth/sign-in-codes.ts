@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import { and, eq, gt, lt, notBetween } from 'drizzle-orm';
 
 import { signInCodes } from '../../database/schema/accounts';
+import { retryWhileLocked } from '../../database/write-lock';
 import { calculateHmac } from '../../lib/hashing';
 import { MINUTE_MS, SECOND_MS } from '../../shared/durations';
 import {
@@ -84,7 +85,9 @@ export async function sendSignInCode(
     },
   );
   // Every mailed code counts as unused until the address signs in.
-  recordSignInFailure(context, 'unusedCode', source, row.codeHmac);
+  await retryWhileLocked(database, () =>
+    recordSignInFailure(context, 'unusedCode', source, row.codeHmac),
+  );
 }
 
 /** Deletes the stored code when it matches, and counts an attempt for a code that was never sent. */

@@ -2,6 +2,7 @@ import { and, isNotNull, isNull, or } from 'drizzle-orm';
 
 import { reports } from '../../database/schema/connections';
 import { DAY_MS } from '../../shared/durations';
+import { calculateMailboxHmac } from '../accounts/email-bans';
 import { findUser } from '../accounts/users';
 import { scheduleVacuum } from '../accounts/vacuum-schedule';
 import type { AppContext } from '../app-context';
@@ -23,6 +24,7 @@ export function createReport(context: AppContext, report: ReportInput): void {
       ...report,
       targetId: target?.id ?? null,
       targetEmailHmac: target?.emailHmac ?? '',
+      targetMailboxHmac: target?.email ? calculateMailboxHmac(context, target.email) : null,
       createdAt: now,
     })
     .run();
