@@ -2,6 +2,7 @@ import { PublishDialog } from '@/components/events/publish-dialog';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useDeleteDraft, usePublishEvent } from '@/hooks/events/use-event-lifecycle';
 import { type RsvpCreation, useCancelRsvp } from '@/hooks/events/use-rsvp';
 import type { Event } from '@/types/api.generated';
@@ -89,12 +90,11 @@ export function PublishDraftDialog({ event, onClose }: EventDialogProps) {
 
 export function DeleteDraftDialog({ event, onClose }: EventDialogProps) {
   const closeScreen = useCloseScreen();
-  const { mutate, isPending, error } = useDeleteDraft(event.id);
-
-  function closeDraft() {
+  const navigation = useStackNavigation();
+  const { mutate, isPending, error } = useDeleteDraft(event.id, () => {
     onClose();
-    closeScreen();
-  }
+    if (navigation.isFocused()) closeScreen();
+  });
 
   return (
     <ConfirmDialog
@@ -106,7 +106,7 @@ export function DeleteDraftDialog({ event, onClose }: EventDialogProps) {
         variant: 'danger',
         offlineAction: EVENT_ACTION_LABELS.deleteDraft.offlineAction,
         isLoading: isPending,
-        onPress: () => mutate(undefined, { onSuccess: closeDraft }),
+        onPress: () => mutate(),
       }}
       cancelLabel="Keep draft"
       error={error}

@@ -33,7 +33,8 @@ export function useCancelEvent(eventId: string) {
   });
 }
 
-export function useDeleteDraft(eventId: string) {
+/** onDeleted also runs if the caller has unmounted, as it does when a refetch returns 404 first. */
+export function useDeleteDraft(eventId: string, onDeleted: () => void) {
   const api = useApi();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
@@ -44,6 +45,7 @@ export function useDeleteDraft(eventId: string) {
     async onSuccess() {
       await queryClient.invalidateQueries({ queryKey: OWN_EVENTS_KEY });
       showToast('Draft deleted.', 'trash');
+      onDeleted();
     },
   });
 }
