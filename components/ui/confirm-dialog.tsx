@@ -57,10 +57,10 @@ export function ConfirmDialog({
               tone={confirmButton.variant === 'danger' ? 'danger' : 'accent'}
               size={56}
             />
-            <Text role="heading" variant="title2" align="center">
+            <Text role="heading" variant="title2" align="center" style={styles.text}>
               {title}
             </Text>
-            <Text color="textSecondary" align="center">
+            <Text color="textSecondary" align="center" style={styles.text}>
               {message}
             </Text>
           </Column>
@@ -89,4 +89,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.toast,
   },
   content: { gap: SPACING.xl, padding: SPACING.xxl },
+  text: { alignSelf: 'stretch' },
 });
