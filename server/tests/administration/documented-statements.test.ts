@@ -41,11 +41,9 @@ async function createFixture() {
   };
 }
 
-async function createEventOfFormerHost({ server, user, runStatement }) {
+function createHostedEvent({ server, user, runStatement }) {
   runStatement('Grant the host role');
-  const event = await createPublishedEvent(server, { host: user });
-  runStatement('Revoke the host role');
-  return event;
+  return createPublishedEvent(server, { host: user });
 }
 
 const CHECKS_BY_HEADING = {
@@ -56,15 +54,17 @@ const CHECKS_BY_HEADING = {
     await user.api.post('/events').send(createEventInput(server)).expect(200);
   },
 
-  async 'Revoke the host role'(fixture) {
-    const event = await createEventOfFormerHost(fixture);
+  async 'Revoke the host role'(fixture, heading) {
+    const event = await createHostedEvent(fixture);
+
+    fixture.runStatement(heading);
 
     expect((await fetchJson(fixture.user, '/me')).roles).not.toContain('host');
     await fixture.user.api.post(`${event.path}/cancel`).expect(403);
   },
 
-  async 'List events without a host'(fixture, heading) {
-    const event = await createEventOfFormerHost(fixture);
+  async "List a host's open events"(fixture, heading) {
+    const event = await createHostedEvent(fixture);
     await createPublishedEvent(fixture.server);
 
     expect(fixture.runStatement(heading)).toMatchObject([{ id: event.id }]);
@@ -72,7 +72,7 @@ const CHECKS_BY_HEADING = {
 
   async 'Transfer an event'(fixture, heading) {
     const { otherHost, runStatement } = fixture;
-    const event = await createEventOfFormerHost(fixture);
+    const event = await createHostedEvent(fixture);
     await otherHost.api.post(`${event.path}/rsvp`).expect(200);
     expect(runStatement(heading, event.id)).toEqual([]);
     await otherHost.api.delete(`${event.path}/rsvp`).expect(200);

@@ -2,6 +2,11 @@ import { expect, test } from 'vitest';
 
 import { openDatabaseConsole } from '../support/database-console';
 import { setUpConfirmedRsvp } from '../support/event-scenarios';
+import {
+  createUserSession,
+  startRestoredServer,
+  startServerWithBackups,
+} from '../support/test-backups';
 import { createPublishedEvent } from '../support/test-events';
 import { createTestUser, fetchJson, fetchNotificationTypes } from '../support/test-users';
 
@@ -45,4 +50,23 @@ test('keeps the event of another host', async () => {
   await server.runJobs();
 
   expect((await fetchJson(attendee, otherEvent.path)).status).toBe('published');
+});
+
+test('a restore keeps an event that was transferred before the revocation', async () => {
+  const server = await startServerWithBackups();
+  const event = await createPublishedEvent(server);
+  const newHost = createTestUser(server, { isHost: true });
+  const backupPath = await server.createBackup();
+  const connection = openDatabaseConsole(server);
+  connection.prepare('UPDATE events SET host_id = ?').run(newHost.userId);
+  connection.prepare('UPDATE users SET is_host = 0 WHERE id = ?').run(event.hostId);
+  await server.createLaterBackup();
+
+  const restored = await startRestoredServer(server, backupPath);
+  await restored.runJobs();
+
+  expect(await fetchJson(createUserSession(restored, newHost), event.path)).toMatchObject({
+    status: 'published',
+    hostId: newHost.userId,
+  });
 });

@@ -1,7 +1,9 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
+import { users } from '../../database/schema/accounts';
 import { events } from '../../database/schema/events';
+import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { findEvent, isEventActive } from '../events/event-records';
 import { cancelEvent } from './event-lifecycle';
@@ -30,4 +32,26 @@ function mergeCancellations(context: AppContext, laterDatabase: Database): numbe
   return cancelledEvents.length;
 }
 
-export const restoreRules = { cancelledEventCount: mergeCancellations };
+/** A restore keeps a revocation, which would cancel the events that were transferred before it. */
+function mergeTransfers(context: AppContext, laterDatabase: Database): number {
+  const transfers = laterDatabase
+    .select({ id: events.id, hostId: events.hostId })
+    .from(events)
+    .all()
+    .filter(({ id, hostId }) => {
+      const event = findEvent(context, id);
+      if (!event || event.hostId === hostId || !findUser(context, hostId)?.isHost) return false;
+      const formerHost = laterDatabase.select().from(users).where(eq(users.id, event.hostId)).get();
+      return formerHost?.isHost === false;
+    });
+
+  for (const { id, hostId } of transfers) {
+    context.database.update(events).set({ hostId }).where(eq(events.id, id)).run();
+  }
+  return transfers.length;
+}
+
+export const restoreRules = {
+  cancelledEventCount: mergeCancellations,
+  transferredEventCount: mergeTransfers,
+};
