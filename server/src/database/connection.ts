@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, statfsSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -12,11 +12,24 @@ export const DATABASE_FILE_NAME = 'housewarm.db';
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 // The operating system caches the file too, so the driver's default of 16 MB only adds to RSS.
 const PAGE_CACHE_KIBIBYTES = 4096;
+const MIN_FREE_BYTES = 1_000_000;
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
 export function wrapConnection(client: Sqlite.Database): Database {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+function applyMigrations(database: Database, dataDirectory: string): void {
+  try {
+    migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } catch (cause) {
+    // SQLite rolls back on a full disk. Drizzle's own ROLLBACK then fails and replaces that error.
+    const { bavail, bsize } = statfsSync(dataDirectory);
+    if (bavail * bsize >= MIN_FREE_BYTES) throw cause;
+    const error = new Error(`No space left in ${dataDirectory} for the migrations`, { cause });
+    throw Object.assign(error, { code: 'ENOSPC' });
+  }
 }
 
 /** Opens or creates the database in dataDirectory and applies pending migrations. */
@@ -39,7 +52,7 @@ export function openDatabase(dataDirectory: string): Database {
   // A migration that rebuilds a table drops the old one, which would cascade to its child rows.
   // The pragma has no effect inside the migration's own transaction, so it is set around it.
   client.pragma('foreign_keys = OFF');
-  migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  applyMigrations(database, dataDirectory);
   client.pragma('foreign_keys = ON');
   // The driver is synchronous, so its wait for a lock would block every request. See retryWhileLocked.
   client.pragma('busy_timeout = 0');

@@ -5,7 +5,7 @@ import { MAX_PHOTO_MEGAPIXELS } from '../../shared/limits';
 import { hasAcceptedSignature, removeCompressedPngMetadata } from './upload-format';
 
 const PROFILE_PHOTO_SIDE_PIXELS = 800;
-const MAX_DECODED_BYTES = 75_000_000;
+const MAX_DECODED_BYTES = 50_000_000;
 // The resizer buffers whole rows. A JPEG's rows are scaled down before they reach it.
 const MAX_JPEG_SIDE_PIXELS = 16_384;
 const MAX_OTHER_SIDE_PIXELS = 8192;
