@@ -39,7 +39,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'When you delete your account',
       paragraphs: [
-        'Your profile disappears at once. Your data is erased from our server within an hour, and from backups within 30 days.',
+        'Your profile disappears at once. Your data is erased from our server within an hour (six hours if an event is under way), and from backups within 30 days.',
         'A report by you or about you stays until we’ve dealt with it. While one about you is open, or if your account was banned, we keep a scrambled form of your email address, only to recognize it if it signs up again.',
         'Anyone who blocked you keeps a nameless entry in their list of blocked people.',
         'Events you hosted keep their title, time and venue for the people who joined them.',
