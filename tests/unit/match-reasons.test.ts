@@ -1,4 +1,4 @@
-import { createOwnProfile } from '@/tests/in-memory-api/sample-records';
+import { createOwnProfile, createProfile } from '@/tests/in-memory-api/sample-records';
 import { describeAgreement, listMatchReasons } from '@/utils/profiles/match-reasons';
 
 function listLabels(visibleFields) {
