@@ -40,18 +40,17 @@ function limitBodySize(
   maxBytes: number,
   createError: () => ApiError,
 ): RequestHandler {
-  return async (request, response, next) => {
-    if (Number(request.headers['content-length']) > maxBytes) throw createError();
+  return (request, response, next) => {
+    if (Number(request.headers['content-length']) > maxBytes) return next(createError());
 
-    const error = await new Promise<unknown>((resolve) => {
+    new Promise<unknown>((resolve) => {
       let receivedBytes = 0;
       request.on('data', (chunk: Buffer) => {
         receivedBytes += chunk.length;
         if (receivedBytes > maxBytes) resolve(createError());
       });
       void parseBody(request, response, resolve);
-    });
-    next(error);
+    }).then(next, next);
   };
 }
 
