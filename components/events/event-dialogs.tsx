@@ -65,7 +65,7 @@ export function EventChangedDialog({
   return (
     <ConfirmDialog
       icon="swap-horizontal"
-      title="Does this still suit you?"
+      title="This event has changed"
       message={formatEventChange(unseenChanges, event, clock)}
       confirmButton={{ label: 'Yes, RSVP', offlineAction: 'RSVP', onPress: createRsvp }}
       cancelLabel="Not now"

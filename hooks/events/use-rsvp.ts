@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { flattenPages } from '@/hooks/app/query-options';
@@ -65,11 +66,6 @@ export function useCreateRsvp(event: Event) {
         showToast('The last seat just went. You’re on the waitlist.', 'hourglass');
       requestPushPermission();
     },
-    // The change can move the event's card out of view, so a toast reports this refusal.
-    onError(requestError) {
-      if (isEventChangedError(requestError))
-        showToast('No RSVP yet: the host changed this event.', 'swap-horizontal');
-    },
     // A refusal means that the cached event is out of date, so it is refetched too.
     onSettled: () => invalidateEvents(queryClient),
   });
@@ -77,12 +73,19 @@ export function useCreateRsvp(event: Event) {
   // A response can be lost after its write succeeded. The refetched event then shows the outcome.
   const isRsvpUnchanged = variables?.rsvp?.state === event.rsvp?.state;
   const isOutdated = variables !== undefined && isEventChangedError(error);
+  const unseenChanges = isOutdated && canRsvp ? listTimeAndVenueChanges(variables, event) : [];
+
+  // The change can reorder a list, which unmounts the event's card before its dialog is read.
+  const reportUnansweredChange = useEffectEvent(() => {
+    if (isOutdated) showToast('No RSVP yet: the host changed this event.', 'swap-horizontal');
+  });
+  useEffect(() => () => reportUnansweredChange(), []);
 
   return {
     createRsvp: () => mutate(event),
     isPending,
-    error: isRsvpUnchanged && !isOutdated ? error : null,
-    unseenChanges: isOutdated && canRsvp ? listTimeAndVenueChanges(variables, event) : [],
+    error: isRsvpUnchanged && unseenChanges.length === 0 ? error : null,
+    unseenChanges,
     overlappingEvent: canRsvp ? findOverlappingEvent(event, ownEvents) : undefined,
     clearError: reset,
   };
