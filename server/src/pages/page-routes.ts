@@ -4,8 +4,8 @@ import type { Operation } from '../routes/openapi-document';
 import { deleteAccountPages } from './delete-account-pages';
 import { legalPages } from './legal-pages';
 import type { PageRoute } from './page-route';
-import { unsubscribePages } from './unsubscribe-pages';
 import { signInLinkPage } from './sign-in-link-page';
+import { unsubscribePages } from './unsubscribe-pages';
 
 export const PAGE_ROUTES: PageRoute[] = [
   ...legalPages,
