@@ -34,8 +34,9 @@ const HYPHENS = /[-\u2010\u05be]/g;
 // Korean name, whose Hangul NFKD turns into jamo.
 const UNSPACED_CLASS = String.raw`[\u{e00}-\u{109f}\u{1100}-\u{11ff}\u{1780}-\u{17ff}\u{3041}-\u{30fa}\u{30fc}\u{3400}-\u{9fff}\u{20000}-\u{323af}]`;
 const UNSPACED_LETTER = new RegExp(UNSPACED_CLASS, 'u');
-const SPACED_WORD = String.raw`(?:(?!${UNSPACED_CLASS})[\p{L}\p{M}\p{N}])+`;
-const TOKENS = new RegExp(String.raw`${SPACED_WORD}|${UNSPACED_CLASS}+|[\p{S}%]`, 'gu');
+const SEPARATORS = /[^\p{L}\p{M}\p{N}\p{S}% ]/gu;
+const UNSPACED_TOKENS = new RegExp(String.raw`${UNSPACED_CLASS}+|[\p{S}%]`, 'gu');
+const COMPOUND_WORDS = / [^ '-]*['-][^ ]+/g;
 
 /** Removes case and accents, so that "zoe" finds "Zoë". */
 export function normalizeSearchText(text: string): string {
@@ -48,28 +49,34 @@ export function normalizeSearchText(text: string): string {
     .replace(EQUIVALENT_LETTERS, (letter) => EQUIVALENTS[letter] ?? letter);
 }
 
+/** A token is a word, a symbol or a run of unspaced letters. */
 function splitTokens(normalizedText: string): string[] {
-  return normalizedText.match(TOKENS) ?? [];
+  const separatedText = normalizedText.replace(SEPARATORS, ' ').replace(UNSPACED_TOKENS, ' $& ');
+  return separatedText.split(' ').filter((token) => token !== '');
 }
 
-/** Returns the distinct words of text, separated by spaces. "D’Arcy" gives "d arcy darcy". */
+/**
+ * Capitalizes token, or prefixes a space if its script has no case. includes stops at every
+ * occurrence of a term's first character, so a capital scans several times faster than a space.
+ */
+function markTokenStart(token: string): string {
+  const initial = token.charAt(0);
+  const capital = initial.toUpperCase();
+  return capital === initial ? ` ${token}` : capital + token.slice(1);
+}
+
+/** Returns the marked tokens of text, then its joined compounds: "D’Arcy" gives "DArcyDarcy". */
 export function createSearchableText(text: string): string {
-  const normalizedText = normalizeSearchText(text);
-  const joinedText = normalizedText.replace(/['-]/g, '');
-  const compoundTokens = joinedText === normalizedText ? [] : splitTokens(joinedText);
-  return [...new Set([...splitTokens(normalizedText), ...compoundTokens])].join(' ');
+  const normalizedText = normalizeSearchText(` ${text}`);
+  const compoundWords = normalizedText.match(COMPOUND_WORDS) ?? [];
+  const joinedWords = compoundWords.join('').replace(/['-]/g, '');
+  return splitTokens(normalizedText + joinedWords)
+    .map(markTokenStart)
+    .join('');
 }
 
 export function splitSearchTerms(searchText: string): string[] {
   return splitTokens(normalizeSearchText(normalizeSingleLineText(searchText)).replace(/'/g, ''));
-}
-
-function hasWordPrefix(searchableText: string, term: string): boolean {
-  let index = searchableText.indexOf(term);
-  while (index > 0 && searchableText[index - 1] !== ' ') {
-    index = searchableText.indexOf(term, index + 1);
-  }
-  return index >= 0;
 }
 
 /**
@@ -77,12 +84,8 @@ function hasWordPrefix(searchableText: string, term: string): boolean {
  * word, except that a term in a script without spaces can occur anywhere.
  */
 export function createSearchMatcher(searchText: string): (searchableText: string) => boolean {
-  const terms = splitSearchTerms(searchText).map((term) => ({
-    term,
-    isUnspaced: UNSPACED_LETTER.test(term),
-  }));
-  return (searchableText) =>
-    terms.every(({ term, isUnspaced }) =>
-      isUnspaced ? searchableText.includes(term) : hasWordPrefix(searchableText, term),
-    );
+  const terms = splitSearchTerms(searchText).map((term) =>
+    UNSPACED_LETTER.test(term) ? term : markTokenStart(term),
+  );
+  return (searchableText) => terms.every((term) => searchableText.includes(term));
 }

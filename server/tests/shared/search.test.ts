@@ -31,6 +31,7 @@ test.each([
   ['ชาย', 'สมชาย'],
   ['yoga', '我喜欢yoga'],
   ['٩٠٠', 'Up to $900'],
+  ['c++ (a|b)* ^$ [\\', 'C++, a|b and ^$'],
   ['☕', 'coffee☕️'],
   ['\u202aMa\u00adya\u202c', 'Maya'],
 ])('%j matches %j', (searchText, text) => {
@@ -43,6 +44,7 @@ test.each([
   ['या', 'प्रिया'],
   ['maya yoga', 'Maya'],
   ['🐶', 'Maya'],
+  ['|', 'Maya'],
 ])('%j does not match %j', (searchText, text) => {
   expect(isMatch(searchText, text)).toBe(false);
 });
