@@ -23,7 +23,8 @@ test('shows the score, budget, move-in month and distance band on a card', async
   await renderDiscover(() => createPage([createProfile({ cleanliness: 2 })]));
 
   expect(await screen.findByLabelText('90% match')).toBeVisible();
-  for (const text of ['$800–1,200', 'Feb 2099', '<2 km']) expect(screen.getByText(text)).toBeVisible();
+  for (const text of ['$800–1,200', 'Feb 2099', '<2 km'])
+    expect(screen.getByText(text)).toBeVisible();
 });
 
 test('names a conflict on a card', async () => {
