@@ -17,6 +17,8 @@ export const events = sqliteTable(
     lat: real().notNull(),
     lng: real().notNull(),
     geohash5: text().notNull(),
+    /** One of the names nearest the venue. Null stands for the geohash5 cell's label. */
+    chosenLabel: text(),
     timeZone: text().notNull(),
     startsAt: integer().notNull(),
     endsAt: integer().notNull(),

@@ -44,6 +44,17 @@ export const profiles = sqliteTable('profiles', {
   termsAcceptedAt: integer().notNull(),
 });
 
+export const roomPhotos = sqliteTable(
+  'room_photos',
+  {
+    id: text().primaryKey(),
+    userId: createUserIdColumn(),
+    /** Ascending. The photo with the lowest one is the cover. */
+    sortOrder: integer().notNull(),
+  },
+  (table) => [index('room_photos_user').on(table.userId, table.sortOrder)],
+);
+
 export const searchAreas = sqliteTable(
   'search_areas',
   {
@@ -53,6 +64,8 @@ export const searchAreas = sqliteTable(
     geohash5: text().notNull(),
     geohash6: text().notNull(),
     radiusKm: integer().notNull(),
+    /** One of the names nearest the geohash6 center. Null stands for the geohash5 cell's label. */
+    chosenLabel: text(),
   },
   (table) => [index('search_areas_geohash5').on(table.geohash5)],
 );
@@ -68,6 +81,8 @@ export const privacySettings = sqliteTable('privacy_settings', {
 export const neighborhoodLabels = sqliteTable('neighborhood_labels', {
   geohash5: text().primaryKey(),
   label: text().notNull(),
+  /** A trigger sets it when an admin edits label. Null in a row that release 1.0.0 stored. */
+  isCorrected: integer({ mode: 'boolean' }),
 });
 
 /** Written by triggers, so that the candidate index also follows edits made in the console. */
