@@ -24,6 +24,7 @@ export const users = sqliteTable(
     notifyNewEvent: createBooleanColumn(true),
     notifyEventReminder: createBooleanColumn(true),
     notifyNewFollower: createBooleanColumn(true),
+    notifyNewMessage: createBooleanColumn(true),
     notifyByEmail: createBooleanColumn(true),
     createdAt: integer().notNull(),
   },

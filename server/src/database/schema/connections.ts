@@ -72,6 +72,8 @@ export const notes = sqliteTable(
   ],
 );
 
+export type ReportedMessage = { sender: 'reporter' | 'target'; text: string; createdAt: number };
+
 export const reports = sqliteTable(
   'reports',
   {
@@ -83,6 +85,8 @@ export const reports = sqliteTable(
     /** The same without a plus tag, for banning a purged target. Null if the address was unknown. */
     targetMailboxHmac: text(),
     reason: text().notNull(),
+    /** The pair's latest messages, oldest first. Null without any, and once the report is closed. */
+    messages: text({ mode: 'json' }).$type<ReportedMessage[]>(),
     createdAt: integer().notNull(),
     closedAt: integer(),
   },

@@ -18,6 +18,8 @@ export const notifications = sqliteTable(
     actorId: text().references(() => users.id, { onDelete: 'cascade' }),
     /** Set for eventChanged only. Null in rows that release 1.0.0 wrote. */
     changedFields: text({ mode: 'json' }).$type<TimeAndVenueField[]>(),
+    /** Set for viewingCancelled and viewingReminder. It outlasts the viewing's own row. */
+    viewingTime: text({ mode: 'json' }).$type<{ startsAt: string; timeZone: string }>(),
     read: createBooleanColumn(false),
     createdAt: integer().notNull(),
   },

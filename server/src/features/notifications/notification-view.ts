@@ -17,7 +17,7 @@ import {
 } from '../relationships/relationships';
 import { getNotificationSettings, isAlertEnabled } from './notification-settings';
 
-export type NotificationRow = Omit<typeof notifications.$inferSelect, 'sequence'>;
+export type NotificationRow = Omit<typeof notifications.$inferSelect, 'sequence' | 'viewingTime'>;
 
 export type NotificationView = {
   id: string;
