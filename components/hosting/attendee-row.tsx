@@ -12,22 +12,18 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
-import {
-  type Attendance,
-  type NamedAttendee,
-  useSetAttendance,
-} from '@/hooks/hosting/use-attendees';
+import { type NamedAttendee, useSetAttendance } from '@/hooks/hosting/use-attendees';
+import type { Attendance } from '@/server/src/shared/attendance';
 import type { Event } from '@/types/api.generated';
-import { describeAttendance, isPresent } from '@/utils/hosting/attendee-list';
+import { describeAttendance } from '@/utils/hosting/attendee-list';
 import { canEditAttendance, type CheckInPhase } from '@/utils/live-event/round-timing';
 import { formatTime } from '@/utils/time/format-time';
 
 const AVATAR_WIDTH = 36;
 
-const ATTENDANCE_OPTIONS: SegmentOption<Attendance>[] = [
+const ARRIVED_OPTIONS: SegmentOption<Attendance>[] = [
   { value: 'checkedIn', label: 'Checked in', icon: 'checkmark-circle' },
   { value: 'departed', label: 'Left early', icon: 'walk' },
-  { value: 'absent', label: 'Not checked in', icon: 'close-circle' },
 ];
 
 export type AttendeeRowProps = {
@@ -55,7 +51,7 @@ export function StaticAttendeeRow({ attendee, subtitle, children }: StaticAttend
 }
 
 export function AttendeeRow({ event, checkInPhase, attendee }: AttendeeRowProps) {
-  const { displayName, state, checkedInAt } = attendee;
+  const { displayName, state, checkedInAt, hasHadTable, wasWaitlisted } = attendee;
   const clock = useClockSettings();
   const setAttendance = useSetAttendance(event.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -64,6 +60,11 @@ export function AttendeeRow({ event, checkInPhase, attendee }: AttendeeRowProps)
     state === 'checkedIn' && checkedInAt
       ? `${timePrefix} ${formatTime(checkedInAt, clock, event.timeZone)}`
       : describeAttendance(attendee, checkInPhase);
+  const undoOption: SegmentOption<Attendance> = {
+    value: 'absent',
+    label: wasWaitlisted ? 'Back to the waitlist' : 'Not checked in',
+    icon: 'close-circle',
+  };
 
   if (!canEditAttendance(checkInPhase))
     return <StaticAttendeeRow attendee={attendee} subtitle={subtitle} />;
@@ -76,7 +77,7 @@ export function AttendeeRow({ event, checkInPhase, attendee }: AttendeeRowProps)
         subtitleColor={state === 'checkedIn' ? 'success' : 'textSecondary'}
         leading={<Avatar profile={attendee} width={AVATAR_WIDTH} />}
         offlineAction="check people in"
-        isOn={isPresent(attendee, checkInPhase)}
+        isOn={state === 'checkedIn'}
         onChange={(isOn) => setAttendance(attendee, isOn ? 'checkedIn' : 'absent')}
         style={layoutStyles.fill}
       />
@@ -91,7 +92,7 @@ export function AttendeeRow({ event, checkInPhase, attendee }: AttendeeRowProps)
       {isSheetOpen && (
         <OptionSheet<Attendance>
           title={displayName}
-          options={ATTENDANCE_OPTIONS}
+          options={hasHadTable ? ARRIVED_OPTIONS : [...ARRIVED_OPTIONS, undoOption]}
           value={state === 'checkedIn' || state === 'departed' ? state : 'absent'}
           onChange={(attendance) => setAttendance(attendee, attendance)}
           onClose={() => setIsSheetOpen(false)}

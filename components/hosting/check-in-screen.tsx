@@ -14,18 +14,16 @@ import { useScrollProps } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionTitle } from '@/components/ui/section-title';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { listAbsenceCounts } from '@/utils/hosting/attendance-counts';
 import { groupAttendees, searchAttendees } from '@/utils/hosting/attendee-list';
 import { hasEventEnded } from '@/utils/live-event/round-timing';
 
-const SEGMENTS = ['admitted', 'present', 'absent'] as const;
+const SEGMENTS = ['admitted', 'arrived', 'absent'] as const;
 type Segment = (typeof SEGMENTS)[number];
-
-const OPEN_SEGMENT_LABELS = { admitted: 'All', present: 'Here', absent: 'Not here' };
-const ENDED_SEGMENT_LABELS = { admitted: 'All', present: 'Came', absent: 'No-shows' };
 
 const EMPTY_STATES = {
   admitted: { icon: 'ticket', title: 'No RSVPs yet', message: 'People appear here as they RSVP.' },
-  present: {
+  arrived: {
     icon: 'people',
     title: 'No one is checked in',
     message: 'Choose All, then tap a name.',
@@ -48,10 +46,19 @@ function CheckInContent({ liveEvent, attendees }: HostContentProps) {
   const [searchText, setSearchText] = useState('');
   const [segment, setSegment] = useState<Segment>('admitted');
 
-  const groups = groupAttendees(attendees, checkInPhase);
+  const groups = groupAttendees(attendees);
   const hasEnded = hasEventEnded(checkInPhase);
   const hasOpened = hasEnded || checkInPhase === 'open';
-  const labels = hasEnded ? ENDED_SEGMENT_LABELS : OPEN_SEGMENT_LABELS;
+  const labels = {
+    admitted: 'All',
+    arrived: hasEnded || groups.departed.length > 0 ? 'Came' : 'Here',
+    absent: hasEnded ? 'No-shows' : 'Not here',
+  };
+  const absenceCounts = listAbsenceCounts({
+    absentCount: groups.absent.length,
+    departedCount: groups.departed.length,
+    isFinal: hasEnded,
+  });
   const isFull = groups.admitted.length >= event.capacity;
   const waitlistCount = { label: 'Waitlist', count: groups.waitlisted.length };
   // A search covers every segment, and hides the counts to keep its results above the keyboard.
@@ -65,10 +72,10 @@ function CheckInContent({ liveEvent, attendees }: HostContentProps) {
 
   const counts = hasOpened
     ? {
-        count: groups.present.length,
+        count: groups.arrived.length,
         totalCount: groups.admitted.length,
-        countLabel: labels.present.toLowerCase(),
-        secondaryCounts: [{ label: labels.absent, count: groups.absent.length }, waitlistCount],
+        countLabel: labels.arrived.toLowerCase(),
+        secondaryCounts: [...absenceCounts, waitlistCount],
       }
     : {
         count: groups.admitted.length,

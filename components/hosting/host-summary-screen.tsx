@@ -25,6 +25,7 @@ import {
 import { useRoundQuery } from '@/hooks/live-event/use-round';
 import type { HostSummary } from '@/types/api.generated';
 import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { listAbsenceCounts } from '@/utils/hosting/attendance-counts';
 import { formatEventCaption } from '@/utils/live-event/format-live-event';
 import { canEditAttendance } from '@/utils/live-event/round-timing';
 
@@ -64,9 +65,11 @@ function SummaryContent({ event, round, summary }: SummaryContentProps) {
           count={summary.attendedCount}
           totalCount={summary.attendedCount + summary.noShowCount}
           countLabel="came"
-          secondaryCounts={[
-            { label: isFinished ? 'No-shows' : 'Not here', count: summary.noShowCount },
-          ]}
+          secondaryCounts={listAbsenceCounts({
+            absentCount: summary.noShowCount,
+            departedCount: summary.departedCount,
+            isFinal: isFinished,
+          })}
         />
         <Row gap="lg" align="stretch">
           <StatisticCard icon="timer" tone="event" label="Rounds" count={summary.roundCount} />

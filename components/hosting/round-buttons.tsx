@@ -20,10 +20,7 @@ export function RoundButtons({ liveEvent, onFinish }: RoundButtonsProps) {
   // After a fast response, the second tap of a double tap would request the round after that.
   const isDebouncing = useClockValue((now) => isWithinRoundStartDebounce(round, now));
   const isFinished = roundPhase === 'finished';
-  const canStartRound =
-    checkInPhase === 'open' &&
-    round.hasRemainingPairs === true &&
-    round.roundNumber < round.roundCount;
+  const canStartRound = checkInPhase === 'open' && round.hasNextRound;
   const isStarting = isPending && command.type === 'start';
   const sharedProps = { isDisabled: isPending || isDebouncing, style: styles.button };
 

@@ -29,7 +29,7 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
   const [openModal, setOpenModal] = useState<'settings' | 'finish'>();
   useRoundHaptics(liveEvent);
 
-  const { admitted, present } = groupAttendees(attendees, checkInPhase);
+  const { admitted, arrived } = groupAttendees(attendees);
   const hasActiveRound = roundPhase !== 'notStarted' && roundPhase !== 'finished';
   const canChangeSettings = roundPhase !== 'finished' || checkInPhase === 'open';
   const openCheckIn = () => navigation.navigate('CheckIn', { eventId: event.id });
@@ -52,7 +52,7 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
         icon="person-add"
         tone="event"
         title="Check-in"
-        subtitle={`${present.length} of ${admitted.length} checked in`}
+        subtitle={`${arrived.length} of ${admitted.length} checked in`}
         onPress={openCheckIn}
       />
       {canChangeSettings && (

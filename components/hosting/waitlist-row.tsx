@@ -7,6 +7,7 @@ import { useShowToast } from '@/hooks/app/use-show-toast';
 import { useUpdateEvent } from '@/hooks/events/use-event';
 import { useSetAttendance } from '@/hooks/hosting/use-attendees';
 import { NUMBER_RANGES } from '@/server/src/shared/limits';
+import { describeAttendance } from '@/utils/hosting/attendee-list';
 import { canEditAttendance } from '@/utils/live-event/round-timing';
 
 /** isFull includes pending admissions, which event.confirmedCount does not. */
@@ -31,7 +32,7 @@ export function WaitlistRow({ event, checkInPhase, attendee, isFull }: WaitlistR
   }
 
   return (
-    <StaticAttendeeRow attendee={attendee} subtitle={`#${attendee.waitlistPos} on the waitlist`}>
+    <StaticAttendeeRow attendee={attendee} subtitle={describeAttendance(attendee, checkInPhase)}>
       {canEditAttendance(checkInPhase) && (
         <Button
           label="Admit"

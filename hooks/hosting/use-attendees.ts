@@ -6,13 +6,17 @@ import { usePendingChanges } from '@/hooks/app/use-pending-changes';
 import { useApi, useSession } from '@/hooks/app/use-session';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { getRoundKey } from '@/hooks/live-event/use-round';
+import {
+  type Attendance,
+  getStateAfterAttendance,
+  hasArrived,
+} from '@/server/src/shared/attendance';
 import { MAX_PAGE_SIZE } from '@/server/src/shared/limits';
 import { getErrorMessage } from '@/services/api/ApiErrors';
 import type { ApiClient } from '@/services/api/ApiTypes';
 import type { Attendee } from '@/types/api.generated';
 import { addDisplayNames } from '@/utils/hosting/attendee-list';
 
-export type Attendance = 'absent' | 'checkedIn' | 'departed';
 export type NamedAttendee = Attendee & { displayName: string };
 
 type AttendanceChange = { attendee: NamedAttendee; attendance: Attendance; changedAt: string };
@@ -36,10 +40,15 @@ async function fetchAttendees(
 function applyChange(attendees: Attendee[], change: AttendanceChange): Attendee[] {
   return attendees.map((attendee) => {
     if (attendee.userId !== change.attendee.userId) return attendee;
-    if (change.attendance === 'absent')
-      return { ...attendee, state: 'confirmed', checkedInAt: null };
-    const checkedInAt = attendee.checkedInAt ?? change.changedAt;
-    return { ...attendee, state: change.attendance, waitlistPos: null, checkedInAt };
+    const state = getStateAfterAttendance(attendee, change.attendance);
+    if (!hasArrived(state)) return { ...attendee, state, checkedInAt: null, wasWaitlisted: false };
+    return {
+      ...attendee,
+      state,
+      waitlistPos: null,
+      checkedInAt: attendee.checkedInAt ?? change.changedAt,
+      wasWaitlisted: attendee.wasWaitlisted || attendee.state === 'waitlisted',
+    };
   });
 }
 

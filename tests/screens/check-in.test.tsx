@@ -66,6 +66,19 @@ test('marks an attendee as departed', async () => {
   expect(listAttendanceValues(api, 'user-ana')).toEqual(['departed']);
 });
 
+test.each([
+  ['Left early', { hasHadTable: true }],
+  ['On the waitlist', { wasWaitlisted: true }],
+])('shows "%s" at once when an attendee with %j is switched off', async (subtitle, fields) => {
+  const attendees = [createAttendee('Ben', { state: 'checkedIn', ...fields })];
+  const { api, user } = await openCheckIn(createHostApi({ attendees }));
+  api.setHandler('put', '/events/{id}/attendees/{userId}', () => new Promise(() => {}));
+
+  await user.press(getSwitch('Ben'));
+
+  expect((await screen.findAllByText(subtitle)).at(-1)).toBeVisible();
+});
+
 test('searches outside the selected segment, ignoring case and accents', async () => {
   const { user } = await openCheckIn();
   await user.press(screen.getByRole('radio', { name: 'Here 1' }));

@@ -10,15 +10,16 @@ async function openMetProfiles() {
   const { state } = api;
   state.profiles = [createProfile(), createProfile({ userId: 'user-theo', firstName: 'Theo' })];
   state.notesByUserId = { 'user-priya': 'Sunny room' };
-  api.setHandler('get', '/events/{id}/met-profiles', () =>
-    createPage(
+  api.setHandler('get', '/events/{id}/met-profiles', () => ({
+    guests: [],
+    ...createPage(
       state.profiles.map((profile, index) => ({
         ...profile,
         roundNumber: index === 0 ? 5 : null,
         note: state.notesByUserId[profile.userId] ?? '',
       })),
     ),
-  );
+  }));
   const app = await renderApp({ path: `${EVENT_PATH}/people`, api });
   await screen.findByText('Priya');
   return app;

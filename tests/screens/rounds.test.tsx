@@ -101,7 +101,7 @@ test('saves roundCount and roundMinutes', async () => {
 });
 
 test('offers Finish instead of Next round when no new pair remains', async () => {
-  await openRounds({ hasRemainingPairs: false });
+  await openRounds({ hasNextRound: false, hasRemainingPairs: false });
 
   expect(screen.getByText('No new pairs left')).toBeVisible();
   expect(getButton('Finish')).toBeEnabled();
@@ -121,7 +121,13 @@ test('shows the server message when a round is refused', async () => {
 
 test('leads to the summary after finishing early', async () => {
   const { api, user } = await openRounds();
-  const summary = { attendedCount: 4, noShowCount: 2, roundCount: 1, mutualFollowCount: 3 };
+  const summary = {
+    attendedCount: 4,
+    departedCount: 0,
+    noShowCount: 2,
+    roundCount: 1,
+    mutualFollowCount: 3,
+  };
   api.setHandler('get', '/events/{id}/summary', () => summary);
 
   await user.press(getButton(/^Finish early/));

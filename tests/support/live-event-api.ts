@@ -16,6 +16,11 @@ export function createAttendee(firstName, overrides = {}) {
     state: 'confirmed',
     waitlistPos: null,
     checkedInAt: null,
+    role: 'seeker',
+    hasProfile: true,
+    isWalkIn: false,
+    hasHadTable: false,
+    wasWaitlisted: false,
     ...overrides,
   };
 }
@@ -54,6 +59,7 @@ export function createLiveEventApi({
     isFinished: false,
     pairs: [],
     unpairedUserIds: [],
+    hasNextRound: true,
     hasRemainingPairs: true,
     ...round,
   };

@@ -1,3 +1,4 @@
+import { listAbsenceCounts } from '@/utils/hosting/attendance-counts';
 import { addDisplayNames, groupAttendees, searchAttendees } from '@/utils/hosting/attendee-list';
 import { getAttendeeCode } from '@/utils/live-event/attendee-code';
 
@@ -25,9 +26,15 @@ test('finds one of two attendees with the same name by the digits of the code', 
   expect(listNames(searchAttendees(ATTENDEES, searchText))).toEqual(['Zoë']);
 });
 
+test('counts a departed attendee as arrived', () => {
+  expect(listNames(groupAttendees(ATTENDEES).arrived)).toEqual(['Émile', 'Zoë']);
+});
+
 test.each([
-  ['open', ['Zoë']],
-  ['correctable', ['Émile', 'Zoë']],
-])('lists the present attendees when checkInPhase is %s', (checkInPhase, expectedNames) => {
-  expect(listNames(groupAttendees(ATTENDEES, checkInPhase).present)).toEqual(expectedNames);
+  [1, 'No-show'],
+  [2, 'No-shows'],
+])('labels a final absentCount of %i as %s', (absentCount, label) => {
+  expect(listAbsenceCounts({ absentCount, departedCount: 0, isFinal: true })).toEqual([
+    { label, count: absentCount },
+  ]);
 });

@@ -1,13 +1,13 @@
+import { hasArrived } from '@/server/src/shared/attendance';
+import type { RoundPairs } from '@/server/src/shared/round-pairs';
 import {
   createSearchableText,
   createSearchMatcher,
   normalizeSearchText,
 } from '@/server/src/shared/search';
-import type { Attendee, Round } from '@/types/api.generated';
+import type { Attendee } from '@/types/api.generated';
 import { getAttendeeCode } from '@/utils/live-event/attendee-code';
 import { type CheckInPhase, hasEventEnded } from '@/utils/live-event/round-timing';
-
-type RoundPairs = Pick<Round, 'pairs' | 'unpairedUserIds'>;
 
 /** displayName is firstName, followed by the attendee code if another attendee has that name. */
 export function addDisplayNames<Item extends Attendee>(
@@ -34,13 +34,13 @@ export function searchAttendees<Item extends Attendee>(
   );
 }
 
-/** Once the event has ended, a departed attendee counts as present, as in the host's summary. */
-export function isPresent({ state }: Attendee, checkInPhase: CheckInPhase): boolean {
-  return state === 'checkedIn' || (hasEventEnded(checkInPhase) && state === 'departed');
-}
-
-/** Describes an admitted attendee who is not checked in. */
-export function describeAttendance({ state }: Attendee, checkInPhase: CheckInPhase): string {
+/** Describes an attendee who is not checked in. waitlistPos is null while an undo is pending. */
+export function describeAttendance(
+  { state, waitlistPos }: Attendee,
+  checkInPhase: CheckInPhase,
+): string {
+  if (state === 'waitlisted')
+    return waitlistPos ? `#${waitlistPos} on the waitlist` : 'On the waitlist';
   if (state === 'departed') return 'Left early';
   if (hasEventEnded(checkInPhase)) return 'No-show';
   return checkInPhase === 'open' ? 'Not here yet' : 'Has a seat';
@@ -54,17 +54,15 @@ export function selectAttendees<Item extends Attendee>(
 }
 
 /** Sorts the admitted attendees by name. The waitlist keeps its order. */
-export function groupAttendees<Item extends Attendee>(
-  attendees: Item[],
-  checkInPhase: CheckInPhase,
-) {
+export function groupAttendees<Item extends Attendee>(attendees: Item[]) {
   const admitted = attendees
     .filter(({ state }) => state !== 'waitlisted')
     .sort((first, second) => first.firstName.localeCompare(second.firstName));
   return {
     admitted,
-    present: admitted.filter((attendee) => isPresent(attendee, checkInPhase)),
-    absent: admitted.filter((attendee) => !isPresent(attendee, checkInPhase)),
+    arrived: admitted.filter(({ state }) => hasArrived(state)),
+    departed: admitted.filter(({ state }) => state === 'departed'),
+    absent: admitted.filter(({ state }) => !hasArrived(state)),
     waitlisted: attendees.filter(({ state }) => state === 'waitlisted'),
   };
 }

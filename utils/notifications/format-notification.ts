@@ -55,6 +55,8 @@ export function describeNotification(
       };
     case 'promoted':
       return { emphasis: 'You’re in!', suffix: ` A seat opened up at ${title} on ${day}.` };
+    case 'rsvpRemoved':
+      return { prefix: 'The host removed your RSVP to ', emphasis: title, suffix: ` on ${day}.` };
     case 'eventCancelled':
       return { emphasis: title, suffix: ` on ${day} was cancelled by the host.` };
     case 'eventChanged': {

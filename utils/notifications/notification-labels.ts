@@ -14,6 +14,7 @@ const ALERT_TITLES: Record<DisplayType, string> = {
   eventCancelled: 'Event cancelled',
   eventChanged: 'Change of plans',
   eventReminder: 'Coming up',
+  rsvpRemoved: 'RSVP removed',
   unknown: 'Something new',
 };
 
@@ -28,6 +29,7 @@ const NOTIFICATION_BADGES: Record<DisplayType, NotificationBadge> = {
   eventCancelled: { icon: 'close', fill: 'danger', content: 'onDanger' },
   eventChanged: { icon: 'swap-horizontal', fill: 'accent', content: 'onAccent' },
   eventReminder: { icon: 'alarm', ...EVENT_COLORS },
+  rsvpRemoved: { icon: 'close', fill: 'danger', content: 'onDanger' },
   unknown: { icon: 'notifications', fill: 'accent', content: 'onAccent' },
 };
 

@@ -1,13 +1,17 @@
 import { eq } from 'drizzle-orm';
 
+import { users } from '../../src/database/schema/accounts';
 import { events } from '../../src/database/schema/events';
 import { notifications } from '../../src/database/schema/notifications';
 import type { AppContext, StreamMessage } from '../../src/features/app-context';
 import { findEvent } from '../../src/features/events/event-records';
 import { startRound } from '../../src/features/live-events/round-control';
 import { findCurrentRound } from '../../src/features/live-events/round-records';
+import { addWalkIn } from '../../src/features/live-events/walk-ins';
+import { createDoorRequest } from '../../src/features/rsvps/door-requests';
 import { ApiError } from '../../src/lib/api-error';
 import { SocketRegistry } from '../../src/lib/socket-registry';
+import { getWalkInUserId } from '../../src/shared/attendance';
 import { DAY_MS, MINUTE_MS } from '../../src/shared/durations';
 import { getEventStatus } from '../../src/shared/event-status';
 import { LIVE_TEMPLATE } from './event-templates';
@@ -19,8 +23,10 @@ import {
   startRounds,
 } from './sample-events';
 import { createSampleId } from './sample-ids';
+import { findNamedUserId } from './sample-users';
 
 const LIVE_EVENT_ID = createSampleId('live event');
+const WALK_IN = { id: createSampleId('walk-in'), firstName: 'Kofi', role: 'seeker' } as const;
 const INITIAL_ROUND_NUMBER = 3;
 const ABSENT_COUNT = 3;
 const START_TIME_STEP_MS = 15 * MINUTE_MS;
@@ -32,6 +38,10 @@ export function resetLiveEvent(context: AppContext): void {
   const startsAt = firstRoundStartsAt - (firstRoundStartsAt % START_TIME_STEP_MS);
 
   database.delete(events).where(eq(events.id, LIVE_EVENT_ID)).run();
+  database
+    .delete(users)
+    .where(eq(users.id, getWalkInUserId(WALK_IN.id)))
+    .run();
   const occurrence = { ...LIVE_TEMPLATE, id: LIVE_EVENT_ID, startsAt };
   // The event has already started, so its newEvent notifications are neither sent nor kept.
   const silentContext = { ...context, sockets: new SocketRegistry<StreamMessage>() };
@@ -42,6 +52,9 @@ export function resetLiveEvent(context: AppContext): void {
   database.delete(notifications).where(eq(notifications.refId, LIVE_EVENT_ID)).run();
   checkInAttendees(context, event, ABSENT_COUNT);
   startRounds(createFixedClockContext(context, firstRoundStartsAt), event, INITIAL_ROUND_NUMBER);
+  addWalkIn(context, event, WALK_IN);
+  const doorUserId = findNamedUserId(context, 'sofia');
+  if (doorUserId) createDoorRequest(context, event, doorUserId);
 }
 
 /**
@@ -57,7 +70,7 @@ export function ensureLiveEvent(context: AppContext, idleTimeoutMs: number): voi
   if (round.isFinished) return resetLiveEvent(context);
 
   try {
-    startRound(context, event, round.roundNumber + 1);
+    startRound(context, event, { roundNumber: round.roundNumber + 1 });
   } catch (error) {
     // An ApiError means that no round or no new pair remains.
     if (!(error instanceof ApiError)) throw error;

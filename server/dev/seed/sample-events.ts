@@ -102,11 +102,9 @@ export function checkInAttendees(
 export function startRounds(context: AppContext, event: EventRecord, roundCount: number): void {
   const firstStartsAt = context.clock.now();
   for (let index = 0; index < roundCount; index += 1) {
-    startRound(
-      createFixedClockContext(context, firstStartsAt + index * ROUND_INTERVAL_MS),
-      event,
-      index + 1,
-    );
+    startRound(createFixedClockContext(context, firstStartsAt + index * ROUND_INTERVAL_MS), event, {
+      roundNumber: index + 1,
+    });
   }
 }
 

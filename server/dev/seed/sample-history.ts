@@ -94,7 +94,7 @@ function createPastEvent(context: AppContext): EventRecord {
 
 /**
  * Replays two weeks of activity in chronological order. It leaves the Seeker with notifications of
- * every type, of which the latest three are unread.
+ * every type but rsvpRemoved, of which the latest three are unread.
  */
 export function createSampleHistory(context: AppContext): void {
   const { confirmed, waitlisted, open, nearlyFull, full } = UPCOMING_TEMPLATES;

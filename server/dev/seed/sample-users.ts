@@ -22,7 +22,7 @@ const PROFILE_SEED = 11216;
 const GENERATED_EMAILS = FIRST_NAMES.map((_firstName, index) => `sample-${index}@example.com`);
 
 /** Returns the user id. */
-function insertSampleUser(
+export function insertSampleUser(
   context: AppContext,
   { email, profile, privacy }: SampleProfile & { email: string },
 ): string {

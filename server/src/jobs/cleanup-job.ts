@@ -6,6 +6,8 @@ import { deleteExpiredSignInCodes } from '../features/auth/sign-in-codes';
 import { deleteExpiredSignInFailures } from '../features/auth/sign-in-failures';
 import { deleteExpiredSignInLinks } from '../features/auth/sign-in-links';
 import { deleteExpiredVerifiedRequests } from '../features/auth/verified-requests';
+import { deleteExpiredPlans } from '../features/live-events/plan-records';
+import { anonymizeWalkIns } from '../features/live-events/walk-ins';
 
 export function deleteExpiredRows(context: AppContext): void {
   context.candidateIndex.applyChanges();
@@ -18,5 +20,7 @@ export function deleteExpiredRows(context: AppContext): void {
     deleteExpiredVerifiedRequests(context);
     deleteExpiredIdempotencyKeys(context);
     deleteExpiredTombstones(context);
+    deleteExpiredPlans(context);
+    anonymizeWalkIns(context);
   });
 }

@@ -1,12 +1,25 @@
 import { z } from 'zod';
 
 import { getHostedEvent, getVisibleEvent, isEventHost } from '../features/events/event-records';
-import { ATTENDANCE_VALUES, setAttendance } from '../features/live-events/attendance';
-import { listAttendees, listMetProfiles } from '../features/live-events/attendee-lists';
+import { setAttendance } from '../features/live-events/attendance';
+import {
+  getAttendee,
+  listAttendees,
+  listMetProfiles,
+} from '../features/live-events/attendee-lists';
+import { removeAttendee } from '../features/live-events/attendee-removal';
 import { getHostSummary } from '../features/live-events/host-summary';
+import { addWalkIn } from '../features/live-events/walk-ins';
 import { defineRoute } from './define-route';
 import { idParams, pageQuery, userIdParams } from './schemas/common';
-import { attendeePageSchema, hostSummarySchema, metProfilePageSchema } from './schemas/live-events';
+import {
+  attendanceInputSchema,
+  attendeePageSchema,
+  attendeeSchema,
+  hostSummarySchema,
+  metProfilePageSchema,
+  walkInInputSchema,
+} from './schemas/live-events';
 
 export const attendeeRoutes = [
   defineRoute({
@@ -32,10 +45,39 @@ export const attendeeRoutes = [
     summary: 'Check an attendee in or out, or admit one from the waitlist',
     access: 'host',
     params: idParams.extend(userIdParams.shape),
-    body: z.object({ attendance: z.enum(ATTENDANCE_VALUES) }),
+    body: attendanceInputSchema,
     handle({ context, session, params, body, writeOnce }) {
       const event = getHostedEvent(context, session.userId, params.id);
-      writeOnce(() => setAttendance(context, event, params.userId, body.attendance));
+      writeOnce(() =>
+        setAttendance(context, event, params.userId, body.attendance, body.occurredAt),
+      );
+    },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/events/{id}/attendees/{userId}',
+    operationId: 'removeAttendee',
+    summary: 'Remove an RSVP, with notice; that user cannot rejoin',
+    access: 'host',
+    params: idParams.extend(userIdParams.shape),
+    handle({ context, session, params, writeOnce }) {
+      const event = getHostedEvent(context, session.userId, params.id);
+      writeOnce(() => removeAttendee(context, event, params.userId));
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/{id}/walk-ins',
+    operationId: 'addWalkIn',
+    summary: 'Check in a guest who has no account',
+    access: 'host',
+    params: idParams,
+    body: walkInInputSchema,
+    response: attendeeSchema,
+    handle({ context, session, getViewer, params, body, createOnce }) {
+      const event = getHostedEvent(context, session.userId, params.id);
+      const userId = createOnce(() => addWalkIn(context, event, body));
+      return getAttendee(context, getViewer(), event, userId);
     },
   }),
   defineRoute({

@@ -47,7 +47,7 @@ export const eventRoutes = [
     method: 'post',
     path: '/events/{id}/rsvp',
     operationId: 'createRsvp',
-    summary: 'Take a seat, or join the waitlist',
+    summary: 'Take a seat or join the waitlist; while the event is live, ask at the door',
     access: 'user',
     params: idParams,
     body: rsvpInputSchema.optional(),

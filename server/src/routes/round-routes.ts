@@ -1,14 +1,37 @@
 import { z } from 'zod';
 
 import { getHostedEvent, getVisibleEvent, isEventHost } from '../features/events/event-records';
+import {
+  getAttendeePlanView,
+  getAttendeeRoundView,
+} from '../features/live-events/attendee-round-view';
 import { finishRounds, setRoundPaused, startRound } from '../features/live-events/round-control';
-import { getAttendeeRoundView, getHostRoundView } from '../features/live-events/round-view';
-import { NUMBER_RANGES } from '../shared/limits';
+import { getHostPlanView, getHostRoundView } from '../features/live-events/round-view';
 import { defineRoute } from './define-route';
-import { createIntegerSchema, idParams } from './schemas/common';
-import { roundSchema } from './schemas/live-events';
+import { idParams } from './schemas/common';
+import {
+  pairingPlanSchema,
+  roundSchema,
+  roundStartSchema,
+  timerActionSchema,
+} from './schemas/live-events';
 
 export const roundRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/events/{id}/plan',
+    operationId: 'getPairingPlan',
+    summary: 'Read the planned rounds; an attendee gets their own pairs only',
+    access: 'user',
+    params: idParams,
+    response: pairingPlanSchema,
+    handle({ context, session, getViewer, params }) {
+      const event = getVisibleEvent(context, session.userId, params.id);
+      return isEventHost(event, session)
+        ? getHostPlanView(context, event)
+        : getAttendeePlanView(context, getViewer(), event);
+    },
+  }),
   defineRoute({
     method: 'post',
     path: '/events/{id}/rounds',
@@ -16,11 +39,11 @@ export const roundRoutes = [
     summary: 'End the current round and start roundNumber, once',
     access: 'host',
     params: idParams,
-    body: z.object({ roundNumber: createIntegerSchema(NUMBER_RANGES.roundCount) }),
+    body: roundStartSchema,
     response: roundSchema,
     handle({ context, session, params, body, writeOnce }) {
       const event = getHostedEvent(context, session.userId, params.id);
-      writeOnce(() => startRound(context, event, body.roundNumber));
+      writeOnce(() => startRound(context, event, body));
       return getHostRoundView(context, event);
     },
   }),
@@ -46,11 +69,11 @@ export const roundRoutes = [
     summary: 'Pause or resume the current round',
     access: 'host',
     params: idParams,
-    body: z.object({ isPaused: z.boolean() }),
+    body: timerActionSchema.extend({ isPaused: z.boolean() }),
     response: roundSchema,
     handle({ context, session, params, body, writeOnce }) {
       const event = getHostedEvent(context, session.userId, params.id);
-      writeOnce(() => setRoundPaused(context, event, body.isPaused));
+      writeOnce(() => setRoundPaused(context, event, body));
       return getHostRoundView(context, event);
     },
   }),
@@ -61,10 +84,11 @@ export const roundRoutes = [
     summary: 'End the rounds with the current one',
     access: 'host',
     params: idParams,
+    body: timerActionSchema.optional(),
     response: roundSchema,
-    handle({ context, session, params, writeOnce }) {
+    handle({ context, session, params, body, writeOnce }) {
       const event = getHostedEvent(context, session.userId, params.id);
-      writeOnce(() => finishRounds(context, event));
+      writeOnce(() => finishRounds(context, event, body));
       return getHostRoundView(context, event);
     },
   }),

@@ -6,6 +6,7 @@ export const NOTIFICATION_TYPES = [
   'eventCancelled',
   'eventChanged',
   'eventReminder',
+  'rsvpRemoved',
 ] as const;
 
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

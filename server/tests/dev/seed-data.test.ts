@@ -27,10 +27,12 @@ test('leaves the Newcomer without a profile', async () => {
   expect(newcomer.hasProfile).toBe(false);
 });
 
-test('gives the Seeker a notification of every type', async () => {
+test('gives the Seeker a notification of every type but rsvpRemoved', async () => {
   const seeker = await signInWithDevCode(await startSeededDevServer(), TEST_EMAILS.seeker);
 
-  expect(new Set(await fetchNotificationTypes(seeker))).toEqual(new Set(NOTIFICATION_TYPES));
+  expect(new Set(await fetchNotificationTypes(seeker))).toEqual(
+    new Set(NOTIFICATION_TYPES.filter((type) => type !== 'rsvpRemoved')),
+  );
 });
 
 test('has a round running for the Seeker, the Room holder and the Host', async () => {

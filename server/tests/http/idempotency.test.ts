@@ -38,8 +38,8 @@ test('keeps a key across a restart', async () => {
 });
 
 test.each([
-  ['keeps', DAY_MS - 1, false],
-  ['deletes', DAY_MS, true],
+  ['keeps', 3 * DAY_MS - 1, false],
+  ['deletes', 3 * DAY_MS, true],
 ])('%s a key that is %i ms old', async (_verb, ageMs, expectedIsFollowing) => {
   const { server, replayFollow } = await createRevertedFollow();
 

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
+import { findAttendeeRecord } from '../../src/features/live-events/attendee-records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/shared/durations';
 import {
   cancelEvent,
@@ -7,8 +8,12 @@ import {
   setAttendance,
   setUpConfirmedRsvp,
   setUpFullEvent,
+  setUpLiveEvent,
+  startRound,
 } from '../support/event-scenarios';
 import { fetchJson } from '../support/test-users';
+
+vi.mock('../../src/features/live-events/attendee-records', { spy: true });
 
 test.each([
   [409, 'startsAt', -30 * MINUTE_MS - 1],
@@ -43,6 +48,24 @@ test('reverts a check-in when attendance is absent', async () => {
 
   const { items } = await fetchJson(event.host, `${event.path}/attendees`);
   expect(items).toMatchObject([{ state: 'confirmed', checkedInAt: null }]);
+});
+
+test('stores departed when attendance is absent after a table', async () => {
+  const { event, attendees } = await setUpLiveEvent({ attendeeCount: 2 });
+  await startRound(event, 1).expect(200);
+
+  await setAttendance(event, attendees[0], 'absent').expect(204);
+
+  expect((await fetchRsvp(attendees[0], event)).state).toBe('departed');
+});
+
+test('loads only the profiles of the requested attendee page', async () => {
+  const { event } = await setUpFullEvent({ waitlistCount: 6 });
+  vi.mocked(findAttendeeRecord).mockClear();
+
+  await fetchJson(event.host, `${event.path}/attendees?limit=3`);
+
+  expect(findAttendeeRecord).toHaveBeenCalledTimes(3);
 });
 
 test('changes only confirmed RSVPs to noShow at endsAt', async () => {

@@ -23,6 +23,7 @@ test('counts attendees, noShow RSVPs and started rounds', async () => {
 
   expect(await fetchSummary(event)).toMatchObject({
     attendedCount: 3,
+    departedCount: 1,
     noShowCount: 1,
     roundCount: 2,
   });

@@ -134,3 +134,13 @@ test('sets isFinished when the event is cancelled during a round', async () => {
 
   expect((await fetchCurrentRound(attendees[0], event)).isFinished).toBe(true);
 });
+
+test('counts down from durationMs after the clock steps back an hour', async () => {
+  const { server, event } = await setUpRunningRound();
+  server.clock.advanceBy(-60 * MINUTE_MS);
+  expect((await fetchCurrentRound(event.host, event)).remainingMs).toBe(5 * MINUTE_MS);
+
+  server.clock.advanceBy(MINUTE_MS);
+
+  expect((await fetchCurrentRound(event.host, event)).remainingMs).toBe(4 * MINUTE_MS);
+});

@@ -4,6 +4,7 @@ import {
   addCheckedInAttendee,
   fetchCurrentRound,
   findPartnerId,
+  setAttendance,
   setUpLiveEvent,
   startRound,
 } from '../support/event-scenarios';
@@ -92,4 +93,30 @@ test('returns 403 to a user without an RSVP', async () => {
   const { body } = await createTestUser(server).api.get(`${event.path}/rounds/current`).expect(403);
 
   expect(body.code).toBe('NOT_ATTENDING');
+});
+
+test('sets hasPartnerLeft when the partner departs', async () => {
+  const { event, attendees } = await setUpFirstRound(2);
+  expect((await fetchCurrentRound(attendees[0], event)).hasPartnerLeft).toBe(false);
+
+  await setAttendance(event, attendees[1], 'departed').expect(204);
+
+  expect((await fetchCurrentRound(attendees[0], event)).hasPartnerLeft).toBe(true);
+});
+
+test('returns the RSVP state of the attendee with the round', async () => {
+  const { event, attendees } = await setUpFirstRound(2);
+
+  await setAttendance(event, attendees[0], 'departed').expect(204);
+
+  expect((await fetchCurrentRound(attendees[0], event)).rsvp.state).toBe('departed');
+});
+
+test.each([
+  [false, 2],
+  [true, 3],
+])('sets hasNextRound to %s after the first round of %i attendees', async (expected, count) => {
+  const { event, attendees } = await setUpFirstRound(count);
+
+  expect((await fetchCurrentRound(attendees[0], event)).hasNextRound).toBe(expected);
 });

@@ -24,17 +24,19 @@ export class EventModel {
   }
 
   createRsvp(userId) {
-    if (this.getStatus() !== 'published') return 409;
+    if (!this.isEditable()) return 409;
     if (this.confirmedIds.has(userId)) return 200;
+    const isLive = this.getStatus() === 'live';
     // Before the cutoff, promoteWaitlist leaves remaining capacity only with an empty waitlist.
-    if (this.confirmedIds.size < this.capacity) this.confirmUser(userId);
+    if (!isLive && this.confirmedIds.size < this.capacity) this.confirmUser(userId);
     else if (!this.waitlistedIds.includes(userId)) this.waitlistedIds.push(userId);
     return 200;
   }
 
   cancelRsvp(userId) {
     if (!this.listActiveIds().includes(userId)) return 200;
-    if (this.getStatus() !== 'published') return 409;
+    if (!this.isEditable()) return 409;
+    if (this.getStatus() === 'live' && this.confirmedIds.has(userId)) return 409;
     this.confirmedIds.delete(userId);
     this.removeFromWaitlist(userId);
     this.promoteWaitlist();

@@ -5,7 +5,9 @@ import { idempotencyKeys } from '../../database/schema/accounts';
 import { DAY_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
 
-const KEY_RETENTION_MS = DAY_MS;
+// A host's queued action can be repeated from the opening of check-in until a day after the end of
+// an event that itself lasts a day.
+const KEY_RETENTION_MS = 3 * DAY_MS;
 
 type IdempotencyKey = typeof idempotencyKeys.$inferSelect;
 

@@ -1,24 +1,33 @@
 import { ApiError } from '../../lib/api-error';
-import { isCheckInOpen } from '../../shared/event-status';
+import { type Attendance, getStateAfterAttendance, hasArrived } from '../../shared/attendance';
 import type { AppContext } from '../app-context';
-import { assertNotCancelled, type EventRecord } from '../events/event-records';
+import type { EventRecord } from '../events/event-records';
+import { setAttendanceState, wasAdmittedFromWaitlist } from '../rsvps/door-records';
 import { sendEventUpdate } from '../rsvps/event-updates';
-import { findRsvp, getOccupancy, listAdmittedRsvps, setRsvpState } from '../rsvps/rsvp-records';
+import { findRsvp, getOccupancy, listAdmittedRsvps, type RsvpRecord } from '../rsvps/rsvp-records';
+import { resolveActionTime } from './action-time';
+import { listRoundTables, listUserTables } from './round-records';
 
-export const ATTENDANCE_VALUES = ['absent', 'checkedIn', 'departed'] as const;
-type Attendance = (typeof ATTENDANCE_VALUES)[number];
+export function createAttendeeNotFoundError(): ApiError {
+  return new ApiError(404, 'ATTENDEE_NOT_FOUND', 'This person is no longer on the list.');
+}
 
-export function assertCheckInOpen({ clock }: AppContext, event: EventRecord): void {
-  assertNotCancelled(event);
-  if (event.publicationState === 'draft') {
-    throw new ApiError(409, 'EVENT_NOT_PUBLISHED', 'Publish this event first.');
+export function assertHasRemainingCapacity(context: AppContext, event: EventRecord): void {
+  if (getOccupancy(context, event).confirmedCount >= event.capacity) {
+    throw new ApiError(
+      409,
+      'EVENT_FULL',
+      'There’s no free seat. Raise the capacity to admit more people.',
+    );
   }
-  if (isCheckInOpen(event, clock.now())) return;
-  const message =
-    clock.now() < event.startsAt
-      ? 'Check-in opens 30 minutes before the start.'
-      : 'Attendance can only be corrected for 24 hours after the end.';
-  throw new ApiError(409, 'CHECK_IN_CLOSED', message);
+}
+
+/** A stored time in the future precedes a step of the clock, and orders nothing. */
+function assertNotSuperseded({ clock }: AppContext, rsvp: RsvpRecord, actionTime: number): void {
+  const changedAt = rsvp.attendanceChangedAt;
+  if (changedAt !== null && actionTime < changedAt && changedAt <= clock.now()) {
+    throw new ApiError(409, 'ATTENDANCE_SUPERSEDED', 'A later change from another phone stands.');
+  }
 }
 
 export function setAttendance(
@@ -26,36 +35,36 @@ export function setAttendance(
   event: EventRecord,
   userId: string,
   attendance: Attendance,
+  occurredAt?: number,
 ): void {
-  assertCheckInOpen(context, event);
+  const actionTime = resolveActionTime(context, event, occurredAt);
   const rsvp = findRsvp(context, event.id, userId);
-  if (!rsvp || rsvp.state === 'cancelled') {
-    throw new ApiError(404, 'ATTENDEE_NOT_FOUND', 'This person is no longer on the list.');
-  }
-  if (rsvp.state === 'waitlisted') {
-    if (attendance === 'absent') return;
-    if (getOccupancy(context, event).confirmedCount >= event.capacity) {
-      throw new ApiError(
-        409,
-        'EVENT_FULL',
-        'There’s no free seat. Raise the capacity to admit more people.',
-      );
-    }
-  }
-  setRsvpState(context, event.id, userId, attendance === 'absent' ? 'confirmed' : attendance);
-  sendEventUpdate(context, event.id, [event.hostId, userId]);
+  if (!rsvp || rsvp.state === 'cancelled') throw createAttendeeNotFoundError();
+
+  const lastTable = listUserTables(listRoundTables(context, event.id), userId).at(-1);
+  const state = getStateAfterAttendance(
+    {
+      state: rsvp.state,
+      hasHadTable: lastTable !== undefined,
+      wasWaitlisted: wasAdmittedFromWaitlist(rsvp),
+    },
+    attendance,
+  );
+  if (state === rsvp.state) return;
+  assertNotSuperseded(context, rsvp, actionTime);
+  if (rsvp.state === 'waitlisted') assertHasRemainingCapacity(context, event);
+
+  setAttendanceState(context, rsvp, state, actionTime);
+  sendEventUpdate(context, event.id, [event.hostId, ...(lastTable?.userIds ?? [userId])]);
 }
 
-/** Lists the attendees who checked in, including those who have departed. */
-export function listArrivedUserIds(context: AppContext, eventId: string): string[] {
-  return listAdmittedRsvps(context, eventId)
-    .filter((rsvp) => rsvp.checkedInAt !== null)
-    .map((rsvp) => rsvp.userId);
+export function listArrivedRsvps(context: AppContext, eventId: string): RsvpRecord[] {
+  return listAdmittedRsvps(context, eventId).filter((rsvp) => hasArrived(rsvp.state));
 }
 
 /** True for the host and for every attendee who checked in. */
 export function hasAttended(context: AppContext, event: EventRecord, userId: string): boolean {
   return (
-    event.hostId === userId || typeof findRsvp(context, event.id, userId)?.checkedInAt === 'number'
+    event.hostId === userId || hasArrived(findRsvp(context, event.id, userId)?.state ?? 'cancelled')
   );
 }

@@ -6,11 +6,12 @@ import { CHECK_IN_LEAD_MS } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 import { getOccupancy } from '../rsvps/rsvp-records';
-import { listArrivedUserIds } from './attendance';
+import { listArrivedRsvps } from './attendance';
 import { findCurrentRound } from './round-records';
 
 type HostSummary = {
   attendedCount: number;
+  departedCount: number;
   noShowCount: number;
   roundCount: number;
   mutualFollowCount: number;
@@ -42,9 +43,11 @@ function countNewMutualFollows({ database }: AppContext, userIds: string[], sinc
 }
 
 export function getHostSummary(context: AppContext, event: EventRecord): HostSummary {
-  const arrivedUserIds = listArrivedUserIds(context, event.id);
+  const arrivals = listArrivedRsvps(context, event.id);
+  const arrivedUserIds = arrivals.map((rsvp) => rsvp.userId);
   return {
     attendedCount: arrivedUserIds.length,
+    departedCount: arrivals.filter((rsvp) => rsvp.state === 'departed').length,
     noShowCount: getOccupancy(context, event).confirmedCount - arrivedUserIds.length,
     roundCount: findCurrentRound(context, event.id)?.roundNumber ?? 0,
     mutualFollowCount: countNewMutualFollows(

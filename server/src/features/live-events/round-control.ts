@@ -1,135 +1,141 @@
 import { and, eq } from 'drizzle-orm';
 
+import { events } from '../../database/schema/events';
 import { rounds, tableAssignments } from '../../database/schema/live-events';
 import { ApiError } from '../../lib/api-error';
-import { MINUTE_MS } from '../../shared/durations';
-import type { AppContext } from '../app-context';
-import { assertNotEnded, type EventRecord } from '../events/event-records';
-import { findProfileRecord } from '../profiles/profile-records';
-import { getPublicFields } from '../profiles/profile-view';
-import { loadBlockedIds } from '../relationships/relationships';
-import { broadcastEventUpdate } from '../rsvps/event-updates';
-import { listAdmittedRsvps } from '../rsvps/rsvp-records';
-import { assertCheckInOpen } from './attendance';
-import { createRoundPairs, type PairingAttendee } from './round-pairing';
+import { deriveRoundPairs } from '../../shared/round-pairs';
 import {
-  findCurrentRound,
-  getRoundNumbersByPartnerId,
-  listRoundTables,
-  type RoundRecord,
-} from './round-records';
+  finishTimer,
+  pauseTimer,
+  resumeTimer,
+  type RoundTimer,
+  startTimer,
+} from '../../shared/round-timer';
+import type { AppContext } from '../app-context';
+import type { EventRecord } from '../events/event-records';
+import { broadcastEventUpdate } from '../rsvps/event-updates';
+import { resolveActionTime } from './action-time';
+import { listArrivedRsvps } from './attendance';
+import { ensurePlanId } from './current-plan';
+import { listPlannedRounds, supersedeOtherPlans } from './plan-records';
+import { findCurrentRound, getNextRoundNumber, listAssignments, listRounds } from './round-records';
 
-/** Lists the attendees who are present now, with their pairing history at this event. */
-export function listPairingAttendees(context: AppContext, eventId: string): PairingAttendee[] {
-  const tables = listRoundTables(context, eventId);
-  const unpairedGroups = tables.filter((table) => table.tableNumber === null);
-  return listAdmittedRsvps(context, eventId)
-    .filter((rsvp) => rsvp.state === 'checkedIn')
-    .flatMap((rsvp) => findProfileRecord(context, rsvp.userId) ?? [])
-    .map((record) => {
-      const { userId } = record;
-      const partnerIds = [...getRoundNumbersByPartnerId(tables, userId).keys()];
-      return {
-        userId,
-        fields: getPublicFields(record),
-        excludedUserIds: new Set([...partnerIds, ...loadBlockedIds(context, userId)]),
-        pairedRoundCount: partnerIds.length,
-        unpairedRoundCount: unpairedGroups.filter((group) => group.userIds.includes(userId)).length,
-      };
-    });
+/** planId and startedAt describe a round that the host has already run. */
+type RoundStart = { roundNumber: number; planId?: string; startedAt?: number };
+/** roundNumber is the round that the host saw. */
+type TimerAction = { roundNumber?: number; occurredAt?: number };
+
+function resolveRoundActionTime(context: AppContext, event: EventRecord, occurredAt?: number) {
+  const actionTime = resolveActionTime(context, event, occurredAt);
+  if (actionTime >= event.endsAt) throw new ApiError(409, 'EVENT_ENDED', 'This event has ended.');
+  return actionTime;
 }
 
-function assertRoundsOpen(context: AppContext, event: EventRecord): void {
-  assertNotEnded(context, event);
-  assertCheckInOpen(context, event);
+/** Includes those whom another phone marked as departed after time. */
+function listUserIdsPresentAt(context: AppContext, eventId: string, time: number): string[] {
+  return listArrivedRsvps(context, eventId)
+    .filter((rsvp) => rsvp.state === 'checkedIn' || (rsvp.attendanceChangedAt ?? 0) > time)
+    .map((rsvp) => rsvp.userId);
+}
+
+function createUnplannedRoundError(event: EventRecord, start: RoundStart, presentCount: number) {
+  if (start.roundNumber > event.roundCount) {
+    const message = 'That was the last round. Add a round to keep going.';
+    return new ApiError(409, 'ROUND_COUNT_REACHED', message);
+  }
+  if (start.planId) {
+    return new ApiError(409, 'ROUND_NOT_PLANNED', `That plan has no round ${start.roundNumber}.`);
+  }
+  return presentCount < 2
+    ? new ApiError(409, 'TOO_FEW_ATTENDEES', 'Check in at least two people first.')
+    : new ApiError(409, 'NO_PAIRS_REMAINING', 'There are no new pairs left among the people here.');
 }
 
 /** Repeating the request for a round that has already started changes nothing. */
-export function startRound(context: AppContext, event: EventRecord, roundNumber: number): void {
-  const { database, clock } = context;
-  assertRoundsOpen(context, event);
-  const nextRoundNumber = (findCurrentRound(context, event.id)?.roundNumber ?? 0) + 1;
-  if (roundNumber < nextRoundNumber) return;
-  if (roundNumber > nextRoundNumber) {
+export function startRound(context: AppContext, event: EventRecord, start: RoundStart): void {
+  const { database } = context;
+  const { roundNumber } = start;
+  const startedAt = resolveRoundActionTime(context, event, start.startedAt);
+  const startedRound = listRounds(context, event.id).find(
+    (round) => round.roundNumber === roundNumber,
+  );
+  if (startedRound) {
+    if (!start.planId || start.planId === startedRound.planId) return;
+    const message = `Round ${roundNumber} had already started with other tables.`;
+    throw new ApiError(409, 'ROUND_ALREADY_STARTED', message);
+  }
+  const nextRoundNumber = getNextRoundNumber(context, event.id);
+  if (roundNumber !== nextRoundNumber) {
     throw new ApiError(409, 'ROUND_OUT_OF_ORDER', `Round ${nextRoundNumber} comes next.`);
   }
-  if (roundNumber > event.roundCount) {
-    throw new ApiError(
-      409,
-      'ROUND_COUNT_REACHED',
-      'That was the last round. Add a round to keep going.',
-    );
+
+  const plan = { eventId: event.id, planId: start.planId ?? ensurePlanId(context, event) };
+  const [plannedRound] = listPlannedRounds(context, { ...plan, minRoundNumber: roundNumber });
+  const presentIds = listUserIdsPresentAt(context, event.id, startedAt);
+  if (plannedRound?.roundNumber !== roundNumber) {
+    throw createUnplannedRoundError(event, start, presentIds.length);
   }
 
-  const attendees = listPairingAttendees(context, event.id);
-  if (attendees.length < 2) {
-    throw new ApiError(409, 'TOO_FEW_ATTENDEES', 'Check in at least two people first.');
-  }
-  const { pairs, unpairedUserIds } = createRoundPairs(attendees);
-  if (pairs.length === 0) {
-    throw new ApiError(
-      409,
-      'NO_PAIRS_REMAINING',
-      'There are no new pairs left among the people here.',
-    );
-  }
-
-  const roundKey = { eventId: event.id, roundNumber };
-  const durationMs = event.roundMinutes * MINUTE_MS;
   database
     .insert(rounds)
-    .values({ ...roundKey, durationMs, endsAt: clock.now() + durationMs })
+    .values({ ...plan, ...startTimer(roundNumber, event.roundMinutes, startedAt) })
     .run();
-  database
-    .insert(tableAssignments)
-    .values([
-      ...pairs.flatMap((userIds, index) =>
-        userIds.map((userId) => ({ ...roundKey, userId, tableNumber: index + 1 })),
-      ),
-      ...unpairedUserIds.map((userId) => ({ ...roundKey, userId, tableNumber: null })),
-    ])
-    .run();
+  const assignments = listAssignments(deriveRoundPairs(plannedRound, new Set(presentIds))).map(
+    (assignment) => ({ eventId: event.id, roundNumber, ...assignment }),
+  );
+  if (assignments.length > 0) database.insert(tableAssignments).values(assignments).run();
+  supersedeOtherPlans(context, event.id, plan.planId);
+  // Another phone lowered roundCount after this plan was fetched, but the round ran.
+  if (roundNumber > event.roundCount) {
+    database.update(events).set({ roundCount: roundNumber }).where(eq(events.id, event.id)).run();
+  }
   broadcastEventUpdate(context, event);
 }
 
-function getOpenRound(context: AppContext, event: EventRecord): RoundRecord {
-  assertRoundsOpen(context, event);
-  const round = findCurrentRound(context, event.id);
-  if (!round) throw new ApiError(409, 'ROUND_NOT_STARTED', 'Start the first round first.');
-  return round;
-}
-
-function updateRound(
-  context: AppContext,
-  event: EventRecord,
-  round: RoundRecord,
-  changes: Partial<RoundRecord>,
-): void {
+function saveTimer(context: AppContext, event: EventRecord, timer: RoundTimer): void {
+  const { roundNumber, endsAt, pausedAt, isFinished } = timer;
   context.database
     .update(rounds)
-    .set(changes)
-    .where(and(eq(rounds.eventId, event.id), eq(rounds.roundNumber, round.roundNumber)))
+    .set({ endsAt, pausedAt, isFinished })
+    .where(and(eq(rounds.eventId, event.id), eq(rounds.roundNumber, roundNumber)))
     .run();
   broadcastEventUpdate(context, event);
 }
 
-export function setRoundPaused(context: AppContext, event: EventRecord, isPaused: boolean): void {
-  const now = context.clock.now();
-  const round = getOpenRound(context, event);
-  if (isPaused && round.pausedAt === null && now < round.endsAt) {
-    updateRound(context, event, round, { pausedAt: now });
-  }
-  if (!isPaused && round.pausedAt !== null) {
-    updateRound(context, event, round, {
-      pausedAt: null,
-      endsAt: round.endsAt + (now - round.pausedAt),
-    });
-  }
+/** An action on a round that a later one has replaced changes nothing. */
+function changeTimer(
+  context: AppContext,
+  event: EventRecord,
+  action: TimerAction,
+  applyChange: (timer: RoundTimer, now: number) => RoundTimer,
+): void {
+  const actionTime = resolveRoundActionTime(context, event, action.occurredAt);
+  const round = findCurrentRound(context, event.id);
+  if (!round) throw new ApiError(409, 'ROUND_NOT_STARTED', 'Start the first round first.');
+  if (action.roundNumber !== undefined && action.roundNumber < round.roundNumber) return;
+  const timer = applyChange(round, actionTime);
+  if (timer !== round) saveTimer(context, event, timer);
+}
+
+export function setRoundPaused(
+  context: AppContext,
+  event: EventRecord,
+  action: TimerAction & { isPaused: boolean },
+): void {
+  changeTimer(context, event, action, action.isPaused ? pauseTimer : resumeTimer);
 }
 
 /** Ends the current round and opens "People I met". The host can still start another round. */
-export function finishRounds(context: AppContext, event: EventRecord): void {
-  const round = getOpenRound(context, event);
-  const endsAt = Math.min(round.endsAt, context.clock.now());
-  updateRound(context, event, round, { isFinished: true, pausedAt: null, endsAt });
+export function finishRounds(context: AppContext, event: EventRecord, action: TimerAction = {}) {
+  changeTimer(context, event, action, finishTimer);
+}
+
+/** Restarts the countdown if the clock has stepped back to before the running round began. */
+export function correctClockStep(context: AppContext, event: EventRecord): void {
+  const round = findCurrentRound(context, event.id);
+  if (!round || round.pausedAt !== null || round.isFinished) return;
+  const maxEndsAt = context.clock.now() + round.durationMs;
+  if (round.endsAt > maxEndsAt) {
+    context.transactions.run(() => saveTimer(context, event, { ...round, endsAt: maxEndsAt }));
+  }
 }

@@ -3,7 +3,8 @@ import { desc, eq, sql } from 'drizzle-orm';
 import { aggregateIds } from '../../database/aggregate-ids';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { rounds, tableAssignments } from '../../database/schema/live-events';
-import { getEventStatus } from '../../shared/event-status';
+import type { RoundPairs } from '../../shared/round-pairs';
+import { getRoundPhase } from '../../shared/round-timer';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 
@@ -30,6 +31,10 @@ const selectTables = definePreparedQuery((database) => {
     .orderBy(roundNumber, tableNumber);
 });
 
+export function listRounds({ database }: AppContext, eventId: string): RoundRecord[] {
+  return selectRounds(database).all({ eventId });
+}
+
 export function findCurrentRound(
   { database }: AppContext,
   eventId: string,
@@ -37,8 +42,16 @@ export function findCurrentRound(
   return selectRounds(database).get({ eventId });
 }
 
+export function getNextRoundNumber(context: AppContext, eventId: string): number {
+  return (findCurrentRound(context, eventId)?.roundNumber ?? 0) + 1;
+}
+
 export function listRoundTables({ database }: AppContext, eventId: string): RoundTable[] {
   return selectTables(database).all({ eventId });
+}
+
+export function listUserTables(tables: RoundTable[], userId: string): RoundTable[] {
+  return tables.filter((table) => table.tableNumber !== null && table.userIds.includes(userId));
 }
 
 /** Maps each partner of userId to the number of the round in which the two met. */
@@ -47,19 +60,36 @@ export function getRoundNumbersByPartnerId(
   userId: string,
 ): Map<string, number> {
   const roundNumbers = new Map<string, number>();
-  for (const { roundNumber, tableNumber, userIds } of tables) {
-    if (tableNumber === null || !userIds.includes(userId)) continue;
+  for (const { roundNumber, userIds } of listUserTables(tables, userId)) {
     const partnerId = userIds.find((tableUserId) => tableUserId !== userId);
     if (partnerId) roundNumbers.set(partnerId, roundNumber);
   }
   return roundNumbers;
 }
 
-/** True after the last round, after finishRounds, and once the event has ended or is cancelled. */
+/** A pair has one user id if the other user has been purged. */
+export function selectRoundPairs(tables: RoundTable[], roundNumber: number): RoundPairs {
+  const roundPairs: RoundPairs = { pairs: [], unpairedUserIds: [] };
+  for (const table of tables) {
+    if (table.roundNumber !== roundNumber) continue;
+    const { tableNumber, userIds } = table;
+    if (tableNumber === null) roundPairs.unpairedUserIds = userIds;
+    else roundPairs.pairs.push({ tableNumber, userIds });
+  }
+  return roundPairs;
+}
+
+export function listAssignments({ pairs, unpairedUserIds }: RoundPairs) {
+  return [
+    ...pairs.flatMap(({ tableNumber, userIds }) =>
+      userIds.map((userId) => ({ userId, tableNumber })),
+    ),
+    ...unpairedUserIds.map((userId) => ({ userId, tableNumber: null })),
+  ];
+}
+
 export function areRoundsFinished(context: AppContext, event: EventRecord): boolean {
-  const now = context.clock.now();
+  const schedule = { ...event, isCancelled: event.publicationState === 'cancelled' };
   const round = findCurrentRound(context, event.id);
-  const status = getEventStatus(event, now);
-  if (status === 'ended' || status === 'cancelled' || round?.isFinished) return true;
-  return round?.roundNumber === event.roundCount && round.pausedAt === null && now >= round.endsAt;
+  return getRoundPhase(schedule, round, context.clock.now()) === 'finished';
 }

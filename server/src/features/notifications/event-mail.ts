@@ -10,7 +10,7 @@ import type { MailFact } from '../mail/mail-content';
 import { type RenderedMail, renderMail } from '../mail/mail-layout';
 import { createTimeFact } from '../mail/time-fact';
 
-export type MailedNotificationType = 'promoted' | 'eventChanged' | 'eventCancelled';
+export type MailedNotificationType = 'promoted' | 'eventChanged' | 'eventCancelled' | 'rsvpRemoved';
 
 /** Includes the street address, so it is for recipients with an RSVP. */
 export function createEventFacts({ clock }: AppContext, event: EventRecord): MailFact[] {
@@ -68,6 +68,14 @@ export function renderEventMail(
           `The host changed the ${formatChangedFields(changedFields)}. Here’s the latest for ${title}:`,
         ],
         note: 'Your RSVP still stands. If this no longer suits you, cancel in the app.',
+      });
+    case 'rsvpRemoved':
+      return renderMail(context, {
+        facts: [createTimeFact(event, context.clock.now())],
+        subject: `RSVP removed: ${title}`,
+        heading: 'Your RSVP was removed',
+        paragraphs: [`The host removed your RSVP to ${title}, so you can’t attend this one.`],
+        note: 'Open Housewarm to find another event near you.',
       });
     case 'eventCancelled':
       return renderMail(context, {

@@ -72,9 +72,10 @@ export function createMailedNotifications(
   changedFields?: TimeAndVenueField[],
 ): void {
   const mail = renderEventMail(context, type, event, changedFields);
+  const isCancelled = type === 'eventCancelled' || type === 'rsvpRemoved';
   for (const userId of userIds) {
     createNotification(context, { userId, type, refId: event.id, actorId: null }, changedFields);
-    const attachments = createEventAttachments(context, userId, event, type === 'eventCancelled');
+    const attachments = createEventAttachments(context, userId, event, isCancelled);
     enqueueMail(context, { userId, ...mail, attachments, expiresAt: event.endsAt });
   }
 }

@@ -49,6 +49,7 @@ export function isAlertEnabled(settings: NotificationSettings, type: Notificatio
     promoted: true,
     eventChanged: true,
     eventCancelled: true,
+    rsvpRemoved: true,
   };
   return enabledByType[type];
 }

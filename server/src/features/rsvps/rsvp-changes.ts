@@ -4,16 +4,19 @@ import { definePreparedQuery } from '../../database/prepared-query';
 import { users } from '../../database/schema/accounts';
 import { rsvps } from '../../database/schema/events';
 import { ApiError } from '../../lib/api-error';
+import { getEventStatus } from '../../shared/event-status';
 import { countDuePromotions, getStateAfterRsvp } from '../../shared/rsvp-transitions';
 import { IS_BANNED_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { type EventRecord, isEventActive, listJoinedEvents } from '../events/event-records';
 import { createMailedNotifications } from '../notifications/notification-delivery';
 import { assertHasProfile } from '../profiles/profile-records';
+import { createDoorRequest } from './door-requests';
 import { sendAvailabilityUpdate, sendHostUpdate, sendWaitlistPositions } from './event-updates';
 import {
   assertBelowRsvpLimit,
   assertEventHasHost,
+  assertNotRemoved,
   assertRsvpsOpen,
   assertTimeAndVenueUnchanged,
   type TimeAndVenue,
@@ -67,8 +70,11 @@ export function createRsvp(
       'You’re hosting this event, so you don’t need a seat.',
     );
   }
-  assertRsvpsOpen(context, event);
+  assertNotRemoved(context, event, userId);
+  const isLive = getEventStatus(event, context.clock.now()) === 'live';
+  if (!isLive) assertRsvpsOpen(context, event);
   assertEventHasHost(context, event);
+  if (isLive) return createDoorRequest(context, event, userId);
 
   for (const attendee of listBannedAttendees(context, event.id)) {
     releaseRsvp(context, event, attendee.userId);
@@ -88,7 +94,7 @@ export function createRsvp(
 }
 
 /** Cancels the RSVP even after startsAt, and promotes from the waitlist. */
-function releaseRsvp(context: AppContext, event: EventRecord, userId: string): void {
+export function releaseRsvp(context: AppContext, event: EventRecord, userId: string): void {
   const waitlistPos = findRsvp(context, event.id, userId)?.waitlistPos;
   const previousOccupancy = getOccupancy(context, event);
   setRsvpState(context, event.id, userId, 'cancelled');
@@ -121,6 +127,8 @@ export function releaseUserRsvps(context: AppContext, userId: string): void {
 export function cancelRsvp(context: AppContext, event: EventRecord, userId: string): void {
   const currentState = findRsvp(context, event.id, userId)?.state ?? 'cancelled';
   if (currentState === 'cancelled') return;
-  assertRsvpsOpen(context, event);
+  const isDoorWithdrawal =
+    currentState === 'waitlisted' && getEventStatus(event, context.clock.now()) === 'live';
+  if (!isDoorWithdrawal) assertRsvpsOpen(context, event);
   releaseRsvp(context, event, userId);
 }

@@ -9,6 +9,7 @@ import { getEventStatus } from '../../shared/event-status';
 import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { assertNotCancelled, type EventRecord, listJoinedEvents } from '../events/event-records';
+import { findRsvp } from './rsvp-records';
 
 export type TimeAndVenue = Pick<EventRecord, TimeAndVenueField>;
 
@@ -16,6 +17,13 @@ export function assertRsvpsOpen({ clock }: AppContext, event: EventRecord): void
   assertNotCancelled(event);
   if (clock.now() >= event.startsAt) {
     throw new ApiError(409, 'RSVP_CLOSED', 'RSVPs closed when this event started.');
+  }
+}
+
+export function assertNotRemoved(context: AppContext, event: EventRecord, userId: string): void {
+  if (typeof findRsvp(context, event.id, userId)?.removedAt === 'number') {
+    const message = 'The host removed your RSVP, so you can’t join this event.';
+    throw new ApiError(409, 'RSVP_REMOVED', message);
   }
 }
 

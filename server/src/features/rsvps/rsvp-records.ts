@@ -3,6 +3,7 @@ import { and, count, eq, gt, inArray, sql } from 'drizzle-orm';
 import { aggregateIds } from '../../database/aggregate-ids';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { rsvps } from '../../database/schema/events';
+import { formatTimestamp } from '../../lib/clock';
 import { getEventStatus } from '../../shared/event-status';
 import {
   ADMITTED_RSVP_STATES,
@@ -14,8 +15,13 @@ import {
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 
-type RsvpRecord = typeof rsvps.$inferSelect;
-export type RsvpView = { state: RsvpState; waitlistPos: number | null };
+export type RsvpRecord = typeof rsvps.$inferSelect;
+export type RsvpView = {
+  state: RsvpState;
+  waitlistPos: number | null;
+  doorRequestedAt?: string;
+  isRemoved?: true;
+};
 
 const IS_FOR_EVENT = eq(rsvps.eventId, sql.placeholder('eventId'));
 const IS_ADMITTED = and(IS_FOR_EVENT, inArray(rsvps.state, ADMITTED_RSVP_STATES));
@@ -96,9 +102,12 @@ export function createRsvpView(
   event: EventRecord,
   rsvp: RsvpRecord,
 ): RsvpView {
+  const doorRequestedAt = rsvp.state === 'waitlisted' ? rsvp.doorRequestedAt : null;
   return {
     state: getRsvpState(rsvp.state, getEventStatus(event, clock.now())),
     waitlistPos: rsvp.waitlistPos,
+    ...(doorRequestedAt !== null && { doorRequestedAt: formatTimestamp(doorRequestedAt) }),
+    ...(rsvp.removedAt !== null && { isRemoved: true }),
   };
 }
 
@@ -135,7 +144,7 @@ export function getOccupancy(context: AppContext, event: EventRecord): EventOccu
   return { startsAt: event.startsAt, capacity: event.capacity, ...countRsvps(context, event.id) };
 }
 
-/** The only writer of RSVP rows. It keeps waitlistPos at 1..n without gaps. */
+/** The only writer of an RSVP's state. It keeps waitlistPos at 1..n without gaps. */
 export function setRsvpState(
   context: AppContext,
   eventId: string,

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 
 import { events, rsvps } from '../../database/schema/events';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
@@ -9,11 +9,10 @@ export const rsvpUserData: UserDataDeclaration = {
   tables: [rsvps],
   exportData({ database }, userId) {
     const { title, startsAt } = events;
-    const { eventId, state, waitlistPos, checkedInAt, updatedAt } = rsvps;
     return {
       rsvps: formatExportRows(
         database
-          .select({ eventId, title, startsAt, state, waitlistPos, checkedInAt, updatedAt })
+          .select({ title, startsAt, ...getTableColumns(rsvps) })
           .from(rsvps)
           .innerJoin(events, eq(events.id, rsvps.eventId))
           .where(eq(rsvps.userId, userId)),

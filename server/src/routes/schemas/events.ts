@@ -15,7 +15,7 @@ import {
   timestampSchema,
 } from './common';
 
-const timestampInputSchema = z.iso
+export const timestampInputSchema = z.iso
   .datetime({ offset: true, error: 'Choose a date and time.' })
   .transform((timestamp) => Date.parse(timestamp));
 
@@ -68,7 +68,14 @@ export const rsvpInputSchema = z
   .meta({ id: 'RsvpInput' });
 
 export const rsvpSchema = z
-  .object({ state: z.enum(RSVP_STATES), waitlistPos: z.int().nullable() })
+  .object({
+    state: z.enum(RSVP_STATES),
+    waitlistPos: z.int().nullable(),
+    doorRequestedAt: timestampSchema
+      .optional()
+      .describe('When a waitlisted user asked for admission to the live event.'),
+    isRemoved: z.boolean().optional().describe('The host removed the RSVP, which is final.'),
+  })
   .meta({ id: 'Rsvp' });
 
 export const eventSchema = z

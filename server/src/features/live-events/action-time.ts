@@ -1,0 +1,31 @@
+import { ApiError } from '../../lib/api-error';
+import { CHECK_IN_LEAD_MS, isCheckInOpen } from '../../shared/event-status';
+import type { AppContext } from '../app-context';
+import { assertNotCancelled, type EventRecord } from '../events/event-records';
+
+function assertCheckInOpen(event: EventRecord, now: number): void {
+  assertNotCancelled(event);
+  if (event.publicationState === 'draft') {
+    throw new ApiError(409, 'EVENT_NOT_PUBLISHED', 'Publish this event first.');
+  }
+  if (isCheckInOpen(event, now)) return;
+  const message =
+    now < event.startsAt
+      ? 'Check-in opens 30 minutes before the start.'
+      : 'Changes are only accepted for 24 hours after the end.';
+  throw new ApiError(409, 'CHECK_IN_CLOSED', message);
+}
+
+/**
+ * Returns when a host's action happened, and throws unless check-in is open now. An occurredAt in
+ * the future or before check-in opened is clamped, so a wrong phone clock loses no action.
+ */
+export function resolveActionTime(
+  { clock }: AppContext,
+  event: EventRecord,
+  occurredAt: number | undefined,
+): number {
+  const now = clock.now();
+  assertCheckInOpen(event, now);
+  return Math.min(Math.max(occurredAt ?? now, event.startsAt - CHECK_IN_LEAD_MS), now);
+}
