@@ -1,8 +1,9 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PUBLICATION_STATES } from '../../shared/event-status';
 import { STORED_RSVP_STATES } from '../../shared/rsvp-transitions';
-import { createUserIdColumn } from './accounts';
+import { createBooleanColumn, createUserIdColumn } from './accounts';
 
 export const events = sqliteTable(
   'events',
@@ -27,6 +28,10 @@ export const events = sqliteTable(
     roundCount: integer().notNull(),
     publicationState: text({ enum: PUBLICATION_STATES }).notNull(),
     publishedAt: integer(),
+    /** The last segment of the invitation page's path. */
+    publicCode: text().notNull().default(''),
+    /** False for an event that was published before Publish said that the name becomes public. */
+    isHostNamePublic: createBooleanColumn(false),
     createdAt: integer().notNull(),
   },
   (table) => [
@@ -56,11 +61,21 @@ export const rsvps = sqliteTable(
     attendanceChangedAt: integer(),
     /** Set when the host removed the RSVP. */
     removedAt: integer(),
+    /** Set while the user's own latest change has not been mailed. */
+    mailDueAt: integer(),
+    /** Delays the next such mail, after many changes. */
+    earliestMailAt: integer(),
+    mailCount: integer().notNull().default(0),
+    /** True from the cancellation of a confirmed RSVP until the next such mail. */
+    hasStaleCalendarEntry: createBooleanColumn(false),
     updatedAt: integer().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.eventId] }),
     index('rsvps_event').on(table.eventId, table.state, table.waitlistPos, table.userId),
+    index('rsvps_mail_due')
+      .on(table.mailDueAt)
+      .where(sql`mail_due_at IS NOT NULL`),
   ],
 );
 

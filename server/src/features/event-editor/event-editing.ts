@@ -10,6 +10,7 @@ import { getEventStatus } from '../../shared/event-status';
 import { validateEventCapacity, validateEventSchedule } from '../../shared/event-validation';
 import type { FieldErrors } from '../../shared/field-errors';
 import type { AppContext } from '../app-context';
+import { createPublicCode } from '../events/event-links';
 import {
   assertNotCancelled,
   assertNotEnded,
@@ -55,7 +56,13 @@ export function insertDraft(context: AppContext, input: DraftInput): EventRecord
   storeNeighborhoodLabel(context, location.geohash5);
   return context.database
     .insert(events)
-    .values({ ...input, ...location, publicationState: 'draft', createdAt: context.clock.now() })
+    .values({
+      ...input,
+      ...location,
+      publicCode: createPublicCode(),
+      publicationState: 'draft',
+      createdAt: context.clock.now(),
+    })
     .returning()
     .get();
 }

@@ -21,7 +21,11 @@ export function publishEvent(context: AppContext, event: EventRecord): void {
 export function storePublication(context: AppContext, event: EventRecord): void {
   context.database
     .update(events)
-    .set({ publicationState: 'published', publishedAt: context.clock.now() })
+    .set({
+      publicationState: 'published',
+      publishedAt: context.clock.now(),
+      isHostNamePublic: true,
+    })
     .where(eq(events.id, event.id))
     .run();
   startAnnouncement(context, event.id);
