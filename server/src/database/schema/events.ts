@@ -29,7 +29,7 @@ export const events = sqliteTable(
     publicationState: text({ enum: PUBLICATION_STATES }).notNull(),
     publishedAt: integer(),
     /** The last segment of the invitation page's path. */
-    publicCode: text().notNull().default(''),
+    publicCode: text().notNull().default('').unique('events_public_code_unique'),
     /** False for an event that was published before Publish said that the name becomes public. */
     isHostNamePublic: createBooleanColumn(false),
     createdAt: integer().notNull(),
