@@ -1,0 +1,1 @@
+CREATE UNIQUE INDEX `events_public_code_unique` ON `events` (`public_code`);
