@@ -3,6 +3,7 @@ export const APP_FEATURES = [
   'device',
   'shell',
   'me',
+  'search-status',
   'notification-list',
   'profile-detail',
   'hosting',

@@ -2,6 +2,7 @@
 export const SERVER_FEATURES = [
   'legal',
   'mail-delivery',
+  'search-status',
   'reports',
   'connections',
   'event-editor',

@@ -6,7 +6,7 @@ import { NOTIFICATIONS_KEY } from '@/hooks/notifications/use-notifications';
 import type { FollowTarget, RecordCache } from '@/services/api/RecordCache';
 import type { FollowState, Profile } from '@/types/api.generated';
 
-type PublicField = 'userId' | 'firstName' | 'role' | keyof FollowState;
+type PublicField = 'userId' | 'firstName' | 'role' | 'searchStatus' | keyof FollowState;
 type LocationField = 'distanceBand' | 'geohash5' | 'neighborhoodLabel';
 
 /** Every field that its owner can limit to mutual follows. */

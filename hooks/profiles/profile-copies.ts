@@ -7,7 +7,7 @@ import type { Profile } from '@/types/api.generated';
 const PROFILE_FIELD_NAMES = [
   ...(Object.keys(REDACTED_FIELDS) as (keyof Profile)[]),
   ...(['firstName', 'role', 'distanceBand', 'geohash5', 'neighborhoodLabel'] as const),
-  ...(['isFollowing', 'isFollower', 'isMutual'] as const),
+  ...(['searchStatus', 'isFollowing', 'isFollower', 'isMutual'] as const),
 ];
 
 /** Omits the fields that a list adds to Profile, and sets each withheld field to undefined. */

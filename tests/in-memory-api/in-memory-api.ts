@@ -72,6 +72,11 @@ function addAccountHandlers(router: InMemoryRouter, state: ApiState): void {
     state.ownProfile = { ...profile, ...body, searchArea };
     return state.ownProfile;
   });
+  router.setHandler('put', '/me/search-status', ({ body: { searchStatus } }) => {
+    state.ownProfile = { ...requireFound(state.ownProfile), searchStatus, isAutoPaused: false };
+    state.privacy.isPaused = searchStatus !== 'active';
+    return { searchStatus };
+  });
   router.setHandler('get', '/me/privacy', () => state.privacy);
   router.setHandler('put', '/me/privacy', ({ body }) => {
     const fieldVisibility = { ...state.privacy.fieldVisibility, ...body.fieldVisibility };

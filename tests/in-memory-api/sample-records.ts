@@ -49,6 +49,9 @@ export function createOwnProfile(overrides: Partial<OwnProfile> = {}): OwnProfil
     ...SAMPLE_PROFILE_FIELDS,
     userId: SAMPLE_SESSION.userId,
     restrictedFields: [],
+    searchStatus: 'active',
+    isAutoPaused: false,
+    autoPauseAt: null,
     searchArea: { ...SAMPLE_NEIGHBORHOOD, radiusKm: 5 },
     ...overrides,
   };

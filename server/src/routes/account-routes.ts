@@ -4,17 +4,20 @@ import { getAccountView } from '../features/profiles/account-view';
 import { getOwnProfile, saveProfile, updateProfile } from '../features/profiles/own-profile';
 import { getPrivacy, updatePrivacy } from '../features/profiles/privacy-settings';
 import { publishProfileChange } from '../features/profiles/profile-updates';
+import { changeSearchStatus } from '../features/search-status/status-change';
+import { MAX_PAGE_SIZE } from '../shared/limits';
 import { PROFILE_ROLES } from '../shared/profile-fields';
 import { exportAccount } from '../user-data/account-export';
 import { deleteAccount } from '../user-data/account-removal';
 import { defineRoute } from './define-route';
-import { timestampSchema } from './schemas/common';
+import { idSchema, timestampSchema } from './schemas/common';
 import {
   ownProfileSchema,
   privacyInputSchema,
   privacySchema,
   profileChangesSchema,
   profileInputSchema,
+  searchStatusSchema,
 } from './schemas/profiles';
 
 const accountSchema = z
@@ -26,6 +29,17 @@ const accountSchema = z
     photoUrl: z.string().nullable(),
   })
   .meta({ id: 'Account' });
+
+const searchStatusInputSchema = z
+  .strictObject({
+    searchStatus: searchStatusSchema,
+    cancelledRsvpEventIds: z
+      .array(idSchema, 'Choose the events to leave.')
+      .max(MAX_PAGE_SIZE)
+      .optional()
+      .describe('Also cancels my RSVPs to those of these events that have not started.'),
+  })
+  .meta({ id: 'SearchStatusInput' });
 
 export const accountRoutes = [
   defineRoute({
@@ -97,6 +111,19 @@ export const accountRoutes = [
         ),
       );
       return getOwnProfile(context, session.userId);
+    },
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/me/search-status',
+    operationId: 'setSearchStatus',
+    summary: 'Pause, finish or resume my search',
+    access: 'user',
+    body: searchStatusInputSchema,
+    response: z.object({ searchStatus: searchStatusSchema }),
+    handle({ context, session, body, writeOnce }) {
+      writeOnce(() => changeSearchStatus(context, session.userId, body));
+      return { searchStatus: getOwnProfile(context, session.userId).searchStatus };
     },
   }),
   defineRoute({

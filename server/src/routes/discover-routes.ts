@@ -5,6 +5,7 @@ import { listRankedProfiles } from '../features/discover/ranked-profiles';
 import { locateVenue } from '../features/event-editor/event-editing';
 import { listNearbyEvents } from '../features/event-listings/event-lists';
 import { getProfileView } from '../features/profiles/profile-view';
+import { CONFLICTS } from '../shared/conflicts';
 import { MAX_PAGE_SIZE, TEXT_LENGTHS } from '../shared/limits';
 import { defineRoute } from './define-route';
 import {
@@ -27,6 +28,19 @@ const cellFields = {
 };
 const mapCellSchema = z.object({ ...cellFields, profileCount: z.int() }).meta({ id: 'MapCell' });
 
+const hiddenProfilesSchema = z
+  .object({
+    count: z.int(),
+    conflicts: z
+      .array(z.enum(CONFLICTS))
+      .describe('The first conflict of each, most frequent first.'),
+  })
+  .meta({
+    id: 'HiddenProfiles',
+    description:
+      'With isViable: the profiles on all pages that pass every other filter and have a conflict.',
+  });
+
 export const discoverRoutes = [
   defineRoute({
     method: 'get',
@@ -39,13 +53,16 @@ export const discoverRoutes = [
       role: roleSchema.optional(),
       hasBudgetOverlap: booleanQuerySchema.optional(),
       isPetCompatible: booleanQuerySchema.optional(),
+      isViable: booleanQuerySchema.optional(),
       searchText: createSingleLineSchema(TEXT_LENGTHS.searchText).optional(),
       geohash5: z
         .string('Pick an area on the map.')
         .regex(/^[0-9b-hjkmnp-z]{5}$/)
         .optional(),
     }),
-    response: createPageSchema(profileSchema).meta({ id: 'ProfilePage' }),
+    response: createPageSchema(profileSchema)
+      .extend({ hiddenProfiles: hiddenProfilesSchema.optional() })
+      .meta({ id: 'ProfilePage' }),
     handle({ context, session, getViewer, query }) {
       context.listingQuota.assertCapacity(session.userId, query.limit);
       const page = listRankedProfiles(context, getViewer(), query);

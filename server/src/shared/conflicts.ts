@@ -6,6 +6,19 @@ import type { OwnProfileFields } from './profile-fields';
 type Profile = Partial<OwnProfileFields>;
 
 const MAX_MOVE_IN_GAP_DAYS = 14;
+const MAX_CACHED_DATE_COUNT = 10_000;
+
+const timesByDate = new Map<string, number>();
+
+/** Memoized, because Discover compares the same few hundred dates for every nearby profile. */
+function parseDate(date: string): number {
+  const cachedTime = timesByDate.get(date);
+  if (cachedTime !== undefined) return cachedTime;
+  if (timesByDate.size >= MAX_CACHED_DATE_COUNT) timesByDate.clear();
+  const time = Date.parse(date);
+  timesByDate.set(date, time);
+  return time;
+}
 
 export function hasPetConflict(first: Profile, second: Profile): boolean {
   return (
@@ -32,9 +45,8 @@ function isRentAboveBudget(holder: Profile, seeker: Profile): boolean {
 }
 
 function exceedsMoveInGap(lastDate?: string, firstDate?: string | null): boolean {
-  // Comparing the strings first spares most pairs the parsing.
-  if (!lastDate || !firstDate || firstDate <= lastDate) return false;
-  return Date.parse(firstDate) - Date.parse(lastDate) > MAX_MOVE_IN_GAP_DAYS * DAY_MS;
+  if (!lastDate || !firstDate) return false;
+  return parseDate(firstDate) - parseDate(lastDate) > MAX_MOVE_IN_GAP_DAYS * DAY_MS;
 }
 
 export function isRoomAvailableTooLate(holder: Profile, seeker: Profile): boolean {
@@ -76,13 +88,21 @@ const CONFLICT_CHECKS = {
 } satisfies Record<string, (first: Profile, second: Profile) => boolean>;
 
 export type Conflict = keyof typeof CONFLICT_CHECKS;
-const CONFLICTS = Object.keys(CONFLICT_CHECKS) as Conflict[];
+export const CONFLICTS = Object.keys(CONFLICT_CHECKS) as Conflict[];
+const CONFLICT_RULES = CONFLICTS.map((conflict) => ({
+  conflict,
+  hasConflict: CONFLICT_CHECKS[conflict],
+}));
 
 /** Lists the conflicts that the visible fields show. A hidden or missing value never conflicts. */
 export function findConflicts(first: Profile, second: Profile): Conflict[] {
   return CONFLICTS.filter((conflict) => CONFLICT_CHECKS[conflict](first, second));
 }
 
+export function findFirstConflict(first: Profile, second: Profile): Conflict | undefined {
+  return CONFLICT_RULES.find(({ hasConflict }) => hasConflict(first, second))?.conflict;
+}
+
 export function isViable(first: Profile, second: Profile): boolean {
-  return !CONFLICTS.some((conflict) => CONFLICT_CHECKS[conflict](first, second));
+  return findFirstConflict(first, second) === undefined;
 }

@@ -1,4 +1,4 @@
-import { DEALBREAKER_FIELDS, type DealbreakerField, type OwnProfileFields } from './profile-fields';
+import type { DealbreakerField, OwnProfileFields } from './profile-fields';
 
 /** Unredacted, because a requirement acts even when it is not displayed. */
 export type DealbreakerProfile = Partial<Pick<OwnProfileFields, DealbreakerField>> &
@@ -6,22 +6,25 @@ export type DealbreakerProfile = Partial<Pick<OwnProfileFields, DealbreakerField
 
 type Profile = Partial<DealbreakerProfile>;
 
-/** Returns undefined or null for a value that is missing or not visible to everyone. */
-function getPublicValue<Field extends DealbreakerField>(profile: Profile, field: Field) {
-  return profile.restrictedFields?.includes(field) ? undefined : profile[field];
+// Each field has its own getter, because Discover tests every nearby profile and a computed key is
+// slower.
+function getPublicGender({ gender, restrictedFields }: Profile) {
+  return restrictedFields?.includes('gender') ? undefined : gender;
+}
+
+function getPublicSmoking({ smoking, restrictedFields }: Profile) {
+  return restrictedFields?.includes('smoking') ? undefined : smoking;
 }
 
 function acceptsGender({ acceptedGenders }: Profile, other: Profile): boolean {
   if (!acceptedGenders?.length) return true;
-  const gender = getPublicValue(other, 'gender');
+  const gender = getPublicGender(other);
   return !!gender && acceptedGenders.includes(gender);
 }
 
 function acceptsSmoking({ requiresNonSmoker }: Profile, other: Profile): boolean {
-  return !requiresNonSmoker || getPublicValue(other, 'smoking') === 'no';
+  return !requiresNonSmoker || getPublicSmoking(other) === 'no';
 }
-
-const REQUIREMENT_CHECKS = { gender: acceptsGender, smoking: acceptsSmoking };
 
 /** True when each profile meets the other's requirements. A missing or restricted value fails. */
 export function passesDealbreakers(first: DealbreakerProfile, second: DealbreakerProfile): boolean {
@@ -38,7 +41,7 @@ export function passesDealbreakers(first: DealbreakerProfile, second: Dealbreake
  * redacted, so a result reveals nothing hidden, and implies that passesDealbreakers is false.
  */
 export function findRejectedField(owner: Profile, other: Profile): DealbreakerField | undefined {
-  return DEALBREAKER_FIELDS.find(
-    (field) => !REQUIREMENT_CHECKS[field](owner, other) && getPublicValue(other, field),
-  );
+  if (!acceptsGender(owner, other) && getPublicGender(other)) return 'gender';
+  if (!acceptsSmoking(owner, other) && getPublicSmoking(other)) return 'smoking';
+  return undefined;
 }

@@ -194,6 +194,59 @@ test('keeps the stricter value of each privacy setting', async () => {
 });
 
 test.each([
+  ['active', 'paused', 'paused'],
+  ['active', 'found', 'found'],
+  ['paused', 'found', 'found'],
+  ['found', 'active', 'found'],
+])(
+  'restores searchStatus %s, later %s, as %s',
+  async (searchStatus, laterStatus, expectedStatus) => {
+    const server = await startServerWithBackups();
+    const [user, viewer] = [createTestUser(server), createTestUser(server)];
+    await user.api.put('/me/search-status').send({ searchStatus }).expect(200);
+    const backupPath = await server.createBackup();
+    await user.api.put('/me/search-status').send({ searchStatus: laterStatus }).expect(200);
+
+    const restored = await backUpAndRestore(server, backupPath);
+
+    const profile = await fetchJson(createUserSession(restored, user), '/me/profile');
+    expect(profile.searchStatus).toBe(expectedStatus);
+    expect((await fetchJson(createUserSession(restored, viewer), '/profiles')).items).toEqual([]);
+  },
+);
+
+test.each([
+  [
+    {},
+    { acceptedGenders: ['woman'], requiresNonSmoker: true },
+    { acceptedGenders: ['woman'], requiresNonSmoker: true },
+  ],
+  [
+    { acceptedGenders: ['woman'], requiresNonSmoker: true },
+    { acceptedGenders: [], requiresNonSmoker: false },
+    { acceptedGenders: ['woman'], requiresNonSmoker: true },
+  ],
+  [
+    { acceptedGenders: ['woman', 'man'] },
+    { acceptedGenders: ['woman', 'nonbinary'] },
+    { acceptedGenders: ['woman'], searchStatus: 'active' },
+  ],
+  [{ acceptedGenders: ['man'] }, { acceptedGenders: ['woman'] }, { searchStatus: 'paused' }],
+  [{ gender: 'man' }, { gender: 'woman' }, { gender: null }],
+])('restores dealbreakers %j, later %j, as %j', async (fields, laterFields, expectedFields) => {
+  const server = await startServerWithBackups();
+  const user = createTestUser(server, fields);
+  const backupPath = await server.createBackup();
+  await user.api.patch('/me/profile').send(laterFields).expect(200);
+
+  const restored = await backUpAndRestore(server, backupPath);
+
+  expect(await fetchJson(createUserSession(restored, user), '/me/profile')).toMatchObject(
+    expectedFields,
+  );
+});
+
+test.each([
   ['is_host', 'revokedHostCount'],
   ['notify_by_email', 'unsubscribeCount'],
 ])('keeps users.%s off', async (column, countName) => {

@@ -57,6 +57,7 @@ test('the scenario shows its subject in profiles, follows, rounds and notificati
   expect(await listPathsShowingSubject(followee, scenario)).toEqual(
     expect.arrayContaining([
       '/profiles?hasBudgetOverlap=true',
+      '/profiles?isViable=true',
       '/follows?relationshipType=followers',
       '/notifications',
       `${liveEvent.path}/rounds/current`,
@@ -89,6 +90,21 @@ test.each(VIEWER_NAMES)(
     });
   },
 );
+
+test.each([
+  [{ acceptedGenders: ['woman'] }, 'gender', 'woman', 'man'],
+  [{ requiresNonSmoker: true }, 'smoking', 'no', 'yes'],
+])('a viewer with %j learns nothing of a hidden %s', async (requirements, field, ...values) => {
+  const scenario = await createSocialScenario(await startTestServer(), { [field]: values[0] });
+  const { subject, followee: viewer } = scenario;
+  await patchProfile(viewer, requirements).expect(200);
+  await updatePrivacy(subject, { fieldVisibility: { [field]: 'mutual' } });
+  const expectedResponses = await fetchAllResponses(viewer, scenario);
+
+  await patchProfile(subject, { [field]: values[1] }).expect(200);
+
+  expect(await fetchAllResponses(viewer, scenario)).toEqual(expectedResponses);
+});
 
 // A requirement decides who is in Discover and on the map, whether or not it is displayed.
 test.each(VIEWER_NAMES)(

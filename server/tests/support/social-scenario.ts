@@ -25,6 +25,8 @@ const QUERIES_BY_PATH = {
     'role=holder',
     'hasBudgetOverlap=true',
     'isPetCompatible=true',
+    'isViable=true',
+    'isViable=true&searchText=bread',
     'searchText=bread',
     'searchText=nurse',
     'geohash5=dr5rm',

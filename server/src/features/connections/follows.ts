@@ -1,7 +1,7 @@
 import { and, eq, or } from 'drizzle-orm';
 
 import { followHistory, follows } from '../../database/schema/connections';
-import { createValidationError } from '../../lib/api-error';
+import { ApiError, createValidationError } from '../../lib/api-error';
 import type { AppContext } from '../app-context';
 import { findEvent } from '../events/event-records';
 import { hasAttended } from '../live-events/attendance';
@@ -9,6 +9,7 @@ import { createFollowNotification } from '../notifications/notification-delivery
 import { findProfileRecord } from '../profiles/profile-records';
 import { sendProfileUpdate } from '../profiles/profile-updates';
 import { getAccessibleRecord } from '../profiles/profile-view';
+import { getSearchStatus } from '../profiles/search-status';
 import type { Viewer } from '../profiles/viewer';
 
 type FollowInput = { followeeId: string; sourceEventId?: string | null };
@@ -63,7 +64,11 @@ export function followUser(context: AppContext, viewer: Viewer, input: FollowInp
   if (followeeId === followerId) {
     throw createValidationError({ followeeId: 'You can’t follow yourself.' });
   }
-  getAccessibleRecord(context, viewer, followeeId);
+  const followee = getAccessibleRecord(context, viewer, followeeId);
+  if (getSearchStatus(followee) === 'found' && !viewer.following.has(followeeId)) {
+    const message = `${followee.fields.firstName} has found someone and isn’t taking new followers.`;
+    throw new ApiError(409, 'SEARCH_FINISHED', message);
+  }
 
   const sourceEventId = getVerifiedSourceEventId(context, followerId, input);
   const followInsert = database

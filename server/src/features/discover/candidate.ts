@@ -1,6 +1,7 @@
+import type { DealbreakerProfile } from '../../shared/dealbreakers';
 import type { RoomFields, VisibleProfileFields } from '../../shared/profile-fields';
 import { createSearchableText } from '../../shared/search';
-import type { ProfileRecord } from '../profiles/profile-records';
+import { getOwnFields, type ProfileRecord } from '../profiles/profile-records';
 import { getMapArea } from '../profiles/profile-view';
 
 type DisplayField =
@@ -14,6 +15,8 @@ type DisplayField =
 export type Candidate = Omit<VisibleProfileFields, DisplayField> & {
   userId: string;
   radiusKm: number;
+  /** Unredacted, and for passesDealbreakers only. */
+  dealbreakerProfile: DealbreakerProfile;
   /** Undefined for a user who is not on the map. */
   geohash5: string | undefined;
   geohash6: string;
@@ -25,12 +28,27 @@ function internString<Text extends string | undefined>(text: Text): Text {
   return text === undefined ? text : (Object.keys({ [text]: true })[0] as Text);
 }
 
+const dealbreakerProfilesByJson = new Map<string, DealbreakerProfile>();
+
+/** Only a few hundred combinations exist, so the candidates share one object for each. */
+export function internDealbreakerProfile(record: ProfileRecord): DealbreakerProfile {
+  const { gender, smoking, acceptedGenders, requiresNonSmoker, restrictedFields } =
+    getOwnFields(record);
+  const profile = { gender, smoking, acceptedGenders, requiresNonSmoker, restrictedFields };
+  const json = JSON.stringify(profile);
+  const sharedProfile = dealbreakerProfilesByJson.get(json) ?? profile;
+  dealbreakerProfilesByJson.set(json, sharedProfile);
+  return sharedProfile;
+}
+
 /** One literal gives every candidate the same compact layout, which a spread would not. */
 export function createCandidate(record: ProfileRecord, fields: VisibleProfileFields): Candidate {
   const mapArea = getMapArea(record);
+  const dealbreakerProfile = internDealbreakerProfile(record);
   return {
     userId: record.userId,
     radiusKm: record.searchArea.radiusKm,
+    dealbreakerProfile,
     geohash5: internString(mapArea?.geohash5),
     role: internString(fields.role),
     sleep: internString(fields.sleep),
@@ -49,8 +67,7 @@ export function createCandidate(record: ProfileRecord, fields: VisibleProfileFie
     roomRent: fields.roomRent,
     roomAvailable: internString(fields.roomAvailable ?? undefined),
     gender: internString(fields.gender ?? undefined),
-    // An empty array would cost most candidates an allocation, and means the same.
-    acceptedGenders: fields.acceptedGenders?.length ? fields.acceptedGenders : undefined,
+    acceptedGenders: fields.acceptedGenders && dealbreakerProfile.acceptedGenders,
     requiresNonSmoker: fields.requiresNonSmoker,
     restrictedFields: fields.restrictedFields,
     geohash6: internString(record.searchArea.geohash6),

@@ -1,11 +1,12 @@
 import { getCellCenter } from '../../lib/geohash';
+import { passesDealbreakers } from '../../shared/dealbreakers';
 import { calculateDistanceKm, type Coordinates } from '../../shared/distance';
 import { NUMBER_RANGES } from '../../shared/limits';
 import type { AppContext } from '../app-context';
 import { findProfileRecord } from '../profiles/profile-records';
 import { getVisibleFields } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
-import { type Candidate, createCandidate } from './candidate';
+import { type Candidate, createCandidate, internDealbreakerProfile } from './candidate';
 
 /** Visits each profile that the viewer may discover from origin, redacted for that viewer. */
 export function visitNearbyCandidates(
@@ -19,23 +20,27 @@ export function visitNearbyCandidates(
     return calculateDistanceKm(origin, cellCenter) - viewer.searchArea.radiusKm;
   }
 
+  const viewerDealbreakers = internDealbreakerProfile(viewer);
+  function visitIfDiscoverable(candidate: Candidate, requiredRadiusKm: number): void {
+    if (candidate.radiusKm < requiredRadiusKm) return;
+    if (passesDealbreakers(viewerDealbreakers, candidate.dealbreakerProfile))
+      visitCandidate(candidate);
+  }
+
   const excludedIds = [viewer.userId, ...viewer.blockedIds, ...viewer.mutualIds];
   for (const cell of context.candidateIndex.listCells(excludedIds)) {
     const requiredRadiusKm = getRequiredRadiusKm(cell.center);
     if (requiredRadiusKm > NUMBER_RANGES.radiusKm.max) continue;
-    for (const candidate of cell.candidates) {
-      if (candidate.radiusKm >= requiredRadiusKm) visitCandidate(candidate);
-    }
+    for (const candidate of cell.candidates) visitIfDiscoverable(candidate, requiredRadiusKm);
   }
 
   // Mutual follows reveal more fields than the index holds, so they are read from the database.
   for (const userId of viewer.mutualIds) {
     const record = findProfileRecord(context, userId);
     if (!record || record.privacy.isPaused) continue;
-    if (
-      record.searchArea.radiusKm >= getRequiredRadiusKm(getCellCenter(record.searchArea.geohash6))
-    ) {
-      visitCandidate(createCandidate(record, getVisibleFields(viewer, record)));
-    }
+    visitIfDiscoverable(
+      createCandidate(record, getVisibleFields(viewer, record)),
+      getRequiredRadiusKm(getCellCenter(record.searchArea.geohash6)),
+    );
   }
 }

@@ -4,11 +4,17 @@ import {
   calculateScoreUpperBound,
   hasBudgetOverlap,
 } from '../../shared/compatibility-score';
-import { hasPetConflict } from '../../shared/conflicts';
+import {
+  type Conflict,
+  CONFLICTS,
+  findFirstConflict,
+  hasPetConflict,
+} from '../../shared/conflicts';
 import type { Coordinates } from '../../shared/distance';
 import type { ProfileRole } from '../../shared/profile-fields';
 import { createSearchMatcher } from '../../shared/search';
 import type { AppContext } from '../app-context';
+import { getOwnFields } from '../profiles/profile-records';
 import { getProfileView, type ProfileView } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
 import { type Candidate, createCandidate } from './candidate';
@@ -18,9 +24,22 @@ type ProfileFilters = {
   role?: ProfileRole;
   hasBudgetOverlap?: boolean;
   isPetCompatible?: boolean;
+  isViable?: boolean;
   searchText?: string;
   geohash5?: string;
 };
+
+/** The profiles that isViable alone removed, and the first conflict of each, most frequent first. */
+type HiddenProfiles = { count: number; conflicts: Conflict[] };
+
+function summarizeConflicts(counts: Map<Conflict, number>): HiddenProfiles {
+  const getCount = (conflict: Conflict) => counts.get(conflict) ?? 0;
+  // The order of counts follows the index, which changes with edits that the viewer cannot see.
+  const conflicts = CONFLICTS.filter(getCount).sort(
+    (first, second) => getCount(second) - getCount(first),
+  );
+  return { count: conflicts.reduce((sum, conflict) => sum + getCount(conflict), 0), conflicts };
+}
 
 /** A hidden value never passes a filter on its field. */
 function createCandidateFilter(viewer: Candidate, filters: ProfileFilters) {
@@ -41,17 +60,26 @@ export function listRankedProfiles(
   context: AppContext,
   viewer: Viewer,
   query: ProfileFilters & PageRequest & { near?: Coordinates },
-): Page<ProfileView> {
+): Page<ProfileView> & { hiddenProfiles?: HiddenProfiles } {
   const origin = query.near ?? viewer.searchArea;
-  const viewerCandidate = createCandidate(viewer, viewer.fields);
+  const viewerCandidate = createCandidate(viewer, getOwnFields(viewer));
   const matchesFilters = createCandidateFilter(viewerCandidate, query);
   const collector = new PageCollector<string>(query);
+  const conflictCounts = new Map<Conflict, number>();
 
   visitNearbyCandidates(context, viewer, origin, (candidate) => {
     if (!matchesFilters(candidate)) return;
+    const conflict = query.isViable && findFirstConflict(viewerCandidate, candidate);
+    if (conflict) {
+      conflictCounts.set(conflict, (conflictCounts.get(conflict) ?? 0) + 1);
+      return;
+    }
     if (-calculateScoreUpperBound(viewerCandidate, candidate) > collector.getMaxSortValue()) return;
     const score = calculateCompatibilityScore(viewerCandidate, candidate);
     collector.addItem(candidate.userId, -score, candidate.userId);
   });
-  return mapPage(collector.getPage(), (userId) => getProfileView(context, viewer, userId, origin));
+  return {
+    ...mapPage(collector.getPage(), (userId) => getProfileView(context, viewer, userId, origin)),
+    hiddenProfiles: query.isViable ? summarizeConflicts(conflictCounts) : undefined,
+  };
 }

@@ -1,14 +1,15 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, not, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
 import { users } from '../../database/schema/accounts';
 import { pendingAnnouncements } from '../../database/schema/events';
-import { searchAreas } from '../../database/schema/profiles';
+import { privacySettings, searchAreas } from '../../database/schema/profiles';
 import { calculateDistanceKm } from '../../shared/distance';
 import { getEventStatus } from '../../shared/event-status';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { type EventRecord, findEvent } from '../events/event-records';
+import { IS_SEARCH_FINISHED } from '../profiles/search-status';
 import { loadBlockedIds } from '../relationships/relationships';
 import { createEventNotification } from './notification-delivery';
 
@@ -27,11 +28,13 @@ const selectSubscriberBatch = definePreparedQuery((database) =>
     })
     .from(users)
     .innerJoin(searchAreas, eq(searchAreas.userId, users.id))
+    .innerJoin(privacySettings, eq(privacySettings.userId, users.id))
     .where(
       and(
         gt(users.id, sql.placeholder('afterUserId')),
         eq(users.notifyNewEvent, true),
         IS_ACTIVE_USER,
+        not(IS_SEARCH_FINISHED),
       ),
     )
     .orderBy(users.id)

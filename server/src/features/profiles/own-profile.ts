@@ -12,6 +12,7 @@ import { validateProfile } from '../../shared/profile-validation';
 import type { AppContext } from '../app-context';
 import { storeNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 import { getOwnFields, getProfileRecord, hasProfile, type SearchArea } from './profile-records';
+import { cancelAutoPause, getOwnSearchStatus, type OwnSearchStatus } from './search-status';
 
 // No time zone has an earlier date than UTC−12, so every user's "today" is accepted.
 const EARLIEST_UTC_OFFSET_MS = -12 * HOUR_MS;
@@ -27,14 +28,19 @@ export type ProfileInput = ProfileValues & {
 };
 
 type ProfileChanges = Partial<ProfileValues> & { searchArea?: Partial<SearchAreaInput> };
-type OwnProfile = OwnProfileFields & { userId: string; searchArea: SearchArea };
+type OwnProfile = OwnProfileFields & OwnSearchStatus & { userId: string; searchArea: SearchArea };
 
 export function getOwnProfile(context: AppContext, userId: string): OwnProfile {
   const record = getProfileRecord(context, userId);
-  return { ...getOwnFields(record), userId, searchArea: record.searchArea };
+  return {
+    ...getOwnFields(record),
+    ...getOwnSearchStatus(record),
+    userId,
+    searchArea: record.searchArea,
+  };
 }
 
-function getEarliestToday({ clock }: AppContext): string {
+export function getEarliestToday({ clock }: AppContext): string {
   return formatTimestamp(clock.now() + EARLIEST_UTC_OFFSET_MS).slice(0, 10);
 }
 
@@ -84,6 +90,7 @@ export function updateProfile(context: AppContext, userId: string, changes: Prof
     .set(clearSeekerRoom(fields))
     .where(eq(profiles.userId, userId))
     .run();
+  if (fields.moveInTo !== record.fields.moveInTo) cancelAutoPause(context, record);
   if (searchArea) saveSearchArea(context, userId, { ...record.searchArea, ...searchArea });
 }
 

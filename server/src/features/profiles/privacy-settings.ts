@@ -4,6 +4,7 @@ import { privacySettings } from '../../database/schema/profiles';
 import { type FieldVisibility, VISIBILITY_KEYS } from '../../shared/redaction';
 import type { AppContext } from '../app-context';
 import { getProfileRecord, type Privacy } from './profile-records';
+import { setPaused } from './search-status';
 
 const DEFAULT_FIELD_VISIBILITY = Object.fromEntries(
   VISIBILITY_KEYS.map((key) => [key, 'everyone']),
@@ -21,14 +22,15 @@ export function getPrivacy(context: AppContext, userId: string) {
 export function updatePrivacy(
   context: AppContext,
   userId: string,
-  changes: Partial<Privacy>,
+  { isPaused, ...changes }: Partial<Privacy>,
 ): void {
-  const { privacy } = getProfileRecord(context, userId);
+  const record = getProfileRecord(context, userId);
+  if (isPaused !== undefined) setPaused(context, record, isPaused);
   context.database
     .update(privacySettings)
     .set({
       ...changes,
-      fieldVisibility: { ...privacy.fieldVisibility, ...changes.fieldVisibility },
+      fieldVisibility: { ...record.privacy.fieldVisibility, ...changes.fieldVisibility },
     })
     .where(eq(privacySettings.userId, userId))
     .run();

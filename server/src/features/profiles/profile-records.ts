@@ -12,7 +12,7 @@ import {
 import { ApiError } from '../../lib/api-error';
 import type { Coordinates } from '../../shared/distance';
 import type { OwnProfileFields, ProfileFields } from '../../shared/profile-fields';
-import { type FieldVisibility, markRestrictedFields } from '../../shared/redaction';
+import { markRestrictedFields } from '../../shared/redaction';
 import { IS_ACTIVE_USER } from '../accounts/users';
 import { getDefaultNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 
@@ -25,12 +25,7 @@ export type SearchArea = Coordinates & {
   neighborhoodLabel: string;
 };
 
-export type Privacy = {
-  showOnMap: boolean;
-  isPaused: boolean;
-  fieldVisibility: FieldVisibility;
-  contactText: string;
-};
+export type Privacy = Omit<typeof privacySettings.$inferSelect, 'userId'>;
 
 /** Unredacted. Another user may receive it only through createProfileView. */
 export type ProfileRecord = {

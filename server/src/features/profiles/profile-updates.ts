@@ -6,6 +6,7 @@ import type { AppContext } from '../app-context';
 import { loadRelationships, type Relationships } from '../relationships/relationships';
 import { findProfileRecord } from './profile-records';
 import { getMapArea, getPublicFields } from './profile-view';
+import { getPublicSearchStatus } from './search-status';
 
 // Each update makes an app refetch, so one user's edits must not use up another's request limit.
 const UPDATE_INTERVAL_MS = 2 * SECOND_MS;
@@ -31,10 +32,14 @@ function findAudienceViews(context: AppContext, userId: string) {
   const record = findProfileRecord(context, userId);
   if (!record) return undefined;
   const { fieldVisibility, contactText } = record.privacy;
-  const mapArea = getMapArea(record);
+  const commonFields = { mapArea: getMapArea(record), searchStatus: getPublicSearchStatus(record) };
   return {
-    everyone: { ...getPublicFields(record), mapArea },
-    mutual: { ...redactProfile(record.fields, fieldVisibility, 'mutual'), mapArea, contactText },
+    everyone: { ...getPublicFields(record), ...commonFields },
+    mutual: {
+      ...redactProfile(record.fields, fieldVisibility, 'mutual'),
+      ...commonFields,
+      contactText,
+    },
   };
 }
 

@@ -16,12 +16,14 @@ import {
   type Relationships,
 } from '../relationships/relationships';
 import { findProfileRecord, type ProfileRecord } from './profile-records';
+import { getPublicSearchStatus } from './search-status';
 import type { Viewer } from './viewer';
 
 export type ProfileView = VisibleProfileFields &
   FollowState & {
     userId: string;
     distanceBand: DistanceBand;
+    searchStatus?: 'found';
     geohash5?: string;
     neighborhoodLabel?: string;
     contactText?: string;
@@ -75,6 +77,7 @@ export function createProfileView(
     ...getMapArea(record),
     ...followState,
     distanceBand: getDistanceBand(distanceKm),
+    searchStatus: getPublicSearchStatus(record),
     ...(followState.isMutual && {
       contactText: record.privacy.contactText,
       sharedEvent: findNextSharedEvent(context, viewer.userId, record.userId),

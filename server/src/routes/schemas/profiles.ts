@@ -10,6 +10,7 @@ import {
 } from '../../shared/profile-fields';
 import { MISSING_ANSWER_MESSAGES } from '../../shared/profile-messages';
 import { VISIBILITY_KEYS, VISIBILITY_LEVELS, type VisibilityKey } from '../../shared/redaction';
+import { SEARCH_STATUSES } from '../../shared/search-status';
 import {
   coordinatesSchema,
   createIntegerSchema,
@@ -18,6 +19,7 @@ import {
   dateSchema,
   distanceBandSchema,
   eventSummarySchema,
+  timestampSchema,
 } from './common';
 
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
@@ -28,6 +30,8 @@ const yesNoSchema = z.boolean('Choose yes or no.');
 const genderSchema = z.enum(GENDERS, 'Choose woman, man or non-binary.');
 
 export const roleSchema = z.enum(PROFILE_ROLES, MISSING_ANSWER_MESSAGES.role);
+
+export const searchStatusSchema = z.enum(SEARCH_STATUSES, 'Choose active, paused or found.');
 
 /** The fields that have the same schema in requests and responses. */
 const answerFields = {
@@ -136,6 +140,13 @@ export const ownProfileSchema = z
   .object({
     userId: z.string(),
     ...profileFieldsSchema.shape,
+    searchStatus: searchStatusSchema,
+    isAutoPaused: z
+      .boolean()
+      .describe('Paused because moveInTo passed. A new moveInTo resumes it.'),
+    autoPauseAt: timestampSchema
+      .nullable()
+      .describe('When an active profile whose moveInTo has passed will be paused.'),
     searchArea: coordinatesSchema.extend({
       radiusKm: z.int(),
       geohash5: z.string(),
@@ -155,6 +166,7 @@ export const profileSchema = z
     firstName: z.string(),
     role: roleSchema,
     distanceBand: distanceBandSchema,
+    searchStatus: searchStatusSchema.optional().describe('Present only when it is found.'),
     geohash5: z.string().optional(),
     neighborhoodLabel: z.string().optional(),
     ...followStateSchema.shape,
