@@ -5,6 +5,8 @@ export const SERVER_FEATURES = [
   'search-status',
   'reports',
   'connections',
+  'viewings',
+  'messages',
   'event-editor',
   'event-listings',
   'live-events',

@@ -3,6 +3,7 @@ import type { Page } from '@/services/api/ApiTypes';
 import { addConnectionHandlers } from '@/tests/in-memory-api/connection-handlers';
 import { addHostingHandlers } from '@/tests/in-memory-api/hosting-handlers';
 import { InMemoryRouter } from '@/tests/in-memory-api/in-memory-router';
+import { addMessageHandlers, type MessageState } from '@/tests/in-memory-api/message-handlers';
 import { applyCancellation, applyRsvp } from '@/tests/in-memory-api/rsvp-changes';
 import {
   createOwnProfile,
@@ -21,7 +22,7 @@ import type {
 } from '@/types/api.generated';
 
 /** The data as one signed-in user sees it. */
-type ApiState = {
+type ApiState = MessageState & {
   isHost: boolean;
   ownProfile: OwnProfile | null;
   privacy: Privacy;
@@ -151,9 +152,13 @@ export function createInMemoryApi(
       newEvent: true,
       eventReminder: true,
       newFollower: true,
+      newMessage: true,
       isEmailEnabled: true,
     },
     notesByUserId: {},
+    conversations: [],
+    endedConversations: [],
+    messagesByUserId: {},
     ...initialState,
   };
   const router = new InMemoryRouter();
@@ -161,6 +166,7 @@ export function createInMemoryApi(
   addAccountHandlers(router, state);
   addProfileHandlers(router, state);
   addConnectionHandlers(router, state);
+  addMessageHandlers(router, state);
   addEventHandlers(router, state);
   addNotificationHandlers(router, state);
   return Object.assign(router, { state });

@@ -184,6 +184,7 @@ describe('settings on Me', () => {
       newEvent: true,
       eventReminder: false,
       newFollower: true,
+      newMessage: true,
       isEmailEnabled: true,
     });
   });

@@ -10,7 +10,7 @@ const DAYS_PER_WEEK = 7;
 
 export type NotificationContent = Pick<
   NotificationRecord,
-  'type' | 'event' | 'eventChange' | 'profile'
+  'type' | 'event' | 'eventChange' | 'profile' | 'viewing'
 >;
 
 /** The parts of one message, in reading order. */
@@ -32,6 +32,18 @@ function describeFollow({ type, profile }: NotificationContent): NotificationTex
     : { prefix: 'You and ', emphasis: name, suffix: ' followed each other.' };
 }
 
+function describeViewing(
+  { type, profile, viewing }: NotificationContent,
+  clock: ClockSettings,
+): NotificationText {
+  if (!viewing) return { emphasis: 'This viewing', suffix: ' is no longer available.' };
+  const { startsAt, timeZone } = viewing;
+  const emphasis = `${formatDate(startsAt, timeZone, 'short')} at ${formatTime(startsAt, clock, timeZone)}`;
+  return type === 'viewingCancelled'
+    ? { prefix: 'Your viewing or meet-up on ', emphasis, suffix: ' is cancelled.' }
+    : { prefix: `You and ${profile?.firstName} agreed to meet on `, emphasis, suffix: '.' };
+}
+
 export function describeNotification(
   notification: NotificationContent,
   now: number,
@@ -41,6 +53,8 @@ export function describeNotification(
   if (!isKnownNotificationType(type))
     return { emphasis: 'There’s something new for you.', suffix: ' Update Housewarm to see it.' };
   if (type === 'newFollower' || type === 'mutual') return describeFollow(notification);
+  if (type === 'viewingReminder' || type === 'viewingCancelled')
+    return describeViewing(notification, clock);
   if (!event) return { emphasis: 'This event', suffix: ' is no longer available.' };
 
   const { title, venueName, neighborhoodLabel } = event;

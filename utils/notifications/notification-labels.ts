@@ -15,6 +15,8 @@ const ALERT_TITLES: Record<DisplayType, string> = {
   eventChanged: 'Change of plans',
   eventReminder: 'Coming up',
   rsvpRemoved: 'RSVP removed',
+  viewingReminder: 'Coming up',
+  viewingCancelled: 'Called off',
   unknown: 'Something new',
 };
 
@@ -30,6 +32,8 @@ const NOTIFICATION_BADGES: Record<DisplayType, NotificationBadge> = {
   eventChanged: { icon: 'swap-horizontal', fill: 'accent', content: 'onAccent' },
   eventReminder: { icon: 'alarm', ...EVENT_COLORS },
   rsvpRemoved: { icon: 'close', fill: 'danger', content: 'onDanger' },
+  viewingReminder: { icon: 'alarm', ...PERSON_COLORS },
+  viewingCancelled: { icon: 'close', fill: 'danger', content: 'onDanger' },
   unknown: { icon: 'notifications', fill: 'accent', content: 'onAccent' },
 };
 

@@ -6,6 +6,7 @@ import { getPhotoDirectory } from '../config';
 import { type AppDependencies, createApp } from '../create-app';
 import { DATABASE_FILE_NAME, openDatabase } from '../database/connection';
 import { LOCK_FILE_NAME, lockDataDirectory } from '../database/data-directory-lock';
+import { endedConversations } from '../database/schema/messages';
 import { promoteAllWaitlists } from '../features/rsvps/restore-rules';
 import { purgeAccounts } from '../jobs/account-jobs';
 import { restartBans } from '../user-data/account-removal';
@@ -61,6 +62,8 @@ async function stageBackup(
       laterBackupCount: laterPaths.length,
     });
     purgeAccounts(context);
+    // The merged blocks, bans and deletions must not start a new retention period.
+    database.delete(endedConversations).run();
     context.transactions.run(() => promoteAllWaitlists(context));
     return result;
   } finally {

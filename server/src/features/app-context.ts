@@ -7,6 +7,8 @@ import type { Mailer } from '../lib/mailer';
 import type { SocketRegistry } from '../lib/socket-registry';
 import type { CandidateIndex } from './discover/candidate-index';
 import type { ListingQuota } from './discover/listing-quota';
+import type { ConversationSummary } from './messages/conversation-list';
+import type { MessageView } from './messages/message-records';
 import type { NotificationView } from './notifications/notification-view';
 
 export type StreamMessage =
@@ -15,6 +17,8 @@ export type StreamMessage =
   | { type: 'notification'; notification: NotificationView }
   | { type: 'waitlistMoved'; eventId: string; waitlistPos: number; waitlistCount: number }
   | { type: 'profileUpdated'; userId: string }
+  | { type: 'conversationUpdated'; conversation: ConversationSummary; message?: MessageView }
+  | { type: 'conversationEnded'; userId: string }
   | { type: 'eventUpdated'; eventId: string };
 
 /**

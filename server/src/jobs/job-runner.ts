@@ -7,6 +7,7 @@ import { MINUTE_MS, SECOND_MS } from '../shared/durations';
 import { enforceBans, purgeAccounts } from './account-jobs';
 import { deleteExpiredRows } from './cleanup-job';
 import { cancelEventsOfRevokedHosts } from './event-jobs';
+import { eraseRetainedMessages, sendDueUnreadMail, sendDueViewingReminders } from './message-jobs';
 import {
   announceEvents,
   deleteExpiredNotifications,
@@ -25,9 +26,12 @@ const JOBS: Job[] = [
   { run: cancelEventsOfRevokedHosts, intervalMs: 15 * SECOND_MS },
   { run: announceEvents, intervalMs: SECOND_MS },
   { run: sendDueReminders, intervalMs: 15 * SECOND_MS },
+  { run: sendDueViewingReminders, intervalMs: 15 * SECOND_MS },
+  { run: sendDueUnreadMail, intervalMs: 15 * SECOND_MS },
   { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },
   { run: deleteExpiredRows, intervalMs: MINUTE_MS },
   { run: deleteExpiredNotifications, intervalMs: MINUTE_MS },
+  { run: eraseRetainedMessages, intervalMs: MINUTE_MS },
   { run: purgeAccounts, intervalMs: MINUTE_MS },
 ];
 

@@ -14,3 +14,13 @@ export function getTimeZone({ lat, lng }: Coordinates): string {
   if (!timeZone) throw new Error(`geo-tz has no time zone for lat ${lat}, lng ${lng}`);
   return timeZone;
 }
+
+/** False for an offset such as +02:00, which newer versions of Node accept and phones do not. */
+export function isTimeZoneName(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return /^[A-Z]/.test(timeZone);
+  } catch {
+    return false;
+  }
+}

@@ -18,6 +18,8 @@ export const DEFAULT_RATE_LIMITS = {
   // Counts the profiles in responses of GET /profiles, not requests.
   listedProfile: { limit: 1500, windowMs: MINUTE_MS },
   report: { limit: 20, windowMs: HOUR_MS },
+  message: { limit: 60, windowMs: MINUTE_MS },
+  viewing: { limit: 30, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Operation } from '../routes/openapi-document';
+import { conversationLinkPage } from './conversation-link-page';
 import { deleteAccountPages } from './delete-account-pages';
 import { legalPages } from './legal-pages';
 import type { PageRoute } from './page-route';
@@ -12,6 +13,7 @@ export const PAGE_ROUTES: PageRoute[] = [
   ...unsubscribePages,
   ...deleteAccountPages,
   signInLinkPage,
+  conversationLinkPage,
 ];
 
 export const PAGE_OPERATIONS: Operation[] = PAGE_ROUTES.flatMap(({ method, path, operation }) =>

@@ -6,11 +6,13 @@ import type { Route } from './define-route';
 import { discoverRoutes } from './discover-routes';
 import { eventRoutes } from './event-routes';
 import { hostingRoutes } from './hosting-routes';
+import { messageRoutes } from './message-routes';
 import { moderationRoutes } from './moderation-routes';
 import { notificationRoutes } from './notification-routes';
 import { photoRoutes } from './photo-routes';
 import { roundRoutes } from './round-routes';
 import { siteRoutes } from './site-routes';
+import { viewingRoutes } from './viewing-routes';
 
 export const API_ROUTES: Route[] = [
   ...siteRoutes,
@@ -19,6 +21,8 @@ export const API_ROUTES: Route[] = [
   ...photoRoutes,
   ...discoverRoutes,
   ...connectionRoutes,
+  ...messageRoutes,
+  ...viewingRoutes,
   ...moderationRoutes,
   ...eventRoutes,
   ...hostingRoutes,

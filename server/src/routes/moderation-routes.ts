@@ -62,7 +62,8 @@ export const moderationRoutes = [
     method: 'post',
     path: '/reports',
     operationId: 'createReport',
-    summary: 'Report a profile, available or not',
+    summary:
+      'Report a profile, available or not, or an ended conversation, with our latest messages',
     access: 'user',
     rateLimit: 'report',
     body: z.object({ targetId: idSchema, reason: createMultilineSchema(TEXT_LENGTHS.reason) }),

@@ -14,6 +14,9 @@ export const TEXT_LENGTHS = {
   venueAddress: { min: 1, max: 200 },
   reason: { min: 1, max: 300 },
   note: { min: 0, max: 500 },
+  message: { min: 1, max: 2000 },
+  viewingAddress: { min: 1, max: 200 },
+  videoUrl: { min: 1, max: 500 },
 } as const satisfies Record<string, Range>;
 
 export const NUMBER_RANGES = {
@@ -39,3 +42,5 @@ export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
 export const MAX_PHOTO_MEGABYTES = 10;
 export const MAX_PHOTO_MEGAPIXELS = 50;
+export const REPORTED_MESSAGE_COUNT = 50;
+export const ENDED_CONVERSATION_DAYS = 14;

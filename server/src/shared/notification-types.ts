@@ -7,6 +7,8 @@ export const NOTIFICATION_TYPES = [
   'eventChanged',
   'eventReminder',
   'rsvpRemoved',
+  'viewingReminder',
+  'viewingCancelled',
 ] as const;
 
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

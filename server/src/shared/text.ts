@@ -6,6 +6,8 @@ const LINE_BREAKS = /\r\n|[\r\v\f\x85\u2028\u2029]/g;
 const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
   /[\0-\x08\v-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// eslint-disable-next-line no-control-regex
+const CONTROL_CHARACTERS = /[\0-\x08\v-\x1f\x7f-\x9f]/g;
 // Only white space, joiners, Hangul fillers, blank Braille cells and variation selectors.
 const BLANK_TEXT = /^(?:[\s\u115f\u1160\u2800\u3164\uffa0\u200c\u200d]|[\ufe00-\ufe0f])*$/;
 
@@ -22,6 +24,12 @@ export function countCodePoints(text: string): number {
 export function normalizeMultilineText(text: string): string {
   const visibleText = text.replace(LINE_BREAKS, '\n').replace(INVISIBLE_CHARACTERS, '');
   return BLANK_TEXT.test(visibleText) ? '' : visibleText.normalize('NFC').trim();
+}
+
+/** Keeps direction marks and the sender's code points, unless nothing visible remains. */
+export function normalizeMessageText(text: string): string {
+  if (normalizeMultilineText(text) === '') return '';
+  return text.replace(LINE_BREAKS, '\n').replace(CONTROL_CHARACTERS, '').trim();
 }
 
 export function normalizeSingleLineText(text: string): string {

@@ -17,14 +17,12 @@ function withdrawUser(context: AppContext, userId: string): void {
 
 /** Hides the account at once. purgeUser erases its data. */
 export function deleteAccount(context: AppContext, userId: string): void {
-  context.database
-    .update(users)
-    .set({ deleted: true, email: null })
-    .where(eq(users.id, userId))
-    .run();
+  context.database.update(users).set({ deleted: true }).where(eq(users.id, userId)).run();
   context.database.delete(sessions).where(eq(sessions.userId, userId)).run();
   createDeletionTombstone(context, userId);
   withdrawUser(context, userId);
+  // Cleared last, because each ended conversation keeps an HMAC of the address.
+  context.database.update(users).set({ email: null }).where(eq(users.id, userId)).run();
 }
 
 export function listNewlyBannedUsers({ database }: AppContext): User[] {

@@ -4,6 +4,7 @@ import { connectionUserData } from '../features/connections/user-data';
 import { hostedEventUserData } from '../features/event-editor/user-data';
 import { liveEventUserData } from '../features/live-events/user-data';
 import { mailUserData } from '../features/mail/user-data';
+import { messageUserData } from '../features/messages/user-data';
 import { noteUserData } from '../features/notes/user-data';
 import { notificationUserData } from '../features/notifications/user-data';
 import { photoUserData } from '../features/photos/user-data';
@@ -11,6 +12,7 @@ import { profileUserData } from '../features/profiles/user-data';
 import { reportUserData } from '../features/reports/user-data';
 import { rsvpUserData } from '../features/rsvps/user-data';
 import type { UserDataDeclaration } from '../features/user-data-declaration';
+import { viewingUserData } from '../features/viewings/user-data';
 
 export const USER_DATA_DECLARATIONS: UserDataDeclaration[] = [
   accountUserData,
@@ -23,6 +25,9 @@ export const USER_DATA_DECLARATIONS: UserDataDeclaration[] = [
   rsvpUserData,
   liveEventUserData,
   hostedEventUserData,
+  // These three withdraw a user in the order of blockUser, so the stream cannot reveal the cause.
+  messageUserData,
+  viewingUserData,
   connectionUserData,
   reportUserData,
 ];

@@ -24,6 +24,7 @@ test('keeps the value of an omitted toggle, which defaults to true', async () =>
     newEvent: false,
     eventReminder: true,
     newFollower: false,
+    newMessage: true,
     isEmailEnabled: true,
   };
   expect(await fetchJson(user, '/me/notification-settings')).toEqual(expectedSettings);

@@ -7,10 +7,12 @@ import { formatTimestamp } from '../../lib/clock';
 import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
 import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
+import { endConversation } from '../messages/ended-conversations';
 import { deleteFollowNotifications } from '../notifications/notification-delivery';
 import { sendProfileUpdate } from '../profiles/profile-updates';
 import { matchAvailableUser } from '../relationships/availability';
 import { loadRelationships } from '../relationships/relationships';
+import { deletePairViewings } from '../viewings/viewing-cancellation';
 import { deleteFollow } from './follows';
 
 type BlockedProfile = { userId: string; firstName: string; blockedAt: string };
@@ -27,6 +29,9 @@ export function blockUser(context: AppContext, blockerId: string, targetId: stri
     .values({ blockerId, targetId, createdAt: context.clock.now() })
     .onConflictDoNothing()
     .run();
+
+  endConversation(context, blockerId, targetId);
+  deletePairViewings(context, blockerId, targetId);
 
   // The target gets an update only where a deletion or ban of the blocker would also send one.
   const { following, followers } = loadRelationships(context, blockerId);

@@ -11,6 +11,7 @@ import { sendProfileUpdate } from '../profiles/profile-updates';
 import { getAccessibleRecord } from '../profiles/profile-view';
 import { getSearchStatus } from '../profiles/search-status';
 import type { Viewer } from '../profiles/viewer';
+import { cancelPairViewings } from '../viewings/viewing-cancellation';
 
 type FollowInput = { followeeId: string; sourceEventId?: string | null };
 
@@ -102,6 +103,7 @@ export function deleteFollow(
 export function unfollowUser(context: AppContext, followerId: string, followeeId: string): void {
   // The follow of a banned user still has a row, and an update for it would reveal the ban.
   if (deleteFollow(context, followerId, followeeId) && findProfileRecord(context, followeeId)) {
+    cancelPairViewings(context, followerId, followeeId);
     sendFollowUpdates(context, followerId, followeeId);
   }
 }

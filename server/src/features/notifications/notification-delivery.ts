@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
 import { notifications } from '../../database/schema/notifications';
+import { formatTimestamp } from '../../lib/clock';
 import type { TimeAndVenueField } from '../../shared/event-changes';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
@@ -21,21 +22,32 @@ const insertNotification = definePreparedQuery((database) =>
     actorId: sql.placeholder('actorId'),
     // A bare placeholder would be encoded by the column, which stores null as the text 'null'.
     changedFields: sql`${sql.placeholder('changedFieldsJson')}`,
+    viewingTime: sql`${sql.placeholder('viewingTimeJson')}`,
     createdAt: sql.placeholder('createdAt'),
   }),
 );
+
+type NotificationDetails = Partial<Pick<NotificationRow, 'changedFields' | 'viewingTime'>>;
 
 /** Stores the record, and sends it to the recipient's open sockets after the commit. */
 function createNotification(
   context: AppContext,
   fields: Pick<NotificationRow, 'userId' | 'type' | 'refId' | 'actorId'>,
-  changedFields: NotificationRow['changedFields'] = null,
+  { changedFields = null, viewingTime = null }: NotificationDetails = {},
 ): void {
   const { database, clock, sockets, transactions } = context;
-  const row = { id: randomUUID(), read: false, createdAt: clock.now(), changedFields, ...fields };
+  const row = {
+    id: randomUUID(),
+    read: false,
+    createdAt: clock.now(),
+    changedFields,
+    viewingTime,
+    ...fields,
+  };
   insertNotification(database).run({
     ...row,
     changedFieldsJson: changedFields && JSON.stringify(changedFields),
+    viewingTimeJson: viewingTime && JSON.stringify(viewingTime),
   });
 
   if (!sockets.isConnected(row.userId)) return;
@@ -63,6 +75,15 @@ export function createEventNotification(
   createNotification(context, { userId, type, refId: eventId, actorId: null });
 }
 
+export function createViewingNotification(
+  context: AppContext,
+  fields: { userId: string; type: 'viewingReminder' | 'viewingCancelled'; actorId: string | null },
+  viewing: { id: string; startsAt: number; timeZone: string },
+): void {
+  const viewingTime = { startsAt: formatTimestamp(viewing.startsAt), timeZone: viewing.timeZone };
+  createNotification(context, { ...fields, refId: viewing.id }, { viewingTime });
+}
+
 /** Also queues an email, because a closed app cannot be woken at once. */
 export function createMailedNotifications(
   context: AppContext,
@@ -74,7 +95,11 @@ export function createMailedNotifications(
   const mail = renderEventMail(context, type, event, changedFields);
   const isCancelled = type === 'eventCancelled' || type === 'rsvpRemoved';
   for (const userId of userIds) {
-    createNotification(context, { userId, type, refId: event.id, actorId: null }, changedFields);
+    createNotification(
+      context,
+      { userId, type, refId: event.id, actorId: null },
+      { changedFields },
+    );
     const attachments = createEventAttachments(context, userId, event, isCancelled);
     enqueueMail(context, { userId, ...mail, attachments, expiresAt: event.endsAt });
   }

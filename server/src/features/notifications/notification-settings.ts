@@ -9,6 +9,7 @@ type NotificationSettings = {
   newEvent: boolean;
   eventReminder: boolean;
   newFollower: boolean;
+  newMessage: boolean;
   isEmailEnabled: boolean;
 };
 
@@ -20,6 +21,7 @@ export function getNotificationSettings(context: AppContext, userId: string): No
     newEvent: user.notifyNewEvent,
     eventReminder: user.notifyEventReminder,
     newFollower: user.notifyNewFollower,
+    newMessage: user.notifyNewMessage,
     isEmailEnabled: user.notifyByEmail,
   };
 }
@@ -36,6 +38,7 @@ export function updateNotificationSettings(
       notifyNewEvent: settings.newEvent,
       notifyEventReminder: settings.eventReminder,
       notifyNewFollower: settings.newFollower,
+      notifyNewMessage: settings.newMessage,
       notifyByEmail: settings.isEmailEnabled,
     })
     .where(eq(users.id, userId))
@@ -49,6 +52,8 @@ export function isAlertEnabled(settings: NotificationSettings, type: Notificatio
     promoted: true,
     eventChanged: true,
     eventCancelled: true,
+    viewingReminder: settings.eventReminder,
+    viewingCancelled: true,
     rsvpRemoved: true,
   };
   return enabledByType[type];

@@ -17,7 +17,7 @@ import {
 } from '../relationships/relationships';
 import { getNotificationSettings, isAlertEnabled } from './notification-settings';
 
-export type NotificationRow = Omit<typeof notifications.$inferSelect, 'sequence' | 'viewingTime'>;
+export type NotificationRow = Omit<typeof notifications.$inferSelect, 'sequence'>;
 
 export type NotificationView = {
   id: string;
@@ -29,6 +29,7 @@ export type NotificationView = {
   shouldAlert: boolean;
   event?: EventSummary;
   eventChange?: EventChange;
+  viewing?: NonNullable<NotificationRow['viewingTime']>;
   profile?: ProfileSummary & FollowState & { hasContactText?: boolean };
 };
 
@@ -53,7 +54,7 @@ export function createNotificationMapper(
     );
   }
 
-  return ({ id, type, refId, actorId, changedFields, createdAt, read }) => ({
+  return ({ id, type, refId, actorId, changedFields, viewingTime, createdAt, read }) => ({
     id,
     userId,
     type,
@@ -64,6 +65,7 @@ export function createNotificationMapper(
     ...(actorId
       ? { profile: findActorProfile(actorId) }
       : { event: findEventSummary(context, refId) }),
+    ...(viewingTime && { viewing: viewingTime }),
     ...(changedFields && { eventChange: findEventChange(context, refId, changedFields) }),
   });
 }

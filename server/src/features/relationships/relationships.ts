@@ -54,6 +54,18 @@ const selectBlocks = definePreparedQuery((database) =>
     ),
 );
 
+const selectFollow = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(follows)
+    .where(
+      and(
+        eq(follows.followerId, sql.placeholder('followerId')),
+        eq(follows.followeeId, sql.placeholder('followeeId')),
+      ),
+    ),
+);
+
 function indexByUserId(followRows: Follow[]): Map<string, Follow> {
   return new Map(followRows.map((follow) => [follow.userId, follow]));
 }
@@ -82,4 +94,21 @@ export function getFollowState(relationships: Relationships, userId: string): Fo
     isFollower: relationships.followers.has(userId),
     isMutual: relationships.mutualIds.has(userId),
   };
+}
+
+/** Reads one pair only, and does not check whether either user is banned or deleted. */
+export function isMutualFollow(
+  { database }: AppContext,
+  firstId: string,
+  secondId: string,
+): boolean {
+  return [
+    { followerId: firstId, followeeId: secondId },
+    { followerId: secondId, followeeId: firstId },
+  ].every((follow) => selectFollow(database).get(follow));
+}
+
+/** Returns the event at which the viewer and userId met, if either follow records one. */
+export function findSourceEventId({ following, followers }: Relationships, userId: string) {
+  return following.get(userId)?.sourceEventId ?? followers.get(userId)?.sourceEventId;
 }

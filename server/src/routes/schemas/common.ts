@@ -55,7 +55,7 @@ export function createIntegerSchema({ min, max }: Range) {
     .max(max);
 }
 
-function createTextSchema(allowedLength: Range, normalizeText: (text: string) => string) {
+export function createTextSchema(allowedLength: Range, normalizeText: (text: string) => string) {
   return applyTextRules(z.string('This is required.'), { allowedLength, normalizeText }).meta({
     minLength: allowedLength.min,
     maxLength: allowedLength.max,

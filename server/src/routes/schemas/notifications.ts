@@ -4,6 +4,7 @@ import type { StreamMessage } from '../../features/app-context';
 import { TIME_AND_VENUE_FIELDS } from '../../shared/event-changes';
 import { NOTIFICATION_TYPES } from '../../shared/notification-types';
 import { eventSummarySchema, profileSummarySchema, timestampSchema } from './common';
+import { conversationSchema, messageSchema } from './messages';
 import { followStateSchema } from './profiles';
 
 export const notificationSchema = z
@@ -11,11 +12,16 @@ export const notificationSchema = z
     id: z.string(),
     userId: z.string(),
     type: z.enum(NOTIFICATION_TYPES),
-    refId: z.string().describe('A user id for newFollower and mutual, and otherwise an event id.'),
+    refId: z
+      .string()
+      .describe(
+        'A user id for newFollower and mutual, a viewing id for the viewing types, and otherwise an event id.',
+      ),
     createdAt: timestampSchema,
     read: z.boolean(),
     shouldAlert: z.boolean().describe('False when the user turned off alerts of this type.'),
     event: eventSummarySchema.optional(),
+    viewing: z.object({ startsAt: timestampSchema, timeZone: z.string() }).optional(),
     eventChange: z
       .object({
         changedFields: z.array(z.enum(TIME_AND_VENUE_FIELDS)),
@@ -39,6 +45,7 @@ export const notificationSettingsSchema = z
     newEvent: z.boolean(),
     eventReminder: z.boolean(),
     newFollower: z.boolean(),
+    newMessage: z.boolean(),
     isEmailEnabled: z.boolean().describe('The "Email me" toggle, on which optional mail depends.'),
   })
   .meta({ id: 'NotificationSettings' });
@@ -49,6 +56,12 @@ export const streamMessageSchema = z
     z.object({ type: z.literal('heartbeat') }),
     z.object({ type: z.literal('notification'), notification: notificationSchema }),
     z.object({ type: z.literal('profileUpdated'), userId: z.string() }),
+    z.object({
+      type: z.literal('conversationUpdated'),
+      conversation: conversationSchema,
+      message: messageSchema.optional().describe('The new message, in full.'),
+    }),
+    z.object({ type: z.literal('conversationEnded'), userId: z.string() }),
     z.object({ type: z.literal('eventUpdated'), eventId: z.string() }),
     z.object({
       type: z.literal('waitlistMoved'),

@@ -1,0 +1,40 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
+import type { AppContext } from '../features/app-context';
+import { deleteExpiredConversations } from '../features/messages/ended-conversations';
+import { listMembersDueUnreadMail, sendUnreadMail } from '../features/messages/unread-mail';
+import { deleteMessagesOfClosedReports } from '../features/reports/reports';
+import {
+  listViewingsDueReminder,
+  sendViewingReminders,
+} from '../features/viewings/viewing-reminders';
+
+/** processRow must remove its row from the next result of listBatch. */
+async function processBatches<Row>(
+  context: AppContext,
+  listBatch: (context: AppContext) => Row[],
+  processRow: (context: AppContext, row: Row) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  while (!signal?.aborted) {
+    const rows = listBatch(context);
+    if (rows.length === 0) return;
+    context.transactions.run(() => rows.forEach((row) => processRow(context, row)));
+    await yieldToEventLoop();
+  }
+}
+
+export function sendDueUnreadMail(context: AppContext, signal?: AbortSignal): Promise<void> {
+  return processBatches(context, listMembersDueUnreadMail, sendUnreadMail, signal);
+}
+
+export function sendDueViewingReminders(context: AppContext, signal?: AbortSignal): Promise<void> {
+  return processBatches(context, listViewingsDueReminder, sendViewingReminders, signal);
+}
+
+export function eraseRetainedMessages(context: AppContext): void {
+  context.transactions.run(() => {
+    deleteExpiredConversations(context);
+    deleteMessagesOfClosedReports(context);
+  });
+}
