@@ -85,6 +85,10 @@ export const reports = sqliteTable(
     /** The same without a plus tag, for banning a purged target. Null if the address was unknown. */
     targetMailboxHmac: text(),
     reason: text().notNull(),
+    /** Set for a report about an event, whose host is the target. */
+    eventId: text(),
+    /** The event's text and host messages when it was reported, since the host can edit them. */
+    eventText: text(),
     /** The pair's latest messages, oldest first. Null without any, and once the report is closed. */
     messages: text({ mode: 'json' }).$type<ReportedMessage[]>(),
     createdAt: integer().notNull(),

@@ -2,6 +2,9 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { MailAttachment } from '../../lib/mailer';
 import { users } from './accounts';
+import type { FollowUpType } from './follow-ups';
+
+export type FollowUp = { type: FollowUpType; refIds: string[] };
 
 export const mailOutbox = sqliteTable(
   'mail_outbox',
@@ -21,6 +24,8 @@ export const mailOutbox = sqliteTable(
     requiredSetting: text(),
     /** The other users whom the mail names or is about. */
     mentionedUserIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    /** Set for a mail that is rendered at each attempt. Its subject, text and html are empty. */
+    followUp: text({ mode: 'json' }).$type<FollowUp>(),
   },
   (table) => [
     index('mail_outbox_next_attempt').on(table.nextAttemptAt),

@@ -1,0 +1,9 @@
+import { integer, sqliteTable } from 'drizzle-orm/sqlite-core';
+
+import { createEventIdColumn } from './events';
+
+/** An admin inserts the eventId in the console, and a job sets enforcedAt. */
+export const eventTakedowns = sqliteTable('event_takedowns', {
+  eventId: createEventIdColumn().primaryKey(),
+  enforcedAt: integer(),
+});
