@@ -4,6 +4,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { EventCover } from '@/components/ui/event-cover';
 import { Icon } from '@/components/ui/icon';
 import { RADII, SPACING } from '@/constants/theme';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { NotificationRecord } from '@/types/api.generated';
 import { getNotificationBadge } from '@/utils/notifications/notification-labels';
@@ -14,10 +15,12 @@ export const ARTWORK_WIDTH = 44;
 export function NotificationArtwork({ notification }: { notification: NotificationRecord }) {
   const { colors } = useTheme();
   const { icon, fill, content } = getNotificationBadge(notification.type);
+  const ownProfile = useOwnProfile();
+  const profile = notification.type === 'stillLooking' ? ownProfile : notification.profile;
   return (
     <View>
-      {notification.profile ? (
-        <Avatar profile={notification.profile} width={ARTWORK_WIDTH} />
+      {profile ? (
+        <Avatar profile={profile} width={ARTWORK_WIDTH} />
       ) : (
         <EventCover eventId={notification.refId} style={styles.cover} />
       )}

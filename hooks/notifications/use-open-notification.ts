@@ -9,6 +9,7 @@ export function useOpenNotification(): (target: AlertTarget) => void {
     if (!isKnownNotificationType(type)) navigation.navigate('Notifications');
     else if (type === 'newFollower' || type === 'mutual')
       navigation.navigate('Profile', { userId: refId });
+    else if (type === 'stillLooking') navigation.popTo('Tabs', { screen: 'Me' });
     else navigation.navigate('EventDetail', { eventId: refId });
   };
 }

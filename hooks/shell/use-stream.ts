@@ -1,6 +1,7 @@
 import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
+import { OWN_PROFILE_KEY } from '@/hooks/account/use-own-profile';
 import { invalidateChangedQueries } from '@/hooks/app/query-cache';
 import { createEventQueryKey, queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { useAdapters } from '@/hooks/app/use-adapters';
@@ -13,6 +14,11 @@ import { MET_PROFILES_KEY } from '@/hooks/live-event/use-met-profiles';
 import { NOTIFICATIONS_KEY } from '@/hooks/notifications/use-notifications';
 import { useProfileSynchronization } from '@/hooks/shell/use-profile-synchronization';
 import type { NotificationRecord } from '@/types/api.generated';
+
+function getSubjectKey({ type, profile }: NotificationRecord): QueryKey {
+  if (type === 'stillLooking') return OWN_PROFILE_KEY;
+  return profile ? queryKeyPrefixes.profiles : queryKeyPrefixes.events;
+}
 
 /** Keeps the stream open, and refetches the queries that its messages make stale. */
 export function useStream(): void {
@@ -37,11 +43,8 @@ export function useStream(): void {
   );
   useWaitlistUpdates();
 
-  const handleRecord = useEffectEvent(({ profile }: NotificationRecord) =>
-    invalidateQueries(
-      NOTIFICATIONS_KEY,
-      profile ? queryKeyPrefixes.profiles : queryKeyPrefixes.events,
-    ),
+  const handleRecord = useEffectEvent((record: NotificationRecord) =>
+    invalidateQueries(NOTIFICATIONS_KEY, getSubjectKey(record)),
   );
   useEffect(() => pushGateway.onReceive((record) => handleRecord(record)), [pushGateway]);
 

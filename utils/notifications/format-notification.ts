@@ -55,6 +55,11 @@ export function describeNotification(
   if (type === 'newFollower' || type === 'mutual') return describeFollow(notification);
   if (type === 'viewingReminder' || type === 'viewingCancelled')
     return describeViewing(notification, clock);
+  if (type === 'stillLooking')
+    return {
+      emphasis: 'Still looking?',
+      suffix: ' Your move-in dates passed. Choose new ones to stay in Discover.',
+    };
   if (!event) return { emphasis: 'This event', suffix: ' is no longer available.' };
 
   const { title, venueName, neighborhoodLabel } = event;

@@ -17,6 +17,7 @@ const ALERT_TITLES: Record<DisplayType, string> = {
   rsvpRemoved: 'RSVP removed',
   viewingReminder: 'Coming up',
   viewingCancelled: 'Called off',
+  stillLooking: 'Your search',
   unknown: 'Something new',
 };
 
@@ -34,6 +35,7 @@ const NOTIFICATION_BADGES: Record<DisplayType, NotificationBadge> = {
   rsvpRemoved: { icon: 'close', fill: 'danger', content: 'onDanger' },
   viewingReminder: { icon: 'alarm', ...PERSON_COLORS },
   viewingCancelled: { icon: 'close', fill: 'danger', content: 'onDanger' },
+  stillLooking: { icon: 'search', fill: 'accent', content: 'onAccent' },
   unknown: { icon: 'notifications', fill: 'accent', content: 'onAccent' },
 };
 

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { PROFILE_ROLES, SLEEP_SCHEDULES, SMOKING_HABITS } from '@/server/src/shared/profile-fields';
+import {
+  GENDERS,
+  PROFILE_ROLES,
+  SLEEP_SCHEDULES,
+  SMOKING_HABITS,
+} from '@/server/src/shared/profile-fields';
 import type { OwnProfile } from '@/types/api.generated';
 import { formatNumber } from '@/utils/text/format-number';
 
@@ -20,6 +25,9 @@ export const formValuesSchema = z.object({
   guests: z.number().nullable(),
   noise: z.number().nullable(),
   smoking: z.enum(SMOKING_HABITS).nullable(),
+  gender: z.enum(GENDERS).nullable().default(null),
+  acceptedGenders: z.array(z.enum(GENDERS)).default([]),
+  requiresNonSmoker: z.boolean().default(false),
   currency: z.string(),
   roomRent: z.string(),
   roomAvailable: z.string().nullable(),
@@ -78,6 +86,9 @@ export function createEmptyProfileValues(currency: string): ProfileFormValues {
     guests: null,
     noise: null,
     smoking: null,
+    gender: null,
+    acceptedGenders: [],
+    requiresNonSmoker: false,
     currency,
     roomRent: '',
     roomAvailable: null,

@@ -14,6 +14,7 @@ import {
   deliverQueuedMail,
   sendDueReminders,
 } from './notification-jobs';
+import { expireMoveInWindows } from './search-status-job';
 
 type Job = {
   run(context: AppContext, signal?: AbortSignal): void | Promise<void>;
@@ -28,6 +29,7 @@ const JOBS: Job[] = [
   { run: sendDueReminders, intervalMs: 15 * SECOND_MS },
   { run: sendDueViewingReminders, intervalMs: 15 * SECOND_MS },
   { run: sendDueUnreadMail, intervalMs: 15 * SECOND_MS },
+  { run: expireMoveInWindows, intervalMs: 10 * MINUTE_MS },
   { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },
   { run: deleteExpiredRows, intervalMs: MINUTE_MS },
   { run: deleteExpiredNotifications, intervalMs: MINUTE_MS },

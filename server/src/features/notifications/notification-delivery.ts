@@ -84,6 +84,10 @@ export function createViewingNotification(
   createNotification(context, { ...fields, refId: viewing.id }, { viewingTime });
 }
 
+export function createStillLookingNotification(context: AppContext, userId: string): void {
+  createNotification(context, { userId, type: 'stillLooking', refId: userId, actorId: null });
+}
+
 /** Also queues an email, because a closed app cannot be woken at once. */
 export function createMailedNotifications(
   context: AppContext,
