@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, Text, type ViewStyle } from 'react-native';
 import { Svg } from 'react-native-svg';
@@ -6,13 +5,10 @@ import { Svg } from 'react-native-svg';
 import { AvatarMotif } from '@/components/ui/avatar-motif';
 import { DECORATIVE_TEXT_PROPS } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
+import { PrivatePhoto } from '@/components/ui/private-photo';
 import { AVATAR_PALETTES } from '@/constants/avatar-palettes';
 import { FONTS, SPACING } from '@/constants/theme';
-import { useAdapters } from '@/hooks/app/use-adapters';
-import { usePhotoDisplayListener } from '@/hooks/app/use-photo-display-listener';
-import { useSession } from '@/hooks/app/use-session';
 import { useTheme } from '@/hooks/app/use-theme';
-import { getAuthorizationHeader } from '@/services/api/ApiClient';
 import type { ProfileSummary } from '@/types/api.generated';
 import { hashId, selectByHash } from '@/utils/text/hashing';
 
@@ -32,24 +28,6 @@ export function getArchStyle(width: number): ViewStyle {
     borderBottomLeftRadius: width * 0.16,
     borderBottomRightRadius: width * 0.16,
   };
-}
-
-function AvatarPhoto({ photoUrl }: { photoUrl: string }) {
-  const { apiUrl } = useAdapters();
-  const { session } = useSession();
-  const onDisplay = usePhotoDisplayListener();
-  if (!session) return null;
-  // A disk cache would outlive the session and the owner's choice to hide the photo.
-  return (
-    <Image
-      source={{ uri: apiUrl + photoUrl, headers: getAuthorizationHeader(session.token) }}
-      cachePolicy="memory"
-      recyclingKey={photoUrl}
-      accessibilityLabel=""
-      onDisplay={onDisplay}
-      style={StyleSheet.absoluteFill}
-    />
-  );
 }
 
 type AvatarProps = {
@@ -93,7 +71,7 @@ export function Avatar({ profile, width, isCircle, style }: AvatarProps) {
       >
         {initial}
       </Text>
-      {profile.photoUrl ? <AvatarPhoto photoUrl={profile.photoUrl} /> : null}
+      {profile.photoUrl ? <PrivatePhoto photoUrl={profile.photoUrl} /> : null}
     </LinearGradient>
   );
 }

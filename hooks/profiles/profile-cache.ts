@@ -39,6 +39,7 @@ export const REDACTED_FIELDS: Record<
   roomHousemateCount: undefined,
   isRoomFurnished: undefined,
   roomAreaLabel: undefined,
+  roomPhotoUrls: undefined,
   gender: undefined,
   acceptedGenders: undefined,
   requiresNonSmoker: undefined,

@@ -16,6 +16,7 @@ export const SAMPLE_NEIGHBORHOOD = {
   ...FAKE_DEVICE_LOCATION,
   geohash5: 'dr5rm',
   neighborhoodLabel: 'Bed-Stuy',
+  nearbyLabels: ['Bed-Stuy', 'Crown Heights', 'Bushwick'],
   timeZone: 'America/New_York',
 };
 

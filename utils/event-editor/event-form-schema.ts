@@ -29,6 +29,7 @@ const UNKNOWN_ZONE_MESSAGE =
 const pinSchema = z.object({
   lat: z.number(),
   lng: z.number(),
+  neighborhoodLabel: z.string().optional(),
   timeZone: z.string(),
   isPicked: z.boolean(),
 });
@@ -99,6 +100,7 @@ function toEventFields(values: EventFormValues, savedEvent?: SavedEvent): EventF
     ...fields,
     lat: pin.lat,
     lng: pin.lng,
+    ...(pin.neighborhoodLabel && { neighborhoodLabel: pin.neighborhoodLabel }),
     startsAt: new Date(startsAt).toISOString(),
     endsAt: new Date(endsAt).toISOString(),
   };
@@ -129,10 +131,13 @@ export function getChangedFields(
   fields: EventFields,
   unconfirmedFields: Partial<EventFields> = {},
 ): Partial<EventFields> {
-  return Object.fromEntries(
+  const changes = Object.fromEntries(
     Object.entries(fields).filter(
       ([name, value]) =>
         name in unconfirmedFields || value !== savedFields[name as keyof EventFields],
     ),
   );
+  // The server gives a moved pin its nearest name, unless the request holds another.
+  const isPinMoved = 'lat' in changes || 'lng' in changes;
+  return isPinMoved ? { ...changes, neighborhoodLabel: fields.neighborhoodLabel } : changes;
 }

@@ -10,16 +10,18 @@ import {
   toZonedDateTime,
 } from '@/utils/time/zoned-time';
 
+type VenuePoint = Coordinates & { neighborhoodLabel?: string };
+
 /** The fields that a host edits, as the API has them. */
-export type EventFields = Required<Omit<EventInput, 'id'>>;
+export type EventFields = Required<Omit<EventInput, 'id' | keyof VenuePoint>> & VenuePoint;
 
 export type SavedEvent = Pick<Event, keyof EventFields | 'timeZone'>;
 
 /** Until isPicked, the coordinates only center the map. */
-export type VenuePin = Coordinates & { timeZone: string; isPicked: boolean };
+export type VenuePin = VenuePoint & { timeZone: string; isPicked: boolean };
 
 /** startsAt and endsAt are YYYY-MM-DDTHH:mm in pin.timeZone, or empty until they are chosen. */
-export type EventFormValues = Omit<EventFields, keyof Coordinates> & { pin: VenuePin };
+export type EventFormValues = Omit<EventFields, keyof VenuePoint> & { pin: VenuePin };
 
 const DEFAULT_CAPACITY = 24;
 const DEFAULT_ROUND_MINUTES = 5;
@@ -46,11 +48,11 @@ export function createEmptyEventValues(
 }
 
 export function toEventFormValues(event: SavedEvent): EventFormValues {
-  const { lat, lng, timeZone } = event;
+  const { lat, lng, neighborhoodLabel, timeZone } = event;
   return {
     title: event.title,
     description: event.description,
-    pin: { lat, lng, timeZone, isPicked: true },
+    pin: { lat, lng, neighborhoodLabel, timeZone, isPicked: true },
     venueName: event.venueName,
     venueAddress: event.venueAddress,
     startsAt: toZonedDateTime(event.startsAt, timeZone),

@@ -21,5 +21,8 @@ export function getProfileChanges(
 }
 
 export function applyProfileChanges(profile: OwnProfile, changes: ProfileChanges): OwnProfile {
-  return { ...profile, ...changes, searchArea: { ...profile.searchArea, ...changes.searchArea } };
+  const neighborhoodLabel =
+    changes.searchArea?.neighborhoodLabel ?? profile.searchArea.neighborhoodLabel;
+  const searchArea = { ...profile.searchArea, ...changes.searchArea, neighborhoodLabel };
+  return { ...profile, ...changes, searchArea };
 }

@@ -2,8 +2,8 @@ import { mkdir } from 'node:fs/promises';
 
 import { getPhotoDirectory } from '../config';
 import type { Database } from '../database/connection';
-import { findPhotoFile, writePhotoFile } from '../features/photos/photo-files';
 import type { PhotoReference } from '../features/user-data-declaration';
+import { findPhotoFile, writePhotoFile } from '../lib/photo-files';
 import { USER_DATA_DECLARATIONS } from '../user-data/declarations';
 import { accessDatabaseFile, hasTable } from './database-file';
 

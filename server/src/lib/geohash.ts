@@ -10,3 +10,8 @@ export function getCellCenter(geohash: string): Coordinates {
   const { latitude, longitude } = ngeohash.decode(geohash);
   return { lat: latitude, lng: longitude };
 }
+
+/** Returns the center of the point's geohash6 cell. */
+export function getApproximatePoint(point: Coordinates): Coordinates {
+  return getCellCenter(encodeGeohash(point, 6));
+}

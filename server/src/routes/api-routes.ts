@@ -10,6 +10,7 @@ import { messageRoutes } from './message-routes';
 import { moderationRoutes } from './moderation-routes';
 import { notificationRoutes } from './notification-routes';
 import { photoRoutes } from './photo-routes';
+import { roomPhotoRoutes } from './room-photo-routes';
 import { roundRoutes } from './round-routes';
 import { siteRoutes } from './site-routes';
 import { viewingRoutes } from './viewing-routes';
@@ -19,6 +20,7 @@ export const API_ROUTES: Route[] = [
   ...authRoutes,
   ...accountRoutes,
   ...photoRoutes,
+  ...roomPhotoRoutes,
   ...discoverRoutes,
   ...connectionRoutes,
   ...messageRoutes,

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-import { getNeighborhood, listMapCells } from '../features/discover/map-cells';
+import { listMapCells } from '../features/discover/map-cells';
 import { listRankedProfiles } from '../features/discover/ranked-profiles';
 import { locateVenue } from '../features/event-editor/event-editing';
 import { listNearbyEvents } from '../features/event-listings/event-lists';
+import { listNearbyLabels } from '../features/neighborhoods/nearby-labels';
 import { getProfileView } from '../features/profiles/profile-view';
+import { getApproximatePoint, getCellCenter } from '../lib/geohash';
 import { CONFLICTS } from '../shared/conflicts';
 import { MAX_PAGE_SIZE, TEXT_LENGTHS } from '../shared/limits';
 import { defineRoute } from './define-route';
@@ -102,13 +104,31 @@ export const discoverRoutes = [
     method: 'get',
     path: '/neighborhood',
     operationId: 'getNeighborhood',
-    summary: 'Look up the geohash5 cell center, label and time zone of a point',
+    summary: 'Look up the names, geohash5 cell center and time zone of a point',
     access: 'user',
-    query: z.object({ near: nearSchema }),
-    response: z.object({ ...cellFields, timeZone: z.string() }).meta({ id: 'Neighborhood' }),
-    handle({ context, query }) {
-      const { geohash5, timeZone } = locateVenue(query.near);
-      return { ...getNeighborhood(context, geohash5), timeZone };
+    query: z.object({
+      near: nearSchema,
+      isApproximate: booleanQuerySchema
+        .optional()
+        .describe('Names the center of the geohash6 cell, as a profile does. A venue is exact.'),
+    }),
+    response: z
+      .object({
+        ...cellFields,
+        nearbyLabels: z
+          .array(z.string())
+          .describe('Nearest first, starting with neighborhoodLabel.'),
+        timeZone: z.string(),
+      })
+      .meta({ id: 'Neighborhood' }),
+    handle({ context, query: { near, isApproximate } }) {
+      const { geohash5, timeZone } = locateVenue(near);
+      const nearbyLabels = listNearbyLabels(
+        context,
+        isApproximate ? getApproximatePoint(near) : near,
+      );
+      const [neighborhoodLabel] = nearbyLabels;
+      return { geohash5, ...getCellCenter(geohash5), neighborhoodLabel, nearbyLabels, timeZone };
     },
   }),
 ];

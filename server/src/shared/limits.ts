@@ -5,7 +5,7 @@ export const TEXT_LENGTHS = {
   firstName: { min: 1, max: 30 },
   bio: { min: 0, max: 300 },
   roomDescription: { min: 0, max: 500 },
-  roomAreaLabel: { min: 0, max: 100 },
+  neighborhoodLabel: { min: 0, max: 100 },
   contactText: { min: 0, max: 100 },
   searchText: { min: 0, max: 100 },
   title: { min: 3, max: 80 },

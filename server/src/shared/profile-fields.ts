@@ -24,6 +24,8 @@ export type RoomFields = {
   roomHousemateCount: number | null;
   isRoomFurnished: boolean | null;
   roomAreaLabel: string | null;
+  /** The first is the cover. */
+  roomPhotoUrls: string[];
 };
 
 export const EMPTY_ROOM: RoomFields = {
@@ -36,6 +38,7 @@ export const EMPTY_ROOM: RoomFields = {
   roomHousemateCount: null,
   isRoomFurnished: null,
   roomAreaLabel: null,
+  roomPhotoUrls: [],
 };
 
 /** Dates are YYYY-MM-DD strings, which sort chronologically. */

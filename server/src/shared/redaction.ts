@@ -86,6 +86,7 @@ export function redactProfile(
     roomHousemateCount: keepIfVisible('room', profile.roomHousemateCount),
     isRoomFurnished: keepIfVisible('room', profile.isRoomFurnished),
     roomAreaLabel: keepIfVisible('room', profile.roomAreaLabel),
+    roomPhotoUrls: keepIfVisible('room', profile.roomPhotoUrls),
     restrictedFields: restrictedFields.length > 0 ? restrictedFields : undefined,
   };
 }

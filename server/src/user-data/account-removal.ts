@@ -5,7 +5,7 @@ import { createDeletionTombstone } from '../features/accounts/deletion-tombstone
 import { IS_BANNED_USER, IS_DELETED_USER, type User } from '../features/accounts/users';
 import { scheduleVacuum } from '../features/accounts/vacuum-schedule';
 import type { AppContext } from '../features/app-context';
-import { deleteUserPhotoFiles } from '../features/photos/photo-files';
+import { deleteUserPhotoFiles } from '../lib/photo-files';
 import { DAY_MS } from '../shared/durations';
 import { USER_DATA_DECLARATIONS } from './declarations';
 

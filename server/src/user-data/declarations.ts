@@ -7,6 +7,7 @@ import { mailUserData } from '../features/mail/user-data';
 import { messageUserData } from '../features/messages/user-data';
 import { noteUserData } from '../features/notes/user-data';
 import { notificationUserData } from '../features/notifications/user-data';
+import { roomPhotoUserData } from '../features/photos/room-user-data';
 import { photoUserData } from '../features/photos/user-data';
 import { profileUserData } from '../features/profiles/user-data';
 import { reportUserData } from '../features/reports/user-data';
@@ -19,6 +20,7 @@ export const USER_DATA_DECLARATIONS: UserDataDeclaration[] = [
   mailUserData,
   profileUserData,
   photoUserData,
+  roomPhotoUserData,
   authUserData,
   notificationUserData,
   noteUserData,

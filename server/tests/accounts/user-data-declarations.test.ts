@@ -1,7 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
-import { findPhotoFile, writePhotoFile } from '../../src/features/photos/photo-files';
+import { findPhotoFile, writePhotoFile } from '../../src/lib/photo-files';
 import { USER_DATA_DECLARATIONS } from '../../src/user-data/declarations';
 import { uploadPhoto } from '../support/test-photos';
 import { startTestServer } from '../support/test-server';

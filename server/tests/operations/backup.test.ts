@@ -4,7 +4,7 @@ import path from 'node:path';
 import { expect, test, vi } from 'vitest';
 
 import { createBackup } from '../../src/backups/create-backup';
-import * as photoFiles from '../../src/features/photos/photo-files';
+import * as photoFiles from '../../src/lib/photo-files';
 import { DAY_MS } from '../../src/shared/durations';
 import { readDataFiles } from '../support/data-files';
 import { openDatabaseConsole } from '../support/database-console';

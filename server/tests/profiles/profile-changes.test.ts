@@ -16,7 +16,7 @@ const OPTIONAL_FIELDS = {
   roomMinStayMonths: 6,
   roomHousemateCount: 2,
   isRoomFurnished: false,
-  roomAreaLabel: 'Crown Heights',
+  roomAreaLabel: 'Bushwick',
 };
 
 async function createHolder() {

@@ -35,6 +35,7 @@ export const FIELDS_BY_VISIBILITY_KEY = {
     'isRoomFurnished',
     'roomDescription',
     'roomAreaLabel',
+    'roomPhotoUrls',
   ],
 };
 
@@ -76,7 +77,7 @@ export const profileArbitrary = fc
     roomMinStayMonths: fc.option(fc.integer({ min: 1, max: 36 })),
     roomHousemateCount: fc.option(fc.integer({ min: 1, max: 20 })),
     isRoomFurnished: fc.option(fc.boolean()),
-    roomAreaLabel: fc.constantFrom(null, 'Bedford-Stuyvesant', 'Crown Heights'),
+    roomAreaLabel: fc.constantFrom(null, 'Bushwick', 'Williamsburg'),
     gender: fc.constantFrom(null, ...GENDERS),
   })
   .map(({ budget: [budgetMin, budgetMax], moveIn: [moveInFrom, moveInTo], ...fields }) => ({

@@ -9,7 +9,7 @@ import { visitNearbyCandidates } from './nearby-candidates';
 type Neighborhood = Coordinates & { geohash5: string; neighborhoodLabel: string };
 type MapCell = Neighborhood & { profileCount: number };
 
-export function getNeighborhood(context: AppContext, geohash5: string): Neighborhood {
+function getNeighborhood(context: AppContext, geohash5: string): Neighborhood {
   return {
     geohash5,
     ...getCellCenter(geohash5),

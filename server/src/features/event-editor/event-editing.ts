@@ -18,6 +18,7 @@ import {
   findEvent,
 } from '../events/event-records';
 import { findCurrentRound } from '../live-events/round-records';
+import { chooseNearbyLabel } from '../neighborhoods/nearby-labels';
 import { storeNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 import { assertHasProfile } from '../profiles/profile-records';
 import { broadcastEventUpdate, notifyAttendees } from '../rsvps/event-updates';
@@ -29,7 +30,7 @@ import { assertCanCreateDraft } from './hosting-limits';
 export type EventInput = Pick<
   EventRecord,
   TimeAndVenueField | 'title' | 'description' | 'capacity' | 'roundMinutes' | 'roundCount'
->;
+> & { neighborhoodLabel?: string | null };
 
 type DraftInput = EventInput & { id: string; hostId: string };
 
@@ -51,8 +52,12 @@ export function createEvent(context: AppContext, input: DraftInput): EventRecord
   return insertDraft(context, input);
 }
 
-export function insertDraft(context: AppContext, input: DraftInput): EventRecord {
-  const location = locateVenue(input);
+export function insertDraft(
+  context: AppContext,
+  { neighborhoodLabel: requestedLabel, ...input }: DraftInput,
+): EventRecord {
+  const chosenLabel = chooseNearbyLabel(context, input, { requestedLabel, hasMoved: true });
+  const location = { ...locateVenue(input), chosenLabel };
   storeNeighborhoodLabel(context, location.geohash5);
   return context.database
     .insert(events)
@@ -92,6 +97,7 @@ export function updateEvent(
   savedEvent: EventRecord,
   {
     confirmsCheckInReset = false,
+    neighborhoodLabel: requestedLabel,
     ...changes
   }: Partial<EventInput & { confirmsCheckInReset: boolean }>,
 ): void {
@@ -107,9 +113,10 @@ export function updateEvent(
   assertNoFieldErrors(validateUpdate(context, savedEvent, event));
 
   storeNeighborhoodLabel(context, location.geohash5);
+  const chosenLabel = chooseNearbyLabel(context, event, { requestedLabel, hasMoved: isPinMoved });
   context.database
     .update(events)
-    .set({ ...changes, ...location })
+    .set({ ...changes, ...location, chosenLabel })
     .where(eq(events.id, event.id))
     .run();
   if (event.publicationState === 'draft') return;

@@ -52,7 +52,7 @@ export function createEventSummary(context: AppContext, event: EventRecord): Eve
     id: event.id,
     title: event.title,
     venueName: event.venueName,
-    neighborhoodLabel: getNeighborhoodLabel(context, event.geohash5),
+    neighborhoodLabel: getNeighborhoodLabel(context, event.geohash5, event.chosenLabel),
     startsAt: formatTimestamp(event.startsAt),
     timeZone: event.timeZone,
   };

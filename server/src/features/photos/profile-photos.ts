@@ -1,14 +1,12 @@
 import { eq } from 'drizzle-orm';
 
 import { users } from '../../database/schema/accounts';
-import { ApiError } from '../../lib/api-error';
+import { deletePhotoFile, writePhotoFile } from '../../lib/photo-files';
 import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
-import { findProfileRecord } from '../profiles/profile-records';
 import { publishProfileChange } from '../profiles/profile-updates';
-import { createProfileNotFoundError, getVisibleFields } from '../profiles/profile-view';
-import { loadRelationships } from '../relationships/relationships';
-import { deletePhotoFile, findPhotoFile, writePhotoFile } from './photo-files';
+import { createProfileNotFoundError } from '../profiles/profile-view';
+import { readVisiblePhoto } from './photo-access';
 
 /** Deletes the previous photo's file after the commit. The user's other files stay. */
 function replacePhotoId(context: AppContext, userId: string, photoId: string | null): void {
@@ -38,26 +36,15 @@ export function deletePhoto(context: AppContext, userId: string): void {
   replacePhotoId(context, userId, null);
 }
 
-function canViewPhoto(context: AppContext, viewerId: string, ownerId: string): boolean {
-  if (viewerId === ownerId) return true;
-  const relationships = loadRelationships(context, viewerId);
-  const record = findProfileRecord(context, ownerId);
-  if (!record || relationships.blockedIds.has(ownerId)) return false;
-  return getVisibleFields(relationships, record).photoUrl !== undefined;
-}
-
-export async function readPhoto(
-  context: AppContext,
-  viewerId: string,
-  photoId: string,
-): Promise<Buffer> {
+export function readPhoto(context: AppContext, viewerId: string, photoId: string): Promise<Buffer> {
   const owner = context.database
     .select({ id: users.id })
     .from(users)
     .where(eq(users.photoId, photoId))
     .get();
-  const isVisible = owner && canViewPhoto(context, viewerId, owner.id);
-  const jpeg = isVisible ? await findPhotoFile(context, owner.id, photoId) : undefined;
-  if (!jpeg) throw new ApiError(404, 'PHOTO_NOT_FOUND', 'This photo isn’t available.');
-  return jpeg;
+  return readVisiblePhoto(context, viewerId, {
+    ownerId: owner?.id,
+    fileId: photoId,
+    field: 'photoUrl',
+  });
 }

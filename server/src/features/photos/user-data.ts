@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 
 import { users } from '../../database/schema/accounts';
+import { findPhotoFile } from '../../lib/photo-files';
 import { getUser } from '../accounts/users';
 import type { UserDataDeclaration } from '../user-data-declaration';
-import { findPhotoFile } from './photo-files';
 
 export const photoUserData: UserDataDeclaration = {
   tables: [],

@@ -1,17 +1,16 @@
 import { eq } from 'drizzle-orm';
 
-import { privacySettings, profiles, searchAreas } from '../../database/schema/profiles';
+import { privacySettings, profiles } from '../../database/schema/profiles';
 import { assertNoFieldErrors } from '../../lib/api-error';
 import { formatTimestamp } from '../../lib/clock';
-import { encodeGeohash } from '../../lib/geohash';
-import type { Coordinates } from '../../shared/distance';
 import { HOUR_MS } from '../../shared/durations';
 import { EMPTY_ROOM, type OwnProfileFields } from '../../shared/profile-fields';
 import { MISSING_ANSWER_MESSAGES } from '../../shared/profile-messages';
 import { validateProfile } from '../../shared/profile-validation';
 import type { AppContext } from '../app-context';
-import { storeNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
 import { getOwnFields, getProfileRecord, hasProfile, type SearchArea } from './profile-records';
+import { deleteRoomPhotoRecord, listRoomPhotos } from './room-photo-records';
+import { saveSearchArea, type SearchAreaInput, validateRoomArea } from './search-area';
 import { cancelAutoPause, getOwnSearchStatus, type OwnSearchStatus } from './search-status';
 
 // No time zone has an earlier date than UTC−12, so every user's "today" is accepted.
@@ -19,7 +18,6 @@ const EARLIEST_UTC_OFFSET_MS = -12 * HOUR_MS;
 
 /** A column with a default is optional. */
 type ProfileValues = Omit<typeof profiles.$inferInsert, 'userId' | 'termsAcceptedAt'>;
-type SearchAreaInput = Coordinates & { radiusKm: number };
 
 export type ProfileInput = ProfileValues & {
   searchArea: SearchAreaInput;
@@ -48,23 +46,12 @@ function clearSeekerRoom(fields: ProfileValues): ProfileValues {
   return fields.role === 'holder' ? fields : { ...fields, ...EMPTY_ROOM };
 }
 
-function saveSearchArea(context: AppContext, userId: string, searchArea: SearchAreaInput): void {
-  const { lat, lng, radiusKm } = searchArea;
-  const geohash5 = encodeGeohash(searchArea, 5);
-  const row = { lat, lng, radiusKm, geohash5, geohash6: encodeGeohash(searchArea, 6) };
-  storeNeighborhoodLabel(context, geohash5);
-  context.database
-    .insert(searchAreas)
-    .values({ ...row, userId })
-    .onConflictDoUpdate({ target: searchAreas.userId, set: row })
-    .run();
-}
-
 function createProfile(context: AppContext, userId: string, input: ProfileInput): void {
   const { database, clock } = context;
   const { searchArea, acceptsTerms, showOnMap, ...fields } = input;
   assertNoFieldErrors({
     ...validateProfile(fields, { today: getEarliestToday(context) }),
+    ...validateRoomArea(context, fields, searchArea),
     ...(!acceptsTerms && { acceptsTerms: MISSING_ANSWER_MESSAGES.acceptsTerms }),
   });
 
@@ -81,9 +68,11 @@ export function updateProfile(context: AppContext, userId: string, changes: Prof
   const { searchArea, ...changedFields } = changes;
   const record = getProfileRecord(context, userId);
   const fields = { ...record.fields, ...changedFields };
-  assertNoFieldErrors(
-    validateProfile(fields, { today: getEarliestToday(context), savedProfile: record.fields }),
-  );
+  const changedArea = { ...record.searchArea, neighborhoodLabel: undefined, ...searchArea };
+  assertNoFieldErrors({
+    ...validateProfile(fields, { today: getEarliestToday(context), savedProfile: record.fields }),
+    ...validateRoomArea(context, fields, changedArea, record.fields.roomAreaLabel),
+  });
 
   context.database
     .update(profiles)
@@ -91,7 +80,10 @@ export function updateProfile(context: AppContext, userId: string, changes: Prof
     .where(eq(profiles.userId, userId))
     .run();
   if (fields.moveInTo !== record.fields.moveInTo) cancelAutoPause(context, record);
-  if (searchArea) saveSearchArea(context, userId, { ...record.searchArea, ...searchArea });
+  if (searchArea) saveSearchArea(context, userId, changedArea, record.searchArea);
+  if (fields.role === 'seeker') {
+    for (const photo of listRoomPhotos(context, userId)) deleteRoomPhotoRecord(context, photo);
+  }
 }
 
 export function saveProfile(context: AppContext, userId: string, input: ProfileInput): void {

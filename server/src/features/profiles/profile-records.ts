@@ -13,8 +13,10 @@ import { ApiError } from '../../lib/api-error';
 import type { Coordinates } from '../../shared/distance';
 import type { OwnProfileFields, ProfileFields } from '../../shared/profile-fields';
 import { markRestrictedFields } from '../../shared/redaction';
+import { getRoomPhotoUrl } from '../../shared/room-photos';
 import { IS_ACTIVE_USER } from '../accounts/users';
-import { getDefaultNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
+import { resolveNeighborhoodLabel } from '../neighborhoods/neighborhood-labels';
+import { selectRoomPhotoIds } from './room-photo-records';
 
 type DatabaseContext = { database: Database };
 
@@ -42,7 +44,8 @@ const selectRecord = definePreparedQuery((database) =>
       photoId: users.photoId,
       profile: profiles,
       searchArea: searchAreas,
-      storedLabel: neighborhoodLabels.label,
+      cellLabel: neighborhoodLabels,
+      roomPhotoIds: selectRoomPhotoIds(users.id),
       privacy: privacySettings,
     })
     .from(users)
@@ -72,11 +75,16 @@ export function findProfileRecord(
   const row = selectRecord(database).get({ userId });
   if (!row) return undefined;
 
-  const { photoId, profile, searchArea, storedLabel, privacy } = row;
-  const neighborhoodLabel = storedLabel ?? getDefaultNeighborhoodLabel(searchArea.geohash5);
+  const { photoId, profile, roomPhotoIds, cellLabel, privacy } = row;
+  const { chosenLabel, ...searchArea } = row.searchArea;
+  const neighborhoodLabel = resolveNeighborhoodLabel(searchArea.geohash5, cellLabel, chosenLabel);
   return {
     userId: row.userId,
-    fields: { photoUrl: getPhotoUrl(photoId), ...profile },
+    fields: {
+      photoUrl: getPhotoUrl(photoId),
+      roomPhotoUrls: roomPhotoIds.map(getRoomPhotoUrl),
+      ...profile,
+    },
     searchArea: { neighborhoodLabel, ...searchArea },
     privacy,
   };

@@ -2,7 +2,6 @@ import {
   privacySettings,
   profileChanges,
   profiles,
-  roomPhotos,
   searchAreas,
 } from '../../database/schema/profiles';
 import { getUser } from '../accounts/users';
@@ -13,7 +12,7 @@ import { restoreRules } from './restore-rules';
 
 export const profileUserData: UserDataDeclaration = {
   // The cleanup job deletes each row of profileChanges once the candidate index has applied it.
-  tables: [profiles, roomPhotos, searchAreas, privacySettings, profileChanges],
+  tables: [profiles, searchAreas, privacySettings, profileChanges],
   exportData(context, userId) {
     const { createdAt } = getUser(context, userId);
     const record = findProfileRecord(context, userId);

@@ -14,6 +14,7 @@ import {
   profileSummarySchema,
   timestampSchema,
 } from './common';
+import { chosenLabelSchema } from './profiles';
 
 export const timestampInputSchema = z.iso
   .datetime({ offset: true, error: 'Choose a date and time.' })
@@ -25,6 +26,7 @@ const eventFieldsSchema = z.object({
   venueName: createSingleLineSchema(TEXT_LENGTHS.venueName),
   venueAddress: createSingleLineSchema(TEXT_LENGTHS.venueAddress),
   ...coordinatesSchema.shape,
+  neighborhoodLabel: chosenLabelSchema,
   startsAt: timestampInputSchema,
   endsAt: timestampInputSchema,
   capacity: createIntegerSchema(NUMBER_RANGES.capacity),

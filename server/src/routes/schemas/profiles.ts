@@ -66,8 +66,18 @@ const optionalAnswersSchema = z.object({
   isRoomFurnished: yesNoSchema.nullable(),
 });
 
+const optionalLabelSchema = createSingleLineSchema(TEXT_LENGTHS.neighborhoodLabel)
+  .transform((label) => label || null)
+  .nullable()
+  .optional();
+
+export const chosenLabelSchema = optionalLabelSchema.describe(
+  'One of nearbyLabels from GET /neighborhood. Any other value selects the nearest.',
+);
+
 const searchAreaInputSchema = coordinatesSchema.extend({
   radiusKm: createIntegerSchema(NUMBER_RANGES.radiusKm),
+  neighborhoodLabel: chosenLabelSchema,
 });
 
 const inputFields = {
@@ -87,10 +97,7 @@ const inputFields = {
     .optional()
     .describe('Empty means anyone.'),
   roomDescription: createMultilineSchema(TEXT_LENGTHS.roomDescription).optional(),
-  roomAreaLabel: createSingleLineSchema(TEXT_LENGTHS.roomAreaLabel)
-    .transform((label) => label || null)
-    .nullable()
-    .optional(),
+  roomAreaLabel: optionalLabelSchema.describe('One of the nearbyLabels of searchArea.'),
 };
 
 export const profileInputSchema = z
@@ -129,6 +136,7 @@ const profileFieldsSchema = z.object({
   acceptedGenders: z.array(genderSchema).describe('Empty means anyone.'),
   roomDescription: z.string(),
   roomAreaLabel: z.string().nullable(),
+  roomPhotoUrls: z.array(z.string()).describe('The first is the cover. Lists add ?size=small.'),
   restrictedFields: z
     .array(z.enum(DEALBREAKER_FIELDS))
     .describe(

@@ -2,9 +2,7 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { AppContext } from '../app-context';
-
-type PhotoContext = Pick<AppContext, 'photoDirectory'>;
+type PhotoContext = { photoDirectory: string };
 
 // Each user has a directory, so a purge also removes a file that a failed transaction left behind.
 function getPhotoPath({ photoDirectory }: PhotoContext, userId: string, photoId: string): string {
