@@ -24,6 +24,7 @@ export function RoundSettingsSheet({
 
   return (
     <BottomSheet
+      isSaving={eventUpdate.isPending}
       title="Rounds and length"
       onClose={onClose}
       footer={

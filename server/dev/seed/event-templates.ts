@@ -152,7 +152,7 @@ export const LIVE_TEMPLATE: EventTemplate = {
     title: 'Tompkins Ave Table Swap',
     description: 'Five minutes a table, with the people you are most likely to get along with.',
     ...PARLOR_ROOM,
-    capacity: 24,
+    capacity: 26,
   },
   generatedRsvpCount: 16,
   attendeeNames: ['seeker', 'holder', 'amara', 'theo', 'luis', 'longestText', 'allPrivate'],

@@ -26,7 +26,11 @@ import { createSampleId } from './sample-ids';
 import { findNamedUserId } from './sample-users';
 
 const LIVE_EVENT_ID = createSampleId('live event');
-const WALK_IN = { id: createSampleId('walk-in'), firstName: 'Kofi', role: 'seeker' } as const;
+// Two keep the number of attendees even, so that no test login is unpaired.
+const WALK_INS = [
+  { id: createSampleId('walk-in Kofi'), firstName: 'Kofi', role: 'seeker' },
+  { id: createSampleId('walk-in Ben'), firstName: 'Ben', role: 'holder' },
+] as const;
 const INITIAL_ROUND_NUMBER = 3;
 const ABSENT_COUNT = 3;
 const START_TIME_STEP_MS = 15 * MINUTE_MS;
@@ -38,10 +42,6 @@ export function resetLiveEvent(context: AppContext): void {
   const startsAt = firstRoundStartsAt - (firstRoundStartsAt % START_TIME_STEP_MS);
 
   database.delete(events).where(eq(events.id, LIVE_EVENT_ID)).run();
-  database
-    .delete(users)
-    .where(eq(users.id, getWalkInUserId(WALK_IN.id)))
-    .run();
   const occurrence = { ...LIVE_TEMPLATE, id: LIVE_EVENT_ID, startsAt };
   // The event has already started, so its newEvent notifications are neither sent nor kept.
   const silentContext = { ...context, sockets: new SocketRegistry<StreamMessage>() };
@@ -52,7 +52,13 @@ export function resetLiveEvent(context: AppContext): void {
   database.delete(notifications).where(eq(notifications.refId, LIVE_EVENT_ID)).run();
   checkInAttendees(context, event, ABSENT_COUNT);
   startRounds(createFixedClockContext(context, firstRoundStartsAt), event, INITIAL_ROUND_NUMBER);
-  addWalkIn(context, event, WALK_IN);
+  for (const walkIn of WALK_INS) {
+    database
+      .delete(users)
+      .where(eq(users.id, getWalkInUserId(walkIn.id)))
+      .run();
+    addWalkIn(context, event, walkIn);
+  }
   const doorUserId = findNamedUserId(context, 'sofia');
   if (doorUserId) createDoorRequest(context, event, doorUserId);
 }

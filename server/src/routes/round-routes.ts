@@ -44,7 +44,8 @@ export const roundRoutes = [
     handle({ context, session, params, body, writeOnce }) {
       const event = getHostedEvent(context, session.userId, params.id);
       writeOnce(() => startRound(context, event, body));
-      return getHostRoundView(context, event);
+      // startRound can raise roundCount.
+      return getHostRoundView(context, getHostedEvent(context, session.userId, event.id));
     },
   }),
   defineRoute({

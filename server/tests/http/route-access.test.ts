@@ -26,6 +26,9 @@ async function sendHostRequest({ method, path }, userOptions) {
     attendance: 'checkedIn',
     roundNumber: 1,
     isPaused: true,
+    firstName: 'Kofi',
+    role: 'seeker',
+    isAdult: true,
   };
   const { api } = createTestUser(server, userOptions);
   return api[method](fillPath(path, { id: event.id, userId })).send(body);
