@@ -25,6 +25,7 @@ export type StackParams = {
   LiveRound: EventParams;
   MetProfiles: EventParams;
   EditProfile: { section?: string } | undefined;
+  Dealbreakers: undefined;
   EditLocation: undefined;
   Privacy: undefined;
   ProfilePreview: undefined;

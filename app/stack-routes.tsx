@@ -18,6 +18,7 @@ import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
 import { PrivacyScreen } from '@/components/privacy/privacy-screen';
 import { ProfilePreviewScreen } from '@/components/profile-detail/profile-preview-screen';
 import { ProfileScreen } from '@/components/profile-detail/profile-screen';
+import { DealbreakersScreen } from '@/components/profile-form/dealbreakers-screen';
 import { EditLocationScreen, EditProfileScreen } from '@/components/profile-form/edit-screens';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { CodeScreen } from '@/components/sign-in/code-screen';
@@ -101,6 +102,11 @@ export const STACK_ROUTES: { [Name in keyof StackParams]: StackRoute<StackParams
     path: 'settings/profile',
     access: 'member',
     renderScreen: (params) => <EditProfileScreen initialSection={params?.section} />,
+  },
+  Dealbreakers: {
+    path: 'settings/dealbreakers',
+    access: 'member',
+    renderScreen: () => <DealbreakersScreen />,
   },
   EditLocation: {
     path: 'settings/location',

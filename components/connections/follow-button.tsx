@@ -4,11 +4,11 @@ import { Button } from '@/components/ui/button';
 import type { IconName } from '@/constants/icons';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useIsFollowPending, useToggleFollow } from '@/hooks/connections/use-follow';
-import type { FollowState, ProfileSummary } from '@/types/api.generated';
+import type { FollowState, Profile, ProfileSummary } from '@/types/api.generated';
 
 type FollowButtonProps = {
   /** Must come from a query, since a press updates the button through the query cache. */
-  profile: ProfileSummary & FollowState;
+  profile: ProfileSummary & FollowState & Pick<Profile, 'searchStatus'>;
   /** The event at which the two users met. */
   sourceEventId?: string;
   isCompact?: boolean;
@@ -17,15 +17,20 @@ type FollowButtonProps = {
   style?: ViewStyle;
 };
 
+function isFollowRefused({ searchStatus, isFollowing }: FollowButtonProps['profile']): boolean {
+  return searchStatus === 'found' && !isFollowing;
+}
+
 function getLabel({ profile, isCompact, hasShortLabel }: FollowButtonProps): string {
   if (profile.isFollowing) return 'Following';
+  if (isFollowRefused(profile)) return 'Not looking';
   if (hasShortLabel) return 'Follow';
   if (profile.isFollower) return 'Follow back';
   return isCompact ? 'Follow' : `Follow ${profile.firstName}`;
 }
 
 function getIcon({ profile, isCompact, hasShortLabel }: FollowButtonProps): IconName | undefined {
-  if (hasShortLabel) return undefined;
+  if (hasShortLabel || isFollowRefused(profile)) return undefined;
   if (profile.isFollowing) return 'checkmark';
   return isCompact ? 'add' : 'person-add';
 }
@@ -47,6 +52,7 @@ export function FollowButton(props: FollowButtonProps) {
       isCompact={isCompact}
       haptic="lightImpact"
       offlineAction={isFollowing ? 'unfollow' : 'follow'}
+      isDisabled={isFollowRefused(profile)}
       isLoading={isUnconfirmed}
       onPress={toggleFollow}
       style={[props.hasShortLabel && styles.shortButton, props.style]}

@@ -1,14 +1,14 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useState } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { SCREEN_INSET, SPACING } from '@/constants/theme';
-import { useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
-import type { ProfileFilters } from '@/hooks/discover/use-ranked-profiles';
+import type { DiscoverFilters } from '@/hooks/discover/use-discover-filters';
 import { ROLE_LABELS } from '@/utils/profiles/profile-labels';
 
 const ANY_ROLE_LABEL = 'Any role';
+const SHORT_ROLE_LABELS = { ...ROLE_LABELS, seeker: 'Looking' };
 
 const ROLE_OPTIONS = [
   { value: undefined, label: ANY_ROLE_LABEL, icon: 'people' },
@@ -17,19 +17,44 @@ const ROLE_OPTIONS = [
 ] as const;
 
 const TOGGLE_FILTERS = [
-  { name: 'hasBudgetOverlap', label: 'Budget overlap', icon: 'wallet-outline' },
-  { name: 'isPetCompatible', label: 'Pet match', icon: 'paw-outline' },
+  { name: 'isViable', label: 'Could work' },
+  { name: 'hasBudgetOverlap', label: 'Budget overlap' },
+  { name: 'isPetCompatible', label: 'Pet match' },
 ] as const;
 
-type DiscoverFiltersProps = {
-  filters: ProfileFilters;
-  onChange: (filters: ProfileFilters) => void;
-};
+type FilterProps = { filters: DiscoverFilters; onChange: (filters: DiscoverFilters) => void };
 
-export function DiscoverFilters({ filters, onChange }: DiscoverFiltersProps) {
-  const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
-  const isNarrowLayout = useIsNarrowLayout();
+export function RoleFilter({
+  filters,
+  onChange,
+  style,
+}: FilterProps & { style?: StyleProp<ViewStyle> }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={filters.role ? SHORT_ROLE_LABELS[filters.role] : ANY_ROLE_LABEL}
+        aria-label={filters.role ? ROLE_LABELS[filters.role] : ANY_ROLE_LABEL}
+        trailingIcon="chevron-down"
+        isSelected={filters.role !== undefined}
+        onPress={() => setIsSheetOpen(true)}
+        style={style}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title="Who do you want to see?"
+          options={ROLE_OPTIONS}
+          value={filters.role}
+          onChange={(role) => onChange({ ...filters, role })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
 
+/** children are further chips, which come first. */
+export function ToggleFilters({ filters, onChange, children }: PropsWithChildren<FilterProps>) {
   return (
     <View>
       <ScrollView
@@ -38,22 +63,16 @@ export function DiscoverFilters({ filters, onChange }: DiscoverFiltersProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        <Chip
-          label={filters.role ? ROLE_LABELS[filters.role] : ANY_ROLE_LABEL}
-          trailingIcon="chevron-down"
-          isSelected={filters.role !== undefined}
-          onPress={() => setIsRoleSheetOpen(true)}
-        />
-        {TOGGLE_FILTERS.map(({ name, label, icon }) => {
+        {children}
+        {TOGGLE_FILTERS.map(({ name, label }) => {
           const isOn = filters[name] === true;
-          const stateIcon = isOn ? 'checkmark' : icon;
           return (
             <Chip
               key={name}
               role="checkbox"
               aria-checked={isOn}
               label={label}
-              icon={isNarrowLayout ? undefined : stateIcon}
+              icon={isOn ? 'checkmark' : undefined}
               isSelected={isOn}
               // An undefined filter has the same query key as the unfiltered list.
               onPress={() => onChange({ ...filters, [name]: isOn ? undefined : true })}
@@ -61,15 +80,6 @@ export function DiscoverFilters({ filters, onChange }: DiscoverFiltersProps) {
           );
         })}
       </ScrollView>
-      {isRoleSheetOpen && (
-        <OptionSheet
-          title="Who do you want to see?"
-          options={ROLE_OPTIONS}
-          value={filters.role}
-          onChange={(role) => onChange({ ...filters, role })}
-          onClose={() => setIsRoleSheetOpen(false)}
-        />
-      )}
     </View>
   );
 }

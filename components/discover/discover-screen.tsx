@@ -1,24 +1,27 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { DiscoverFilters } from '@/components/discover/discover-filters';
+import { RoleFilter, ToggleFilters } from '@/components/discover/discover-filters';
 import { MatchList } from '@/components/discover/match-list';
 import { SearchAreaButton } from '@/components/location/search-area-button';
 import { NotificationBell } from '@/components/notifications/notification-bell';
+import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
-import { SCREEN_INSET } from '@/constants/theme';
-import type { ProfileFilters } from '@/hooks/discover/use-ranked-profiles';
+import { MIN_TOUCH_SIZE, SCREEN_INSET } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useDiscoverFilters } from '@/hooks/discover/use-discover-filters';
 
 export function DiscoverScreen() {
-  const [filters, setFilters] = useState<ProfileFilters>({});
+  const { filters, saveFilters } = useDiscoverFilters();
+  const isCompactLayout = useIsCompactLayout();
   const [searchText, setSearchText] = useState('');
   // SearchField holds its own text, so a new key is what empties it.
   const [searchFieldKey, setSearchFieldKey] = useState(0);
 
   function clearFilters() {
-    setFilters({});
+    saveFilters({});
     setSearchText('');
     setSearchFieldKey(searchFieldKey + 1);
   }
@@ -29,17 +32,25 @@ export function DiscoverScreen() {
         <SearchAreaButton />
         <NotificationBell />
       </TabHeader>
-      <View style={styles.search}>
-        <SearchField
-          key={searchFieldKey}
-          placeholder="Search by name or neighborhood"
-          onSearch={setSearchText}
-        />
-      </View>
-      <DiscoverFilters filters={filters} onChange={setFilters} />
+      <Row gap="md" style={styles.search}>
+        <Column fills>
+          <SearchField
+            key={searchFieldKey}
+            placeholder="Name or neighborhood"
+            onSearch={setSearchText}
+          />
+        </Column>
+        {!isCompactLayout && (
+          <RoleFilter filters={filters} onChange={saveFilters} style={styles.roleFilter} />
+        )}
+      </Row>
+      <ToggleFilters filters={filters} onChange={saveFilters}>
+        {isCompactLayout && <RoleFilter filters={filters} onChange={saveFilters} />}
+      </ToggleFilters>
       <MatchList
         filters={{ ...filters, searchText: searchText || undefined }}
         onClearFilters={clearFilters}
+        onShowHiddenProfiles={() => saveFilters({ ...filters, isViable: undefined })}
       />
     </Screen>
   );
@@ -47,4 +58,5 @@ export function DiscoverScreen() {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_INSET },
+  roleFilter: { minHeight: MIN_TOUCH_SIZE },
 });

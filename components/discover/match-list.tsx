@@ -1,13 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ListingLimitNotice } from '@/components/discover/listing-limit-notice';
 import { MatchCard } from '@/components/discover/match-card';
 import { MatchSkeleton } from '@/components/discover/match-skeleton';
 import { JoinEventButton, WidenRadiusButton } from '@/components/location/empty-state-buttons';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconFact } from '@/components/ui/icon-fact';
 import { PagedList } from '@/components/ui/paged-list';
+import { SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { flattenPages } from '@/hooks/app/query-options';
 import { type ProfileFilters, useRankedProfilesQuery } from '@/hooks/discover/use-ranked-profiles';
+import type { HiddenProfiles } from '@/types/api.generated';
+import { describeHiddenProfiles, summarizeHiddenProfiles } from '@/utils/discover/hidden-profiles';
 
 function EmptyAreaState() {
   return (
@@ -30,28 +36,66 @@ function NoResultsState({ onClearFilters }: { onClearFilters: () => void }) {
   );
 }
 
-export function MatchList({
-  filters,
-  onClearFilters,
+function AllHiddenState({
+  hiddenProfiles,
+  onShow,
 }: {
+  hiddenProfiles: HiddenProfiles;
+  onShow: () => void;
+}) {
+  return (
+    <EmptyState
+      icon="eye-off"
+      title="No one quite fits yet"
+      message={describeHiddenProfiles(hiddenProfiles)}
+    >
+      <Button label="Show them anyway" onPress={onShow} />
+      <JoinEventButton />
+    </EmptyState>
+  );
+}
+
+function HiddenProfilesSummary({ hiddenProfiles }: { hiddenProfiles: HiddenProfiles }) {
+  return (
+    <View style={styles.summary}>
+      <IconFact icon="eye-off-outline" label={summarizeHiddenProfiles(hiddenProfiles)} />
+    </View>
+  );
+}
+
+type MatchListProps = {
   filters: ProfileFilters;
   onClearFilters: () => void;
-}) {
+  onShowHiddenProfiles: () => void;
+};
+
+export function MatchList({ filters, onClearFilters, onShowHiddenProfiles }: MatchListProps) {
   const viewer = useOwnProfile();
   const query = useRankedProfilesQuery(filters);
   const hasFilters = Object.values(filters).some(Boolean);
+  const profiles = flattenPages(query.data);
+  const hiddenProfiles = query.data?.pages[0]?.hiddenProfiles;
+
+  function renderEmptyState() {
+    if (hiddenProfiles?.count)
+      return <AllHiddenState hiddenProfiles={hiddenProfiles} onShow={onShowHiddenProfiles} />;
+    return hasFilters ? <NoResultsState onClearFilters={onClearFilters} /> : <EmptyAreaState />;
+  }
 
   return (
     <>
       <ListingLimitNotice query={query} />
       <PagedList
         query={query}
-        items={flattenPages(query.data)}
+        items={profiles}
         getKey={(profile) => profile.userId}
         renderItem={({ item }) => <MatchCard viewer={viewer} profile={item} />}
         skeleton={<MatchSkeleton />}
-        emptyState={
-          hasFilters ? <NoResultsState onClearFilters={onClearFilters} /> : <EmptyAreaState />
+        emptyState={renderEmptyState()}
+        ListHeaderComponent={
+          hiddenProfiles && profiles.length > 0 ? (
+            <HiddenProfilesSummary hiddenProfiles={hiddenProfiles} />
+          ) : null
         }
         initialNumToRender={3}
         scrollResetKey={JSON.stringify(filters)}
@@ -59,3 +103,7 @@ export function MatchList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: -SPACING.xs, paddingHorizontal: SPACING.xs },
+});

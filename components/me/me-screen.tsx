@@ -5,9 +5,9 @@ import { ScrollView } from 'react-native';
 import { AccountSection } from '@/components/me/account-section';
 import { DataSection } from '@/components/me/data-section';
 import { OwnProfileCard } from '@/components/me/own-profile-card';
-import { ExpiredMoveInNotice, PausedProfileNotice } from '@/components/me/profile-notices';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { NotificationSettingsSection } from '@/components/notifications/notification-settings-section';
+import { SearchStatusCard } from '@/components/search-status/search-status-card';
 import { DeferredContent } from '@/components/ui/deferred-content';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { QueryBanner } from '@/components/ui/query-content';
@@ -17,15 +17,24 @@ import { useOwnProfile, useOwnProfileQuery } from '@/hooks/account/use-own-profi
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { usePrivacyQuery, useUnsavedPrivacyChanges } from '@/hooks/privacy/use-privacy';
 import { summarizePrivacy } from '@/utils/privacy/privacy';
+import { summarizeDealbreakers } from '@/utils/profiles/dealbreaker-labels';
 
 function SettingsLinks() {
   const navigation = useStackNavigation();
-  const { neighborhoodLabel, radiusKm } = useOwnProfile().searchArea;
+  const profile = useOwnProfile();
+  const { neighborhoodLabel, radiusKm } = profile.searchArea;
   const privacy = usePrivacyQuery().data;
   const privacySummary = privacy ? summarizePrivacy(privacy) : 'Choose who sees what';
   const unsavedChanges = useUnsavedPrivacyChanges();
   return (
     <RowGroup>
+      <ListRow
+        title="Dealbreakers"
+        subtitle={summarizeDealbreakers(profile)}
+        icon="hand-left"
+        tone="event"
+        onPress={() => navigation.navigate('Dealbreakers')}
+      />
       <ListRow
         title="Location and radius"
         subtitle={`${neighborhoodLabel} · ${radiusKm} km`}
@@ -64,9 +73,8 @@ export function MeScreen() {
       </TabHeader>
       <QueryBanner query={profileQuery} />
       <ScrollView ref={scrollRef} {...scrollProps}>
+        <SearchStatusCard />
         <OwnProfileCard profile={profile} />
-        <PausedProfileNotice />
-        <ExpiredMoveInNotice moveInTo={profile.moveInTo} />
         <SettingsLinks />
         <NotificationSettingsSection />
         <DeferredContent>

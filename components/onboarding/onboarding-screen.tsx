@@ -1,7 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
 import { ConsentFields } from '@/components/onboarding/consent-fields';
+import { DealbreakersSection } from '@/components/onboarding/dealbreakers-section';
 import { OnboardingHeader } from '@/components/onboarding/onboarding-header';
+import { GenderField } from '@/components/profile-form/gender-field';
 import { SectionFields } from '@/components/profile-form/section-fields';
 import { SubmitButton } from '@/components/profile-form/submit-button';
 import { SwitchField } from '@/components/profile-form/switch-field';
@@ -52,7 +54,13 @@ export function OnboardingScreen() {
           {titles[section]}
         </Text>
         <SectionFields profileForm={profileForm} />
-        {section === 'basics' && <ConsentFields profileForm={profileForm} />}
+        {section === 'basics' && (
+          <>
+            <GenderField control={form.control} />
+            <ConsentFields profileForm={profileForm} />
+          </>
+        )}
+        {section === 'lifestyle' && <DealbreakersSection control={form.control} />}
         {section === 'location' && (
           <RowGroup>
             <SwitchField

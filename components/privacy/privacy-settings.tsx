@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ContactTextSheet } from '@/components/privacy/contact-text-sheet';
 import { OwnPinPreview } from '@/components/privacy/own-pin-preview';
 import { VisibilityControl } from '@/components/privacy/visibility-control';
+import { DiscoverabilityNotice } from '@/components/profiles/discoverability-notice';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Column } from '@/components/ui/layout';
@@ -12,12 +13,14 @@ import { ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useChangePrivacy, useUnsavedPrivacyChanges } from '@/hooks/privacy/use-privacy';
-import { VISIBILITY_KEYS } from '@/server/src/shared/redaction';
+import { VISIBILITY_KEYS, type VisibilityKey } from '@/server/src/shared/redaction';
 import type { Privacy } from '@/types/api.generated';
 import { applyPrivacyChanges } from '@/utils/privacy/privacy';
 import { VISIBILITY_KEY_LABELS } from '@/utils/privacy/privacy-labels';
+import { RESTRICTED_FIELD_NOTICES } from '@/utils/profiles/dealbreaker-labels';
 
 const OFFLINE_ACTION = 'change your privacy settings';
+const NOTICES_BY_KEY: Partial<Record<VisibilityKey, string>> = RESTRICTED_FIELD_NOTICES;
 
 export function PrivacySettings({ savedPrivacy }: { savedPrivacy: Privacy }) {
   const unsavedChanges = useUnsavedPrivacyChanges() ?? {};
@@ -43,14 +46,6 @@ export function PrivacySettings({ savedPrivacy }: { savedPrivacy: Privacy }) {
           offlineAction={OFFLINE_ACTION}
           onPress={() => setIsContactSheetOpen(true)}
         />
-        <Divider />
-        <SwitchRow
-          title="Pause my profile"
-          subtitle="Leave Discover and the map. Your connections and RSVPs stay."
-          offlineAction={OFFLINE_ACTION}
-          isOn={privacy.isPaused}
-          onChange={(isPaused) => changePrivacy({ isPaused })}
-        />
       </Card>
 
       <Column gap="xxs" style={styles.introduction}>
@@ -64,13 +59,17 @@ export function PrivacySettings({ savedPrivacy }: { savedPrivacy: Privacy }) {
       </Column>
       <Card style={styles.fields}>
         {VISIBILITY_KEYS.map((key) => (
-          <VisibilityControl
-            key={key}
-            label={VISIBILITY_KEY_LABELS[key].label}
-            value={privacy.fieldVisibility[key]}
-            isSaved={!unsavedChanges.fieldVisibility?.[key]}
-            onChange={(level) => changePrivacy({ fieldVisibility: { [key]: level } })}
-          />
+          <Fragment key={key}>
+            <VisibilityControl
+              label={VISIBILITY_KEY_LABELS[key].label}
+              value={privacy.fieldVisibility[key]}
+              isSaved={!unsavedChanges.fieldVisibility?.[key]}
+              onChange={(level) => changePrivacy({ fieldVisibility: { [key]: level } })}
+            />
+            {NOTICES_BY_KEY[key] && privacy.fieldVisibility[key] !== 'everyone' ? (
+              <DiscoverabilityNotice message={NOTICES_BY_KEY[key]} />
+            ) : null}
+          </Fragment>
         ))}
       </Card>
       <Text variant="footnote" color="textSecondary" align="center">

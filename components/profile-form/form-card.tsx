@@ -9,7 +9,7 @@ import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
 
 type FormCardProps = PropsWithChildren<{
-  ref: Ref<View>;
+  ref?: Ref<View>;
   title: string;
   icon: IconName;
   description?: string;

@@ -1,20 +1,16 @@
 import { IconFact } from '@/components/ui/icon-fact';
 import { Text } from '@/components/ui/text';
-import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
-import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
-import { formatRent } from '@/utils/profiles/format-profile';
-import { ROLE_LABELS } from '@/utils/profiles/profile-labels';
+import { getRoleLabel, type RoleFields } from '@/utils/profiles/profile-labels';
 
-export function RoleLabel({ profile }: { profile: VisibleProfileFields }) {
-  const separator = useIsCompactLayout() ? ' for ' : ' · ';
-  if (profile.role === 'seeker') {
-    return (
-      <Text variant="footnote" color="textSecondary">
-        {ROLE_LABELS.seeker}
-      </Text>
-    );
-  }
-  const rent = formatRent(profile);
-  const label = rent ? ROLE_LABELS.holder + separator + rent : ROLE_LABELS.holder;
-  return <IconFact icon="key" label={label} accentColor="personAccent" />;
+export function RoleLabel({ profile }: { profile: RoleFields }) {
+  const label = getRoleLabel(profile);
+  if (profile.searchStatus === 'found')
+    return <IconFact icon="checkmark-circle" label={label} accentColor="success" />;
+  if (profile.role === 'holder')
+    return <IconFact icon="key" label={label} accentColor="personAccent" />;
+  return (
+    <Text variant="footnote" color="textSecondary">
+      {label}
+    </Text>
+  );
 }

@@ -36,6 +36,8 @@ export function useSheetStyle() {
 type BottomSheetProps = PropsWithChildren<{
   title: string;
   onClose: () => void;
+  /** Fills the top of the sheet. The title is then centered, and scrolls with the content. */
+  artwork?: ReactNode;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
   /** Locks the fields in children, and shows a notice above footer after a lost response. */
@@ -48,6 +50,7 @@ type BottomSheetProps = PropsWithChildren<{
 export function BottomSheet({
   title,
   onClose,
+  artwork,
   footer,
   isSaving = false,
   hasOwnScrollView,
@@ -56,21 +59,29 @@ export function BottomSheet({
   const sheetStyle = useSheetStyle();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_INSET);
   const content = <FieldLockContext value={isSaving}>{children}</FieldLockContext>;
+  const closeButton = <IconButton icon="close" label="Close" onPress={onClose} />;
 
   return (
     <ModalLayer label={title} justify="flex-end" onClose={onClose}>
       <Animated.View style={[...sheetStyle, { paddingBottom }]}>
-        <Row style={styles.section}>
-          <Text
-            role="heading"
-            variant="title2"
-            maxFontSizeMultiplier={1.3}
-            style={layoutStyles.fill}
-          >
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </Row>
+        {artwork ? (
+          <View style={styles.artwork}>
+            {artwork}
+            <View style={styles.floatingButton}>{closeButton}</View>
+          </View>
+        ) : (
+          <Row style={styles.section}>
+            <Text
+              role="heading"
+              variant="title2"
+              maxFontSizeMultiplier={1.3}
+              style={layoutStyles.fill}
+            >
+              {title}
+            </Text>
+            {closeButton}
+          </Row>
+        )}
         {hasOwnScrollView ? (
           <View style={[styles.section, layoutStyles.shrink]}>{content}</View>
         ) : (
@@ -79,6 +90,17 @@ export function BottomSheet({
             alwaysBounceVertical={false}
             contentContainerStyle={styles.section}
           >
+            {artwork ? (
+              <Text
+                role="heading"
+                variant="title1"
+                align="center"
+                maxFontSizeMultiplier={1.1}
+                style={styles.centeredTitle}
+              >
+                {title}
+              </Text>
+            ) : null}
             {content}
           </ScrollView>
         )}
@@ -102,5 +124,13 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
     boxShadow: SHADOWS.sheet,
   },
+  artwork: {
+    marginTop: -CARD_GAP,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  floatingButton: { position: 'absolute', top: CARD_GAP, right: SCREEN_INSET },
+  centeredTitle: { paddingTop: SPACING.md },
   section: { gap: CARD_GAP, paddingHorizontal: SCREEN_INSET, paddingVertical: SPACING.xxs },
 });

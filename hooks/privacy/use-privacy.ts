@@ -8,7 +8,7 @@ import type { WriteKind } from '@/services/write-queue/WriteKind';
 import type { PrivacyInput } from '@/types/api.generated';
 import { applyPrivacyChanges } from '@/utils/privacy/privacy';
 
-const PRIVACY_KEY = ['me', 'privacy'];
+export const PRIVACY_KEY = ['me', 'privacy'];
 
 export const privacyWrite: WriteKind<PrivacyInput> = {
   name: 'privacy',

@@ -31,7 +31,7 @@ test('Basics and Lifestyle', async ({ server, openApp, captureScreen }) => {
   await fillBasics(page);
   await pickPhoto(page, SAMPLE_PHOTO_PATH);
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
-  await page.getByRole('heading').scrollIntoViewIfNeeded();
+  await page.getByRole('heading').first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'onboarding-basics');
 
   await pressButton(page, 'Continue');

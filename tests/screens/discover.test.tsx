@@ -38,7 +38,7 @@ test('sends one request with the trimmed text after typing pauses', async () => 
     createPage([searchText ? NOAH : PRIYA]),
   );
 
-  await user.type(await screen.findByLabelText('Search by name or neighborhood'), ' noah ');
+  await user.type(await screen.findByLabelText('Name or neighborhood'), ' noah ');
 
   expect(await screen.findByText('Noah')).toBeVisible();
   expect(listQueries(api)).toEqual([{}, { searchText: 'noah' }]);
@@ -62,12 +62,12 @@ test('combines the role, budget and pet filters', async () => {
 test('clears the search and filters from the no-results state', async () => {
   const { user } = await renderDiscover(({ searchText }) => createPage(searchText ? [] : [PRIYA]));
   await user.press(await screen.findByRole('checkbox', { name: 'Pet match' }));
-  await user.type(screen.getByLabelText('Search by name or neighborhood'), 'zed');
+  await user.type(screen.getByLabelText('Name or neighborhood'), 'zed');
 
   await user.press(await screen.findByRole('button', { name: 'Show everyone' }));
 
   expect(await screen.findByText('Priya')).toBeVisible();
-  expect(screen.getByLabelText('Search by name or neighborhood')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Name or neighborhood')).toHaveDisplayValue('');
   expect(screen.getByRole('checkbox', { name: 'Pet match' })).not.toBeChecked();
 });
 

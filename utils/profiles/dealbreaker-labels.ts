@@ -1,5 +1,10 @@
 import type { IconLabel, IconName } from '@/constants/icons';
-import { type Gender, GENDERS, type ProfileFields } from '@/server/src/shared/profile-fields';
+import {
+  type DealbreakerField,
+  type Gender,
+  GENDERS,
+  type ProfileFields,
+} from '@/server/src/shared/profile-fields';
 
 export const GENDER_LABELS: Record<Gender, string> = {
   woman: 'Woman',
@@ -11,6 +16,16 @@ const GENDER_GROUPS: Record<Gender, IconLabel> = {
   woman: { label: 'Women', icon: 'female' },
   man: { label: 'Men', icon: 'male' },
   nonbinary: { label: 'Non-binary people', icon: 'people' },
+};
+
+export const MISSING_GENDER_NOTICE =
+  'Without a gender, you’re hidden from people who chose which genders they’d live with.';
+
+export const RESTRICTED_FIELD_NOTICES: Record<DealbreakerField, string> = {
+  gender:
+    'Not everyone can see your gender, so you’re hidden from people who chose which genders they’d live with.',
+  smoking:
+    'Not everyone can see whether you smoke, so you’re hidden from people who chose “No smokers”.',
 };
 
 export const NO_SMOKING_ICON: IconName = 'logo-no-smoking';
@@ -40,4 +55,9 @@ export function listDealbreakerLabels({
     describeAcceptedGenders(acceptedGenders),
     requiresNonSmoker ? { label: 'No smokers', icon: NO_SMOKING_ICON } : undefined,
   ].filter((label) => label !== undefined);
+}
+
+export function summarizeDealbreakers(requirements: Requirements): string {
+  const labels = listDealbreakerLabels(requirements).map(({ label }) => label);
+  return labels.join(' · ') || 'Choose who you’d live with';
 }

@@ -7,6 +7,7 @@ import type {
   SleepSchedule,
   SmokingHabit,
 } from '@/server/src/shared/profile-fields';
+import type { SearchStatus } from '@/server/src/shared/search-status';
 
 export const PRIVATE_LABEL = 'Private';
 
@@ -14,6 +15,14 @@ export const ROLE_LABELS: Record<ProfileRole, string> = {
   seeker: 'Looking for a room',
   holder: 'Has a room',
 };
+
+const FOUND_LABELS: Record<ProfileRole, string> = { seeker: 'Found a home', holder: 'Room taken' };
+
+export type RoleFields = { role: ProfileRole; searchStatus?: SearchStatus };
+
+export function getRoleLabel({ role, searchStatus }: RoleFields): string {
+  return searchStatus === 'found' ? FOUND_LABELS[role] : ROLE_LABELS[role];
+}
 
 export const GENDER_PLURALS: Record<Gender, string> = {
   woman: 'women',

@@ -1,3 +1,5 @@
+import { formatList } from './text';
+
 /** A change to one of these fields sends eventChanged, and outdates an RSVP request. */
 export const TIME_AND_VENUE_FIELDS = [
   'startsAt',
@@ -26,8 +28,7 @@ export function listTimeAndVenueChanges<Fields extends Record<TimeAndVenueField,
   return TIME_AND_VENUE_FIELDS.filter((field) => fields[field] !== previousFields[field]);
 }
 
-/** "start time, end time and address". Hermes lacks Intl.ListFormat. */
+/** "start time, end time and address" */
 export function formatChangedFields(changedFields: TimeAndVenueField[]): string {
-  const labels = [...new Set(changedFields.map((field) => FIELD_LABELS[field]))];
-  return [...labels.slice(0, -2), labels.slice(-2).join(' and ')].join(', ');
+  return formatList([...new Set(changedFields.map((field) => FIELD_LABELS[field]))]);
 }

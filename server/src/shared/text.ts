@@ -58,3 +58,8 @@ export function getTextLengthError(text: string, allowedLength: Range): string |
   }
   return undefined;
 }
+
+/** "a, b and c". Hermes lacks Intl.ListFormat. */
+export function formatList(items: string[]): string {
+  return [...items.slice(0, -2), items.slice(-2).join(' and ')].join(', ');
+}
