@@ -2,6 +2,7 @@
 export const SERVER_FEATURES = [
   'legal',
   'mail-delivery',
+  'follow-ups',
   'search-status',
   'reports',
   'connections',

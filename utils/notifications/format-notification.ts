@@ -10,7 +10,7 @@ const DAYS_PER_WEEK = 7;
 
 export type NotificationContent = Pick<
   NotificationRecord,
-  'type' | 'event' | 'eventChange' | 'profile' | 'viewing'
+  'type' | 'event' | 'hostMessage' | 'eventChange' | 'profile' | 'viewing'
 >;
 
 /** The parts of one message, in reading order. */
@@ -74,6 +74,10 @@ export function describeNotification(
       };
     case 'promoted':
       return { emphasis: 'You’re in!', suffix: ` A seat opened up at ${title} on ${day}.` };
+    case 'hostMessage':
+      return notification.hostMessage
+        ? { emphasis: title, suffix: `: “${notification.hostMessage.text}”` }
+        : { prefix: 'A message about ', emphasis: title, suffix: ' is no longer available.' };
     case 'rsvpRemoved':
       return { prefix: 'The host removed your RSVP to ', emphasis: title, suffix: ` on ${day}.` };
     case 'eventCancelled':

@@ -7,6 +7,7 @@ import { type AppDependencies, createApp } from '../create-app';
 import { DATABASE_FILE_NAME, openDatabase } from '../database/connection';
 import { LOCK_FILE_NAME, lockDataDirectory } from '../database/data-directory-lock';
 import { endedConversations } from '../database/schema/messages';
+import { skipDueFollowUps } from '../features/follow-ups/restore-rules';
 import { promoteAllWaitlists } from '../features/rsvps/restore-rules';
 import { purgeAccounts } from '../jobs/account-jobs';
 import { restartBans } from '../user-data/account-removal';
@@ -65,6 +66,7 @@ async function stageBackup(
     // The merged blocks, bans and deletions must not start a new retention period.
     database.delete(endedConversations).run();
     context.transactions.run(() => promoteAllWaitlists(context));
+    context.transactions.run(() => skipDueFollowUps(context));
     return result;
   } finally {
     database.$client.close();

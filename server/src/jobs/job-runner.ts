@@ -6,7 +6,8 @@ import { isDiskFullError } from '../lib/storage-errors';
 import { MINUTE_MS, SECOND_MS } from '../shared/durations';
 import { enforceBans, purgeAccounts } from './account-jobs';
 import { deleteExpiredRows } from './cleanup-job';
-import { cancelEventsOfRevokedHosts } from './event-jobs';
+import { cancelEventsOfRevokedHosts, enforceTakedowns } from './event-jobs';
+import { queueDueFollowUps } from './follow-up-job';
 import { eraseRetainedMessages, sendDueUnreadMail, sendDueViewingReminders } from './message-jobs';
 import {
   announceEvents,
@@ -23,6 +24,7 @@ type Job = {
 
 // Every job reads its work from the database, so a restart or a failed run loses nothing.
 const JOBS: Job[] = [
+  { run: enforceTakedowns, intervalMs: 2 * SECOND_MS },
   { run: enforceBans, intervalMs: 15 * SECOND_MS },
   { run: cancelEventsOfRevokedHosts, intervalMs: 15 * SECOND_MS },
   { run: announceEvents, intervalMs: SECOND_MS },
@@ -30,6 +32,7 @@ const JOBS: Job[] = [
   { run: sendDueViewingReminders, intervalMs: 15 * SECOND_MS },
   { run: sendDueUnreadMail, intervalMs: 15 * SECOND_MS },
   { run: expireMoveInWindows, intervalMs: 10 * MINUTE_MS },
+  { run: queueDueFollowUps, intervalMs: 15 * SECOND_MS },
   { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },
   { run: deleteExpiredRows, intervalMs: MINUTE_MS },
   { run: deleteExpiredNotifications, intervalMs: MINUTE_MS },

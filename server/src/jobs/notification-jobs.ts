@@ -7,7 +7,7 @@ import {
   continueAnnouncement,
   findPendingAnnouncement,
 } from '../features/notifications/event-announcements';
-import { listDueReminders, sendReminder } from '../features/notifications/event-reminders';
+import { sendReminderBatch } from '../features/notifications/event-reminders';
 import { deleteExpiredNotificationBatch } from '../features/notifications/notification-retention';
 
 export async function announceEvents(context: AppContext, signal?: AbortSignal): Promise<void> {
@@ -21,11 +21,7 @@ export async function announceEvents(context: AppContext, signal?: AbortSignal):
 
 export async function sendDueReminders(context: AppContext, signal?: AbortSignal): Promise<void> {
   while (!signal?.aborted) {
-    const reminders = listDueReminders(context);
-    if (reminders.length === 0) return;
-    context.transactions.run(() =>
-      reminders.forEach((reminder) => sendReminder(context, reminder)),
-    );
+    if (context.transactions.run(() => sendReminderBatch(context)) === 0) return;
     await yieldToEventLoop();
   }
 }

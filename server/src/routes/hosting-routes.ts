@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { z } from 'zod';
+
 import { createEvent, deleteDraft, updateEvent } from '../features/event-editor/event-editing';
 import { cancelEvent, publishEvent } from '../features/event-editor/event-lifecycle';
+import { sendHostMessage } from '../features/event-editor/host-messages';
 import { getEventView } from '../features/event-listings/event-view';
 import { getHostedEvent } from '../features/events/event-records';
+import { TEXT_LENGTHS } from '../shared/limits';
 import { defineRoute } from './define-route';
-import { idParams } from './schemas/common';
+import { createMultilineSchema, idParams } from './schemas/common';
 import { eventChangesSchema, eventInputSchema, eventSchema } from './schemas/events';
 
 export const hostingRoutes = [
@@ -75,6 +79,22 @@ export const hostingRoutes = [
     response: eventSchema,
     handle({ context, session, getViewer, params, writeOnce }) {
       writeOnce(() => cancelEvent(context, getHostedEvent(context, session.userId, params.id)));
+      return getEventView(context, getViewer(), params.id);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/{id}/host-messages',
+    operationId: 'sendHostMessage',
+    summary: 'Notify and email everyone with a seat at my event',
+    access: 'host',
+    params: idParams,
+    body: z.object({ text: createMultilineSchema(TEXT_LENGTHS.hostMessage) }),
+    response: eventSchema,
+    handle({ context, session, getViewer, params, body, writeOnce }) {
+      writeOnce(() =>
+        sendHostMessage(context, getHostedEvent(context, session.userId, params.id), body.text),
+      );
       return getEventView(context, getViewer(), params.id);
     },
   }),

@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
 import { blockUser, listBlockedProfiles, unblockUser } from '../features/connections/blocks';
+import { createEventReport } from '../features/reports/event-reports';
 import { createReport } from '../features/reports/reports';
 import { TEXT_LENGTHS } from '../shared/limits';
 import { defineRoute } from './define-route';
 import {
   createMultilineSchema,
   createPageSchema,
+  idParams,
   idSchema,
   pageQuery,
   profileSummarySchema,
@@ -70,6 +72,21 @@ export const moderationRoutes = [
     handle({ context, session, body, writeOnce }) {
       writeOnce(() =>
         createReport(context, { ...body, id: randomUUID(), reporterId: session.userId }),
+      );
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/{id}/reports',
+    operationId: 'createEventReport',
+    summary: 'Report an event or its host’s messages',
+    access: 'user',
+    rateLimit: 'report',
+    params: idParams,
+    body: z.object({ reason: createMultilineSchema(TEXT_LENGTHS.reason) }),
+    handle({ context, session, params, body, writeOnce }) {
+      writeOnce(() =>
+        createEventReport(context, { ...body, eventId: params.id, reporterId: session.userId }),
       );
     },
   }),

@@ -12,6 +12,7 @@ export const TEXT_LENGTHS = {
   description: { min: 0, max: 1000 },
   venueName: { min: 1, max: 80 },
   venueAddress: { min: 1, max: 200 },
+  hostMessage: { min: 1, max: 500 },
   reason: { min: 1, max: 300 },
   note: { min: 0, max: 500 },
   message: { min: 1, max: 2000 },

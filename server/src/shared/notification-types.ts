@@ -7,6 +7,7 @@ export const NOTIFICATION_TYPES = [
   'eventChanged',
   'eventReminder',
   'rsvpRemoved',
+  'hostMessage',
   'stillLooking',
   'viewingReminder',
   'viewingCancelled',

@@ -2,6 +2,7 @@ import { accountUserData } from '../features/accounts/user-data';
 import { authUserData } from '../features/auth/user-data';
 import { connectionUserData } from '../features/connections/user-data';
 import { hostedEventUserData } from '../features/event-editor/user-data';
+import { followUpUserData } from '../features/follow-ups/user-data';
 import { liveEventUserData } from '../features/live-events/user-data';
 import { mailUserData } from '../features/mail/user-data';
 import { messageUserData } from '../features/messages/user-data';
@@ -32,4 +33,5 @@ export const USER_DATA_DECLARATIONS: UserDataDeclaration[] = [
   viewingUserData,
   connectionUserData,
   reportUserData,
+  followUpUserData,
 ];

@@ -20,6 +20,8 @@ export const notifications = sqliteTable(
     changedFields: text({ mode: 'json' }).$type<TimeAndVenueField[]>(),
     /** Set for viewingCancelled and viewingReminder. It outlasts the viewing's own row. */
     viewingTime: text({ mode: 'json' }).$type<{ startsAt: string; timeZone: string }>(),
+    /** Set for hostMessage only. Not a foreign key: the notification outlasts the message. */
+    hostMessageId: text(),
     read: createBooleanColumn(false),
     createdAt: integer().notNull(),
   },

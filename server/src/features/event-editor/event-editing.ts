@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { events } from '../../database/schema/events';
 import { ApiError, assertNoFieldErrors } from '../../lib/api-error';
 import { encodeGeohash } from '../../lib/geohash';
+import { validatePublicTexts } from '../../lib/text-filter';
 import { getTimeZone } from '../../lib/time-zones';
 import type { Coordinates } from '../../shared/distance';
 import { listTimeAndVenueChanges, type TimeAndVenueField } from '../../shared/event-changes';
@@ -47,7 +48,10 @@ export function createEvent(context: AppContext, input: DraftInput): EventRecord
   }
 
   assertHasProfile(context, input.hostId);
-  assertNoFieldErrors(validateEventSchedule(input, context.clock.now()));
+  assertNoFieldErrors({
+    ...validatePublicTexts(input),
+    ...validateEventSchedule(input, context.clock.now()),
+  });
   assertCanCreateDraft(context, input);
   return insertDraft(context, input);
 }
@@ -79,6 +83,7 @@ function validateUpdate(
 ): FieldErrors {
   const now = context.clock.now();
   const fieldErrors = {
+    ...validatePublicTexts(event, savedEvent),
     ...validateEventSchedule(event, now, savedEvent),
     ...validateEventCapacity(event.capacity, getOccupancy(context, savedEvent).confirmedCount),
   };

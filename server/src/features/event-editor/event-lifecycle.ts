@@ -7,6 +7,7 @@ import { validateEventSchedule } from '../../shared/event-validation';
 import type { AppContext } from '../app-context';
 import { assertNotCancelled, assertNotEnded, type EventRecord } from '../events/event-records';
 import { startAnnouncement } from '../notifications/event-announcements';
+import { scheduleNewEventFollowUps } from '../notifications/follow-up-schedule';
 import { broadcastEventUpdate, notifyAttendees } from '../rsvps/event-updates';
 import { assertCanPublish } from './hosting-limits';
 
@@ -29,6 +30,7 @@ export function storePublication(context: AppContext, event: EventRecord): void 
     .where(eq(events.id, event.id))
     .run();
   startAnnouncement(context, event.id);
+  scheduleNewEventFollowUps(context, event);
 }
 
 export function cancelEvent(context: AppContext, event: EventRecord): void {

@@ -2,11 +2,29 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { users } from '../../database/schema/accounts';
+import { eventTakedowns } from '../../database/schema/event-takedowns';
 import { events } from '../../database/schema/events';
 import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { findEvent, isEventActive } from '../events/event-records';
 import { cancelEvent } from './event-lifecycle';
+import { removeEventContent } from './event-takedown';
+
+function mergeTakedowns(context: AppContext, laterDatabase: Database): number {
+  const listEventIds = (database: Database) =>
+    database
+      .select()
+      .from(eventTakedowns)
+      .all()
+      .map(({ eventId }) => eventId);
+  const restoredIds = new Set(listEventIds(context.database));
+  const removedEvents = listEventIds(laterDatabase)
+    .filter((eventId) => !restoredIds.has(eventId))
+    .flatMap((eventId) => findEvent(context, eventId) ?? []);
+
+  for (const event of removedEvents) removeEventContent(context, event);
+  return removedEvents.length;
+}
 
 function mergeCancellations(context: AppContext, laterDatabase: Database): number {
   const cancelledEvents = laterDatabase
@@ -52,6 +70,7 @@ function mergeTransfers(context: AppContext, laterDatabase: Database): number {
 }
 
 export const restoreRules = {
+  takedownCount: mergeTakedowns,
   cancelledEventCount: mergeCancellations,
   transferredEventCount: mergeTransfers,
 };

@@ -1,15 +1,19 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { events } from '../../database/schema/events';
+import { hostMessages } from '../../database/schema/host-messages';
 import { isEventActive, listHostedEvents } from '../events/event-records';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
 import { cancelEvent } from './event-lifecycle';
 import { restoreRules } from './restore-rules';
 
 export const hostedEventUserData: UserDataDeclaration = {
-  tables: [events],
+  tables: [events, hostMessages],
   exportData: ({ database }, userId) => ({
     hostedEvents: formatExportRows(database.select().from(events).where(eq(events.hostId, userId))),
+    hostMessages: formatExportRows(
+      database.select().from(hostMessages).where(eq(hostMessages.senderId, userId)),
+    ),
   }),
   withdrawUser(context, userId) {
     for (const event of listHostedEvents(context, userId)) {

@@ -1,6 +1,7 @@
 import { and, eq, gt, isNotNull, lte, or, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/prepared-query';
+import { eventTakedowns } from '../../database/schema/event-takedowns';
 import { events } from '../../database/schema/events';
 import { mapPage, type Page, type PageRequest, selectPage } from '../../lib/pagination';
 import { REMINDER_LEAD_MS } from '../../shared/event-status';
@@ -23,6 +24,7 @@ const selectNearbyEvents = definePreparedQuery((database) => {
       and(
         gt(events.endsAt, now),
         isNotNull(events.publishedAt),
+        sql`${events.id} NOT IN (SELECT ${eventTakedowns.eventId} FROM ${eventTakedowns})`,
         or(eq(events.publicationState, 'published'), gt(events.startsAt, now)),
         sql`(${events.startsAt}, ${events.id}) > (${cursor})`,
         lte(sql`distance_km(${origin}, ${events.lat}, ${events.lng})`, sql.placeholder('radiusKm')),

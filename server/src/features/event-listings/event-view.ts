@@ -4,12 +4,14 @@ import { getEventStatus } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
 import { type EventRecord, getVisibleEvent } from '../events/event-records';
 import { createEventSummary } from '../events/event-summary';
+import { listHostMessages } from '../events/host-message-records';
 import type { Viewer } from '../profiles/viewer';
 import { findRsvpView, getAdmissions } from '../rsvps/rsvp-records';
 import { summarizeAttendees } from './attendee-summary';
 
 export function createEventView(context: AppContext, viewer: Viewer, event: EventRecord) {
   const { admittedIds, waitlistCount } = getAdmissions(context, event.id);
+  const isHostOrAdmitted = event.hostId === viewer.userId || admittedIds.includes(viewer.userId);
   return {
     confirmedCount: admittedIds.length,
     waitlistCount,
@@ -21,6 +23,7 @@ export function createEventView(context: AppContext, viewer: Viewer, event: Even
     status: getEventStatus(event, context.clock.now()),
     distanceBand: getDistanceBand(calculateDistanceKm(viewer.searchArea, event)),
     rsvp: findRsvpView(context, event, viewer.userId) ?? null,
+    hostMessages: isHostOrAdmitted ? listHostMessages(context, event.id, viewer.userId) : undefined,
   };
 }
 

@@ -83,6 +83,13 @@ export function assertNotCancelled(event: EventRecord): void {
   }
 }
 
+export function assertPublished(event: EventRecord): void {
+  assertNotCancelled(event);
+  if (event.publicationState === 'draft') {
+    throw new ApiError(409, 'EVENT_NOT_PUBLISHED', 'Publish this event first.');
+  }
+}
+
 export function assertNotEnded({ clock }: AppContext, event: EventRecord): void {
   if (getEventStatus(event, clock.now()) === 'ended') {
     throw new ApiError(409, 'EVENT_ENDED', 'This event has ended.');

@@ -1,13 +1,10 @@
 import { ApiError } from '../../lib/api-error';
 import { CHECK_IN_LEAD_MS, isCheckInOpen } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
-import { assertNotCancelled, type EventRecord } from '../events/event-records';
+import { assertPublished, type EventRecord } from '../events/event-records';
 
 function assertCheckInOpen(event: EventRecord, now: number): void {
-  assertNotCancelled(event);
-  if (event.publicationState === 'draft') {
-    throw new ApiError(409, 'EVENT_NOT_PUBLISHED', 'Publish this event first.');
-  }
+  assertPublished(event);
   if (isCheckInOpen(event, now)) return;
   const message =
     now < event.startsAt

@@ -5,7 +5,9 @@ import {
   type MailErrorDescription,
 } from '../../lib/mail-errors';
 import type { AppContext } from '../app-context';
+import { createFollowUpContent } from '../follow-ups/follow-up-content';
 import { recordMailFailure, recordSmtpSuccess } from '../mail/mail-failures';
+import { renderMail } from '../mail/mail-layout';
 import { deleteQueuedMail, type QueuedMail, scheduleMailRetry } from '../mail/mail-outbox';
 import { createUnsubscribeUrl } from '../notifications/optional-mail';
 import { findRecipientAddress } from './mail-recipient';
@@ -34,22 +36,32 @@ function handleDeliveryError(context: AppContext, mail: QueuedMail, error: unkno
   context.logger[level]({ mailId: mail.id, attemptCount, ...description }, 'mail delivery failed');
 }
 
+/** Returns undefined for a follow-up whose cause no longer holds. */
+function renderMessage(context: AppContext, mail: QueuedMail) {
+  const { userId, subject, text, html, attachments, requiredSetting, followUp } = mail;
+  const unsubscribeUrl =
+    userId && requiredSetting ? createUnsubscribeUrl(context, userId) : undefined;
+  const message = { subject, text, html, attachments, unsubscribeUrl };
+  if (!userId || !followUp) return message;
+
+  const content = createFollowUpContent(context, userId, followUp);
+  return content && { ...message, ...renderMail(context, content, unsubscribeUrl) };
+}
+
 /** Removes mail from the outbox, unless its delivery fails and a retry could succeed. */
 export async function deliverMail(context: AppContext, mail: QueuedMail): Promise<void> {
   const { database, clock, mailer, transactions } = context;
   const to = findRecipientAddress(context, mail);
-  if (!to) return deleteQueuedMail(context, mail);
+  const message = to && renderMessage(context, mail);
+  if (!message) return deleteQueuedMail(context, mail);
   if (clock.now() >= mail.expiresAt) {
     return transactions.run(() => dropMail(context, mail, 'expired'));
   }
 
   // The retry is scheduled before sending, so a locked database cannot cause a resend loop.
   scheduleMailRetry(context, mail);
-  const { userId, subject, text, html, attachments, requiredSetting } = mail;
-  const unsubscribeUrl =
-    userId && requiredSetting ? createUnsubscribeUrl(context, userId) : undefined;
   try {
-    await mailer.sendMail({ to, subject, text, html, attachments, unsubscribeUrl });
+    await mailer.sendMail({ to, ...message });
   } catch (error) {
     return transactions.run(() => handleDeliveryError(context, mail, error));
   }

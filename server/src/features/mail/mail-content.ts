@@ -10,11 +10,12 @@ export type MailFact = {
 /** The parts of a mail, in display order. Every string is plain text, which the layout escapes. */
 export type MailContent = {
   subject: string;
+  /** Follows the subject in the inbox. Defaults to the first paragraph. */
+  preview?: string;
   /** Shows the cover artwork that the app shows for this event. */
   coverEventId?: string;
   heading: string;
   badge?: { label: string; tone: 'success' | 'accent' | 'event' | 'danger' };
-  /** The first paragraph is also the preview in the inbox. */
   paragraphs: [string, ...string[]];
   /** A sign-in code, set large. */
   code?: string;

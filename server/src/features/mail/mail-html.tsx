@@ -122,7 +122,7 @@ function Footer({ content: { footerLink }, unsubscribeUrl }: MailProps) {
 }
 
 export function renderMailHtml(props: MailProps): string {
-  const { subject, paragraphs } = props.content;
+  const { subject, paragraphs, preview = paragraphs[0] } = props.content;
   return `<!doctype html>${renderToString(
     <html lang="en">
       <head>
@@ -132,7 +132,7 @@ export function renderMailHtml(props: MailProps): string {
         <title>{subject}</title>
       </head>
       <body style={{ margin: 0, backgroundColor: COLORS.background }}>
-        <div style={{ display: 'none' }}>{paragraphs[0]}</div>
+        <div style={{ display: 'none' }}>{preview}</div>
         {/* Outlook ignores max-width, so two empty cells center a cell of a preferred width. */}
         <Row style={{ backgroundColor: COLORS.background }}>
           <td />

@@ -30,7 +30,7 @@ function renderMailText(content: MailContent, unsubscribeUrl?: string): string {
     .join('\n\n');
 }
 
-/** Only enqueueOptionalMail passes unsubscribeUrl. */
+/** Only an optional mail has unsubscribeUrl. */
 export function renderMail(
   { publicUrl }: Pick<AppContext, 'publicUrl'>,
   content: MailContent,

@@ -20,7 +20,7 @@ export type OutboxOptions = {
   mentionedUserIds?: string[];
 };
 
-/** A null userId addresses the support inbox. Only enqueueOptionalMail passes requiredSetting. */
+/** A null userId addresses the support inbox. Only an optional mail has requiredSetting. */
 export function enqueueMail(
   { database, clock }: AppContext,
   mail: RenderedMail & OutboxOptions & { userId: string | null; requiredSetting?: string },

@@ -3,13 +3,14 @@ import { and, eq, gt, isNull, lte } from 'drizzle-orm';
 import { events, rsvps, sentReminders } from '../../database/schema/events';
 import { REMINDER_LEAD_MS } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
+import { scheduleFollowUp } from './follow-up-schedule';
 import { createEventNotification } from './notification-delivery';
 
 const BATCH_SIZE = 200;
 
 type Reminder = typeof sentReminders.$inferSelect;
 
-export function listDueReminders({ database, clock }: AppContext): Reminder[] {
+function listDueReminders({ database, clock }: AppContext): Reminder[] {
   const now = clock.now();
   // CROSS JOIN makes events the outer loop. SQLite would otherwise scan every RSVP.
   return database
@@ -40,7 +41,14 @@ export function listDueReminders({ database, clock }: AppContext): Reminder[] {
     .all();
 }
 
-export function sendReminder(context: AppContext, reminder: Reminder): void {
-  context.database.insert(sentReminders).values(reminder).run();
-  createEventNotification(context, reminder.userId, 'eventReminder', reminder.eventId);
+/** Returns the number of reminders sent. */
+export function sendReminderBatch(context: AppContext): number {
+  const reminders = listDueReminders(context);
+  for (const reminder of reminders) {
+    const { userId, eventId } = reminder;
+    context.database.insert(sentReminders).values(reminder).run();
+    createEventNotification(context, userId, 'eventReminder', eventId);
+    scheduleFollowUp(context, { userId, type: 'reminder', refId: eventId });
+  }
+  return reminders.length;
 }

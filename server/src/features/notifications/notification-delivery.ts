@@ -10,6 +10,7 @@ import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 import { enqueueMail } from '../mail/mail-outbox';
 import { createEventAttachments, type MailedNotificationType, renderEventMail } from './event-mail';
+import { scheduleFollowUp } from './follow-up-schedule';
 import { createNotificationMapper, type NotificationRow } from './notification-view';
 
 const insertNotification = definePreparedQuery((database) =>
@@ -23,17 +24,20 @@ const insertNotification = definePreparedQuery((database) =>
     // A bare placeholder would be encoded by the column, which stores null as the text 'null'.
     changedFields: sql`${sql.placeholder('changedFieldsJson')}`,
     viewingTime: sql`${sql.placeholder('viewingTimeJson')}`,
+    hostMessageId: sql.placeholder('hostMessageId'),
     createdAt: sql.placeholder('createdAt'),
   }),
 );
 
-type NotificationDetails = Partial<Pick<NotificationRow, 'changedFields' | 'viewingTime'>>;
+type NotificationDetails = Partial<
+  Pick<NotificationRow, 'changedFields' | 'viewingTime' | 'hostMessageId'>
+>;
 
 /** Stores the record, and sends it to the recipient's open sockets after the commit. */
 function createNotification(
   context: AppContext,
   fields: Pick<NotificationRow, 'userId' | 'type' | 'refId' | 'actorId'>,
-  { changedFields = null, viewingTime = null }: NotificationDetails = {},
+  { changedFields = null, viewingTime = null, hostMessageId = null }: NotificationDetails = {},
 ): void {
   const { database, clock, sockets, transactions } = context;
   const row = {
@@ -42,6 +46,7 @@ function createNotification(
     createdAt: clock.now(),
     changedFields,
     viewingTime,
+    hostMessageId,
     ...fields,
   };
   insertNotification(database).run({
@@ -64,6 +69,7 @@ export function createFollowNotification(
   actorId: string,
 ): void {
   createNotification(context, { userId, type, refId: actorId, actorId });
+  scheduleFollowUp(context, { userId, type, refId: actorId });
 }
 
 export function createEventNotification(
@@ -73,6 +79,18 @@ export function createEventNotification(
   eventId: string,
 ): void {
   createNotification(context, { userId, type, refId: eventId, actorId: null });
+}
+
+export function createHostMessageNotification(
+  context: AppContext,
+  userId: string,
+  message: { id: string; eventId: string },
+): void {
+  createNotification(
+    context,
+    { userId, type: 'hostMessage', refId: message.eventId, actorId: null },
+    { hostMessageId: message.id },
+  );
 }
 
 export function createViewingNotification(

@@ -55,6 +55,7 @@ export function isAlertEnabled(settings: NotificationSettings, type: Notificatio
     viewingReminder: settings.eventReminder,
     viewingCancelled: true,
     rsvpRemoved: true,
+    hostMessage: true,
     stillLooking: true,
   };
   return enabledByType[type];

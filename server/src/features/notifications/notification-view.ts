@@ -8,6 +8,7 @@ import {
   findEventChange,
   findEventSummary,
 } from '../events/event-summary';
+import { type HostMessageView, listHostMessages } from '../events/host-message-records';
 import { findProfileRecord } from '../profiles/profile-records';
 import { createProfileSummary, type ProfileSummary } from '../profiles/profile-view';
 import {
@@ -29,6 +30,7 @@ export type NotificationView = {
   shouldAlert: boolean;
   event?: EventSummary;
   eventChange?: EventChange;
+  hostMessage?: HostMessageView;
   viewing?: NonNullable<NotificationRow['viewingTime']>;
   profile?: ProfileSummary & FollowState & { hasContactText?: boolean };
 };
@@ -54,7 +56,17 @@ export function createNotificationMapper(
     );
   }
 
-  return ({ id, type, refId, actorId, changedFields, viewingTime, createdAt, read }) => ({
+  return ({
+    id,
+    type,
+    refId,
+    actorId,
+    changedFields,
+    viewingTime,
+    hostMessageId,
+    createdAt,
+    read,
+  }) => ({
     id,
     userId,
     type,
@@ -65,6 +77,11 @@ export function createNotificationMapper(
     ...(actorId
       ? { profile: findActorProfile(actorId) }
       : { event: findEventSummary(context, refId) }),
+    ...(hostMessageId && {
+      hostMessage: listHostMessages(context, refId, userId).find(
+        (message) => message.id === hostMessageId,
+      ),
+    }),
     ...(viewingTime && { viewing: viewingTime }),
     ...(changedFields && { eventChange: findEventChange(context, refId, changedFields) }),
   });

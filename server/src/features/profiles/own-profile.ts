@@ -52,6 +52,7 @@ function createProfile(context: AppContext, userId: string, input: ProfileInput)
   assertNoFieldErrors({
     ...validateProfile(fields, { today: getEarliestToday(context) }),
     ...validateRoomArea(context, fields, searchArea),
+    ...validatePublicTexts(clearSeekerRoom(fields)),
     ...(!acceptsTerms && { acceptsTerms: MISSING_ANSWER_MESSAGES.acceptsTerms }),
   });
 
@@ -72,6 +73,7 @@ export function updateProfile(context: AppContext, userId: string, changes: Prof
   assertNoFieldErrors({
     ...validateProfile(fields, { today: getEarliestToday(context), savedProfile: record.fields }),
     ...validateRoomArea(context, fields, changedArea, record.fields.roomAreaLabel),
+    ...validatePublicTexts(clearSeekerRoom(fields), record.fields),
   });
 
   context.database

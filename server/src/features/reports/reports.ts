@@ -14,11 +14,19 @@ import { renderReportMail } from './report-mail';
 
 const REPORT_MAIL_LIFETIME_MS = 7 * DAY_MS;
 
-type ReportInput = { id: string; reporterId: string; targetId: string; reason: string };
+type ReportInput = {
+  id: string;
+  reporterId: string;
+  targetId: string;
+  reason: string;
+  eventId?: string;
+  eventText?: string;
+};
 
 /** A conversation's snapshot identifies a target who has been purged since it ended. */
-function describeTarget(context: AppContext, { reporterId, targetId }: ReportInput) {
-  const snapshots = listReportSnapshots(context, reporterId, targetId);
+function describeTarget(context: AppContext, { reporterId, targetId, eventId }: ReportInput) {
+  // A report about an event shares no conversation with its host.
+  const snapshots = eventId ? [] : listReportSnapshots(context, reporterId, targetId);
   const latestSnapshot = snapshots.at(-1);
   if (latestSnapshot) {
     return {
@@ -49,7 +57,7 @@ export function createReport(context: AppContext, report: ReportInput): void {
     .run();
   enqueueMail(context, {
     userId: null,
-    ...renderReportMail(context, report.id),
+    ...renderReportMail(context, report),
     expiresAt: now + REPORT_MAIL_LIFETIME_MS,
   });
 }

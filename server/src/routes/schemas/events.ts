@@ -80,6 +80,10 @@ export const rsvpSchema = z
   })
   .meta({ id: 'Rsvp' });
 
+export const hostMessageSchema = z
+  .object({ id: z.string(), text: z.string(), createdAt: timestampSchema })
+  .meta({ id: 'HostMessage' });
+
 export const eventSchema = z
   .object({
     ...eventSummarySchema.shape,
@@ -100,6 +104,10 @@ export const eventSchema = z
     strongMatchCount: z.int().nullable().describe('Null below 3.'),
     mutualAttendees: z.array(profileSummarySchema),
     rsvp: z.union([rsvpSchema, z.null()]),
+    hostMessages: z
+      .array(hostMessageSchema)
+      .optional()
+      .describe('Newest first. Present for the host and for users with a seat.'),
   })
   .meta({ id: 'Event' });
 

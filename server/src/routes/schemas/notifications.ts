@@ -4,6 +4,7 @@ import type { StreamMessage } from '../../features/app-context';
 import { TIME_AND_VENUE_FIELDS } from '../../shared/event-changes';
 import { NOTIFICATION_TYPES } from '../../shared/notification-types';
 import { eventSummarySchema, profileSummarySchema, timestampSchema } from './common';
+import { hostMessageSchema } from './events';
 import { conversationSchema, messageSchema } from './messages';
 import { followStateSchema } from './profiles';
 
@@ -21,6 +22,7 @@ export const notificationSchema = z
     read: z.boolean(),
     shouldAlert: z.boolean().describe('False when the user turned off alerts of this type.'),
     event: eventSummarySchema.optional(),
+    hostMessage: hostMessageSchema.optional(),
     viewing: z.object({ startsAt: timestampSchema, timeZone: z.string() }).optional(),
     eventChange: z
       .object({

@@ -1,0 +1,27 @@
+import type { FollowUp } from '../../database/schema/mail';
+import type { AppContext } from '../app-context';
+import type { MailContent } from '../mail/mail-content';
+import { createMutualContent, createNewFollowerContent } from './follow-mails';
+import { createNewEventContent } from './new-event-mail';
+import { createRecapContent } from './recap-mail';
+import { createReminderContent } from './reminder-mail';
+
+/** Describes the mail from current data. Returns undefined when its cause no longer holds. */
+export function createFollowUpContent(
+  context: AppContext,
+  userId: string,
+  { type, refIds }: FollowUp,
+): MailContent | undefined {
+  switch (type) {
+    case 'reminder':
+      return createReminderContent(context, userId, refIds[0]);
+    case 'recap':
+      return createRecapContent(context, userId, refIds[0]);
+    case 'newEvent':
+      return createNewEventContent(context, userId, refIds[0]);
+    case 'mutual':
+      return createMutualContent(context, userId, refIds);
+    case 'newFollower':
+      return createNewFollowerContent(context, userId, refIds);
+  }
+}
