@@ -1,0 +1,1 @@
+ALTER TABLE `notifications` ADD `host_message_id` text;
