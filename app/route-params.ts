@@ -21,6 +21,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Notifications: undefined;
   Profile: { userId: string; sourceEventId?: string };
+  Conversation: { userId: string };
   EventDetail: EventParams;
   LiveRound: EventParams;
   MetProfiles: EventParams;

@@ -12,6 +12,7 @@ import { HostSummaryScreen } from '@/components/hosting/host-summary-screen';
 import { RoundsScreen } from '@/components/hosting/rounds-screen';
 import { LiveRoundScreen } from '@/components/live-event/live-round-screen';
 import { MetProfilesScreen } from '@/components/live-event/met-profiles-screen';
+import { ConversationScreen } from '@/components/messages/conversation-screen';
 import { BlockedProfilesScreen } from '@/components/moderation/blocked-profiles-screen';
 import { NotificationsScreen } from '@/components/notification-list/notifications-screen';
 import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
@@ -82,6 +83,11 @@ export const STACK_ROUTES: { [Name in keyof StackParams]: StackRoute<StackParams
     renderScreen: ({ userId, sourceEventId }) => (
       <ProfileScreen userId={userId} sourceEventId={sourceEventId} />
     ),
+  },
+  Conversation: {
+    path: 'conversations/:userId',
+    access: 'member',
+    renderScreen: ({ userId }) => <ConversationScreen userId={userId} />,
   },
   EventDetail: {
     path: 'events/:eventId',

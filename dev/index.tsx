@@ -7,6 +7,9 @@ import { createBrowserAdapters } from '@/dev/browser-adapters';
 import { isDesktopWindow, PhoneFrame } from '@/dev/phone-frame';
 import { TestLoginMenu } from '@/dev/test-login-menu';
 
+// A phone grows a multiline TextInput with its text, and a browser needs this rule to do so.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 const adapters = createBrowserAdapters();
 
 function PreviewRoot() {

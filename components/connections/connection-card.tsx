@@ -2,20 +2,24 @@ import { StyleSheet } from 'react-native';
 
 import { CONTACT_ROW_HEIGHT, ContactTextRow } from '@/components/connections/contact-text-row';
 import { FollowButton } from '@/components/connections/follow-button';
+import { MutualActions } from '@/components/connections/mutual-actions';
 import { ProfileName } from '@/components/profiles/profile-name';
 import { ProfileTint } from '@/components/profiles/profile-tint';
+import { RoleLabel } from '@/components/profiles/role-label';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconFact } from '@/components/ui/icon-fact';
 import { Column } from '@/components/ui/layout';
 import { SCORE_RING_SIZE, ScoreRing } from '@/components/ui/score-ring';
 import { Skeleton, SkeletonBlock, SkeletonProfileRow } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import type { Connection, OwnProfile } from '@/types/api.generated';
+import { formatHousingTerms } from '@/utils/profiles/format-housing';
 import { formatDate } from '@/utils/time/format-time';
 
 const AVATAR_WIDTH = 56;
@@ -24,6 +28,7 @@ const COMPACT_AVATAR_WIDTH = 44;
 function ConnectionSource({ connection }: { connection: Connection }) {
   const isCompactLayout = useIsCompactLayout();
   if (!connection.sourceEvent) {
+    if (connection.isMutual) return null;
     return connection.isFollower ? (
       <IconFact icon="people" label="Follows you" />
     ) : (
@@ -41,11 +46,25 @@ function ConnectionSource({ connection }: { connection: Connection }) {
   );
 }
 
+function ConnectionActions({ connection }: { connection: Connection }) {
+  if (connection.isMutual) return <MutualActions profile={connection} />;
+  if (connection.isFollowing) return <ContactTextRow profile={connection} />;
+  return (
+    <FollowButton
+      profile={connection}
+      sourceEventId={connection.sourceEvent?.id}
+      isCompact
+      style={styles.followButton}
+    />
+  );
+}
+
 type ConnectionCardProps = { viewer: OwnProfile; connection: Connection };
 
 export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
   const navigation = useStackNavigation();
   const avatarWidth = useIsCompactLayout() ? COMPACT_AVATAR_WIDTH : AVATAR_WIDTH;
+  const housingTerms = formatHousingTerms(connection, 'month');
   return (
     <Card style={styles.card}>
       <ProfileTint userId={connection.userId} />
@@ -56,20 +75,17 @@ export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
         <Avatar profile={connection} width={avatarWidth} />
         <Column fills gap="xxs">
           <ProfileName firstName={connection.firstName} />
+          <RoleLabel profile={connection} />
+          {housingTerms ? (
+            <Text variant="footnote" color="textSecondary">
+              {housingTerms}
+            </Text>
+          ) : null}
           <ConnectionSource connection={connection} />
         </Column>
         <ScoreRing score={calculateCompatibilityScore(viewer, connection)} />
       </Touchable>
-      {connection.isFollowing ? (
-        <ContactTextRow profile={connection} />
-      ) : (
-        <FollowButton
-          profile={connection}
-          sourceEventId={connection.sourceEvent?.id}
-          isCompact
-          style={styles.followButton}
-        />
-      )}
+      <ConnectionActions connection={connection} />
     </Card>
   );
 }
@@ -89,7 +105,7 @@ export function ConnectionSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: 14 },
-  // A follow back swaps the button for the contact row, which must not move the cards below.
+  // A follow back swaps the button for Say hello, which must not move the cards below.
   followButton: { minHeight: CONTACT_ROW_HEIGHT },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectionCard, ConnectionSkeleton } from '@/components/connections/connection-card';
 import { JoinEventButton } from '@/components/location/empty-state-buttons';
+import { EndedConversations } from '@/components/messages/ended-conversations';
 import { ContactTextSheet } from '@/components/privacy/contact-text-sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -75,6 +76,7 @@ export function ConnectionList({ relationshipType }: SegmentProps) {
     getKey: (connection) => connection.userId,
     isFetching: query.isFetching,
   });
+  const endedConversations = relationshipType === 'mutual' ? <EndedConversations /> : null;
 
   return (
     <Column fills>
@@ -94,8 +96,13 @@ export function ConnectionList({ relationshipType }: SegmentProps) {
           </RowSlot>
         )}
         ListHeaderComponent={
-          rows.length > 0 ? <SegmentHeader relationshipType={relationshipType} /> : null
+          rows.length > 0 ? (
+            <SegmentHeader relationshipType={relationshipType} />
+          ) : (
+            endedConversations
+          )
         }
+        ListFooterComponent={rows.length > 0 ? endedConversations : null}
         skeleton={<ConnectionSkeleton />}
         emptyState={<EmptySegment relationshipType={relationshipType} />}
         scrollResetKey={String(resetCount)}

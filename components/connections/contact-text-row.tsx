@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { layoutStyles, Row } from '@/components/ui/layout';
@@ -13,7 +13,9 @@ import type { Profile } from '@/types/api.generated';
 
 export const CONTACT_ROW_HEIGHT = 48;
 
-function CopyButton({ contactText }: { contactText: string }) {
+type ContactCopyButtonProps = { contactText: string; style?: ViewStyle };
+
+export function ContactCopyButton({ contactText, style }: ContactCopyButtonProps) {
   const { colors } = useTheme();
   const showToast = useShowToast();
   const showErrorToast = useShowErrorToast();
@@ -27,12 +29,10 @@ function CopyButton({ contactText }: { contactText: string }) {
       aria-label={`Copy ${contactText}`}
       haptic="selection"
       onPress={copyContactText}
-      style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }, style]}
     >
-      <Icon name="chatbubble-ellipses" color="personAccent" />
-      <Text variant="label" style={layoutStyles.fill}>
-        {contactText}
-      </Text>
+      <Icon name="at" color="textSecondary" />
+      <Text style={layoutStyles.fill}>{contactText}</Text>
       <Icon name="copy-outline" size={20} color="personAccent" />
     </Touchable>
   );
@@ -66,7 +66,7 @@ export function ContactTextRow({ profile }: ContactTextRowProps) {
     return (
       <ContactStatus icon="time-outline" label={`${firstName} hasn’t shared contact details yet`} />
     );
-  return <CopyButton contactText={contactText} />;
+  return <ContactCopyButton contactText={contactText} />;
 }
 
 const styles = StyleSheet.create({

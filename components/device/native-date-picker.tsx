@@ -67,12 +67,12 @@ function AndroidDatePicker({
     });
   }
 
-  const openDateDialog = useEffectEvent(() =>
-    openDialog('date', initialDate, (date) =>
-      mode === 'date' ? onConfirm(date) : openDialog('time', date, onConfirm),
-    ),
+  const openFirstDialog = useEffectEvent(() =>
+    mode === 'datetime'
+      ? openDialog('date', initialDate, (date) => openDialog('time', date, onConfirm))
+      : openDialog(mode, initialDate, onConfirm),
   );
-  useEffect(() => openDateDialog(), []);
+  useEffect(() => openFirstDialog(), []);
   return null;
 }
 

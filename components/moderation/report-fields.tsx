@@ -6,6 +6,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ReportForm } from '@/hooks/moderation/use-report-form';
+import { REPORTED_MESSAGE_COUNT } from '@/server/src/shared/limits';
 import {
   getMaxDetailsLength,
   PRESET_REASONS,
@@ -28,7 +29,10 @@ export function ReportFields({ control, targetTitle }: ReportFieldsProps) {
     <>
       {!isKeyboardVisible && (
         <>
-          <Text color="textSecondary">{targetTitle} won’t be told about your report.</Text>
+          <Text color="textSecondary">
+            {targetTitle} won’t be told about your report. If you’ve messaged each other, we’ll see
+            the last {REPORTED_MESSAGE_COUNT} messages.
+          </Text>
           <Row role="radiogroup" aria-label="Reason" gap="md" wraps>
             {PRESET_REASONS.map((reason) => (
               <Chip

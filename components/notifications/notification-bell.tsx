@@ -1,17 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { CountBadge } from '@/components/ui/count-badge';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
-import { RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import { useTheme } from '@/hooks/app/use-theme';
 import { useUnreadCount } from '@/hooks/notifications/use-notifications';
-
-const MAX_SHOWN_COUNT = 99;
 
 export function NotificationBell() {
   const navigation = useStackNavigation();
-  const { colors } = useTheme();
   const unreadCount = useUnreadCount();
 
   return (
@@ -20,27 +16,11 @@ export function NotificationBell() {
       label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
       onPress={() => navigation.navigate('Notifications')}
     >
-      {unreadCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.danger }]}>
-          <Text variant="tabLabel" color="onDanger" maxFontSizeMultiplier={1.3}>
-            {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={unreadCount} style={styles.badge} />
     </IconButton>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: -SPACING.xs,
-    right: -SPACING.xs,
-    minWidth: 20,
-    minHeight: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.pill,
-  },
+  badge: { position: 'absolute', top: -SPACING.xs, right: -SPACING.xs },
 });

@@ -13,6 +13,7 @@ import { useRequestPushPermission } from '@/hooks/notifications/use-push-permiss
 import type { NotificationSettings } from '@/types/api.generated';
 
 const TOGGLES = [
+  { setting: 'newMessage', title: 'New messages', icon: 'chatbubble', tone: 'person' },
   { setting: 'newEvent', title: 'New events nearby', icon: 'calendar', tone: 'event' },
   { setting: 'eventReminder', title: 'Event reminders', icon: 'alarm', tone: 'event' },
   { setting: 'newFollower', title: 'New followers', icon: 'person-add', tone: 'person' },

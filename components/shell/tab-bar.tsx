@@ -1,12 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
+import { useUnreadMessageCount } from '@/hooks/messages/use-conversations';
 
 const TABS = [
   { routeName: 'Discover', icon: 'compass' },
@@ -17,9 +19,20 @@ const TABS = [
 ] as const;
 
 type TabButtonProps = (typeof TABS)[number] &
-  Pick<BottomTabBarProps, 'navigation'> & { index: number; isSelected: boolean };
+  Pick<BottomTabBarProps, 'navigation'> & {
+    index: number;
+    isSelected: boolean;
+    unreadCount: number;
+  };
 
-function TabButton({ routeName, icon, index, isSelected, navigation }: TabButtonProps) {
+function TabButton({
+  routeName,
+  icon,
+  index,
+  isSelected,
+  unreadCount,
+  navigation,
+}: TabButtonProps) {
   const { colors } = useTheme();
 
   function selectTab() {
@@ -32,7 +45,7 @@ function TabButton({ routeName, icon, index, isSelected, navigation }: TabButton
   return (
     <Touchable
       role="tab"
-      aria-label={routeName}
+      aria-label={unreadCount > 0 ? `${routeName}, ${unreadCount} unread` : routeName}
       aria-selected={isSelected}
       // iOS has no trait for the tab role.
       accessibilityHint={Platform.select({ ios: `Tab ${index + 1} of ${TABS.length}` })}
@@ -47,6 +60,7 @@ function TabButton({ routeName, icon, index, isSelected, navigation }: TabButton
           size={22}
           color={isSelected ? 'onAccent' : 'textSecondary'}
         />
+        <CountBadge count={unreadCount} style={[styles.badge, { borderColor: colors.surface }]} />
       </View>
       <Text
         variant="tabLabel"
@@ -61,6 +75,7 @@ function TabButton({ routeName, icon, index, isSelected, navigation }: TabButton
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const unreadMessageCount = useUnreadMessageCount();
   const selectedRouteName = state.routes[state.index]?.name;
   const barStyle = {
     paddingBottom: Math.max(insets.bottom, SPACING.md),
@@ -76,6 +91,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           {...tab}
           index={index}
           isSelected={tab.routeName === selectedRouteName}
+          unreadCount={tab.routeName === 'Connections' ? unreadMessageCount : 0}
           navigation={navigation}
         />
       ))}
@@ -86,6 +102,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm, borderTopWidth: 1 },
   tab: { flexGrow: 1, alignItems: 'center', gap: SPACING.xxs },
+  badge: { position: 'absolute', top: -5, right: -4, minWidth: 22, minHeight: 22, borderWidth: 2 },
   pill: {
     width: 52,
     height: 30,

@@ -10,7 +10,11 @@ import { useTheme } from '@/hooks/app/use-theme';
 
 type PagedListProps<Item> = Pick<
   FlatListProps<Item>,
-  'renderItem' | 'ListHeaderComponent' | 'contentContainerStyle' | 'initialNumToRender'
+  | 'renderItem'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'contentContainerStyle'
+  | 'initialNumToRender'
 > & {
   query: PagedQuery;
   items: Item[];
@@ -34,6 +38,7 @@ export function PagedList<Item>({
   onRefreshed,
   renderItem,
   ListHeaderComponent,
+  ListFooterComponent,
   contentContainerStyle,
   initialNumToRender = 5,
 }: PagedListProps<Item>) {
@@ -81,7 +86,9 @@ export function PagedList<Item>({
           onEndReached={() => void loadNextPage()}
           ListHeaderComponent={ListHeaderComponent}
           ListEmptyComponent={emptyState}
-          ListFooterComponent={isFetchingNextPage ? <Spinner label="Loading more" /> : null}
+          ListFooterComponent={
+            isFetchingNextPage ? <Spinner label="Loading more" /> : ListFooterComponent
+          }
           refreshControl={
             <RefreshControl
               refreshing={isRefreshing}

@@ -15,18 +15,25 @@ export function FakeDatePicker({
   onDismiss,
 }: DatePickerProps) {
   const { colors, isDark } = useTheme();
-  const [pickedValue, setPickedValue] = useState(value);
+  const datePrefix = mode === 'time' ? value.slice(0, 'YYYY-MM-DDT'.length) : '';
+  const [pickedValue, setPickedValue] = useState(value.slice(datePrefix.length));
   const isValid = pickedValue !== '' && pickedValue >= (minimumDate ?? '');
 
   return (
     <BottomSheet
       title={title}
       onClose={onDismiss}
-      footer={<Button label="Done" isDisabled={!isValid} onPress={() => onConfirm(pickedValue)} />}
+      footer={
+        <Button
+          label="Done"
+          isDisabled={!isValid}
+          onPress={() => onConfirm(datePrefix + pickedValue)}
+        />
+      }
     >
       <input
         aria-label="Picked date"
-        type={mode === 'date' ? 'date' : 'datetime-local'}
+        type={mode === 'datetime' ? 'datetime-local' : mode}
         min={mode === 'date' ? minimumDate : minimumDate && `${minimumDate}T00:00`}
         value={pickedValue}
         onChange={(event) => setPickedValue(event.target.value)}

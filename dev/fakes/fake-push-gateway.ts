@@ -23,6 +23,7 @@ export class FakePushGateway implements PushGateway {
   hasRequestedPermission = false;
   reminderEvents: EventSummary[] = [];
   badgeCount = 0;
+  readonly silencedUserIds = new Set<string>();
   private readonly recordHandlers = new HandlerSet<NotificationRecord>();
   private readonly openHandlers = new HandlerSet<AlertTarget>();
 
@@ -58,6 +59,11 @@ export class FakePushGateway implements PushGateway {
 
   async scheduleReminders(_session: StoredSession, events: EventSummary[]) {
     this.reminderEvents = events;
+  }
+
+  silenceConversation(userId: string) {
+    this.silencedUserIds.add(userId);
+    return () => void this.silencedUserIds.delete(userId);
   }
 
   async setBadgeCount(count: number) {

@@ -6,6 +6,8 @@ export const queryKeyPrefixes = {
   rankedProfiles: ['profiles', 'ranked'],
   /** Every query that holds events. */
   events: ['events'],
+  /** The recent messages of each conversation. The other user's id follows. */
+  messages: ['messages'],
 } as const;
 
 /** Keys a query about one event. As a filter, the key matches any value of an omitted field. */

@@ -6,6 +6,8 @@ import { ownEventRecords } from '@/hooks/events/use-own-events';
 import { metProfileRecords } from '@/hooks/live-event/use-met-profiles';
 import { roundRecords } from '@/hooks/live-event/use-round';
 import { mapContentRecords } from '@/hooks/map/use-map-content';
+import { messageRecords } from '@/hooks/messages/message-cache';
+import { conversationRecords } from '@/hooks/messages/use-conversations';
 import { notificationRecords } from '@/hooks/notifications/use-notifications';
 import { profileDetailRecords } from '@/hooks/profiles/use-profile';
 import type { QueryRecords } from '@/services/api/RecordCache';
@@ -13,6 +15,8 @@ import type { QueryRecords } from '@/services/api/RecordCache';
 /** Lists every query that holds profiles or events. An unfollow or a block redacts only these. */
 export const QUERY_RECORDS: QueryRecords<unknown>[] = [
   ...connectionRecords,
+  conversationRecords,
+  messageRecords,
   rankedProfileRecords,
   profileDetailRecords,
   metProfileRecords,

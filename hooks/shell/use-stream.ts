@@ -11,6 +11,7 @@ import { NEARBY_EVENTS_KEY } from '@/hooks/events/use-nearby-events';
 import { OWN_EVENTS_KEY } from '@/hooks/events/use-own-events';
 import { useWaitlistUpdates } from '@/hooks/events/use-waitlist-updates';
 import { MET_PROFILES_KEY } from '@/hooks/live-event/use-met-profiles';
+import { useMessageSynchronization } from '@/hooks/messages/use-message-synchronization';
 import { NOTIFICATIONS_KEY } from '@/hooks/notifications/use-notifications';
 import { useProfileSynchronization } from '@/hooks/shell/use-profile-synchronization';
 import type { NotificationRecord } from '@/types/api.generated';
@@ -26,6 +27,7 @@ export function useStream(): void {
   const { session, endSession } = useSession();
   const queryClient = useQueryClient();
   useProfileSynchronization();
+  useMessageSynchronization();
 
   function invalidateQueries(...keys: QueryKey[]) {
     for (const queryKey of keys) void invalidateChangedQueries(queryClient, queryKey);

@@ -39,10 +39,10 @@ export type CalendarEntry = {
   timeZone: string;
 };
 
-/** The picker is open while it is mounted. Values are YYYY-MM-DD or YYYY-MM-DDTHH:mm, by mode. */
+/** The picker is open while it is mounted. Values are YYYY-MM-DD for 'date', else YYYY-MM-DDTHH:mm. */
 export type DatePickerProps = {
   title: string;
-  mode: 'date' | 'datetime';
+  mode: 'date' | 'time' | 'datetime';
   value: string;
   /** YYYY-MM-DD. */
   minimumDate?: string;

@@ -23,6 +23,7 @@ import {
   unregisterBackfillTask,
 } from '@/services/notifications/BackgroundBackfill';
 import * as LocalNotifications from '@/services/notifications/LocalNotifications';
+import { backfillMessageAlerts, updateMessageAlerts } from '@/services/notifications/MessageAlerts';
 import type { PushGateway } from '@/services/notifications/PushGateway';
 import type { EventSummary, NotificationRecord, StreamMessage } from '@/types/api.generated';
 
@@ -39,12 +40,14 @@ async function removeDeviceState(): Promise<void> {
   await unregisterBackfillTask();
 }
 
-/** Turns the server's stream and notification list into local notifications. */
+/** Turns the server's stream, notifications and conversations into local notifications. */
 export class DevicePushGateway implements PushGateway {
   readonly getPermission = LocalNotifications.getPermission;
   readonly onOpen = LocalNotifications.addAlertTapListener;
   readonly setBadgeCount = LocalNotifications.setBadgeCount;
   private readonly recordHandlers = new HandlerSet<NotificationRecord>();
+  private readonly silencedUserIds = new Set<string>();
+  private readonly isSilenced = (userId: string) => this.silencedUserIds.has(userId);
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Construct it while the entry module loads, because that defines the background task. */
@@ -71,9 +74,15 @@ export class DevicePushGateway implements PushGateway {
           showNewAlerts(history, [message.notification]),
         );
       }
+      if (message.type === 'conversationUpdated') {
+        await this.updateAlerts(session, (history) =>
+          updateMessageAlerts(history, [message.conversation], this.isSilenced),
+        );
+      }
+      if (message.type === 'conversationEnded') await this.dismissMessageAlert(message.userId);
       if (message.type === 'ready' || isBackfillDue) {
         isBackfillDue = false;
-        await this.backfillNotifications(session);
+        await this.backfillAlerts(session);
       }
     };
     // After a failure, the next message or heartbeat starts a backfill.
@@ -90,6 +99,12 @@ export class DevicePushGateway implements PushGateway {
     return this.updateAlerts(session, (history) => replaceReminders(history, events));
   }
 
+  silenceConversation(userId: string): Unsubscribe {
+    this.silencedUserIds.add(userId);
+    void this.dismissMessageAlert(userId);
+    return () => void this.silencedUserIds.delete(userId);
+  }
+
   clearUserState(): Promise<void> {
     return this.enqueueOperation(removeDeviceState);
   }
@@ -99,11 +114,23 @@ export class DevicePushGateway implements PushGateway {
     if (!session) return this.clearUserState();
 
     try {
-      await Promise.all([this.backfillNotifications(session), this.refreshReminders(session)]);
+      await Promise.all([this.backfillAlerts(session), this.refreshReminders(session)]);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
       await this.updateAlerts(session, removeDeviceState);
     }
+  }
+
+  private dismissMessageAlert(userId: string): Promise<void> {
+    return this.enqueueOperation(() => LocalNotifications.dismissMessageAlert(userId));
+  }
+
+  private async backfillAlerts(session: StoredSession): Promise<void> {
+    await this.backfillNotifications(session);
+    const { conversations } = await this.createApi(session).get('/conversations');
+    await this.updateAlerts(session, (history) =>
+      backfillMessageAlerts(history, conversations, this.isSilenced),
+    );
   }
 
   private async backfillNotifications(session: StoredSession): Promise<void> {

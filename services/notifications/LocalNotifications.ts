@@ -4,7 +4,13 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import type { Unsubscribe } from '@/services/HandlerSet';
-import type { AlertTarget, PushPermission } from '@/services/notifications/PushGateway';
+import {
+  type AlertTarget,
+  MESSAGE_ALERT_TYPE,
+  type PushPermission,
+} from '@/services/notifications/PushGateway';
+import type { Conversation, Message } from '@/types/api.generated';
+import { formatMessagePreview } from '@/utils/messages/format-message';
 import {
   describeNotification,
   joinNotificationText,
@@ -19,6 +25,7 @@ const alertTargetSchema = z.object({
   id: z.string().optional(),
   type: z.string(),
   refId: z.string(),
+  profile: z.object({ userId: z.string() }).optional(),
 });
 
 type Alert = AlertTarget & NotificationContent;
@@ -72,6 +79,31 @@ export async function showAlert(key: string, alert: Alert): Promise<void> {
     content: createContent(alert, Date.now()),
     trigger: { channelId: ANDROID_CHANNEL_ID },
   });
+}
+
+function getMessageAlertKey(userId: string): string {
+  return `conversation-${userId}`;
+}
+
+/** Replaces the conversation's previous alert. */
+export async function showMessageAlert(
+  conversation: Conversation,
+  message: Message,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: getMessageAlertKey(conversation.userId),
+    content: {
+      title: conversation.firstName,
+      body: formatMessagePreview(message, conversation),
+      data: { type: MESSAGE_ALERT_TYPE, refId: conversation.userId } satisfies AlertTarget,
+      sound: true,
+    },
+    trigger: { channelId: ANDROID_CHANNEL_ID },
+  });
+}
+
+export function dismissMessageAlert(userId: string): Promise<void> {
+  return Notifications.dismissNotificationAsync(getMessageAlertKey(userId));
 }
 
 /** Replaces a pending alert that has the same key. */

@@ -6,7 +6,15 @@ import type { EventSummary, NotificationRecord } from '@/types/api.generated';
 export type PushPermission = 'granted' | 'undetermined' | 'denied';
 
 /** What an alert is about. A reminder that the phone scheduled has no record, and so no id. */
-export type AlertTarget = { id?: string; type: string; refId: string };
+export type AlertTarget = {
+  id?: string;
+  type: string;
+  refId: string;
+  profile?: { userId: string };
+};
+
+/** The type of a message's alert, whose refId is the sender's id. It has no record either. */
+export const MESSAGE_ALERT_TYPE = 'message';
 
 export type PushGateway = {
   getPermission(): Promise<PushPermission>;
@@ -19,6 +27,8 @@ export type PushGateway = {
   onOpen(handler: (target: AlertTarget) => void): Unsubscribe;
   /** Replaces the reminders that are scheduled on the phone with one for each of events. */
   scheduleReminders(session: StoredSession, events: EventSummary[]): Promise<void>;
+  /** Dismisses the alert for messages from userId, and shows none until the result is called. */
+  silenceConversation(userId: string): Unsubscribe;
   setBadgeCount(count: number): Promise<void>;
   /** Removes the alerts, reminders, badge and background task of the user who signed out. */
   clearUserState(): Promise<void>;

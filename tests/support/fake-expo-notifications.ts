@@ -101,3 +101,9 @@ export function addNotificationResponseReceivedListener(listener) {
   notificationCenter.responseListeners.add(listener);
   return { remove: () => notificationCenter.responseListeners.delete(listener) };
 }
+
+export async function dismissNotificationAsync(identifier) {
+  notificationCenter.visibleRequests = notificationCenter.visibleRequests.filter(
+    (request) => request.identifier !== identifier,
+  );
+}

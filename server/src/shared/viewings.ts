@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from './durations';
 import type { FieldErrors } from './field-errors';
+import type { ProfileRole } from './profile-fields';
 
 /** The states that a user sets. Each one adds a message to the conversation. */
 export const VIEWING_ACTIONS = ['suggested', 'accepted', 'declined', 'cancelled'] as const;
@@ -15,6 +16,13 @@ const MAX_VIEWING_LEAD_MS = 365 * DAY_MS;
 const HTTPS_URL = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)+(:\d{1,5})?([/?#]\S*)?$/i;
 
 type ViewingFields = { startsAt: number; address?: string | null; videoUrl?: string | null };
+
+export function areBothSeekers(
+  first: { role: ProfileRole },
+  second: { role: ProfileRole },
+): boolean {
+  return first.role === 'seeker' && second.role === 'seeker';
+}
 
 export function getViewingNoun({ isMeetUp }: { isMeetUp: boolean }): string {
   return isMeetUp ? 'meet-up' : 'viewing';

@@ -4,7 +4,12 @@ import { and, eq } from 'drizzle-orm';
 
 import { viewings } from '../../database/schema/messages';
 import { ApiError, assertNoFieldErrors } from '../../lib/api-error';
-import { getViewingNoun, validateViewing, type ViewingAction } from '../../shared/viewings';
+import {
+  areBothSeekers,
+  getViewingNoun,
+  validateViewing,
+  type ViewingAction,
+} from '../../shared/viewings';
 import type { AppContext } from '../app-context';
 import { assertMutualFollow } from '../messages/message-delivery';
 import type { Viewing } from '../messages/message-records';
@@ -47,7 +52,7 @@ export function suggestViewing(
       suggesterId,
       inviteeId,
       state: 'suggested',
-      isMeetUp: [viewer, invitee].every(({ fields }) => fields.role === 'seeker'),
+      isMeetUp: areBothSeekers(viewer.fields, invitee.fields),
       createdAt: clock.now(),
     })
     .returning()
