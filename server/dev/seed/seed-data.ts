@@ -9,6 +9,7 @@ import { createSampleHistory } from './sample-history';
 import { createSampleId } from './sample-ids';
 import { storeSampleLabels } from './sample-neighborhoods';
 import { renderSamplePhoto } from './sample-photos';
+import { renewExpiredSampleDates, setSampleStatuses } from './sample-statuses';
 import {
   findNamedUserId,
   getNamedUserId,
@@ -39,6 +40,7 @@ async function insertSeedData(context: AppContext): Promise<void> {
     const holderId = getNamedUserId(context, 'holder');
     savePhoto(context, holderId, createSampleId('holder photo'), holderPhoto);
     createSampleHistory(context);
+    setSampleStatuses(context);
     // The history's mail would have been delivered days ago.
     context.database.delete(mailOutbox).run();
   });
@@ -59,7 +61,10 @@ export function refreshSampleEvents(
 export async function prepareSeedData(context: AppContext): Promise<void> {
   const isSeeded = context.database.select().from(events).get() !== undefined;
   if (!isSeeded) await insertSeedData(context);
-  context.transactions.run(() => insertMissingNamedUsers(context));
+  context.transactions.run(() => {
+    insertMissingNamedUsers(context);
+    renewExpiredSampleDates(context);
+  });
   refreshSampleEvents(context, 0);
 }
 

@@ -12,7 +12,7 @@ import { createTestUser, fetchJson, fetchNotificationTypes } from '../support/te
 
 // The end of 2027-01-10 at UTC−12.
 const EXPIRY_TIME = '2027-01-11T12:00:00.000Z';
-const NEW_DATES = { moveInTo: '2027-06-01' };
+const NEW_DATES = { moveInFrom: '2027-05-01', moveInTo: '2027-06-01' };
 
 async function createScenario() {
   const server = await startTestServer();
