@@ -3,9 +3,10 @@ import type { AppContext } from '../../src/features/app-context';
 import { followUser } from '../../src/features/connections/follows';
 import { updateEvent } from '../../src/features/event-editor/event-editing';
 import { cancelEvent } from '../../src/features/event-editor/event-lifecycle';
+import { sendHostMessage } from '../../src/features/event-editor/host-messages';
 import type { EventRecord } from '../../src/features/events/event-records';
 import { saveNote } from '../../src/features/notes/notes';
-import { listDueReminders, sendReminder } from '../../src/features/notifications/event-reminders';
+import { sendReminderBatch } from '../../src/features/notifications/event-reminders';
 import { loadViewer } from '../../src/features/profiles/viewer';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/shared/durations';
 import { REMINDER_LEAD_MS } from '../../src/shared/event-status';
@@ -78,7 +79,8 @@ function publishBackdatedEvent(
 function createPastEvent(context: AppContext): EventRecord {
   const event = publishBackdatedEvent(context, PAST_TEMPLATE, 14 * DAY_MS);
   const reminderContext = createFixedClockContext(context, event.startsAt - REMINDER_LEAD_MS);
-  for (const reminder of listDueReminders(reminderContext)) sendReminder(reminderContext, reminder);
+  sendReminderBatch(reminderContext);
+  sendHostMessage(reminderContext, event, 'We’re in the back room, past the bar.');
 
   checkInAttendees(context, event, NO_SHOW_COUNT);
   startRounds(createFixedClockContext(context, event.startsAt), event, event.roundCount);
@@ -117,6 +119,11 @@ export function createSampleHistory(context: AppContext): void {
   updateEvent(rewindClock(context, DAY_MS), waitlistedEvent, {
     endsAt: waitlistedEvent.endsAt + 30 * MINUTE_MS,
   });
+  sendHostMessage(
+    rewindClock(context, DAY_MS),
+    confirmedEvent,
+    'We’re downstairs. Take the door on the left and follow the string lights.',
+  );
   context.database.update(notifications).set({ read: true }).run();
 
   createFollows(rewindClock(context, 3 * HOUR_MS), [['luis', 'seeker']], pastEvent.id);

@@ -1,4 +1,5 @@
 import { events } from '../../src/database/schema/events';
+import { scheduledFollowUps } from '../../src/database/schema/follow-ups';
 import { mailOutbox } from '../../src/database/schema/mail';
 import type { AppContext } from '../../src/features/app-context';
 import { savePhoto } from '../../src/features/photos/profile-photos';
@@ -43,6 +44,7 @@ async function insertSeedData(context: AppContext): Promise<void> {
     setSampleStatuses(context);
     // The history's mail would have been delivered days ago.
     context.database.delete(mailOutbox).run();
+    context.database.delete(scheduledFollowUps).run();
   });
 }
 

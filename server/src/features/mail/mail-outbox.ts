@@ -1,7 +1,7 @@
 import { and, eq, gt, lt, lte, notExists, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { mailOutbox } from '../../database/schema/mail';
+import { type FollowUp, mailOutbox } from '../../database/schema/mail';
 import type { MailAttachment } from '../../lib/mailer';
 import { MINUTE_MS, SECOND_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
@@ -23,7 +23,8 @@ export type OutboxOptions = {
 /** A null userId addresses the support inbox. Only an optional mail has requiredSetting. */
 export function enqueueMail(
   { database, clock }: AppContext,
-  mail: RenderedMail & OutboxOptions & { userId: string | null; requiredSetting?: string },
+  mail: RenderedMail &
+    OutboxOptions & { userId: string | null; requiredSetting?: string; followUp?: FollowUp },
 ): void {
   const now = clock.now();
   database

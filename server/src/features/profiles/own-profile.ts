@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { privacySettings, profiles } from '../../database/schema/profiles';
 import { assertNoFieldErrors } from '../../lib/api-error';
 import { formatTimestamp } from '../../lib/clock';
+import { validatePublicTexts } from '../../lib/text-filter';
 import { HOUR_MS } from '../../shared/durations';
 import { EMPTY_ROOM, type OwnProfileFields } from '../../shared/profile-fields';
 import { MISSING_ANSWER_MESSAGES } from '../../shared/profile-messages';
