@@ -16,7 +16,7 @@ export const notificationSchema = z
     refId: z
       .string()
       .describe(
-        'A user id for newFollower and mutual, a viewing id for the viewing types, and otherwise an event id.',
+        'A user id for newFollower, mutual and stillLooking, a viewing id for the viewing types, and otherwise an event id.',
       ),
     createdAt: timestampSchema,
     read: z.boolean(),
