@@ -12,7 +12,10 @@ import {
 import { EventFacts } from '@/components/events/event-facts';
 import { EventFormatCard } from '@/components/events/event-format-card';
 import { EventDetailSkeleton } from '@/components/events/event-skeletons';
+import { HostMessageSheet } from '@/components/events/host-message-sheet';
+import { HostMessagesCard } from '@/components/events/host-messages-card';
 import { VenueMap } from '@/components/events/venue-map';
+import { ReportEventRow } from '@/components/moderation/report-event-row';
 import { Card } from '@/components/ui/card';
 import { CoverHeading, CoverLayout } from '@/components/ui/cover-layout';
 import { DeferredContent } from '@/components/ui/deferred-content';
@@ -20,6 +23,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { QueryBanner, QueryFailure } from '@/components/ui/query-content';
 import { SCREEN_INSET } from '@/constants/theme';
+import { useAccount } from '@/hooks/account/use-account';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useServerTime } from '@/hooks/app/use-current-time';
 import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
@@ -43,6 +47,7 @@ type EventDetailProps = { query: ReturnType<typeof useEventQuery>; fetchedEvent:
 function EventDetail({ query, fetchedEvent }: EventDetailProps) {
   const now = useServerTime(CLOCK_INTERVAL_MS);
   const event = advanceEventStatus(fetchedEvent, now);
+  const account = useAccount();
   const isHost = useIsEventHost(event);
   const participation = describeParticipation(event, isHost, now);
   const actions = useEventActions(event);
@@ -70,6 +75,7 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
           title={event.title}
           description={event.description}
         />
+        <HostMessagesCard messages={event.hostMessages} isHost={isHost} now={now} />
         <EventFacts event={event} />
         {!isEventEndedOrCancelled(event) && <CapacityCard event={event} />}
         <EventActionList participation={participation} actions={actions} />
@@ -79,6 +85,7 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
           </DeferredContent>
         </Card>
         {isEventActive(event) && !isHost && <EventFormatCard roundMinutes={event.roundMinutes} />}
+        {event.hostId !== account.id && <ReportEventRow eventId={event.id} />}
       </Column>
       <EventChangedDialog event={event} rsvpCreation={actions.rsvpCreation} />
       {actions.openDialog === 'cancelRsvp' && (
@@ -86,6 +93,9 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
       )}
       {actions.openDialog === 'publish' && (
         <PublishDraftDialog event={event} onClose={actions.closeDialog} />
+      )}
+      {actions.openDialog === 'messageGuests' && (
+        <HostMessageSheet event={event} onClose={actions.closeDialog} />
       )}
       {actions.openDialog === 'deleteDraft' && (
         <DeleteDraftDialog event={event} onClose={actions.closeDialog} />

@@ -1,14 +1,17 @@
 import { useState } from 'react';
 
 import { SignOutDialog } from '@/components/account/sign-out-dialog';
+import { Icon } from '@/components/ui/icon';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account/use-account';
+import { useLegalPages } from '@/hooks/app/use-legal-pages';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 
 export function AccountSection() {
   const navigation = useStackNavigation();
+  const { openContactDetails } = useLegalPages();
   const { email } = useAccount();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
@@ -16,6 +19,13 @@ export function AccountSection() {
     <>
       <SectionTitle>Account</SectionTitle>
       <RowGroup>
+        <ListRow
+          role="link"
+          title="Contact us"
+          icon="help-buoy-outline"
+          trailing={<Icon name="open-outline" color="textSecondary" />}
+          onPress={openContactDetails}
+        />
         <ListRow
           title="Sign out"
           icon="log-out-outline"

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlockEffects } from '@/components/moderation/block-effects';
+import { ReportActions } from '@/components/moderation/report-actions';
 import { ReportFields } from '@/components/moderation/report-fields';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -13,12 +14,14 @@ import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { useBlockUser } from '@/hooks/moderation/use-blocks';
-import { type ReportForm, useReportForm } from '@/hooks/moderation/use-report-form';
+import { useReportForm } from '@/hooks/moderation/use-report-form';
+import { REPORTED_MESSAGE_COUNT } from '@/server/src/shared/limits';
 import {
   getTargetName,
   getTargetTitle,
   type ModerationTarget,
 } from '@/utils/moderation/moderation-target';
+import { PROFILE_PRESET_REASONS, REPORT_SENT_MESSAGE } from '@/utils/moderation/report-form';
 
 const REPORT_SENT_TITLE = 'Report sent';
 
@@ -57,20 +60,6 @@ function MenuOptions({ onSelect }: { onSelect: (step: ModerationStep) => void })
   );
 }
 
-function ReportActions({ form }: { form: ReportForm }) {
-  return (
-    <Column gap="md" style={styles.actions}>
-      <ErrorNotice error={form.error} />
-      <Button
-        label="Send report"
-        offlineAction="send a report"
-        isLoading={form.isPending}
-        onPress={() => void form.submitReport()}
-      />
-    </Column>
-  );
-}
-
 type BlockActionsProps = {
   name: string;
   block: ReturnType<typeof useBlockUser>;
@@ -99,10 +88,10 @@ export function ModerationSheet({ target, step, onStepChange, onBlocked }: Moder
   const closeSheet = () => onStepChange(undefined);
   const block = useBlockUser(target.userId, () => onBlocked?.());
   // The form outlives the sheet, so closing the sheet loses no typed text.
-  const reportForm = useReportForm(target.userId, () => {
+  const reportForm = useReportForm(target, () => {
     if (onBlocked) return onStepChange('reported');
     closeSheet();
-    showToast(`${REPORT_SENT_TITLE}. We’ll look into it.`);
+    showToast(REPORT_SENT_MESSAGE);
   });
   useAnnouncement(step === 'reported' ? REPORT_SENT_TITLE : undefined);
 
@@ -112,7 +101,13 @@ export function ModerationSheet({ target, step, onStepChange, onBlocked }: Moder
     options: { title: getTargetTitle(target), children: <MenuOptions onSelect={onStepChange} /> },
     report: {
       title: `Report ${name}`,
-      children: <ReportFields control={reportForm.control} targetTitle={getTargetTitle(target)} />,
+      children: (
+        <ReportFields
+          control={reportForm.control}
+          presetReasons={PROFILE_PRESET_REASONS}
+          privacyNote={`${getTargetTitle(target)} won’t be told about your report. If you’ve messaged each other, we’ll see the last ${REPORTED_MESSAGE_COUNT} messages.`}
+        />
+      ),
       footer: <ReportActions form={reportForm} />,
     },
     reported: {

@@ -6,17 +6,16 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ReportForm } from '@/hooks/moderation/use-report-form';
-import { REPORTED_MESSAGE_COUNT } from '@/server/src/shared/limits';
-import {
-  getMaxDetailsLength,
-  PRESET_REASONS,
-  requiresDetails,
-} from '@/utils/moderation/report-form';
+import { getMaxDetailsLength, requiresDetails } from '@/utils/moderation/report-form';
 import { formatTextLength } from '@/utils/text/text-length';
 
-type ReportFieldsProps = { control: ReportForm['control']; targetTitle: string };
+type ReportFieldsProps = {
+  control: ReportForm['control'];
+  presetReasons: string[];
+  privacyNote: string;
+};
 
-export function ReportFields({ control, targetTitle }: ReportFieldsProps) {
+export function ReportFields({ control, presetReasons, privacyNote }: ReportFieldsProps) {
   const {
     field: { value: presetReason, onChange: setQuickReason },
   } = useController({ control, name: 'presetReason', rules: { deps: 'details' } });
@@ -29,12 +28,9 @@ export function ReportFields({ control, targetTitle }: ReportFieldsProps) {
     <>
       {!isKeyboardVisible && (
         <>
-          <Text color="textSecondary">
-            {targetTitle} won’t be told about your report. If you’ve messaged each other, we’ll see
-            the last {REPORTED_MESSAGE_COUNT} messages.
-          </Text>
+          <Text color="textSecondary">{privacyNote}</Text>
           <Row role="radiogroup" aria-label="Reason" gap="md" wraps>
-            {PRESET_REASONS.map((reason) => (
+            {presetReasons.map((reason) => (
               <Chip
                 key={reason}
                 role="radio"

@@ -7,5 +7,6 @@ export function useLegalPages() {
   return {
     openPrivacyPolicy: () => void openBrowserAsync(`${apiUrl}/privacy`),
     openTerms: () => void openBrowserAsync(`${apiUrl}/terms`),
+    openContactDetails: () => void openBrowserAsync(`${apiUrl}/terms#contact`),
   };
 }

@@ -13,9 +13,9 @@ export function useEventActions(event: Event) {
   const navigation = useStackNavigation();
   const rsvpCreation = useCreateRsvp(event);
   const { addToCalendar, shareEvent } = useEventExport(event);
-  const [openDialog, setOpenDialog] = useState<'cancelRsvp' | 'deleteDraft' | 'publish' | null>(
-    null,
-  );
+  const [openDialog, setOpenDialog] = useState<
+    'cancelRsvp' | 'deleteDraft' | 'messageGuests' | 'publish' | null
+  >(null);
 
   function confirmCancellation() {
     rsvpCreation.clearError();
@@ -36,6 +36,7 @@ export function useEventActions(event: Event) {
     edit: () => navigation.navigate('EditEvent', { eventId: event.id }),
     publish: () => setOpenDialog('publish'),
     deleteDraft: () => setOpenDialog('deleteDraft'),
+    messageGuests: () => setOpenDialog('messageGuests'),
     openAttendeeList: () => navigation.navigate('CheckIn', { eventId: event.id }),
     openCheckIn: () => navigation.navigate('CheckIn', { eventId: event.id }),
     correctAttendance: () => navigation.navigate('CheckIn', { eventId: event.id }),

@@ -8,7 +8,10 @@ import { reportFormSchema } from '@/utils/moderation/report-form';
 
 export type ReportForm = ReturnType<typeof useReportForm>;
 
-export function useReportForm(targetId: string, onReported: () => void) {
+export function useReportForm(
+  target: { userId: string } | { eventId: string },
+  onReported: () => void,
+) {
   const api = useApi();
   const { playHaptic } = useAdapters();
   const { control, handleSubmit, reset } = useForm({
@@ -16,7 +19,10 @@ export function useReportForm(targetId: string, onReported: () => void) {
     defaultValues: { presetReason: '', details: '' },
   });
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (reason: string) => api.post('/reports', { body: { targetId, reason } }),
+    mutationFn: (reason: string) =>
+      'eventId' in target
+        ? api.post('/events/{id}/reports', { path: { id: target.eventId }, body: { reason } })
+        : api.post('/reports', { body: { targetId: target.userId, reason } }),
     onSuccess() {
       reset();
       onReported();

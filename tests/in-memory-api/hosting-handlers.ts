@@ -23,6 +23,16 @@ export function addHostingHandlers(
   router.setHandler('post', '/events/{id}/publish', ({ path }) =>
     updateEvent(path.id, { status: 'published' }),
   );
+  router.setHandler('post', '/events/{id}/host-messages', ({ path, body }) => {
+    const { hostMessages = [] } = getEvent(path.id);
+    const message = {
+      ...body,
+      id: `host-message-${hostMessages.length + 1}`,
+      createdAt: new Date().toISOString(),
+    };
+    return updateEvent(path.id, { hostMessages: [message, ...hostMessages] });
+  });
+  router.setHandler('post', '/events/{id}/reports', () => {});
   router.setHandler('post', '/events/{id}/cancel', ({ path }) =>
     updateEvent(path.id, { status: 'cancelled' }),
   );

@@ -10,12 +10,25 @@ import {
 const OTHER_REASON = 'Something else';
 const REASON_SEPARATOR = ': ';
 
-export const PRESET_REASONS = [
+export const REPORT_SENT_MESSAGE = 'Report sent. We’ll look into it.';
+
+export const PROFILE_PRESET_REASONS = [
   'Fake profile',
   'Scam or spam',
   'Harassment',
   'Offensive content',
   'Unsafe in person',
+  'Child safety',
+  OTHER_REASON,
+];
+
+export const EVENT_PRESET_REASONS = [
+  'Fake event',
+  'Scam or spam',
+  'Discrimination',
+  'Offensive content',
+  'Unsafe in person',
+  'Child safety',
   OTHER_REASON,
 ];
 

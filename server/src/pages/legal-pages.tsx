@@ -26,7 +26,7 @@ function LegalPage({ document, icon, supportEmail }: LegalPageProps) {
           )}
         </section>
       ))}
-      <section class="card prose">
+      <section id="contact" class="card prose">
         <h2>Contact and deletion</h2>
         <p>
           To delete your account and data, open Me in the app and choose Delete account, or{' '}

@@ -4,6 +4,7 @@ import { notifications } from '../../database/schema/notifications';
 import type { AppContext } from '../app-context';
 import { createOpenAppUrl } from '../events/event-links';
 import type { MailContent } from '../mail/mail-content';
+import { createConversationUrl } from '../messages/conversation-link';
 import { loadRelationships } from '../relationships/relationships';
 import { formatNames, listFirstNames } from './first-names';
 
@@ -41,7 +42,8 @@ export function createMutualContent(
   actorIds: string[],
 ): MailContent | undefined {
   const mutualIds = selectCurrentActorIds(context, userId, 'mutual', actorIds);
-  if (mutualIds.length === 0) return undefined;
+  const [firstId] = mutualIds;
+  if (!firstId) return undefined;
 
   const names = formatNames(listFirstNames(context, mutualIds));
   const isSingle = mutualIds.length === 1;
@@ -59,7 +61,7 @@ export function createMutualContent(
       { icon: 'home', title: 'Make a plan', detail: 'Suggest a viewing or a meet-up.' },
     ],
     button: isSingle
-      ? { label: `See ${names}`, url: createOpenAppUrl(context, `profiles/${mutualIds[0]}`) }
+      ? { label: `Message ${names}`, url: createConversationUrl(context, firstId) }
       : { label: 'See your matches', url: createOpenAppUrl(context, 'connections') },
     note: 'Meet in public first, and see a room before you pay.',
   };
