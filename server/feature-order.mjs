@@ -8,6 +8,7 @@ export const SERVER_FEATURES = [
   'connections',
   'viewings',
   'messages',
+  'invitations',
   'event-editor',
   'event-listings',
   'live-events',

@@ -256,11 +256,13 @@ form,
 
 /* Forms */
 
-.field {
+.field,
+fieldset {
   display: grid;
   gap: 6px;
 }
-.field label {
+.field label,
+legend {
   font-size: 0.875rem;
   font-weight: 700;
 }
@@ -291,6 +293,65 @@ form,
   font-variant-numeric: tabular-nums;
   letter-spacing: 0.3em;
   text-align: center;
+}
+fieldset {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
+legend {
+  padding: 0 0 6px;
+}
+.segments {
+  display: flex;
+  padding: 3px;
+  border: 1px solid var(--border-strong);
+  border-radius: 26px;
+}
+.segments label {
+  position: relative;
+  flex: 1;
+  display: grid;
+}
+.segments input {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  border: 0;
+  border-radius: 22px;
+  background: none;
+  appearance: none;
+  cursor: pointer;
+}
+.segments span {
+  min-height: 44px;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  padding-inline: 4px;
+  border-radius: 22px;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+.segments :checked + span {
+  /* Forced colors remove the background, and draw this outline. */
+  outline: 1px solid transparent;
+  background: var(--primary);
+  color: var(--on-primary);
+}
+.checkbox {
+  min-height: 44px;
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+.checkbox input {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  accent-color: var(--primary);
 }
 .field-error,
 .notice {

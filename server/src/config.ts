@@ -2,10 +2,13 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import type { StoreUrls } from './features/app-context';
 import { isLocalHostname } from './lib/local-hosts';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './middleware/rate-limit';
+import type { AppIdentity } from './pages/association-files';
 
 const MIN_HMAC_SECRET_LENGTH = 32;
+const DEFAULT_APPLICATION_ID = 'app.housewarm';
 const MAX_PORT = 65535;
 const MAX_TRUSTED_PROXY_COUNT = 10;
 
@@ -26,6 +29,26 @@ const publicUrlSchema = requiredString
   )
   .transform((url) => url.origin);
 
+/** An empty value counts as unset. */
+function createOptionalVariable<Output>(schema: z.ZodType<Output, string>) {
+  return z
+    .string()
+    .trim()
+    .transform((value) => value || undefined)
+    .pipe(schema.optional())
+    .optional();
+}
+
+const storeUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
+
+const fingerprintsSchema = z
+  .string()
+  .transform((value) => value.toUpperCase().split(/\s*,\s*/))
+  .refine(
+    (fingerprints) => fingerprints.every((value) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(value)),
+    'must be comma-separated SHA-256 fingerprints, each of 32 colon-separated hexadecimal bytes',
+  );
+
 const environmentSchema = z.object({
   HOUSEWARM_LISTEN_ADDRESS: z
     .union([z.ipv4(), z.ipv6()], 'must be an IP address')
@@ -43,6 +66,15 @@ const environmentSchema = z.object({
   HOUSEWARM_MAIL_FROM: requiredString.includes('@', 'must contain an email address'),
   HOUSEWARM_SUPPORT_EMAIL: requiredString.pipe(z.email('must be an email address')),
   HOUSEWARM_TRUSTED_PROXY_COUNT: createIntegerVariable(MAX_TRUSTED_PROXY_COUNT).default(0),
+  HOUSEWARM_APP_STORE_URL: createOptionalVariable(storeUrlSchema),
+  HOUSEWARM_PLAY_STORE_URL: createOptionalVariable(storeUrlSchema),
+  HOUSEWARM_APPLICATION_ID: createOptionalVariable(
+    z.string().regex(/^[\w-]+(\.[\w-]+)+$/, 'must be a reverse domain name, such as app.housewarm'),
+  ),
+  HOUSEWARM_APPLE_TEAM_ID: createOptionalVariable(
+    z.string().regex(/^[A-Z\d]{10}$/, 'must be 10 upper-case letters and digits'),
+  ),
+  HOUSEWARM_ANDROID_CERTIFICATE_FINGERPRINTS: createOptionalVariable(fingerprintsSchema),
 });
 
 export type Config = {
@@ -55,6 +87,8 @@ export type Config = {
   mailFrom: string;
   supportEmail: string;
   trustedProxyCount: number;
+  storeUrls: StoreUrls;
+  appIdentity: AppIdentity;
   rateLimits: RateLimits;
 };
 
@@ -81,6 +115,15 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
     mailFrom: variables.HOUSEWARM_MAIL_FROM,
     supportEmail: variables.HOUSEWARM_SUPPORT_EMAIL,
     trustedProxyCount: variables.HOUSEWARM_TRUSTED_PROXY_COUNT,
+    storeUrls: {
+      appStore: variables.HOUSEWARM_APP_STORE_URL,
+      playStore: variables.HOUSEWARM_PLAY_STORE_URL,
+    },
+    appIdentity: {
+      applicationId: variables.HOUSEWARM_APPLICATION_ID ?? DEFAULT_APPLICATION_ID,
+      appleTeamId: variables.HOUSEWARM_APPLE_TEAM_ID,
+      androidCertificateFingerprints: variables.HOUSEWARM_ANDROID_CERTIFICATE_FINGERPRINTS,
+    },
     rateLimits: DEFAULT_RATE_LIMITS,
   };
 }

@@ -15,6 +15,7 @@ import { SocketRegistry } from './lib/socket-registry';
 import { handleError, handleUnknownRoute } from './middleware/errors';
 import { createRequestLogger } from './middleware/request-logger';
 import { createServerTimeMiddleware } from './middleware/server-time';
+import { createAssociationRouter } from './pages/association-files';
 import { createBrowserErrorHandler, createPageRouter } from './pages/create-page-router';
 import { PAGE_ROUTES } from './pages/page-routes';
 import { API_ROUTES } from './routes/api-routes';
@@ -44,6 +45,7 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
     candidateIndex: new CandidateIndex(database),
     listingQuota: new ListingQuota(clock, config.rateLimits.listedProfile),
     publicUrl: config.publicUrl,
+    storeUrls: config.storeUrls,
     hmacSecret: config.hmacSecret,
     supportEmail: config.supportEmail,
     photoDirectory: getPhotoDirectory(config.dataDirectory),
@@ -57,6 +59,7 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
   expressApp.use(compression({ chunkSize: COMPRESSION_CHUNK_BYTES }));
   expressApp.use(createRouter(API_ROUTES, context, config.rateLimits));
   expressApp.use(createPageRouter(PAGE_ROUTES, context, config.rateLimits));
+  expressApp.use('/.well-known', createAssociationRouter(config.appIdentity));
   expressApp.use(handleUnknownRoute, createBrowserErrorHandler(context), handleError);
   return { expressApp, context };
 }

@@ -90,6 +90,8 @@ export function createEvent(overrides: Partial<Event> = {}): Event {
     ...SAMPLE_NEIGHBORHOOD,
     id: 'event-1',
     hostId: 'user-host',
+    hostFirstName: 'Dana',
+    publicUrl: 'https://housewarm.example/e/k7m2qp9xw4',
     title: 'Bed-Stuy Roommate Night',
     description: 'Swap tables and leave with a shortlist.',
     venueName: 'The Parlor Room',

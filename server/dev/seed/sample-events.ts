@@ -8,6 +8,7 @@ import {
 } from '../../src/features/events/event-records';
 import { setAttendance } from '../../src/features/live-events/attendance';
 import { startRound } from '../../src/features/live-events/round-control';
+import { updateRsvp } from '../../src/features/rsvps/door-records';
 import { createRsvp } from '../../src/features/rsvps/rsvp-changes';
 import { isBelowRsvpLimit } from '../../src/features/rsvps/rsvp-preconditions';
 import { listAdmittedRsvps } from '../../src/features/rsvps/rsvp-records';
@@ -72,7 +73,10 @@ export function publishSampleEvent(context: AppContext, occurrence: EventOccurre
     ...attendeeNames.flatMap((name) => findNamedUserId(context, name) ?? []),
   ];
   for (const userId of attendeeIds) {
-    if (isBelowRsvpLimit(context, userId)) createRsvp(context, event, userId);
+    if (!isBelowRsvpLimit(context, userId)) continue;
+    createRsvp(context, event, userId);
+    // Hundreds of confirmations would bury a developer's own mail.
+    updateRsvp(context, { eventId: id, userId }, { mailDueAt: null });
   }
   return event;
 }

@@ -21,6 +21,8 @@ export type StreamMessage =
   | { type: 'conversationEnded'; userId: string }
   | { type: 'eventUpdated'; eventId: string };
 
+export type StoreUrls = { appStore?: string; playStore?: string };
+
 /**
  * The dependencies of every feature. A function that writes expects its caller, a route or a job,
  * to have opened the transaction.
@@ -36,6 +38,7 @@ export type AppContext = {
   listingQuota: ListingQuota;
   /** The origin of links in pages, QR codes and mail, without a trailing slash. */
   publicUrl: string;
+  storeUrls: StoreUrls;
   hmacSecret: string;
   supportEmail: string;
   photoDirectory: string;

@@ -15,6 +15,7 @@ import {
   deliverQueuedMail,
   sendDueReminders,
 } from './notification-jobs';
+import { enqueueDueRsvpMails } from './rsvp-mail-job';
 import { expireMoveInWindows } from './search-status-job';
 
 type Job = {
@@ -33,6 +34,7 @@ const JOBS: Job[] = [
   { run: sendDueUnreadMail, intervalMs: 15 * SECOND_MS },
   { run: expireMoveInWindows, intervalMs: 10 * MINUTE_MS },
   { run: queueDueFollowUps, intervalMs: 15 * SECOND_MS },
+  { run: enqueueDueRsvpMails, intervalMs: SECOND_MS },
   { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },
   { run: deleteExpiredRows, intervalMs: MINUTE_MS },
   { run: deleteExpiredNotifications, intervalMs: MINUTE_MS },

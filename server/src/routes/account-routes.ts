@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { findWebGuest } from '../features/invitations/web-rsvp';
 import { getAccountView } from '../features/profiles/account-view';
 import { getOwnProfile, saveProfile, updateProfile } from '../features/profiles/own-profile';
 import { getPrivacy, updatePrivacy } from '../features/profiles/privacy-settings';
@@ -27,6 +28,14 @@ const accountSchema = z
     roles: z.array(z.enum([...PROFILE_ROLES, 'host'])),
     hasProfile: z.boolean(),
     photoUrl: z.string().nullable(),
+    webGuest: z
+      .object({
+        firstName: z.string(),
+        role: z.enum(PROFILE_ROLES),
+        nextRsvp: z.object({ eventTitle: z.string(), isWaitlisted: z.boolean() }).optional(),
+      })
+      .optional()
+      .describe('The answers of a web RSVP, until the user has a profile.'),
   })
   .meta({ id: 'Account' });
 
@@ -49,7 +58,10 @@ export const accountRoutes = [
     summary: 'Read my account',
     access: 'user',
     response: accountSchema,
-    handle: ({ context, session }) => getAccountView(context, session.userId),
+    handle: ({ context, session }) => ({
+      ...getAccountView(context, session.userId),
+      webGuest: findWebGuest(context, session.userId),
+    }),
   }),
   defineRoute({
     method: 'delete',

@@ -1,7 +1,11 @@
+import { z } from 'zod';
+
 import type { AppContext } from '../features/app-context';
 import { listNearbyEvents, listOwnEvents } from '../features/event-listings/event-lists';
-import { getEventView } from '../features/event-listings/event-view';
+import { createEventView, getEventView } from '../features/event-listings/event-view';
 import { type EventRecord, getVisibleEvent } from '../features/events/event-records';
+import { getEventByPublicCode } from '../features/invitations/invitation-view';
+import { assertHasProfile } from '../features/profiles/profile-records';
 import { cancelRsvp, createRsvp } from '../features/rsvps/rsvp-changes';
 import { findRsvpView, type RsvpView } from '../features/rsvps/rsvp-records';
 import { defineRoute } from './define-route';
@@ -44,6 +48,17 @@ export const eventRoutes = [
     handle: ({ context, getViewer, params }) => getEventView(context, getViewer(), params.id),
   }),
   defineRoute({
+    method: 'get',
+    path: '/invitations/{code}',
+    operationId: 'getEventByPublicCode',
+    summary: 'Read the event of an invitation link',
+    access: 'user',
+    params: z.object({ code: z.string() }),
+    response: eventSchema,
+    handle: ({ context, getViewer, params }) =>
+      createEventView(context, getViewer(), getEventByPublicCode(context, params.code)),
+  }),
+  defineRoute({
     method: 'post',
     path: '/events/{id}/rsvp',
     operationId: 'createRsvp',
@@ -54,6 +69,7 @@ export const eventRoutes = [
     response: rsvpSchema,
     handle({ context, session, params, body, writeOnce }) {
       const event = getVisibleEvent(context, session.userId, params.id);
+      assertHasProfile(context, session.userId);
       writeOnce(() => createRsvp(context, event, session.userId, body?.expectedTimeAndVenue));
       return getRsvpResponse(context, event, session.userId);
     },

@@ -40,7 +40,7 @@ test('openapi.json lists every route with its access level', () => {
   );
 });
 
-test('only health, the legal pages and sign-in are public', () => {
+test('only health, the invitation and legal pages and sign-in are public', () => {
   const publicOperations = API_OPERATIONS.filter(({ access }) => access === 'public');
 
   expect(publicOperations.map(({ path }) => path).sort()).toEqual([
@@ -48,6 +48,7 @@ test('only health, the legal pages and sign-in are public', () => {
     '/auth/link',
     '/auth/link/verify',
     '/auth/verify',
+    '/e/{code}',
     '/health',
     '/privacy',
     '/terms',

@@ -43,7 +43,7 @@ test('sends one mail each for promoted, eventChanged and eventCancelled', async 
 
   expect(listSubjects(server, waitlistedUsers[0])).toEqual([
     'You’re in: Roommate Night',
-    'New time or venue: Roommate Night',
+    'New venue: Roommate Night',
     'Cancelled: Roommate Night',
   ]);
 });
@@ -76,7 +76,7 @@ test('sends queued mail after a restart', async () => {
 
   await runJobsAfter(await server.restart(), MAX_RETRY_DELAY_MS);
 
-  expect(listSubjects(server, attendee)).toEqual(['New time or venue: Roommate Night']);
+  expect(listSubjects(server, attendee)).toEqual(['New venue: Roommate Night']);
 });
 
 test('doubles the retry delay from 15 seconds up to 10 minutes', async () => {
@@ -100,7 +100,7 @@ test('sends a mail that awaits its retry before a newer mail to the same recipie
   await runJobsAfter(server, MAX_RETRY_DELAY_MS);
 
   expect(listSubjects(server, attendee)).toEqual([
-    'New time or venue: Roommate Night',
+    'New venue: Roommate Night',
     'Cancelled: Roommate Night',
   ]);
 });
@@ -113,7 +113,7 @@ test('attempts only the oldest mail of a recipient while SMTP is down', async ()
 
   await runJobsAfter(server, MAX_RETRY_DELAY_MS);
 
-  expect(sendMail.mock.calls).toMatchObject([[{ subject: 'New time or venue: Roommate Night' }]]);
+  expect(sendMail.mock.calls).toMatchObject([[{ subject: 'New venue: Roommate Night' }]]);
 });
 
 test('sends to the other recipients when one delivery fails', async () => {

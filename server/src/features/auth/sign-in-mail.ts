@@ -10,6 +10,11 @@ const CODE_TEXTS = {
     heading: 'Your sign-in code',
     instruction: 'Enter this code in the Housewarm app.',
   },
+  webRsvp: {
+    codeName: 'Housewarm code',
+    heading: 'Your RSVP code',
+    instruction: 'Enter this code on the page where you asked for it to finish your RSVP.',
+  },
   accountDeletion: {
     codeName: 'code to delete your Housewarm account',
     heading: 'Delete your account',

@@ -2,9 +2,11 @@ import { formatTimestamp } from '../../lib/clock';
 import { calculateDistanceKm, getDistanceBand } from '../../shared/distance';
 import { getEventStatus } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
+import { getInvitationUrl } from '../events/event-links';
 import { type EventRecord, getVisibleEvent } from '../events/event-records';
 import { createEventSummary } from '../events/event-summary';
 import { listHostMessages } from '../events/host-message-records';
+import { findFirstName } from '../profiles/first-name';
 import type { Viewer } from '../profiles/viewer';
 import { findRsvpView, getAdmissions } from '../rsvps/rsvp-records';
 import { summarizeAttendees } from './attendee-summary';
@@ -18,6 +20,10 @@ export function createEventView(context: AppContext, viewer: Viewer, event: Even
     ...event,
     ...createEventSummary(context, event),
     ...summarizeAttendees(context, viewer, admittedIds),
+    publicUrl: getInvitationUrl(context, event),
+    hostFirstName: viewer.blockedIds.has(event.hostId)
+      ? null
+      : (findFirstName(context, event.hostId) ?? null),
     endsAt: formatTimestamp(event.endsAt),
     createdAt: formatTimestamp(event.createdAt),
     status: getEventStatus(event, context.clock.now()),

@@ -34,6 +34,10 @@ export function findEvent({ database }: AppContext, eventId: string): EventRecor
   return selectEvent(database).get({ eventId });
 }
 
+export function createEventNotFoundError(): ApiError {
+  return new ApiError(404, 'EVENT_NOT_FOUND', 'This event isn’t available.');
+}
+
 /** An event that was never published is visible to its host only. */
 export function getVisibleEvent(
   context: AppContext,
@@ -42,7 +46,7 @@ export function getVisibleEvent(
 ): EventRecord {
   const event = findEvent(context, eventId);
   if (!event || (event.publishedAt === null && event.hostId !== viewerId)) {
-    throw new ApiError(404, 'EVENT_NOT_FOUND', 'This event isn’t available.');
+    throw createEventNotFoundError();
   }
   return event;
 }

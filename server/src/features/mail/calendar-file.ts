@@ -3,6 +3,7 @@ import {
   ICalAttendeeStatus,
   ICalCalendar,
   ICalCalendarMethod,
+  type ICalEventData,
   ICalEventStatus,
 } from 'ical-generator';
 
@@ -40,6 +41,31 @@ function incrementSequence({ database, clock }: AppContext): number {
     .get().value;
 }
 
+function renderCalendarFile(
+  { clock }: AppContext,
+  method: ICalCalendarMethod,
+  entry: CalendarEntry,
+  invitationFields?: Pick<ICalEventData, 'sequence' | 'organizer' | 'attendees'>,
+): MailAttachment {
+  const calendar = new ICalCalendar({ method, prodId: '//Housewarm//Housewarm//EN' });
+  calendar.createEvent({
+    id: entry.id,
+    stamp: new Date(clock.now()),
+    start: new Date(entry.startsAt),
+    end: new Date(entry.endsAt),
+    summary: entry.title,
+    location: entry.location,
+    description: entry.description,
+    status: entry.isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    ...invitationFields,
+  });
+  return {
+    filename: 'invite.ics',
+    contentType: `text/calendar; charset=utf-8; method=${method}`,
+    content: calendar.toString(),
+  };
+}
+
 /** Calendars apply an update or a cancellation only to an invitation that names their owner. */
 export function createCalendarAttachment(
   context: AppContext,
@@ -48,23 +74,14 @@ export function createCalendarAttachment(
 ): MailAttachment {
   const { email } = getUser(context, userId);
   const method = entry.isCancelled ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
-  const calendar = new ICalCalendar({ method, prodId: '//Housewarm//Housewarm//EN' });
-  calendar.createEvent({
-    id: entry.id,
+  return renderCalendarFile(context, method, entry, {
     sequence: incrementSequence(context),
-    stamp: new Date(context.clock.now()),
-    start: new Date(entry.startsAt),
-    end: new Date(entry.endsAt),
-    summary: entry.title,
-    location: entry.location,
-    description: entry.description,
-    status: entry.isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     organizer: { name: 'Housewarm', email: context.supportEmail },
     attendees: email ? [{ email, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }] : [],
   });
-  return {
-    filename: 'invite.ics',
-    contentType: `text/calendar; charset=utf-8; method=${method}`,
-    content: calendar.toString(),
-  };
+}
+
+/** Writes nothing. Its SEQUENCE is 0, so every mailed file with the same id is newer. */
+export function createCalendarDownload(context: AppContext, entry: CalendarEntry): MailAttachment {
+  return renderCalendarFile(context, ICalCalendarMethod.PUBLISH, entry);
 }

@@ -4,11 +4,13 @@ import { rsvps } from '../../database/schema/events';
 import type { MailAttachment } from '../../lib/mailer';
 import { formatChangedFields, type TimeAndVenueField } from '../../shared/event-changes';
 import type { AppContext } from '../app-context';
+import { createCancellationLink, createOpenAppUrl, getInvitationUrl } from '../events/event-links';
 import type { EventRecord } from '../events/event-records';
-import { createCalendarAttachment } from '../mail/calendar-file';
-import type { MailFact } from '../mail/mail-content';
+import { type CalendarEntry, createCalendarAttachment } from '../mail/calendar-file';
+import type { MailContent, MailFact } from '../mail/mail-content';
 import { type RenderedMail, renderMail } from '../mail/mail-layout';
 import { createTimeFact } from '../mail/time-fact';
+import { hasProfile } from '../profiles/profile-records';
 
 export type MailedNotificationType = 'promoted' | 'eventChanged' | 'eventCancelled' | 'rsvpRemoved';
 
@@ -20,6 +22,26 @@ export function createEventFacts({ clock }: AppContext, event: EventRecord): Mai
   ];
 }
 
+/** Returns undefined for a user who has a profile. */
+export function createProfileCallToAction(
+  context: AppContext,
+  userId: string,
+  event: EventRecord,
+): MailContent['callToAction'] {
+  if (hasProfile(context, userId)) return undefined;
+  return {
+    heading: 'Finish your profile so we can seat you with your best matches',
+    label: 'Finish my profile',
+    url: createOpenAppUrl(context, `events/${event.id}`),
+  };
+}
+
+export function createEventCalendarEntry(context: AppContext, event: EventRecord): CalendarEntry {
+  const { id, title, startsAt, endsAt } = event;
+  const location = `${event.venueName}, ${event.venueAddress}`;
+  return { id, title, startsAt, endsAt, location, description: getInvitationUrl(context, event) };
+}
+
 /** Returns the calendar file for a user with a confirmed RSVP, and no attachment for any other. */
 export function createEventAttachments(
   context: AppContext,
@@ -27,27 +49,28 @@ export function createEventAttachments(
   event: EventRecord,
   isCancelled = false,
 ): MailAttachment[] {
-  const { id, title, startsAt, endsAt } = event;
   const rsvp = context.database
     .select({ state: rsvps.state })
     .from(rsvps)
-    .where(and(eq(rsvps.eventId, id), eq(rsvps.userId, userId)))
+    .where(and(eq(rsvps.eventId, event.id), eq(rsvps.userId, userId)))
     .get();
   if (rsvp?.state !== 'confirmed') return [];
 
-  const location = `${event.venueName}, ${event.venueAddress}`;
-  const entry = { id, title, startsAt, endsAt, location, isCancelled };
+  const entry = { ...createEventCalendarEntry(context, event), isCancelled };
   return [createCalendarAttachment(context, userId, entry)];
 }
 
 export function renderEventMail(
   context: AppContext,
+  userId: string,
   type: MailedNotificationType,
   event: EventRecord,
   changedFields: TimeAndVenueField[] = [],
 ): RenderedMail {
   const { title } = event;
   const eventParts = { coverEventId: event.id, facts: createEventFacts(context, event) };
+  const rsvpKey = { eventId: event.id, userId };
+  const otherEventsLink = { label: 'Find another event', url: createOpenAppUrl(context, 'events') };
   switch (type) {
     case 'promoted':
       return renderMail(context, {
@@ -56,18 +79,20 @@ export function renderEventMail(
         heading: 'You’re in',
         badge: { label: 'Seat saved', tone: 'success' },
         paragraphs: [`A seat opened up at ${title}, and it’s yours.`],
-        note: 'Can’t make it? Cancel in the app so the next person can come.',
+        callToAction: createProfileCallToAction(context, userId, event),
+        footerLink: createCancellationLink(context, rsvpKey),
       });
     case 'eventChanged':
       return renderMail(context, {
         ...eventParts,
-        subject: `New time or venue: ${title}`,
+        subject: `New ${formatChangedFields(changedFields)}: ${title}`,
         heading: 'New details',
         badge: { label: 'Changed', tone: 'accent' },
         paragraphs: [
           `The host changed the ${formatChangedFields(changedFields)}. Here’s the latest for ${title}:`,
         ],
-        note: 'Your RSVP still stands. If this no longer suits you, cancel in the app.',
+        note: 'Your RSVP still stands.',
+        footerLink: createCancellationLink(context, rsvpKey),
       });
     case 'rsvpRemoved':
       return renderMail(context, {
@@ -75,7 +100,7 @@ export function renderEventMail(
         subject: `RSVP removed: ${title}`,
         heading: 'Your RSVP was removed',
         paragraphs: [`The host removed your RSVP to ${title}, so you can’t attend this one.`],
-        note: 'Open Housewarm to find another event near you.',
+        button: otherEventsLink,
       });
     case 'eventCancelled':
       return renderMail(context, {
@@ -84,7 +109,7 @@ export function renderEventMail(
         heading: 'It’s called off',
         badge: { label: 'Cancelled', tone: 'danger' },
         paragraphs: [`Sorry, ${title} is no longer happening.`],
-        note: 'Open Housewarm to find another event near you.',
+        button: otherEventsLink,
       });
   }
 }

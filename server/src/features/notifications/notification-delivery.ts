@@ -114,7 +114,6 @@ export function createMailedNotifications(
   event: EventRecord,
   changedFields?: TimeAndVenueField[],
 ): void {
-  const mail = renderEventMail(context, type, event, changedFields);
   const isCancelled = type === 'eventCancelled' || type === 'rsvpRemoved';
   for (const userId of userIds) {
     createNotification(
@@ -122,6 +121,7 @@ export function createMailedNotifications(
       { userId, type, refId: event.id, actorId: null },
       { changedFields },
     );
+    const mail = renderEventMail(context, userId, type, event, changedFields);
     const attachments = createEventAttachments(context, userId, event, isCancelled);
     enqueueMail(context, { userId, ...mail, attachments, expiresAt: event.endsAt });
   }

@@ -4,10 +4,9 @@ import { rsvps } from '../../database/schema/events';
 import { hasArrived } from '../../shared/attendance';
 import type { StoredRsvpState } from '../../shared/rsvp-transitions';
 import type { AppContext } from '../app-context';
+import type { RsvpKey } from '../events/event-links';
 import { sendWaitlistPositions } from './event-updates';
 import { type RsvpRecord, setRsvpState } from './rsvp-records';
-
-type RsvpKey = Pick<RsvpRecord, 'eventId' | 'userId'>;
 
 function matchRsvp({ eventId, userId }: RsvpKey) {
   return and(eq(rsvps.eventId, eventId), eq(rsvps.userId, userId));

@@ -1,7 +1,9 @@
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
+import { hasProfile } from '../profiles/profile-records';
 import { updateRsvp } from './door-records';
 import { sendHostUpdate } from './event-updates';
+import { scheduleRsvpMail } from './rsvp-mail-schedule';
 import { findRsvp, setRsvpState } from './rsvp-records';
 
 /** Asks the host for admission. A user who is already waitlisted keeps their waitlistPos. */
@@ -14,6 +16,9 @@ export function createDoorRequest(context: AppContext, event: EventRecord, userI
   if (!isNewRequest) return;
 
   setRsvpState(context, event.id, userId, 'waitlisted');
-  updateRsvp(context, { eventId: event.id, userId }, { doorRequestedAt: context.clock.now() });
+  const rsvpKey = { eventId: event.id, userId };
+  updateRsvp(context, rsvpKey, { doorRequestedAt: context.clock.now() });
+  // The mail is the only way back to the event for a user without the app.
+  if (!hasProfile(context, userId)) scheduleRsvpMail(context, rsvpKey);
   sendHostUpdate(context, event);
 }

@@ -10,9 +10,10 @@ import { IS_BANNED_USER } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { type EventRecord, isEventActive, listJoinedEvents } from '../events/event-records';
 import { createMailedNotifications } from '../notifications/notification-delivery';
-import { assertHasProfile } from '../profiles/profile-records';
+import { updateRsvp } from './door-records';
 import { createDoorRequest } from './door-requests';
 import { sendAvailabilityUpdate, sendHostUpdate, sendWaitlistPositions } from './event-updates';
+import { scheduleRsvpMail } from './rsvp-mail-schedule';
 import {
   assertBelowRsvpLimit,
   assertEventHasHost,
@@ -62,7 +63,6 @@ export function createRsvp(
   userId: string,
   expectedTimeAndVenue: TimeAndVenue = event,
 ): void {
-  assertHasProfile(context, userId);
   if (event.hostId === userId) {
     throw new ApiError(
       409,
@@ -87,6 +87,7 @@ export function createRsvp(
   assertTimeAndVenueUnchanged(event, expectedTimeAndVenue);
   if (currentState === 'cancelled') assertBelowRsvpLimit(context, userId);
   setRsvpState(context, event.id, userId, nextState);
+  scheduleRsvpMail(context, { eventId: event.id, userId });
   sendHostUpdate(context, event);
   if (nextState === 'confirmed' && occupancy.confirmedCount + 1 === event.capacity) {
     sendAvailabilityUpdate(context, event.id);
@@ -131,4 +132,9 @@ export function cancelRsvp(context: AppContext, event: EventRecord, userId: stri
     currentState === 'waitlisted' && getEventStatus(event, context.clock.now()) === 'live';
   if (!isDoorWithdrawal) assertRsvpsOpen(context, event);
   releaseRsvp(context, event, userId);
+  if (currentState === 'waitlisted') return;
+
+  const rsvpKey = { eventId: event.id, userId };
+  updateRsvp(context, rsvpKey, { hasStaleCalendarEntry: true });
+  scheduleRsvpMail(context, rsvpKey);
 }

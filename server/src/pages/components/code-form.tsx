@@ -11,11 +11,12 @@ type CodeFormProps = {
   resendPath: string;
   /** The answers of the previous step, which both paths receive. */
   values: TextValues;
+  typedCode?: string;
   error?: ApiError;
 };
 
 /** Posts code and idempotencyKey to verifyPath. With the key, a second tap succeeds like the first. */
-export function CodeForm({ verifyPath, resendPath, values, error }: CodeFormProps) {
+export function CodeForm({ verifyPath, resendPath, values, typedCode, error }: CodeFormProps) {
   return (
     <>
       <form method="post" action={verifyPath}>
@@ -27,6 +28,7 @@ export function CodeForm({ verifyPath, resendPath, values, error }: CodeFormProp
             inputmode="numeric"
             autocomplete="one-time-code"
             autofocus
+            value={typedCode}
             error={error}
           />
         </div>

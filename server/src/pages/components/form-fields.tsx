@@ -3,30 +3,34 @@ import type { InputHTMLAttributes } from 'preact';
 import type { ApiError } from '../../lib/api-error';
 import type { TextValues } from '../page-route';
 import { Icon } from './icon';
+import { Notice } from './notice';
 
-type FieldState = { value?: string; error?: ApiError };
+export type FieldState = { value?: string; error?: ApiError };
 type TextFieldProps = InputHTMLAttributes & FieldState & { name: string; label: string };
 
-/** Shows the message that error holds for name, and then takes the focus. */
-export function TextField({ name, label, error, ...inputProps }: TextFieldProps) {
+/** An invalid input takes the focus, and is described by its FieldError. */
+export function getErrorAttributes(name: string, error?: ApiError) {
+  if (!error?.details.fieldErrors?.[name]) return undefined;
+  return { autofocus: true, 'aria-invalid': true, 'aria-describedby': `${name}-error` };
+}
+
+export function FieldError({ name, error }: { name: string; error?: ApiError }) {
   const message = error?.details.fieldErrors?.[name];
-  const messageId = `${name}-error`;
+  if (!message) return null;
+  return (
+    <p id={`${name}-error`} class="field-error" role="alert">
+      <Icon name="alert-circle" />
+      {message}
+    </p>
+  );
+}
+
+export function TextField({ name, label, error, ...inputProps }: TextFieldProps) {
   return (
     <div class="field">
       <label for={name}>{label}</label>
-      <input
-        id={name}
-        name={name}
-        required
-        {...(message && { autofocus: true, 'aria-invalid': true, 'aria-describedby': messageId })}
-        {...inputProps}
-      />
-      {message && (
-        <p id={messageId} class="field-error" role="alert">
-          <Icon name="alert-circle" />
-          {message}
-        </p>
-      )}
+      <input id={name} name={name} required {...getErrorAttributes(name, error)} {...inputProps} />
+      <FieldError name={name} error={error} />
     </div>
   );
 }
@@ -56,10 +60,5 @@ export function HiddenFields({ values }: { values: TextValues }) {
 /** Shows an error that belongs to no field. */
 export function FormError({ error }: { error?: ApiError }) {
   if (!error || error.details.fieldErrors) return null;
-  return (
-    <p class="notice tone-danger" role="alert">
-      <Icon name="alert-circle" />
-      {error.message}
-    </p>
-  );
+  return <Notice tone="danger" icon="alert-circle" role="alert" text={error.message} />;
 }

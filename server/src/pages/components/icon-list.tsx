@@ -1,10 +1,17 @@
+import type { ComponentChildren } from 'preact';
+
 import { Icon, type IconName } from './icon';
 
 export type IconListItem = { icon: IconName; title: string; detail: string };
 
-type IconListProps = { items: IconListItem[]; tone: 'event' | 'success' | 'danger' };
+type IconListProps = {
+  items: IconListItem[];
+  tone: 'event' | 'success' | 'danger';
+  /** Further li elements. */
+  children?: ComponentChildren;
+};
 
-export function IconList({ items, tone }: IconListProps) {
+export function IconList({ items, tone, children }: IconListProps) {
   return (
     <ul class="card icon-list">
       {items.map(({ icon, title, detail }) => (
@@ -18,6 +25,7 @@ export function IconList({ items, tone }: IconListProps) {
           </div>
         </li>
       ))}
+      {children}
     </ul>
   );
 }

@@ -7,10 +7,14 @@ type LayoutProps = {
   title: string;
   /** Lets search engines list the page. */
   isIndexable?: boolean;
+  /** A file in server/assets, in addition to styles.css. */
+  styleSheet?: string;
+  coverPath?: string;
+  head?: ComponentChildren;
   children: ComponentChildren;
 };
 
-export function Layout({ title, isIndexable, children }: LayoutProps) {
+export function Layout({ title, isIndexable, styleSheet, coverPath, head, children }: LayoutProps) {
   return (
     <html lang="en">
       <head>
@@ -20,11 +24,16 @@ export function Layout({ title, isIndexable, children }: LayoutProps) {
         <title>{title} · Housewarm</title>
         <link rel="icon" href={getAssetPath('images/logo.png')} />
         <link rel="stylesheet" href={getAssetPath('styles.css')} />
+        {styleSheet && <link rel="stylesheet" href={getAssetPath(styleSheet)} />}
+        {head}
       </head>
-      <body>
-        <header class="brand">
-          <img src={getAssetPath('images/logo.png')} alt="" width={24} height={24} />
-          Housewarm
+      <body class={coverPath && 'has-cover'}>
+        <header>
+          {coverPath && <img class="cover" src={coverPath} alt="" />}
+          <p class="brand">
+            <img src={getAssetPath('images/logo.png')} alt="" width={24} height={24} />
+            Housewarm
+          </p>
         </header>
         <main>{children}</main>
         <footer class="footer-links">

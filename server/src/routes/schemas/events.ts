@@ -88,6 +88,10 @@ export const eventSchema = z
   .object({
     ...eventSummarySchema.shape,
     hostId: z.string(),
+    hostFirstName: z.string().nullable().describe('Null after a block, ban or deletion.'),
+    publicUrl: z
+      .string()
+      .describe('The invitation page, which is 404 until the event is published.'),
     description: z.string(),
     venueAddress: z.string(),
     ...coordinatesSchema.shape,

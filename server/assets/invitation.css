@@ -1,0 +1,206 @@
+/* The invitation page and the RSVP steps */
+
+html {
+  /* Keeps a focused control clear of .action-bar. */
+  scroll-padding-bottom: 96px;
+}
+section > h2 {
+  margin-bottom: 8px;
+}
+img.arch {
+  padding: 0;
+  object-fit: cover;
+}
+.text-link {
+  align-self: center;
+  padding: 11px;
+  font-size: 1rem;
+}
+
+/* Cover */
+
+body.has-cover {
+  background: var(--background);
+}
+.has-cover header {
+  position: relative;
+  height: 194px;
+  margin: -12px -16px -48px;
+  padding: 12px 16px;
+}
+.cover {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+.has-cover .brand {
+  position: relative;
+}
+.has-cover main {
+  position: relative;
+  gap: 14px;
+  margin-inline: -16px;
+  padding: 18px 16px 0;
+  border-radius: 28px 28px 0 0;
+  background: var(--background);
+}
+
+/* Event details */
+
+.byline {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin-top: 6px;
+}
+.initial {
+  flex: none;
+  width: 1.75rem;
+  border-radius: 50%;
+  background: linear-gradient(#fbdcf0, #efb9e2);
+  color: #7a1f63;
+  font: 700 0.875rem/1.75rem var(--title-font);
+  text-align: center;
+  text-transform: uppercase;
+}
+.badge {
+  flex: none;
+  margin-left: auto;
+  padding: 4px 10px;
+  border-radius: 999px;
+  font-size: 0.75rem;
+  font-weight: 700;
+}
+.icon-list .capacity {
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 8px;
+}
+.availability {
+  color: var(--event-accent);
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+.capacity-bar {
+  width: 100%;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(7px, 1fr));
+  gap: 3px;
+}
+.capacity-bar span {
+  height: 17px;
+  border: 1px solid var(--border-strong);
+  border-radius: 9px 9px 2px 2px;
+}
+.capacity-bar .filled {
+  border-color: var(--event-accent);
+  background: var(--event-accent);
+}
+.steps {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(5.25rem, 1fr));
+  gap: 12px min(14px, 2.5vw);
+  padding: 0;
+  list-style: none;
+  font-size: 0.8125rem;
+}
+.steps img {
+  display: block;
+  width: 100%;
+  height: auto;
+  margin-bottom: 6px;
+  border-radius: 18px;
+}
+.description {
+  white-space: pre-line;
+}
+
+/* Actions */
+
+.action-bar {
+  position: sticky;
+  bottom: 0;
+  display: flex;
+  gap: 8px;
+  margin: auto -16px 0;
+  padding: 10px 16px;
+  border-block: 1px solid var(--border);
+  background: var(--surface);
+}
+.action-bar .button {
+  flex: auto;
+  padding-inline: 10px;
+}
+.app-card {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  align-items: center;
+  gap: 14px 12px;
+  padding: 16px;
+  border-radius: 24px;
+  background: linear-gradient(to right, #552a3c, #33205c);
+  color: #fff6ee;
+  --primary: var(--accent);
+  --on-primary: var(--on-accent);
+}
+.app-card h2 {
+  margin: 0;
+}
+.app-card img {
+  border-radius: 16px;
+}
+.app-card .button {
+  grid-column: 1 / -1;
+}
+
+/* RSVP form */
+
+.consents {
+  margin-bottom: -8px;
+  padding-top: 6px;
+  border-top: 1px solid var(--border);
+}
+.code-preview {
+  display: grid;
+  gap: 2px;
+  text-align: center;
+}
+.code-digits {
+  display: flex;
+  justify-content: center;
+  gap: 6px;
+  margin-block: 4px 8px;
+}
+.code-digits span {
+  width: 28px;
+  height: 36px;
+  border-radius: 14px 14px 5px 5px;
+  background:
+    radial-gradient(circle at 50% 55%, var(--on-accent) 3.5px, transparent 4px),
+    linear-gradient(#ffe3a1, var(--accent));
+}
+
+@media (max-width: 359px) {
+  .action-bar .icon {
+    display: none;
+  }
+}
+@media (min-width: 34.0625rem) {
+  .has-cover header {
+    height: 260px;
+    margin-top: 12px;
+  }
+  .cover {
+    border-radius: 28px 28px 0 0;
+  }
+  .action-bar {
+    bottom: 12px;
+    margin-inline: 0;
+    padding: 10px;
+    border: 1px solid var(--border);
+    border-radius: 36px;
+    box-shadow: var(--card-shadow);
+  }
+}

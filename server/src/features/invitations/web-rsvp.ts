@@ -1,0 +1,69 @@
+import { guests } from '../../database/schema/live-events';
+import { ApiError } from '../../lib/api-error';
+import type { ProfileFields } from '../../shared/profile-fields';
+import type { AppContext } from '../app-context';
+import { type CodeRequest, runWithCode } from '../auth/email-verification';
+import { resolveVerifiedUser } from '../auth/sign-in';
+import { readRsvpToken, type RsvpKey } from '../events/event-links';
+import {
+  type EventRecord,
+  findEvent,
+  isEventActive,
+  listJoinedEvents,
+} from '../events/event-records';
+import { findAttendeeRecord } from '../live-events/attendee-records';
+import { hasProfile } from '../profiles/profile-records';
+import { createRsvp } from '../rsvps/rsvp-changes';
+import { findRsvp } from '../rsvps/rsvp-records';
+import type { OwnRsvp } from './rsvp-stage';
+
+type WebRsvpRequest = CodeRequest & Pick<ProfileFields, 'firstName' | 'role'>;
+
+export function createWebRsvp(
+  context: AppContext,
+  event: EventRecord,
+  { firstName, role, ...codeRequest }: WebRsvpRequest,
+): RsvpKey {
+  return runWithCode(context, codeRequest, () => {
+    const user = resolveVerifiedUser(context, codeRequest.email);
+    if (user instanceof ApiError) return user;
+
+    if (!hasProfile(context, user.id)) {
+      context.database
+        .insert(guests)
+        .values({ userId: user.id, firstName, role })
+        .onConflictDoUpdate({ target: guests.userId, set: { firstName, role } })
+        .run();
+    }
+    createRsvp(context, event, user.id);
+    return { eventId: event.id, userId: user.id };
+  });
+}
+
+/** Returns undefined for an invalid token, and once its user is deleted or banned. */
+export function findOwnRsvp(context: AppContext, token: string): OwnRsvp | undefined {
+  const rsvpKey = readRsvpToken(context, token);
+  if (!rsvpKey) return undefined;
+  const event = findEvent(context, rsvpKey.eventId);
+  const rsvp = findRsvp(context, rsvpKey.eventId, rsvpKey.userId);
+  const attendee = findAttendeeRecord(context, rsvpKey.userId);
+  return event && rsvp && attendee && { event, rsvp, firstName: attendee.firstName };
+}
+
+/** What onboarding needs of a user whose only data comes from web RSVPs. */
+export function findWebGuest(context: AppContext, userId: string) {
+  const guest = hasProfile(context, userId) ? undefined : findAttendeeRecord(context, userId);
+  if (!guest) return undefined;
+
+  const [nextEvent] = listJoinedEvents(context, userId)
+    .filter((event) => isEventActive(context, event))
+    .sort((first, second) => first.startsAt - second.startsAt);
+  return {
+    firstName: guest.firstName,
+    role: guest.role,
+    nextRsvp: nextEvent && {
+      eventTitle: nextEvent.title,
+      isWaitlisted: findRsvp(context, nextEvent.id, userId)?.state === 'waitlisted',
+    },
+  };
+}
