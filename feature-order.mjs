@@ -13,6 +13,7 @@ export const APP_FEATURES = [
   'events',
   'discover',
   'onboarding',
+  'room-editor',
   'profile-form',
   'sign-in',
   'connections',

@@ -28,6 +28,7 @@ export type StackParams = {
   EditProfile: { section?: string } | undefined;
   Dealbreakers: undefined;
   EditLocation: undefined;
+  EditRoom: undefined;
   Privacy: undefined;
   ProfilePreview: undefined;
   BlockedProfiles: undefined;

@@ -21,6 +21,7 @@ import { ProfilePreviewScreen } from '@/components/profile-detail/profile-previe
 import { ProfileScreen } from '@/components/profile-detail/profile-screen';
 import { DealbreakersScreen } from '@/components/profile-form/dealbreakers-screen';
 import { EditLocationScreen, EditProfileScreen } from '@/components/profile-form/edit-screens';
+import { EditRoomScreen } from '@/components/room-editor/edit-room-screen';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { CodeScreen } from '@/components/sign-in/code-screen';
 import { EmailScreen } from '@/components/sign-in/email-screen';
@@ -121,6 +122,7 @@ export const STACK_ROUTES: { [Name in keyof StackParams]: StackRoute<StackParams
     options: { fullScreenGestureEnabled: false },
     renderScreen: () => <EditLocationScreen />,
   },
+  EditRoom: { path: 'settings/room', access: 'member', renderScreen: () => <EditRoomScreen /> },
   Privacy: { path: 'settings/privacy', access: 'member', renderScreen: () => <PrivacyScreen /> },
   ProfilePreview: {
     path: 'settings/preview',

@@ -7,6 +7,7 @@ import { EventsScreen } from '@/components/events/events-screen';
 import { LiveEventBanner } from '@/components/live-event/live-event-banner';
 import { MapScreen } from '@/components/map/map-screen';
 import { MeScreen } from '@/components/me/me-screen';
+import { RoomPhotoInvitation } from '@/components/room-editor/room-photo-invitation';
 import { TabBar } from '@/components/shell/tab-bar';
 import { useNearbyEventsQuery } from '@/hooks/events/use-nearby-events';
 
@@ -20,6 +21,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={(tabBarProps) => (
         <>
+          <RoomPhotoInvitation />
           <LiveEventBanner />
           <TabBar {...tabBarProps} />
         </>

@@ -5,6 +5,8 @@ import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
 import type {
   Adapters,
   PhotoPickResult,
+  PickedRoomPhoto,
+  RoomPhotoPickResult,
   StoredSession,
   TokenStore,
 } from '@/services/device/Adapters';
@@ -27,13 +29,26 @@ const localTokenStore: TokenStore = {
   deleteSession: async () => localStorage.removeItem(SESSION_KEY),
 };
 
+function prepareUpload(file: File): PickedRoomPhoto {
+  const uri = URL.createObjectURL(file);
+  const formData = new FormData();
+  formData.append('photo', file);
+  return { status: 'picked', uri, formData, deleteFile() {} };
+}
+
 async function pickPhotoFile(): Promise<PhotoPickResult> {
   if (isPermissionDenied('photos')) return { status: 'denied' };
   const file = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0]?.file;
-  if (!file) return { status: 'cancelled' };
-  const formData = new FormData();
-  formData.append('photo', file);
-  return { status: 'picked', formData, deleteFile() {} };
+  return file ? prepareUpload(file) : { status: 'cancelled' };
+}
+
+async function pickRoomPhotoFiles(maxCount: number): Promise<RoomPhotoPickResult> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: true,
+  });
+  const files = assets?.flatMap(({ file }) => file ?? []) ?? [];
+  return { photos: files.slice(0, maxCount).map(prepareUpload), hasUnreadablePhoto: false };
 }
 
 async function downloadFile(fileName: string, content: string): Promise<void> {
@@ -58,6 +73,7 @@ export function createBrowserAdapters(): Adapters {
       isDenied: () => isPermissionDenied('notifications'),
     }),
     pickPhoto: pickPhotoFile,
+    pickRoomPhotos: pickRoomPhotoFiles,
     getCurrentLocation: async () =>
       isPermissionDenied('location') ? { status: 'denied' } : fakeAdapters.getCurrentLocation(),
     openSystemSettings: async () => localStorage.removeItem(DENIED_PERMISSIONS_KEY),

@@ -9,7 +9,7 @@ import { addCalendarEntry } from '@/services/device/DeviceCalendar';
 import { playHaptic } from '@/services/device/DeviceHaptics';
 import { keepScreenAwake } from '@/services/device/DeviceKeepAwake';
 import { getCurrentLocation } from '@/services/device/DeviceLocation';
-import { deletePickedPhotos, pickPhoto } from '@/services/device/DevicePhotoPicker';
+import { deletePickedPhotos, pickPhoto, pickRoomPhotos } from '@/services/device/DevicePhotoPicker';
 import { deleteSharedFiles, shareJsonFile, shareText } from '@/services/device/DeviceSharing';
 import { secureTokenStore } from '@/services/device/SecureTokenStore';
 import { DevicePushGateway } from '@/services/notifications/DevicePushGateway';
@@ -26,6 +26,7 @@ export function createDeviceAdapters(): Adapters {
     playHaptic,
     getCurrentLocation,
     pickPhoto,
+    pickRoomPhotos,
     deletePickedPhotos,
     openSystemSettings: () => Linking.openSettings(),
     addCalendarEntry,

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { RoomCover } from '@/components/discover/room-cover';
 import { ProfileFact } from '@/components/profiles/profile-fact';
 import { ProfileName } from '@/components/profiles/profile-name';
 import { ProfileTint } from '@/components/profiles/profile-tint';
@@ -18,11 +19,8 @@ import { useTheme } from '@/hooks/app/use-theme';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import { findConflicts } from '@/server/src/shared/conflicts';
 import type { EventSummary, OwnProfile, Profile } from '@/types/api.generated';
-import {
-  formatBudget,
-  formatDistanceBand,
-  formatMoveInMonth,
-} from '@/utils/profiles/format-profile';
+import { formatRentWithBills, formatStartDate } from '@/utils/profiles/format-housing';
+import { formatBudget, formatDistanceBand } from '@/utils/profiles/format-profile';
 import { listMatchReasons } from '@/utils/profiles/match-reasons';
 import { CONFLICT_LABELS } from '@/utils/profiles/profile-labels';
 import { formatDate } from '@/utils/time/format-time';
@@ -55,8 +53,12 @@ export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Pr
 
   const facts = (
     <Row gap="md" justify="space-between" wraps>
-      <ProfileFact label="Budget" value={formatBudget(profile)} />
-      <ProfileFact label="Move-in" value={formatMoveInMonth(profile)} />
+      {profile.role === 'holder' ? (
+        <ProfileFact label="Rent" value={formatRentWithBills(profile)} />
+      ) : (
+        <ProfileFact label="Budget" value={formatBudget(profile)} />
+      )}
+      <ProfileFact label="Move-in" value={formatStartDate(profile, 'month')} />
       <ProfileFact label="Distance" value={formatDistanceBand(profile.distanceBand)} />
     </Row>
   );
@@ -67,6 +69,7 @@ export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Pr
       style={styles.card}
     >
       <ProfileTint userId={profile.userId} />
+      <RoomCover profile={profile} />
       <Column gap="lg" style={styles.content}>
         <Row gap="lg">
           <Avatar profile={profile} width={isCompactLayout ? 56 : avatarWidth} />

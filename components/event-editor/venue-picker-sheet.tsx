@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createVenueMarker, getVenueArea } from '@/components/events/venue-map';
 import { DeviceLocationButton } from '@/components/location/device-location-button';
 import { LocationFailureNotice } from '@/components/location/location-failure-notice';
+import { NeighborhoodChoices } from '@/components/location/neighborhood-choices';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
@@ -15,10 +16,10 @@ import { useDeviceLocation } from '@/hooks/location/use-device-location';
 import { useNeighborhoodQuery } from '@/hooks/location/use-neighborhood';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapSurfaceHandle } from '@/services/device/MapSurface';
-import type { VenuePin } from '@/utils/event-editor/event-form-values';
+import type { VenuePin, VenuePoint } from '@/utils/event-editor/event-form-values';
 
 const UNPICKED_RADIUS_KM = 1.5;
-const MAP_HEIGHT_FRACTION = 0.5;
+const MAP_HEIGHT_FRACTION = 0.45;
 
 type VenuePickerSheetProps = {
   pin: VenuePin;
@@ -31,9 +32,15 @@ export function VenuePickerSheet({ pin, onPick, onClose }: VenuePickerSheetProps
   const { MapSurface } = useAdapters();
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const mapRef = useRef<MapSurfaceHandle>(null);
-  const [point, setPoint] = useState<Coordinates | null>(pin.isPicked ? pin : null);
-  const { data: neighborhood, error, isLoading, refetch } = useNeighborhoodQuery(point);
-  const areaLabel = neighborhood && `Near ${neighborhood.neighborhoodLabel}`;
+  const [point, setPoint] = useState<VenuePoint | null>(pin.isPicked ? pin : null);
+  const {
+    data: neighborhood,
+    error,
+    isLoading,
+    refetch,
+  } = useNeighborhoodQuery(point, { isApproximate: false });
+  const neighborhoodLabel = point?.neighborhoodLabel ?? neighborhood?.neighborhoodLabel;
+  const areaLabel = neighborhoodLabel && `Near ${neighborhoodLabel}`;
   useAnnouncement(areaLabel);
   const location = useDeviceLocation((devicePoint) => {
     setPoint(devicePoint);
@@ -47,7 +54,13 @@ export function VenuePickerSheet({ pin, onPick, onClose }: VenuePickerSheetProps
 
   function confirmPin() {
     if (!point || !neighborhood) return;
-    onPick({ lat: point.lat, lng: point.lng, timeZone: neighborhood.timeZone, isPicked: true });
+    onPick({
+      lat: point.lat,
+      lng: point.lng,
+      neighborhoodLabel,
+      timeZone: neighborhood.timeZone,
+      isPicked: true,
+    });
     onClose();
   }
 
@@ -85,6 +98,13 @@ export function VenuePickerSheet({ pin, onPick, onClose }: VenuePickerSheetProps
           {areaLabel ?? 'Tap the map to drop the pin.'}
         </Text>
       )}
+      {point && neighborhood && neighborhoodLabel ? (
+        <NeighborhoodChoices
+          nearbyLabels={neighborhood.nearbyLabels}
+          value={neighborhoodLabel}
+          onChange={(label) => setPoint({ ...point, neighborhoodLabel: label })}
+        />
+      ) : null}
       {!neighborhood && <ErrorNotice error={error} onRetry={() => void refetch()} />}
     </BottomSheet>
   );

@@ -17,11 +17,8 @@ import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useCellProfiles } from '@/hooks/map/use-cell-profiles';
 import type { MapCell, Profile } from '@/types/api.generated';
 import { describeCells } from '@/utils/map/format-map';
-import {
-  formatBudget,
-  formatDistanceBand,
-  formatMoveInMonth,
-} from '@/utils/profiles/format-profile';
+import { formatHousingTerms } from '@/utils/profiles/format-housing';
+import { formatDistanceBand, formatRent } from '@/utils/profiles/format-profile';
 
 const SKELETON_ROW_HEIGHT = 84;
 const MAX_SKELETON_ROW_COUNT = 4;
@@ -59,7 +56,8 @@ export function CellPreview({ cell }: { cell: MapCell }) {
           <ProfilePreview
             profile={firstProfile}
             details={[
-              `Near ${cell.neighborhoodLabel}`,
+              formatRent(firstProfile),
+              `Near ${firstProfile.neighborhoodLabel ?? cell.neighborhoodLabel}`,
               formatDistanceBand(firstProfile.distanceBand),
             ]}
           />
@@ -91,7 +89,7 @@ export function CellPreview({ cell }: { cell: MapCell }) {
               <ProfilePreview
                 isInList
                 profile={item}
-                details={[formatBudget(item), formatMoveInMonth(item)]}
+                details={[formatHousingTerms(item, 'month')]}
               />
             </Touchable>
           )}

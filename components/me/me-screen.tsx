@@ -7,6 +7,7 @@ import { DataSection } from '@/components/me/data-section';
 import { OwnProfileCard } from '@/components/me/own-profile-card';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { NotificationSettingsSection } from '@/components/notifications/notification-settings-section';
+import { RoomLink } from '@/components/room-editor/room-link';
 import { SearchStatusCard } from '@/components/search-status/search-status-card';
 import { DeferredContent } from '@/components/ui/deferred-content';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -23,11 +24,13 @@ function SettingsLinks() {
   const navigation = useStackNavigation();
   const profile = useOwnProfile();
   const { neighborhoodLabel, radiusKm } = profile.searchArea;
+  const isHolder = useOwnProfile().role === 'holder';
   const privacy = usePrivacyQuery().data;
   const privacySummary = privacy ? summarizePrivacy(privacy) : 'Choose who sees what';
   const unsavedChanges = useUnsavedPrivacyChanges();
   return (
     <RowGroup>
+      {isHolder && <RoomLink />}
       <ListRow
         title="Dealbreakers"
         subtitle={summarizeDealbreakers(profile)}

@@ -67,7 +67,7 @@ export function OnboardingScreen() {
               control={form.control}
               name="showOnMap"
               title="Show me on the map"
-              subtitle="Your pin marks an area about 5 km wide, never your exact spot."
+              subtitle="Shows your neighborhood’s name, and a pin for an area about 5 km wide. Never your exact spot."
             />
           </RowGroup>
         )}

@@ -20,12 +20,12 @@ export function OwnPinPreview({ privacy }: { privacy: Privacy }) {
   const profile = useOwnProfile();
   const { photoUrl } = redactProfile(profile, privacy.fieldVisibility, 'everyone');
   const hasPin = privacy.showOnMap && !privacy.isPaused;
-  const cell = useNeighborhoodQuery(profile.searchArea).data;
+  const cell = useNeighborhoodQuery(profile.searchArea, { isApproximate: true }).data;
   const marker = cell && {
     id: cell.geohash5,
     lat: cell.lat,
     lng: cell.lng,
-    accessibilityLabel: `Your pin, near ${cell.neighborhoodLabel}`,
+    accessibilityLabel: `Your pin, near ${profile.searchArea.neighborhoodLabel}`,
     content: <ProfilePin profile={{ ...profile, photoUrl }} />,
   };
 

@@ -34,7 +34,7 @@ export function PrivacySettings({ savedPrivacy }: { savedPrivacy: Privacy }) {
         <OwnPinPreview privacy={savedPrivacy} />
         <SwitchRow
           title="Show me on the map"
-          subtitle="A general area, never your address"
+          subtitle="A general area and your neighborhood’s name, never your address"
           offlineAction={OFFLINE_ACTION}
           isOn={privacy.showOnMap}
           onChange={(showOnMap) => changePrivacy({ showOnMap })}

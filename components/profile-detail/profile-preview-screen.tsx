@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ContactTextRow } from '@/components/connections/contact-text-row';
 import { CategoryRow } from '@/components/profile-detail/category-row';
-import { HousingSummary } from '@/components/profile-detail/housing-summary';
+import { HousingCard } from '@/components/profile-detail/housing-card';
 import { ProfileIntro } from '@/components/profile-detail/profile-intro';
 import { ProfileSkeleton } from '@/components/profile-detail/profile-skeleton';
 import { Button } from '@/components/ui/button';
@@ -71,6 +71,7 @@ function ProfilePreview({ privacy, audience }: { privacy: Privacy; audience: Aud
   const profile = {
     ...redactProfile(ownProfile, privacy.fieldVisibility, audience),
     userId: ownProfile.userId,
+    searchStatus: ownProfile.searchStatus,
     neighborhoodLabel: isOnMap ? ownProfile.searchArea.neighborhoodLabel : undefined,
     contactText: isMutual ? privacy.contactText : undefined,
     isMutual,
@@ -82,13 +83,17 @@ function ProfilePreview({ privacy, audience }: { privacy: Privacy; audience: Aud
         <Notice
           tone="accent"
           icon="pause-circle"
-          title="Your profile is paused"
+          title={
+            ownProfile.searchStatus === 'found'
+              ? 'Your profile is no longer listed'
+              : 'Your profile is paused'
+          }
           message="It isn’t in Discover or on the map. Your connections and people you meet at events can still open it."
         />
       )}
       <ProfileIntro profile={profile} />
       {isMutual && <ContactTextRow profile={profile} />}
-      <HousingSummary profile={profile} />
+      <HousingCard profile={profile} />
       <HabitsCard profile={profile} />
       <Button
         label="Change who sees what"

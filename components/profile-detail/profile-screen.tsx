@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ModerationSheet, type ModerationStep } from '@/components/moderation/moderation-sheet';
 import { FloatingHeader } from '@/components/profile-detail/floating-header';
 import { ProfileDetails } from '@/components/profile-detail/profile-details';
+import { hasGallery } from '@/components/profile-detail/profile-intro';
 import { ProfileSkeleton } from '@/components/profile-detail/profile-skeleton';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -24,6 +25,8 @@ import { getTargetTitle, type ModerationTarget } from '@/utils/moderation/modera
 
 /** The scroll offset at which the name reaches the header. */
 const NAME_SCROLL_OFFSET = 64;
+/** The scroll offset at which the avatar below a gallery reaches the header. */
+const GALLERY_SCROLL_OFFSET = 120;
 
 type ProfileScreenProps = {
   userId: string;
@@ -39,6 +42,7 @@ function ProfileContent({ userId, sourceEventId, onBlocked }: ProfileContentProp
   const [isScrolled, setIsScrolled] = useState(false);
   const [moderationStep, setModerationStep] = useState<ModerationStep>();
   const [target, setTarget] = useState<ModerationTarget>({ userId });
+  const opaqueHeaderOffset = hasGallery(profile) ? GALLERY_SCROLL_OFFSET : NAME_SCROLL_OFFSET;
   const isUnavailable = isResourceUnavailable(query.error);
 
   /** target keeps the name, because a block makes the profile unavailable before it is confirmed. */
@@ -69,8 +73,9 @@ function ProfileContent({ userId, sourceEventId, onBlocked }: ProfileContentProp
             <ProfileDetails
               profile={loadedProfile}
               sourceEventId={sourceEventId}
+              isUnderStatusBar={hasGallery(loadedProfile) && !hasBanner}
               onScroll={({ nativeEvent }) =>
-                setIsScrolled(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+                setIsScrolled(nativeEvent.contentOffset.y > opaqueHeaderOffset)
               }
             />
           )}

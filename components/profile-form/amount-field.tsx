@@ -11,17 +11,33 @@ import { formatNumber } from '@/utils/text/format-number';
 
 type AmountFieldProps = Omit<TextFieldProps, 'onBlur'> & {
   control: ProfileControl;
-  name: 'budgetMin' | 'budgetMax' | 'roomRent';
+  name: 'budgetMin' | 'budgetMax' | 'roomRent' | 'roomBills' | 'roomDeposit';
+  /** Uses the type size of an ordinary text field. */
+  isPlain?: boolean;
+  /** Called with the new text while the form still holds the previous one. */
+  onBeforeChange?: (text: string) => void;
   onBlur: () => void;
 };
 
 /** Rewrites its text on blur, which shows the user how the amount was read. */
-export function AmountField({ control, name, onBlur, ...fieldProps }: AmountFieldProps) {
+export function AmountField({
+  control,
+  name,
+  isPlain,
+  onBeforeChange,
+  onBlur,
+  ...fieldProps
+}: AmountFieldProps) {
   const currency = useWatch({ control, name: 'currency' });
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+
+  function changeText(text: string) {
+    onBeforeChange?.(text);
+    onChange(text);
+  }
 
   function handleBlur() {
     const amount = parseAmount(value, currency).value;
@@ -33,7 +49,7 @@ export function AmountField({ control, name, onBlur, ...fieldProps }: AmountFiel
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={changeText}
       onBlur={handleBlur}
       accessibilityHint={error?.message}
       inputMode="numeric"
@@ -41,21 +57,22 @@ export function AmountField({ control, name, onBlur, ...fieldProps }: AmountFiel
       enterKeyHint="done"
       leading={
         <Text
-          variant="title2"
+          variant={isPlain ? 'input' : 'title2'}
           color={value ? 'textPrimary' : 'textSecondary'}
-          style={styles.amount}
+          style={!isPlain && styles.amount}
         >
           {getCurrencySymbol(currency)}
         </Text>
       }
-      style={styles.amount}
-      boxStyle={styles.box}
+      style={!isPlain && styles.amount}
+      boxStyle={[styles.box, !isPlain && styles.largeBox]}
       {...fieldProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: 54, gap: 0 },
+  box: { gap: 0 },
+  largeBox: { minHeight: 54 },
   amount: { fontFamily: FONTS.extraBold, fontSize: 20, letterSpacing: 0 },
 });

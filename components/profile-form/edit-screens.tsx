@@ -1,5 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
+import { DeleteRoomDialog } from '@/components/profile-form/delete-room-dialog';
 import { SectionFields } from '@/components/profile-form/section-fields';
 import { SubmitButton } from '@/components/profile-form/submit-button';
 import { FormBody } from '@/components/ui/form-body';
@@ -17,12 +18,30 @@ const SECTION_OPTIONS: SegmentOption<ProfileSection>[] = [
   { value: 'housing', label: 'Housing' },
 ];
 
-type EditScreenProps = PropsWithChildren<{ title: string; editor: ProfileEditor }>;
+type EditScreenProps = PropsWithChildren<{
+  title: string;
+  editor: ProfileEditor;
+  saveLabel?: string;
+  /** Defaults to the fields of the open section. */
+  fields?: ReactNode;
+}>;
 
 /** children sit between the header and the fields. */
-function EditScreen({ title, editor, children }: EditScreenProps) {
+export function EditScreen({
+  title,
+  editor,
+  saveLabel = 'Save',
+  fields,
+  children,
+}: EditScreenProps) {
   const { profileForm, hasUnsavedChanges, isSaving, saveProfile } = editor;
   const { section, scrollRef, requestError } = profileForm;
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmRoomDeletion() {
+    setIsConfirming(false);
+    saveProfile();
+  }
 
   return (
     <Screen>
@@ -37,16 +56,19 @@ function EditScreen({ title, editor, children }: EditScreenProps) {
             <ErrorNotice error={requestError} />
             <SubmitButton
               profileForm={profileForm}
-              label="Save"
+              label={saveLabel}
               offlineAction="save your changes"
               isLoading={isSaving}
-              onPress={saveProfile}
+              onPress={() => (editor.wouldDeleteRoom() ? setIsConfirming(true) : saveProfile())}
             />
           </>
         }
       >
-        <SectionFields profileForm={profileForm} />
+        {fields ?? <SectionFields profileForm={profileForm} />}
       </FormBody>
+      {isConfirming && (
+        <DeleteRoomDialog onConfirm={confirmRoomDeletion} onCancel={() => setIsConfirming(false)} />
+      )}
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} isSaving={isSaving} />
     </Screen>
   );

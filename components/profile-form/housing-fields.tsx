@@ -1,60 +1,26 @@
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountField } from '@/components/profile-form/amount-field';
 import { BudgetCard } from '@/components/profile-form/budget-card';
 import { CurrencyPicker } from '@/components/profile-form/currency-picker';
 import { FormCard } from '@/components/profile-form/form-card';
+import { ProfileDateField } from '@/components/profile-form/profile-date-field';
+import {
+  RentField,
+  RoomDateField,
+  RoomQuestions,
+} from '@/components/profile-form/room-terms-fields';
 import { SwitchField } from '@/components/profile-form/switch-field';
 import { Divider } from '@/components/ui/divider';
 import { FieldPair } from '@/components/ui/field';
-import { DateField } from '@/components/ui/picker-field';
 import { SPACING } from '@/constants/theme';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
-import { formatCalendarDate } from '@/utils/time/calendar-date';
-
-const DATE_FIELD_NAMES = ['moveInFrom', 'moveInTo', 'roomAvailable'] as const;
 
 type HousingCardProps = { profileForm: ProfileForm; isHolder: boolean };
 
-type ProfileDateFieldProps = {
-  profileForm: ProfileForm;
-  name: (typeof DATE_FIELD_NAMES)[number];
-  label: string;
-  /** Applies when it is after today. */
-  earliestDate?: string | null;
-};
-
-function ProfileDateField({ profileForm, name, label, earliestDate }: ProfileDateFieldProps) {
-  const { form, today, validateFilledFields } = profileForm;
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control: form.control, name });
-  const minimumDate = earliestDate && earliestDate > today ? earliestDate : today;
-
-  function changeDate(date: string) {
-    onChange(date);
-    validateFilledFields(...DATE_FIELD_NAMES);
-  }
-
-  return (
-    <DateField
-      label={label}
-      mode="date"
-      value={value ?? minimumDate}
-      valueText={value ? formatCalendarDate(value) : undefined}
-      minimumDate={minimumDate}
-      error={error?.message}
-      onChange={changeDate}
-    />
-  );
-}
-
 function RoomCard({ profileForm }: { profileForm: ProfileForm }) {
-  const { form, getSectionRef, validateFilledFields } = profileForm;
+  const { form, getSectionRef } = profileForm;
   const { control } = form;
-  const { errors } = useFormState({ control, name: 'roomRent' });
   return (
     <FormCard
       ref={getSectionRef('roomRent', 'roomAvailable')}
@@ -62,14 +28,9 @@ function RoomCard({ profileForm }: { profileForm: ProfileForm }) {
       icon="bed"
       trailing={<CurrencyPicker control={control} />}
     >
-      <AmountField
-        control={control}
-        name="roomRent"
-        label="Monthly rent"
-        error={errors.roomRent?.message}
-        onBlur={() => validateFilledFields('roomRent')}
-      />
-      <ProfileDateField profileForm={profileForm} name="roomAvailable" label="Available from" />
+      <RentField profileForm={profileForm} label="Monthly rent" />
+      <RoomDateField profileForm={profileForm} />
+      <RoomQuestions profileForm={profileForm} />
     </FormCard>
   );
 }

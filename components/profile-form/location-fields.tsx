@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DeviceLocationButton } from '@/components/location/device-location-button';
 import { LocationFailureNotice } from '@/components/location/location-failure-notice';
 import { CenterPin } from '@/components/location/map-pins';
+import { NeighborhoodChoices } from '@/components/location/neighborhood-choices';
 import { RadiusSlider } from '@/components/profile-form/radius-slider';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field';
@@ -17,7 +18,7 @@ import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useDeviceLocation } from '@/hooks/location/use-device-location';
 import { useNeighborhoodQuery } from '@/hooks/location/use-neighborhood';
-import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
+import type { ProfileControl, ProfileForm } from '@/hooks/profile-form/use-profile-form';
 import type { Coordinates } from '@/server/src/shared/distance';
 import type { MapMarker, MapSurfaceHandle } from '@/services/device/MapSurface';
 import { getDefaultMapArea } from '@/utils/location/default-map-area';
@@ -32,19 +33,34 @@ function createCenterMarker(center: Coordinates): MapMarker {
 }
 
 /** The point can be saved without its label, so a failed lookup shows no error. */
-function NeighborhoodHeading({ center }: { center: Coordinates | null }) {
-  const { data, isLoading } = useNeighborhoodQuery(center);
-  const label = data && `Near ${data.neighborhoodLabel}`;
+function NeighborhoodHeading({
+  control,
+  center,
+}: {
+  control: ProfileControl;
+  center: Coordinates | null;
+}) {
+  const { data, isLoading } = useNeighborhoodQuery(center, { isApproximate: true });
+  const {
+    field: { value: chosenName, onChange },
+  } = useController({ control, name: 'neighborhoodLabel' });
+  const name = chosenName ?? data?.neighborhoodLabel;
+  const label = name && `Near ${name}`;
   const unlabeledTitle = isLoading ? 'Finding the area…' : 'Spot picked';
   useAnnouncement(label);
 
   return (
-    <Row gap="md">
-      <IconTile icon="location" tone="accent" size={32} />
-      <Text role="heading" variant="title3" style={layoutStyles.fill}>
-        {center ? (label ?? unlabeledTitle) : 'Tap to pick a spot'}
-      </Text>
-    </Row>
+    <>
+      <Row gap="md">
+        <IconTile icon="location" tone="accent" size={32} />
+        <Text role="heading" variant="title3" style={layoutStyles.fill}>
+          {center ? (label ?? unlabeledTitle) : 'Tap to pick a spot'}
+        </Text>
+      </Row>
+      {data && name ? (
+        <NeighborhoodChoices nearbyLabels={data.nearbyLabels} value={name} onChange={onChange} />
+      ) : null}
+    </>
   );
 }
 
@@ -54,13 +70,18 @@ export function LocationFields({ profileForm }: { profileForm: ProfileForm }) {
   const { timeZone } = useClockSettings();
   const mapRef = useRef<MapSurfaceHandle>(null);
   const {
-    field: { value: center, onChange: setCenter },
+    field: { value: center, onChange: changeCenter },
     fieldState: { error },
   } = useController({ control: form.control, name: 'searchCenter' });
   const {
     field: { value: radiusKm, onChange: setRadiusKm },
   } = useController({ control: form.control, name: 'radiusKm' });
   const area = center ? { ...center, radiusKm } : undefined;
+
+  function setCenter(point: Coordinates) {
+    form.setValue('neighborhoodLabel', null, { shouldDirty: true });
+    changeCenter(point);
+  }
 
   const deviceLocation = useDeviceLocation((point) => {
     setCenter(point);
@@ -94,7 +115,7 @@ export function LocationFields({ profileForm }: { profileForm: ProfileForm }) {
     <View ref={getSectionRef('searchCenter', 'radiusKm')} style={styles.section}>
       <Card style={styles.card}>
         <Column gap="md" style={styles.heading}>
-          <NeighborhoodHeading center={center} />
+          <NeighborhoodHeading control={form.control} center={center} />
           <FieldError message={error?.message} />
           {deviceLocation.failure && <LocationFailureNotice failure={deviceLocation.failure} />}
         </Column>

@@ -15,7 +15,7 @@ import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { ProfileControl } from '@/hooks/profile-form/use-profile-form';
 import type { ProfilePhoto } from '@/hooks/profile-form/use-profile-photo';
-import { ApiError, getErrorMessage } from '@/services/api/ApiErrors';
+import { getErrorMessage, isUploadRefused } from '@/services/api/ApiErrors';
 
 const AVATAR_WIDTH = 68;
 const ACCESS_DENIED_TITLE = 'Photo access is off';
@@ -44,14 +44,15 @@ function PhotoNotice({ photo }: { photo: ProfilePhoto }) {
   useAnnouncement(isAccessDenied ? ACCESS_DENIED_TITLE : undefined);
 
   if (saveError) {
-    const isPhotoRefused = saveError instanceof ApiError && [413, 422].includes(saveError.status);
     return (
       <Notice
         tone="danger"
         icon="alert-circle"
         title="Your photo change wasn’t saved"
         message={getErrorMessage(saveError)}
-        action={isPhotoRefused ? undefined : { label: 'Retry', onPress: photo.retrySave }}
+        action={
+          isUploadRefused(saveError) ? undefined : { label: 'Retry', onPress: photo.retrySave }
+        }
       />
     );
   }

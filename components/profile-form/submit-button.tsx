@@ -11,7 +11,9 @@ export function SubmitButton({
 }: ButtonProps & { profileForm: ProfileForm }) {
   const { form, section } = profileForm;
   const { errors } = useFormState({ control: form.control });
-  const hasBudgetError = section === 'housing' && Boolean(errors.budgetMin ?? errors.budgetMax);
+  // A holder's budget follows the rent, so correcting the rent can also correct it.
+  const hasBudgetError =
+    section === 'housing' && !errors.roomRent && Boolean(errors.budgetMin ?? errors.budgetMax);
 
   return (
     <>

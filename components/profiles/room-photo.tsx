@@ -21,7 +21,13 @@ function ReloadingPhoto(photoProps: Pick<RoomPhotoProps, 'photoUrl' | 'contentFi
   const isOffline = useIsOffline();
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed && isOffline) return null;
-  return <PrivatePhoto onError={() => setHasFailed(true)} {...photoProps} />;
+  return (
+    <PrivatePhoto
+      onLoad={() => setHasFailed(false)}
+      onError={() => setHasFailed(true)}
+      {...photoProps}
+    />
+  );
 }
 
 /** An icon, then the small copy, then the large one: each layer shows until the next has loaded. */

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
@@ -30,6 +31,8 @@ type OptionSheetProps<Value> = {
   value: Value;
   onChange: (value: Value) => void;
   onClose: () => void;
+  /** Shown above the options. */
+  children?: ReactNode;
 };
 
 /** A sheet that closes when one of its options is chosen. */
@@ -39,9 +42,11 @@ export function OptionSheet<Value>({
   value,
   onChange,
   onClose,
+  children,
 }: OptionSheetProps<Value>) {
   return (
     <BottomSheet title={title} onClose={onClose}>
+      {children}
       <View role="radiogroup" aria-label={title}>
         {options.map((option) => (
           <OptionRow

@@ -19,7 +19,7 @@ type PickerFieldProps = FieldProps & {
 };
 
 /** A field that opens a picker. */
-function PickerField({ icon, valueText, onPress, ...fieldProps }: PickerFieldProps) {
+export function PickerField({ icon, valueText, onPress, ...fieldProps }: PickerFieldProps) {
   const boxStyle = useInputBoxStyle({ isInvalid: Boolean(fieldProps.error) });
   const hasIcon = !useIsNarrowLayout() || valueText === undefined;
   const text = valueText ?? 'Choose';

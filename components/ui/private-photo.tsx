@@ -6,7 +6,9 @@ import { usePhotoDisplayListener } from '@/hooks/app/use-photo-display-listener'
 import { useSession } from '@/hooks/app/use-session';
 import { getAuthorizationHeader } from '@/services/api/ApiClient';
 
-type PrivatePhotoProps = Pick<ImageProps, 'contentFit' | 'onError'> & { photoUrl: string };
+type PrivatePhotoProps = Pick<ImageProps, 'contentFit' | 'onLoad' | 'onError'> & {
+  photoUrl: string;
+};
 
 /** Fills its parent with a photo that only a signed-in user can download. */
 export function PrivatePhoto({ photoUrl, ...imageProps }: PrivatePhotoProps) {

@@ -11,13 +11,22 @@ type StepperProps = FieldProps & {
   value: number;
   range: Range;
   unit?: string;
+  /** Defaults to value and unit. */
+  valueText?: string;
   onChange: (value: number) => void;
 };
 
-export function Stepper({ value, range, unit, onChange, ...fieldProps }: StepperProps) {
+export function Stepper({
+  value,
+  range,
+  unit,
+  valueText: customText,
+  onChange,
+  ...fieldProps
+}: StepperProps) {
   const boxStyle = useInputBoxStyle({ isInvalid: Boolean(fieldProps.error) });
   const unitSuffix = unit ? ` ${unit}` : '';
-  const valueText = `${value}${unitSuffix}`;
+  const valueText = customText ?? `${value}${unitSuffix}`;
 
   function renderStepButton(verb: string, icon: 'remove' | 'add', nextValue: number) {
     const isOutOfRange = nextValue < range.min || nextValue > range.max;

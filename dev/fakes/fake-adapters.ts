@@ -32,6 +32,7 @@ export function createFakeAdapters(): Adapters {
     playHaptic: () => {},
     getCurrentLocation: async () => ({ status: 'found', point: FAKE_DEVICE_LOCATION }),
     pickPhoto: async () => ({ status: 'cancelled' }),
+    pickRoomPhotos: async () => ({ photos: [], hasUnreadablePhoto: false }),
     openSystemSettings: async () => {},
     addCalendarEntry: async () => {},
     shareText: async () => {},

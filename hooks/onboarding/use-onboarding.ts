@@ -5,6 +5,7 @@ import { useAdapters } from '@/hooks/app/use-adapters';
 import { useAndroidBack } from '@/hooks/app/use-android-back';
 import { useOnboardingDraft } from '@/hooks/onboarding/use-onboarding-draft';
 import { useProfileForm } from '@/hooks/profile-form/use-profile-form';
+import { useRoomPhotoInvitation } from '@/hooks/room-editor/use-room-photo-invitation';
 import type { ProfileInput } from '@/types/api.generated';
 import { PROFILE_SECTIONS, SECTION_FIELD_NAMES } from '@/utils/profile-form/profile-form-values';
 
@@ -13,6 +14,7 @@ export function useOnboarding() {
   const { playHaptic } = useAdapters();
   const { initialDraft, saveDraft, removeDraft } = useOnboardingDraft();
   const saveStateRef = useRef(initialDraft.saveState);
+  const photoInvitation = useRoomPhotoInvitation();
   const profileSave = useCreateProfile();
   const profileForm = useProfileForm(initialDraft);
   const { form, section, setSection, openInvalidSection, revealErrors, submitForm } = profileForm;
@@ -46,6 +48,8 @@ export function useOnboarding() {
   async function createProfile(profile: ProfileInput) {
     if (saveStateRef.current === 'unsent') saveStateRef.current = 'sent';
     storeDraft();
+    // The tabs read this as they mount, which can be before mutateAsync resolves.
+    if (profile.role === 'holder') photoInvitation.saveDraft(true);
     await profileSave.mutateAsync(profile);
     playHaptic('success');
     removeDraft();

@@ -57,6 +57,8 @@ export function useProfileEditor(initialSection: ProfileSection, savedMessage: s
     profileForm,
     hasUnsavedChanges: isDirty && !isSuccess,
     isSaving: pendingChanges.length > 0,
+    wouldDeleteRoom: () =>
+      profile.role === 'holder' && profileForm.form.getValues('role') === 'seeker',
     saveProfile: () => profileForm.submitForm(sendChanges),
   };
 }

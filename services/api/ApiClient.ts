@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import {
   type AxiosAdapter,
+  type AxiosProgressEvent,
   type AxiosRequestConfig,
   type AxiosResponse,
   create as createAxios,
@@ -15,6 +16,8 @@ import type { ClockSample } from '@/services/api/ServerClock';
 import type { UnconfirmedWrites } from '@/services/api/UnconfirmedWrites';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+/** Runs from an upload's latest progress, which counts bytes that are still in the socket's buffer. */
+export const UPLOAD_IDLE_TIMEOUT_MS = 60 * SECOND_MS;
 
 export type ApiClientOptions = {
   apiUrl: string;
@@ -29,7 +32,12 @@ export type ApiClientOptions = {
   onUnauthorized?: () => void;
 };
 
-type UntypedRequest = { path?: Record<string, string>; query?: object; body?: unknown };
+type UntypedRequest = {
+  path?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+  onProgress?: (sentFraction: number) => void;
+};
 
 export function getAuthorizationHeader(token: string): { Authorization: string } {
   return { Authorization: `Bearer ${token}` };
@@ -47,10 +55,24 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   async function sendWithTimeout(config: AxiosRequestConfig): Promise<AxiosResponse> {
     // axios's own timeout measures idle time on iOS, not the total time.
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const isUpload = config.data instanceof FormData;
+    const startTimer = () =>
+      setTimeout(() => controller.abort(), isUpload ? UPLOAD_IDLE_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
+    let timer = startTimer();
+
+    function handleUploadProgress(event: AxiosProgressEvent) {
+      clearTimeout(timer);
+      timer = startTimer();
+      config.onUploadProgress?.(event);
+    }
+
     const sentAt = Date.now();
     try {
-      const response = await axios.request({ ...config, signal: controller.signal });
+      const response = await axios.request({
+        ...config,
+        signal: controller.signal,
+        onUploadProgress: isUpload ? handleUploadProgress : undefined,
+      });
       options.onReachabilityChange?.(true);
       const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
       // An error page from a proxy lacks the header.
@@ -88,7 +110,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     pathTemplate: string,
     request: UntypedRequest = {},
   ): Promise<unknown> {
-    const { path = {}, query, body } = request;
+    const { path = {}, query, body, onProgress } = request;
     const url = pathTemplate.replace(/\{(\w+)\}/g, (_, name: string) =>
       encodeURIComponent(path[name] ?? ''),
     );
@@ -100,7 +122,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       ...(body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
     };
     try {
-      const data = await sendWrite({ method, url, params: query, data: body, headers });
+      const data = await sendWrite({
+        method,
+        url,
+        params: query,
+        data: body,
+        headers,
+        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+      });
       idempotencyKeys.releaseKey(key);
       return data;
     } catch (error) {

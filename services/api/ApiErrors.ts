@@ -46,6 +46,11 @@ export function isTemporaryFailure(error: unknown): boolean {
   return !error.code || error.status >= 500 || TEMPORARY_STATUSES.includes(error.status);
 }
 
+/** True if the server refused the file itself, so that sending it again cannot succeed. */
+export function isUploadRefused(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 413 || error.status === 422);
+}
+
 export function isUnauthorized(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
 }

@@ -22,7 +22,7 @@ type QueryOption<Operation> = Operation extends { parameters: { query?: infer Qu
 type BodyOption<Operation> = Operation extends { requestBody: Json<infer Body> }
   ? { body: Body }
   : Operation extends { requestBody: object }
-    ? { body: FormData }
+    ? { body: FormData; onProgress?: (sentFraction: number) => void }
     : Operation extends { requestBody?: never }
       ? unknown
       : Operation extends { requestBody?: Json<infer Body> }

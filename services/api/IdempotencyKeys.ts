@@ -17,10 +17,15 @@ export class IdempotencyKeys {
     string | undefined,
     { fingerprint: string; key: string }
   >();
+  private readonly uploadKeys = new WeakMap<FormData, string>();
 
   acquireKey(write: Write): string {
-    // Form data has no JSON form, so two different uploads would have the same fingerprint.
-    if (write.body instanceof FormData) return randomUUID();
+    // Form data has no JSON form, so an upload is identified by its FormData object.
+    if (write.body instanceof FormData) {
+      const uploadKey = this.uploadKeys.get(write.body) ?? randomUUID();
+      this.uploadKeys.set(write.body, uploadKey);
+      return uploadKey;
+    }
 
     const fingerprint = JSON.stringify([write.method, write.url, write.body]);
     const previousWrite = this.unconfirmedWrites.get(getCollectionName(write.url));

@@ -30,6 +30,12 @@ export type PickedPhoto = {
 
 export type PhotoPickResult = PickedPhoto | { status: 'cancelled' | 'denied' };
 
+/** uri is the phone's copy, for a preview. */
+export type PickedRoomPhoto = PickedPhoto & { uri: string };
+
+/** photos is empty when the picker was dismissed, and omits a photo that could not be read. */
+export type RoomPhotoPickResult = { photos: PickedRoomPhoto[]; hasUnreadablePhoto: boolean };
+
 export type CalendarEntry = {
   title: string;
   location: string;
@@ -61,7 +67,8 @@ export type Adapters = {
   playHaptic(kind: HapticKind): void;
   getCurrentLocation(): Promise<LocationResult>;
   pickPhoto(): Promise<PhotoPickResult>;
-  /** Deletes every copy that pickPhoto left on the phone. */
+  pickRoomPhotos(maxCount: number): Promise<RoomPhotoPickResult>;
+  /** Deletes every copy that the two pickers left on the phone. */
   deletePickedPhotos(): Promise<void>;
   openSystemSettings(): Promise<void>;
   addCalendarEntry(entry: CalendarEntry): Promise<void>;

@@ -20,6 +20,7 @@ import type {
   Privacy,
   Profile,
 } from '@/types/api.generated';
+import { applyProfileChanges } from '@/utils/profile-form/profile-changes';
 
 /** The data as one signed-in user sees it. */
 type ApiState = MessageState & {
@@ -63,14 +64,17 @@ function addAccountHandlers(router: InMemoryRouter, state: ApiState): void {
     state.ownProfile = createOwnProfile({
       ...state.ownProfile,
       ...body,
-      searchArea: { ...SAMPLE_NEIGHBORHOOD, ...body.searchArea },
+      searchArea: {
+        ...SAMPLE_NEIGHBORHOOD,
+        ...body.searchArea,
+        neighborhoodLabel:
+          body.searchArea.neighborhoodLabel ?? SAMPLE_NEIGHBORHOOD.neighborhoodLabel,
+      },
     });
     return state.ownProfile;
   });
   router.setHandler('patch', '/me/profile', ({ body }) => {
-    const profile = requireFound(state.ownProfile);
-    const searchArea = { ...profile.searchArea, ...body.searchArea };
-    state.ownProfile = { ...profile, ...body, searchArea };
+    state.ownProfile = applyProfileChanges(requireFound(state.ownProfile), body);
     return state.ownProfile;
   });
   router.setHandler('put', '/me/search-status', ({ body: { searchStatus } }) => {

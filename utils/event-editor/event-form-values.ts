@@ -10,7 +10,7 @@ import {
   toZonedDateTime,
 } from '@/utils/time/zoned-time';
 
-type VenuePoint = Coordinates & { neighborhoodLabel?: string };
+export type VenuePoint = Coordinates & { neighborhoodLabel?: string };
 
 /** The fields that a host edits, as the API has them. */
 export type EventFields = Required<Omit<EventInput, 'id' | keyof VenuePoint>> & VenuePoint;

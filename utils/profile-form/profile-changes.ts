@@ -3,7 +3,7 @@ import type { OwnProfile, ProfileChanges, ProfileInput } from '@/types/api.gener
 /** Returns the fields of input that differ from savedProfile, as the body of PATCH /me/profile. */
 export function getProfileChanges(
   savedProfile: OwnProfile,
-  { searchArea: { lat, lng, radiusKm }, ...fields }: ProfileInput,
+  { searchArea: { lat, lng, neighborhoodLabel, radiusKm }, ...fields }: ProfileInput,
 ): ProfileChanges {
   const changedFields = Object.entries(fields).filter(
     ([name, value]) =>
@@ -11,7 +11,8 @@ export function getProfileChanges(
   );
   const savedArea = savedProfile.searchArea;
   const searchArea = {
-    ...((lat !== savedArea.lat || lng !== savedArea.lng) && { lat, lng }),
+    ...((lat !== savedArea.lat || lng !== savedArea.lng) && { lat, lng, neighborhoodLabel }),
+    ...(neighborhoodLabel !== savedArea.neighborhoodLabel && { neighborhoodLabel }),
     ...(radiusKm !== savedArea.radiusKm && { radiusKm }),
   };
   return {

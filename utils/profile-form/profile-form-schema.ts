@@ -59,11 +59,14 @@ const searchAreaSchema = z
       fieldSchemas.searchCenter,
       'Tap the map or use your location to pick a spot.',
     ),
+    neighborhoodLabel: fieldSchemas.neighborhoodLabel.unwrap(),
     radiusKm: z.number(),
   })
-  .transform(({ searchCenter, radiusKm }) => ({ searchArea: { ...searchCenter, radiusKm } }));
+  .transform(({ searchCenter, ...fields }) => ({ searchArea: { ...searchCenter, ...fields } }));
 
-const noRoomSchema = formValuesSchema.transform(() => ({ roomRent: null, roomAvailable: null }));
+const noRoomSchema = formValuesSchema
+  .required()
+  .transform(() => ({ roomRent: null, roomAvailable: null }));
 const noConsentSchema = formValuesSchema.transform(() => ({}));
 
 function createNumberSchema(parseText: (text: string) => ParsedNumber) {
@@ -85,6 +88,10 @@ export function createProfileSchema(
 ) {
   const currentYear = Number(validationContext.today.slice(0, 4));
   const amountSchema = createNumberSchema((text) => parseAmount(text, currency));
+  const optionalAmountSchema = z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(amountSchema.nullable());
 
   function checkSharedRules(fields: Partial<ProfileFields>, context: z.RefinementCtx) {
     addFieldIssues(context, validateProfile(fields, validationContext));
@@ -104,6 +111,13 @@ export function createProfileSchema(
       fieldSchemas.roomAvailable,
       MISSING_ANSWER_MESSAGES.roomAvailable,
     ),
+    roomDescription: createMultilineSchema(TEXT_LENGTHS.roomDescription),
+    roomBills: optionalAmountSchema,
+    roomDeposit: optionalAmountSchema,
+    roomMinStayMonths: fieldSchemas.roomMinStayMonths.unwrap(),
+    roomHousemateCount: fieldSchemas.roomHousemateCount.unwrap(),
+    isRoomFurnished: fieldSchemas.isRoomFurnished.unwrap(),
+    roomAreaLabel: fieldSchemas.roomAreaLabel.unwrap(),
   });
 
   return independentFieldsSchema

@@ -31,6 +31,13 @@ export const formValuesSchema = z.object({
   currency: z.string(),
   roomRent: z.string(),
   roomAvailable: z.string().nullable(),
+  roomDescription: z.string().default(''),
+  roomBills: z.string().default(''),
+  roomDeposit: z.string().default(''),
+  roomMinStayMonths: z.number().nullable().default(null),
+  roomHousemateCount: z.number().nullable().default(null),
+  isRoomFurnished: z.boolean().nullable().default(null),
+  roomAreaLabel: z.string().nullable().default(null),
   budgetMin: z.string(),
   budgetMax: z.string(),
   moveInFrom: z.string().nullable(),
@@ -38,6 +45,8 @@ export const formValuesSchema = z.object({
   hasPet: z.boolean(),
   acceptsPets: z.boolean(),
   searchCenter: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  /** Null stands for the name nearest searchCenter. */
+  neighborhoodLabel: z.string().nullable().default(null),
   radiusKm: z.number(),
   showOnMap: z.boolean(),
 });
@@ -56,6 +65,13 @@ export const SECTION_FIELD_NAMES: Record<ProfileSection, ProfileFieldName[]> = {
     'currency',
     'roomRent',
     'roomAvailable',
+    'roomDescription',
+    'roomBills',
+    'roomDeposit',
+    'roomMinStayMonths',
+    'roomHousemateCount',
+    'isRoomFurnished',
+    'roomAreaLabel',
     'budgetMin',
     'budgetMax',
     'moveInFrom',
@@ -63,7 +79,7 @@ export const SECTION_FIELD_NAMES: Record<ProfileSection, ProfileFieldName[]> = {
     'hasPet',
     'acceptsPets',
   ],
-  location: ['searchCenter', 'radiusKm', 'showOnMap'],
+  location: ['searchCenter', 'neighborhoodLabel', 'radiusKm', 'showOnMap'],
 };
 
 export const profileDraftSchema = z.object({
@@ -92,6 +108,13 @@ export function createEmptyProfileValues(currency: string): ProfileFormValues {
     currency,
     roomRent: '',
     roomAvailable: null,
+    roomDescription: '',
+    roomBills: '',
+    roomDeposit: '',
+    roomMinStayMonths: null,
+    roomHousemateCount: null,
+    isRoomFurnished: null,
+    roomAreaLabel: null,
     budgetMin: '',
     budgetMax: '',
     moveInFrom: null,
@@ -99,9 +122,14 @@ export function createEmptyProfileValues(currency: string): ProfileFormValues {
     hasPet: false,
     acceptsPets: false,
     searchCenter: null,
+    neighborhoodLabel: null,
     radiusKm: DEFAULT_RADIUS_KM,
     showOnMap: false,
   };
+}
+
+function formatOptionalAmount(amount: number | null): string {
+  return amount === null ? '' : formatNumber(amount);
 }
 
 export function toProfileFormValues(profile: OwnProfile): ProfileFormValues {
@@ -110,10 +138,13 @@ export function toProfileFormValues(profile: OwnProfile): ProfileFormValues {
     ...createEmptyProfileValues(profile.currency),
     ...profile,
     birthYear: String(profile.birthYear),
-    roomRent: profile.roomRent === null ? '' : formatNumber(profile.roomRent),
+    roomRent: formatOptionalAmount(profile.roomRent),
+    roomBills: formatOptionalAmount(profile.roomBills),
+    roomDeposit: formatOptionalAmount(profile.roomDeposit),
     budgetMin: formatNumber(profile.budgetMin),
     budgetMax: formatNumber(profile.budgetMax),
     searchCenter: profile.searchArea,
+    neighborhoodLabel: profile.searchArea.neighborhoodLabel,
     radiusKm: profile.searchArea.radiusKm,
   } satisfies ProfileFormValues);
 }

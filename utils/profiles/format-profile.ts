@@ -1,11 +1,7 @@
 import type { DistanceBand } from '@/server/src/shared/distance';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
 import { formatMoney, formatMoneyRange } from '@/utils/text/format-number';
-import {
-  formatCalendarDay,
-  formatCalendarMonth,
-  formatCalendarRange,
-} from '@/utils/time/calendar-date';
+import { formatCalendarDay, formatCalendarRange } from '@/utils/time/calendar-date';
 
 // Each profile formatter returns undefined when its fields are hidden.
 
@@ -24,10 +20,6 @@ export function formatRent({ roomRent, currency }: VisibleProfileFields): string
 
 export function formatRoomDate({ roomAvailable }: VisibleProfileFields): string | undefined {
   return roomAvailable ? formatCalendarDay(roomAvailable) : undefined;
-}
-
-export function formatMoveInMonth({ moveInFrom }: VisibleProfileFields): string | undefined {
-  return moveInFrom && formatCalendarMonth(moveInFrom);
 }
 
 export function formatMoveInWindow({

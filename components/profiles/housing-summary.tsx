@@ -7,21 +7,37 @@ import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
-import { describeHousing } from '@/utils/profile-detail/housing-description';
-import { formatRent } from '@/utils/profiles/format-profile';
-import { ROLE_LABELS } from '@/utils/profiles/profile-labels';
+import { formatHousingTerms } from '@/utils/profiles/format-housing';
+import { formatRent, formatRoomDate } from '@/utils/profiles/format-profile';
+import { getRoleLabel, type RoleFields } from '@/utils/profiles/profile-labels';
+
+type HousingProfile = VisibleProfileFields & RoleFields;
+type HousingSummaryProps = { profile: HousingProfile; isCardHeader?: boolean };
+
+function describeHousing(profile: HousingProfile) {
+  const roomDate = formatRoomDate(profile);
+  const isFound = profile.searchStatus === 'found';
+  return {
+    title: roomDate && !isFound ? `Room from ${roomDate}` : getRoleLabel(profile),
+    detail:
+      roomDate || isFound
+        ? profile.roomAreaLabel
+        : (formatHousingTerms(profile) ?? 'Details are private'),
+  };
+}
 
 /** A holder's room, or what a seeker is looking for. */
-export function HousingSummary({ profile }: { profile: VisibleProfileFields }) {
+export function HousingSummary({ profile, isCardHeader }: HousingSummaryProps) {
   const { colors } = useTheme();
   const rent = formatRent(profile);
+  const { title, detail } = describeHousing(profile);
 
   return (
     <LinearGradient
       colors={[colors.gradientStart, colors.gradientEnd]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 0 }}
-      style={styles.block}
+      style={isCardHeader ? styles.cardHeader : styles.block}
     >
       <Row accessible wraps style={styles.content}>
         <IconTile
@@ -31,10 +47,12 @@ export function HousingSummary({ profile }: { profile: VisibleProfileFields }) {
           background="surface"
         />
         <Column fills style={styles.description}>
-          <Text variant="headline">{ROLE_LABELS[profile.role]}</Text>
-          <Text variant="footnote" color="textSecondary">
-            {describeHousing(profile)}
-          </Text>
+          <Text variant="headline">{title}</Text>
+          {detail ? (
+            <Text variant="footnote" color="textSecondary">
+              {detail}
+            </Text>
+          ) : null}
         </Column>
         {rent ? (
           <Column align="flex-end" style={styles.rent}>
@@ -51,6 +69,12 @@ export function HousingSummary({ profile }: { profile: VisibleProfileFields }) {
 
 const styles = StyleSheet.create({
   block: { padding: SPACING.md, paddingRight: SPACING.xl, borderRadius: RADII.block },
+  cardHeader: {
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.lg,
+    borderTopLeftRadius: RADII.card - 1,
+    borderTopRightRadius: RADII.card - 1,
+  },
   content: { columnGap: SPACING.lg },
   description: { minWidth: 110 },
   rent: { marginLeft: 'auto', maxWidth: '100%' },
