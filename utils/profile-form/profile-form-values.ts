@@ -59,8 +59,17 @@ export const PROFILE_SECTIONS = ['basics', 'lifestyle', 'housing', 'location'] a
 export type ProfileSection = (typeof PROFILE_SECTIONS)[number];
 
 export const SECTION_FIELD_NAMES: Record<ProfileSection, ProfileFieldName[]> = {
-  basics: ['firstName', 'birthYear', 'role', 'bio', 'isAdult', 'acceptsTerms'],
-  lifestyle: ['sleep', 'cleanliness', 'social', 'guests', 'noise', 'smoking'],
+  basics: ['firstName', 'birthYear', 'role', 'bio', 'gender', 'isAdult', 'acceptsTerms'],
+  lifestyle: [
+    'sleep',
+    'cleanliness',
+    'social',
+    'guests',
+    'noise',
+    'smoking',
+    'acceptedGenders',
+    'requiresNonSmoker',
+  ],
   housing: [
     'currency',
     'roomRent',
