@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { CONTACT_ROW_HEIGHT, ContactTextRow } from '@/components/connections/contact-text-row';
 import { FollowButton } from '@/components/connections/follow-button';
-import { MutualActions } from '@/components/connections/mutual-actions';
+import { CompactMutualActions, MutualActions } from '@/components/connections/mutual-actions';
 import { ProfileName } from '@/components/profiles/profile-name';
 import { ProfileTint } from '@/components/profiles/profile-tint';
 import { RoleLabel } from '@/components/profiles/role-label';
@@ -28,12 +28,7 @@ const COMPACT_AVATAR_WIDTH = 44;
 function ConnectionSource({ connection }: { connection: Connection }) {
   const isCompactLayout = useIsCompactLayout();
   if (!connection.sourceEvent) {
-    if (connection.isMutual) return null;
-    return connection.isFollower ? (
-      <IconFact icon="people" label="Follows you" />
-    ) : (
-      <IconFact icon="compass" label="Found in Discover" />
-    );
+    return connection.isFollower ? null : <IconFact icon="compass" label="Found in Discover" />;
   }
   const { startsAt, timeZone, neighborhoodLabel } = connection.sourceEvent;
   const dateLabel = `Met ${formatDate(startsAt, timeZone, 'day')}`;
@@ -46,8 +41,11 @@ function ConnectionSource({ connection }: { connection: Connection }) {
   );
 }
 
-function ConnectionActions({ connection }: { connection: Connection }) {
-  if (connection.isMutual) return <MutualActions profile={connection} />;
+type ConnectionCardProps = { viewer: OwnProfile; connection: Connection; isInMutualList: boolean };
+
+function ConnectionActions({ connection, isInMutualList }: Omit<ConnectionCardProps, 'viewer'>) {
+  if (isInMutualList) return <MutualActions profile={connection} />;
+  if (connection.isMutual) return <CompactMutualActions profile={connection} />;
   if (connection.isFollowing) return <ContactTextRow profile={connection} />;
   return (
     <FollowButton
@@ -59,9 +57,7 @@ function ConnectionActions({ connection }: { connection: Connection }) {
   );
 }
 
-type ConnectionCardProps = { viewer: OwnProfile; connection: Connection };
-
-export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
+export function ConnectionCard({ viewer, connection, isInMutualList }: ConnectionCardProps) {
   const navigation = useStackNavigation();
   const avatarWidth = useIsCompactLayout() ? COMPACT_AVATAR_WIDTH : AVATAR_WIDTH;
   const housingTerms = formatHousingTerms(connection, 'month');
@@ -85,7 +81,7 @@ export function ConnectionCard({ viewer, connection }: ConnectionCardProps) {
         </Column>
         <ScoreRing score={calculateCompatibilityScore(viewer, connection)} />
       </Touchable>
-      <ConnectionActions connection={connection} />
+      <ConnectionActions connection={connection} isInMutualList={isInMutualList} />
     </Card>
   );
 }
@@ -105,7 +101,7 @@ export function ConnectionSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: 14 },
-  // A follow back swaps the button for Say hello, which must not move the cards below.
+  // A follow back swaps the button for CompactMutualActions, which must not move the cards below.
   followButton: { minHeight: CONTACT_ROW_HEIGHT },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });

@@ -31,8 +31,8 @@ function MissingContactTextNotice() {
     <>
       <Notice
         tone="accent"
-        icon="chatbubble-ellipses"
-        title="They can’t reach you yet"
+        icon="at"
+        title="Share your contact details"
         message="Add a phone number, email or handle."
         action={{ label: 'Add', onPress: () => setIsSheetOpen(true) }}
       />
@@ -76,7 +76,7 @@ export function ConnectionList({ relationshipType }: SegmentProps) {
     getKey: (connection) => connection.userId,
     isFetching: query.isFetching,
   });
-  const endedConversations = relationshipType === 'mutual' ? <EndedConversations /> : null;
+  const isMutualList = relationshipType === 'mutual';
 
   return (
     <Column fills>
@@ -92,17 +92,23 @@ export function ConnectionList({ relationshipType }: SegmentProps) {
         getKey={(row) => row.key}
         renderItem={({ item: { item: connection } }) => (
           <RowSlot removedLabel="No longer in this list">
-            {connection && <ConnectionCard viewer={viewer} connection={connection} />}
+            {connection && (
+              <ConnectionCard
+                viewer={viewer}
+                connection={connection}
+                isInMutualList={isMutualList}
+              />
+            )}
           </RowSlot>
         )}
         ListHeaderComponent={
           rows.length > 0 ? (
             <SegmentHeader relationshipType={relationshipType} />
           ) : (
-            endedConversations
+            <EndedConversations />
           )
         }
-        ListFooterComponent={rows.length > 0 ? endedConversations : null}
+        ListFooterComponent={isMutualList && rows.length > 0 ? <EndedConversations /> : null}
         skeleton={<ConnectionSkeleton />}
         emptyState={<EmptySegment relationshipType={relationshipType} />}
         scrollResetKey={String(resetCount)}

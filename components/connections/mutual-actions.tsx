@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { CONTACT_ROW_HEIGHT, ContactCopyButton } from '@/components/connections/contact-text-row';
 import { ConversationPreview } from '@/components/messages/conversation-preview';
-import { MessageButton } from '@/components/messages/message-button';
+import { MessageButton, MessageIconButton } from '@/components/messages/message-button';
 import { Divider } from '@/components/ui/divider';
-import { Column } from '@/components/ui/layout';
+import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/app/use-theme';
 import { useConversation } from '@/hooks/messages/use-conversations';
@@ -19,13 +19,7 @@ export function MutualActions({ profile }: { profile: Profile }) {
   if (!conversation) {
     return (
       <Column gap="md">
-        <MessageButton
-          profile={profile}
-          label="Say hello"
-          variant="outlined"
-          isCompact
-          style={styles.button}
-        />
+        <MessageButton profile={profile} label="Say hello" variant="outlined" isCompact />
         {contactText ? <ContactCopyButton contactText={contactText} /> : null}
       </Column>
     );
@@ -40,6 +34,18 @@ export function MutualActions({ profile }: { profile: Profile }) {
         </>
       ) : null}
     </View>
+  );
+}
+
+/** The same in one row, as high as the Follow back button that it replaces. */
+export function CompactMutualActions({ profile }: { profile: Profile }) {
+  if (!profile.contactText)
+    return <MessageButton profile={profile} variant="outlined" isCompact style={styles.button} />;
+  return (
+    <Row gap="md">
+      <ContactCopyButton contactText={profile.contactText} style={layoutStyles.fill} />
+      <MessageIconButton profile={profile} />
+    </Row>
   );
 }
 

@@ -1,4 +1,5 @@
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useConversation } from '@/hooks/messages/use-conversations';
 import type { Profile } from '@/types/api.generated';
@@ -21,6 +22,18 @@ export function MessageButton({ profile, label = 'Message', ...buttonProps }: Me
       icon="chatbubble-ellipses-outline"
       onPress={() => navigation.navigate('Conversation', { userId })}
       {...buttonProps}
+    />
+  );
+}
+
+/** For a mutual follow in a narrow row. */
+export function MessageIconButton({ profile }: Pick<MessageButtonProps, 'profile'>) {
+  const navigation = useStackNavigation();
+  return (
+    <IconButton
+      icon="chatbubble-ellipses-outline"
+      label={`Message, ${profile.firstName}`}
+      onPress={() => navigation.navigate('Conversation', { userId: profile.userId })}
     />
   );
 }

@@ -16,7 +16,9 @@ export function NotificationArtwork({ notification }: { notification: Notificati
   const { colors } = useTheme();
   const { icon, fill, content } = getNotificationBadge(notification.type);
   const ownProfile = useOwnProfile();
-  const profile = notification.type === 'stillLooking' ? ownProfile : notification.profile;
+  const isAboutViewer =
+    notification.type === 'stillLooking' || notification.type === 'viewingCancelled';
+  const profile = isAboutViewer ? ownProfile : notification.profile;
   return (
     <View>
       {profile ? (

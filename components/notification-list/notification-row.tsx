@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FollowButton } from '@/components/connections/follow-button';
+import { MessageButton } from '@/components/messages/message-button';
 import {
   ARTWORK_WIDTH,
   NotificationArtwork,
@@ -37,6 +38,10 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
   const followButton = hasFollowButton && profile && (
     <FollowButton profile={profile} isCompact hasShortLabel />
   );
+  const messageButton = type === 'mutual' && profile?.isMutual && (
+    <MessageButton profile={profile} icon={undefined} isCompact />
+  );
+  const button = followButton || messageButton;
 
   return (
     <View>
@@ -58,10 +63,10 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
             </Text>
           </Column>
         </Touchable>
-        {!isCompactLayout && followButton}
+        {!isCompactLayout && button}
         {isNew && <View style={[styles.newIndicator, { backgroundColor: colors.danger }]} />}
       </Row>
-      {isCompactLayout && followButton && <Row style={styles.stackedButton}>{followButton}</Row>}
+      {isCompactLayout && button && <Row style={styles.stackedButton}>{button}</Row>}
     </View>
   );
 }

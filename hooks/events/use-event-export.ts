@@ -1,8 +1,9 @@
 import { createURL } from 'expo-linking';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
+import { useAddToCalendar } from '@/hooks/app/use-add-to-calendar';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
-import { useShowErrorToast, useShowToast } from '@/hooks/app/use-show-toast';
+import { useShowErrorToast } from '@/hooks/app/use-show-toast';
 import type { CalendarEntry } from '@/services/device/Adapters';
 import type { Event } from '@/types/api.generated';
 import { formatShareText, formatVenue } from '@/utils/events/format-event';
@@ -24,15 +25,13 @@ function createCalendarEntry(event: Event): CalendarEntry {
 
 /** Hands event to the system's calendar sheet or share sheet. */
 export function useEventExport(event: Event) {
-  const { addCalendarEntry, shareText } = useAdapters();
+  const { shareText } = useAdapters();
   const clock = useClockSettings();
-  const showToast = useShowToast();
+  const addEntry = useAddToCalendar();
   const showErrorToast = useShowErrorToast();
 
   function addToCalendar() {
-    addCalendarEntry(createCalendarEntry(event)).catch(() =>
-      showToast('Couldn’t open your calendar. Check calendar access in Settings.', 'alert-circle'),
-    );
+    addEntry(createCalendarEntry(event));
   }
 
   function shareEvent() {

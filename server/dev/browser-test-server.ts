@@ -12,6 +12,7 @@ import { runCommand } from '../src/lib/run-command';
 import { MovableClock } from './movable-clock';
 import { enqueueSampleMail } from './sample-mail';
 import { resetLiveEvent } from './seed/live-event';
+import { appendNumberedMessages } from './seed/numbered-messages';
 import { grantHostRole } from './seed/sample-users';
 import { prepareSeedData } from './seed/seed-data';
 import { type DevServer, startDevServer } from './start-dev-server';
@@ -24,6 +25,11 @@ const startCommandSchema = z.object({
 });
 const stopCommandSchema = z.object({ type: z.literal('stop') });
 const sessionInputSchema = z.object({ email: z.email(), isHost: z.boolean().optional() });
+const messagesInputSchema = z.object({
+  senderId: z.string(),
+  recipientId: z.string(),
+  messageCount: z.int(),
+});
 const clockInputSchema = z.object({ epochMs: z.int() });
 
 function addControlRoutes(
@@ -48,6 +54,12 @@ function addControlRoutes(
 
   router.post('/test/sample-mails/:userId', (request, response) => {
     enqueueSampleMail(context, request.params.userId);
+    response.status(204).end();
+  });
+
+  router.post('/test/messages', express.json(), (request, response) => {
+    const input = messagesInputSchema.parse(request.body);
+    context.transactions.run(() => appendNumberedMessages(context, input));
     response.status(204).end();
   });
 

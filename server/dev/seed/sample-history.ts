@@ -18,6 +18,7 @@ import {
   UPCOMING_TEMPLATES,
 } from './event-templates';
 import type { ProfileName } from './named-profiles';
+import { createEarlierConversations, createLatestConversation } from './sample-conversations';
 import {
   checkInAttendees,
   createFixedClockContext,
@@ -124,6 +125,7 @@ export function createSampleHistory(context: AppContext): void {
     confirmedEvent,
     'We’re downstairs. Take the door on the left and follow the string lights.',
   );
+  createEarlierConversations(context);
   context.database.update(notifications).set({ read: true }).run();
 
   createFollows(rewindClock(context, 3 * HOUR_MS), [['luis', 'seeker']], pastEvent.id);
@@ -131,5 +133,6 @@ export function createSampleHistory(context: AppContext): void {
     capacity: confirmed.fields.capacity,
   });
   createFollows(rewindClock(context, 12 * MINUTE_MS), [['seeker', 'holder']], pastEvent.id);
+  createLatestConversation(context);
   createSampleDraft(context, getNextOccurrence(context, DRAFT_TEMPLATE));
 }
