@@ -1,6 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { createUserIdColumn, users } from './accounts';
+import { createEventIdColumn } from './events';
 
 export const follows = sqliteTable(
   'follows',
@@ -24,10 +25,30 @@ export const followHistory = sqliteTable(
     followeeId: createUserIdColumn(),
     /** True on both rows of a pair from its first mutual follow on. */
     hasBeenMutual: integer({ mode: 'boolean' }).notNull().default(false),
+    /** A queued pick that predates this time is discarded. */
+    unfollowedAt: integer(),
   },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
     index('follow_history_followee').on(table.followeeId),
+  ],
+);
+
+/** One attendee's private "Talk again" choice of another. */
+export const picks = sqliteTable(
+  'picks',
+  {
+    eventId: createEventIdColumn(),
+    pickerId: createUserIdColumn(),
+    targetId: createUserIdColumn(),
+    createdAt: integer().notNull(),
+    /** Null while pending. A matched row outlives the follow, so that a pair matches once. */
+    matchedAt: integer(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.eventId, table.pickerId, table.targetId] }),
+    index('picks_picker').on(table.pickerId),
+    index('picks_target').on(table.targetId),
   ],
 );
 
