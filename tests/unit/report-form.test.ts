@@ -1,6 +1,7 @@
 import {
+  EVENT_PRESET_REASONS,
   getMaxDetailsLength,
-  PRESET_REASONS,
+  PROFILE_PRESET_REASONS,
   reportFormSchema,
 } from '@/utils/moderation/report-form';
 
@@ -22,7 +23,7 @@ test.each([
   expect(error.issues).toMatchObject([{ path: ['details'], message: expectedMessage }]);
 });
 
-test.each(PRESET_REASONS)(
+test.each([...new Set([...PROFILE_PRESET_REASONS, ...EVENT_PRESET_REASONS])])(
   'limits the combined reason to 300 code points for %j',
   (presetReason) => {
     const details = '🏠'.repeat(getMaxDetailsLength(presetReason));

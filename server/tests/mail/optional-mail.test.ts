@@ -9,6 +9,7 @@ import {
 } from '../../src/features/notifications/optional-mail';
 import { DAY_MS } from '../../src/shared/durations';
 import { cancelEvent, setUpConfirmedRsvp } from '../support/event-scenarios';
+import { disableSetting } from '../support/follow-up-scenario';
 import { blockUser } from '../support/profile-requests';
 import { startSmtpServer } from '../support/smtp-server';
 import { startTestServer } from '../support/test-server';
@@ -32,13 +33,6 @@ async function setUpRecipient(serverOptions) {
   }
   const unsubscribePath = getUnsubscribePath(server, recipient);
   return { server, recipient, follower, enqueueFollowerMail, unsubscribePath };
-}
-
-function disableSetting(user, setting) {
-  return user.api
-    .put('/me/notification-settings')
-    .send({ [setting]: false })
-    .expect(200);
 }
 
 function banUser({ context }, { userId }) {

@@ -34,6 +34,14 @@ test('keeps every value of every row', async () => {
   }
 });
 
+test('sends no optional mail about released follows and events', async () => {
+  const server = await startUpgradedServer();
+
+  await server.runJobs();
+
+  expect(server.mailer.sentMessages.filter((message) => message.unsubscribeUrl)).toEqual([]);
+});
+
 test.each(release.reads)('returns the released fields of GET $path', async (read) => {
   const server = await startUpgradedServer();
 

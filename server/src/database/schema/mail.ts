@@ -4,7 +4,9 @@ import type { MailAttachment } from '../../lib/mailer';
 import { users } from './accounts';
 import type { FollowUpType } from './follow-ups';
 
-export type FollowUp = { type: FollowUpType; refIds: [string, ...string[]] };
+export type FollowUp =
+  | { type: FollowUpType; refIds: [string, ...string[]] }
+  | { type: 'hostMessage'; eventId: string; messageId: string };
 
 export const mailOutbox = sqliteTable(
   'mail_outbox',

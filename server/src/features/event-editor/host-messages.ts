@@ -4,12 +4,9 @@ import { hostMessages } from '../../database/schema/host-messages';
 import { ApiError } from '../../lib/api-error';
 import { MAX_HOST_MESSAGE_COUNT } from '../../shared/event-limits';
 import type { AppContext } from '../app-context';
-import { createOwnRsvpUrl } from '../events/event-links';
 import { assertNotEnded, assertPublished, type EventRecord } from '../events/event-records';
 import { listHostMessages, listHostMessageTexts } from '../events/host-message-records';
-import { renderMail } from '../mail/mail-layout';
-import { enqueueMail } from '../mail/mail-outbox';
-import { createEventFacts } from '../notifications/event-mail';
+import { enqueueFollowUpMail } from '../mail/mail-outbox';
 import { createHostMessageNotification } from '../notifications/notification-delivery';
 import { sendEventUpdate } from '../rsvps/event-updates';
 import { getAdmissions } from '../rsvps/rsvp-records';
@@ -24,26 +21,6 @@ function assertCanSendHostMessage(context: AppContext, event: EventRecord, sentC
       `You’ve sent all ${MAX_HOST_MESSAGE_COUNT} messages for this event.`,
     );
   }
-}
-
-function enqueueHostMessageMail(
-  context: AppContext,
-  userId: string,
-  event: EventRecord,
-  text: string,
-): void {
-  const url = createOwnRsvpUrl(context, 'status', { eventId: event.id, userId });
-  const mail = renderMail(context, {
-    subject: `From your host: ${event.title}`,
-    preview: text,
-    heading: 'From your host',
-    paragraphs: [`To everyone going to ${event.title}:`],
-    quote: text,
-    facts: createEventFacts(context, event),
-    button: { label: 'See my RSVP', url },
-    note: `Replies don’t reach the host. To report this message, forward it to ${context.supportEmail}.`,
-  });
-  enqueueMail(context, { userId, ...mail, expiresAt: event.endsAt });
 }
 
 export function sendHostMessage(context: AppContext, event: EventRecord, text: string): void {
@@ -61,7 +38,11 @@ export function sendHostMessage(context: AppContext, event: EventRecord, text: s
   );
   for (const userId of recipientIds) {
     createHostMessageNotification(context, userId, message);
-    enqueueHostMessageMail(context, userId, event, text);
+    enqueueFollowUpMail(context, {
+      userId,
+      followUp: { type: 'hostMessage', eventId: event.id, messageId: message.id },
+      expiresAt: event.endsAt,
+    });
   }
   sendEventUpdate(context, event.id, [event.hostId, ...recipientIds]);
 }

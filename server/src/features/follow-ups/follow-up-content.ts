@@ -2,6 +2,7 @@ import type { FollowUp } from '../../database/schema/mail';
 import type { AppContext } from '../app-context';
 import type { MailContent } from '../mail/mail-content';
 import { createMutualContent, createNewFollowerContent } from './follow-mails';
+import { createHostMessageContent } from './host-message-mail';
 import { createNewEventContent } from './new-event-mail';
 import { createRecapContent } from './recap-mail';
 import { createReminderContent } from './reminder-mail';
@@ -10,18 +11,20 @@ import { createReminderContent } from './reminder-mail';
 export function createFollowUpContent(
   context: AppContext,
   userId: string,
-  { type, refIds }: FollowUp,
+  followUp: FollowUp,
 ): MailContent | undefined {
-  switch (type) {
+  switch (followUp.type) {
+    case 'hostMessage':
+      return createHostMessageContent(context, userId, followUp);
     case 'reminder':
-      return createReminderContent(context, userId, refIds[0]);
+      return createReminderContent(context, userId, followUp.refIds[0]);
     case 'recap':
-      return createRecapContent(context, userId, refIds[0]);
+      return createRecapContent(context, userId, followUp.refIds[0]);
     case 'newEvent':
-      return createNewEventContent(context, userId, refIds[0]);
+      return createNewEventContent(context, userId, followUp.refIds[0]);
     case 'mutual':
-      return createMutualContent(context, userId, refIds);
+      return createMutualContent(context, userId, followUp.refIds);
     case 'newFollower':
-      return createNewFollowerContent(context, userId, refIds);
+      return createNewFollowerContent(context, userId, followUp.refIds);
   }
 }

@@ -8,7 +8,7 @@ import {
 import type { FollowUp } from '../../database/schema/mail';
 import { DAY_MS, HOUR_MS } from '../../shared/durations';
 import type { AppContext } from '../app-context';
-import { enqueueMail } from '../mail/mail-outbox';
+import { enqueueFollowUpMail } from '../mail/mail-outbox';
 import type { ScheduledFollowUp } from '../notifications/follow-up-schedule';
 import {
   isOptionalMailEnabled,
@@ -33,8 +33,6 @@ const POLICIES: Record<FollowUpType, FollowUpPolicy> = {
   mutual: { requiredSetting: 'newFollower', minIntervalMs: HOUR_MS, isDigest: true },
   newFollower: { requiredSetting: 'newFollower', minIntervalMs: DAY_MS, isDigest: true },
 };
-
-const UNRENDERED_MAIL = { subject: '', text: '', html: '' };
 
 /** Returns a recap first, because it replaces other follow-ups that are due with it. */
 export function findDueFollowUp(
@@ -86,7 +84,7 @@ function getEarliestQueueTime(context: AppContext, { userId, type }: ScheduledFo
   return Math.max(intervalEnd, isFirstMutualMail ? event.endsAt : getRecapTime(event));
 }
 
-function enqueueFollowUp(context: AppContext, cause: ScheduledFollowUp): void {
+function enqueueCauseMail(context: AppContext, cause: ScheduledFollowUp): void {
   const { userId, type, refId, expiresAt } = cause;
   const { requiredSetting, isDigest } = POLICIES[type];
   const now = context.clock.now();
@@ -99,7 +97,7 @@ function enqueueFollowUp(context: AppContext, cause: ScheduledFollowUp): void {
   if (!isOptionalMailEnabled(context, userId, requiredSetting)) return;
   if (!createFollowUpContent(context, userId, followUp)) return;
 
-  enqueueMail(context, { ...UNRENDERED_MAIL, userId, followUp, requiredSetting, expiresAt });
+  enqueueFollowUpMail(context, { userId, followUp, requiredSetting, expiresAt });
   context.database
     .insert(latestFollowUps)
     .values({ userId, type, queuedAt: now })
@@ -123,5 +121,5 @@ export function processFollowUp(context: AppContext, cause: ScheduledFollowUp): 
     return;
   }
   database.delete(scheduledFollowUps).where(matchCause(cause)).run();
-  if (cause.expiresAt > clock.now()) enqueueFollowUp(context, cause);
+  if (cause.expiresAt > clock.now()) enqueueCauseMail(context, cause);
 }

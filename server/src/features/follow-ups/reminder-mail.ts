@@ -7,7 +7,7 @@ import { createCancellationLink, createOwnRsvpUrl } from '../events/event-links'
 import { type EventRecord, findEvent } from '../events/event-records';
 import { listHostMessages } from '../events/host-message-records';
 import type { MailContent } from '../mail/mail-content';
-import { createEventFacts } from '../notifications/event-mail';
+import { createEventFacts, createProfileCallToAction } from '../notifications/event-mail';
 import { findRsvp } from '../rsvps/rsvp-records';
 
 /** A confirmation, promotion or change within REMINDER_LEAD_MS was mailed with the same details. */
@@ -59,6 +59,7 @@ export function createReminderContent(
     quote: latestMessage?.text,
     facts: createEventFacts(context, event),
     button: { label: 'See my RSVP', url: createOwnRsvpUrl(context, 'status', { eventId, userId }) },
+    callToAction: createProfileCallToAction(context, userId, event),
     footerLink: createCancellationLink(context, { eventId, userId }),
   };
 }

@@ -23,14 +23,21 @@ export type OutboxOptions = {
 /** A null userId addresses the support inbox. Only an optional mail has requiredSetting. */
 export function enqueueMail(
   { database, clock }: AppContext,
-  mail: RenderedMail &
-    OutboxOptions & { userId: string | null; requiredSetting?: string; followUp?: FollowUp },
+  mail: RenderedMail & OutboxOptions & { userId: string | null; requiredSetting?: string },
 ): void {
   const now = clock.now();
   database
     .insert(mailOutbox)
     .values({ ...mail, createdAt: now, nextAttemptAt: now })
     .run();
+}
+
+/** Queues a mail that is rendered from current data at each attempt, or else discarded. */
+export function enqueueFollowUpMail(
+  context: AppContext,
+  mail: { userId: string; followUp: FollowUp; requiredSetting?: string; expiresAt: number },
+): void {
+  enqueueMail(context, { ...mail, subject: '', text: '', html: '' });
 }
 
 /**

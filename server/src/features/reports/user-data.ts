@@ -12,11 +12,11 @@ export const reportUserData: UserDataDeclaration = {
     // it is open, and not at all once it is closed.
     const isTargetAvailable = matchAvailableUser(userId, reports.targetId);
     const targetId = sql`CASE WHEN ${isTargetAvailable} THEN ${reports.targetId} END`;
-    const { reason, createdAt } = reports;
+    const { eventId, reason, createdAt } = reports;
     return {
       reports: formatExportRows(
         database
-          .select({ targetId, reason, createdAt })
+          .select({ targetId, eventId, reason, createdAt })
           .from(reports)
           .where(
             and(eq(reports.reporterId, userId), or(isNull(reports.closedAt), isTargetAvailable)),
