@@ -23,7 +23,7 @@ export const BEST_MATCH_COUNT = 3;
 // These add to the score, which is 0 to 100. bench/pairing measures their effect.
 const VIABLE_VALUE = 10_000;
 /** Counts once for each attendee who has the other among their best matches. */
-const BEST_MATCH_VALUE = 6000;
+const BEST_MATCH_VALUE = 7000;
 const NO_DEALBREAKER_VALUE = 1500;
 const HOLDER_WITH_SEEKER_VALUE = 101;
 

@@ -2,6 +2,7 @@ import { NUMBER_RANGES } from '../../../shared/limits';
 import type { RoundPairs } from '../../../shared/round-pairs';
 import { type CandidatePair, listCandidatePairs, type PairingAttendee } from './candidate-pairs';
 import { matchRound } from './round-matching';
+import { createRoundRobin } from './round-robin';
 
 /** What remains to be planned. */
 type PlanState = { pairs: CandidatePair[]; priorities: number[]; roundCount: number };
@@ -19,8 +20,8 @@ type PlanStep = {
 // attendees who were unpaired equally often, the later arrival therefore has the higher priority.
 const UNPAIRED_PRIORITY = NUMBER_RANGES.roundCount.max + 1;
 const EXCESS_UNPAIRED_PENALTY = 1_000_000;
-// Divided by the number of candidate pairs, so that a larger group gets fewer attempts.
-const BACKTRACKING_BUDGET = 20_000;
+// In candidate pairs times rounds, of which one plan of 10 rounds for 60 attendees has 17,700.
+const BACKTRACKING_BUDGET = 50_000;
 
 function calculatePenalty(priorities: number[], unpairedIndexes: number[]): number {
   const excessCount = unpairedIndexes.length - (priorities.length % 2);
@@ -31,24 +32,26 @@ function calculatePenalty(priorities: number[], unpairedIndexes: number[]): numb
   );
 }
 
-/** Plans one round after another. The first of them omits deferredPair. */
-function planSteps(state: PlanState, deferredPair?: CandidatePair): PlanStep[] {
+/** Plans one round after another, of which the first ones are fixedRounds. */
+function planSteps(state: PlanState, fixedRounds: CandidatePair[][] = []): PlanStep[] {
   const { priorities, roundCount } = state;
   if (roundCount <= 0 || state.pairs.length === 0) return [];
 
-  const allowedPairs = state.pairs.filter((pair) => pair !== deferredPair);
-  const pairs = matchRound(allowedPairs, priorities, roundCount);
+  const pairs = fixedRounds[0] ?? matchRound(state.pairs, priorities, roundCount);
   const pairedIndexes = new Set(pairs.flatMap((pair) => [pair.firstIndex, pair.secondIndex]));
   const unpairedIndexes = [...priorities.keys()].filter((index) => !pairedIndexes.has(index));
-  const laterSteps = planSteps({
+  const penalty = calculatePenalty(priorities, unpairedIndexes);
+  const nextState = {
     pairs: state.pairs.filter((pair) => !pairs.includes(pair)),
     priorities: priorities.map(
       (priority, index) => priority + (pairedIndexes.has(index) ? -1 : UNPAIRED_PRIORITY),
     ),
     roundCount: roundCount - 1,
-  });
-  const penalty = calculatePenalty(priorities, unpairedIndexes);
-  return [{ state, pairs, unpairedIndexes, penalty }, ...laterSteps];
+  };
+  return [
+    { state, pairs, unpairedIndexes, penalty },
+    ...planSteps(nextState, fixedRounds.slice(1)),
+  ];
 }
 
 function sumPenalties(steps: PlanStep[]): number {
@@ -58,9 +61,13 @@ function sumPenalties(steps: PlanStep[]): number {
 /** Yields the plans that defer one pair of a round before the last penalty, latest round first. */
 function* generateAlternatives(steps: PlanStep[]): Generator<PlanStep[], undefined> {
   const lastPenaltyIndex = steps.findLastIndex((step) => step.penalty > 0);
-  for (const [index, step] of [...steps.entries()].reverse()) {
-    if (index > lastPenaltyIndex || step.penalty > 0) continue;
-    for (const pair of step.pairs) yield [...steps.slice(0, index), ...planSteps(step.state, pair)];
+  for (const [index, { state, pairs, penalty }] of [...steps.entries()].reverse()) {
+    if (index > lastPenaltyIndex || penalty > 0) continue;
+    for (const deferredPair of pairs) {
+      const allowedPairs = state.pairs.filter((pair) => pair !== deferredPair);
+      const round = matchRound(allowedPairs, state.priorities, state.roundCount);
+      yield [...steps.slice(0, index), ...planSteps(state, [round])];
+    }
   }
 }
 
@@ -68,7 +75,8 @@ function* generateAlternatives(steps: PlanStep[]): Generator<PlanStep[], undefin
 function searchSteps(state: PlanState): PlanStep[] {
   let bestSteps = planSteps(state);
   let alternatives = generateAlternatives(bestSteps);
-  for (let attempt = 0; attempt * state.pairs.length < BACKTRACKING_BUDGET; attempt++) {
+  const attemptCost = state.pairs.length * state.roundCount;
+  for (let cost = attemptCost; cost <= BACKTRACKING_BUDGET; cost += attemptCost) {
     const steps = alternatives.next().value;
     if (!steps) break;
     if (sumPenalties(steps) < sumPenalties(bestSteps)) {
@@ -76,7 +84,11 @@ function searchSteps(state: PlanState): PlanStep[] {
       alternatives = generateAlternatives(steps);
     }
   }
-  return bestSteps;
+  if (sumPenalties(bestSteps) === 0) return bestSteps;
+
+  // The search is not exhaustive, but a round-robin fills every round if no pair is excluded.
+  const roundRobinSteps = planSteps(state, createRoundRobin(state.pairs, state.priorities.length));
+  return sumPenalties(roundRobinSteps) === 0 ? roundRobinSteps : bestSteps;
 }
 
 /** Returns roundCount rounds, or fewer if no new pair remains. Equal input gives an equal plan. */
