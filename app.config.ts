@@ -20,6 +20,9 @@ function readApiUrl(): string | undefined {
   return apiUrl?.replace(/\/+$/, '');
 }
 
+const apiUrl = readApiUrl();
+/** The server that answers the API also serves the invitation pages and the association files. */
+const linkHost = apiUrl && new URL(apiUrl).hostname;
 const androidGoogleMapsApiKey = process.env.HOUSEWARM_ANDROID_MAPS_API_KEY;
 
 /** react-native-maps crashes on Android without a key. This mod runs only in an Android prebuild. */
@@ -51,6 +54,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // A development build reaches Metro and the API over HTTP on the local network.
@@ -62,6 +66,16 @@ const config: ExpoConfig = {
     versionCode: BUILD_NUMBER,
     // The cache holds private notes and other users' contact details.
     allowBackup: false,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkHost, pathPrefix: '/e/' },
+          },
+        ]
+      : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -118,7 +132,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl: readApiUrl() },
+  extra: { apiUrl },
 };
 
 export default withoutPushEntitlement(withRequiredMapsKey(config));

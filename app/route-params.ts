@@ -22,7 +22,8 @@ export type StackParams = {
   Notifications: undefined;
   Profile: { userId: string; sourceEventId?: string };
   Conversation: { userId: string };
-  EventDetail: EventParams;
+  Invitation: { publicCode: string };
+  EventDetail: EventParams & { origin?: string };
   LiveRound: EventParams;
   MetProfiles: EventParams;
   EditProfile: { section?: string } | undefined;

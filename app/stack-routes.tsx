@@ -7,6 +7,7 @@ import { DeleteAccountScreen } from '@/components/account/delete-account-screen'
 import { EditEventScreen } from '@/components/event-editor/edit-event-screen';
 import { NewEventScreen } from '@/components/event-editor/new-event-screen';
 import { EventDetailScreen } from '@/components/events/event-detail-screen';
+import { InvitationScreen } from '@/components/events/invitation-screen';
 import { CheckInScreen } from '@/components/hosting/check-in-screen';
 import { HostSummaryScreen } from '@/components/hosting/host-summary-screen';
 import { RoundsScreen } from '@/components/hosting/rounds-screen';
@@ -29,6 +30,7 @@ import { LinkScreen } from '@/components/sign-in/link-screen';
 import { LockedScreen } from '@/components/sign-in/locked-screen';
 import { WelcomeScreen } from '@/components/sign-in/welcome-screen';
 import { Redirect } from '@/components/ui/redirect';
+import { INVITATION_PATH_PREFIX } from '@/server/src/shared/invitation-paths';
 import { SIGN_IN_LINK_PATH } from '@/server/src/shared/sign-in';
 
 /** A 'member' is signed in and has a profile. */
@@ -90,10 +92,17 @@ export const STACK_ROUTES: { [Name in keyof StackParams]: StackRoute<StackParams
     access: 'member',
     renderScreen: ({ userId }) => <ConversationScreen userId={userId} />,
   },
+  Invitation: {
+    path: `${INVITATION_PATH_PREFIX}:publicCode`,
+    access: 'member',
+    renderScreen: ({ publicCode }) => <InvitationScreen publicCode={publicCode} />,
+  },
   EventDetail: {
     path: 'events/:eventId',
     access: 'member',
-    renderScreen: ({ eventId }) => <EventDetailScreen eventId={eventId} />,
+    renderScreen: ({ eventId, origin }) => (
+      <EventDetailScreen eventId={eventId} isNewEvent={origin === 'NewEvent'} />
+    ),
   },
   LiveRound: {
     path: 'events/:eventId/live',

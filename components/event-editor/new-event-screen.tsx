@@ -47,7 +47,7 @@ export function NewEventScreen({ sourceEventId }: { sourceEventId?: string }) {
   const unsentEvent = useUnsentEvent(sourceEventId);
 
   function openEvent(event: Event) {
-    navigation.replace('EventDetail', { eventId: event.id });
+    navigation.replace('EventDetail', { eventId: event.id, origin: 'NewEvent' });
   }
 
   return (

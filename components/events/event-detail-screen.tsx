@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CapacityCard } from '@/components/events/capacity-card';
+import { DoorCodeSheet } from '@/components/events/door-code-sheet';
 import { EventActionList, EventFooter } from '@/components/events/event-controls';
 import {
   CancelRsvpDialog,
@@ -14,6 +15,7 @@ import { EventFormatCard } from '@/components/events/event-format-card';
 import { EventDetailSkeleton } from '@/components/events/event-skeletons';
 import { HostMessageSheet } from '@/components/events/host-message-sheet';
 import { HostMessagesCard } from '@/components/events/host-messages-card';
+import { ShareOffer } from '@/components/events/share-offer';
 import { VenueMap } from '@/components/events/venue-map';
 import { ReportEventRow } from '@/components/moderation/report-event-row';
 import { Card } from '@/components/ui/card';
@@ -42,9 +44,13 @@ import { formatEventRounds } from '@/utils/events/format-event';
 
 const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 
-type EventDetailProps = { query: ReturnType<typeof useEventQuery>; fetchedEvent: Event };
+type EventDetailProps = {
+  query: ReturnType<typeof useEventQuery>;
+  fetchedEvent: Event;
+  isNewEvent: boolean;
+};
 
-function EventDetail({ query, fetchedEvent }: EventDetailProps) {
+function EventDetail({ query, fetchedEvent, isNewEvent }: EventDetailProps) {
   const now = useServerTime(CLOCK_INTERVAL_MS);
   const event = advanceEventStatus(fetchedEvent, now);
   const account = useAccount();
@@ -88,6 +94,10 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
         {event.hostId !== account.id && <ReportEventRow eventId={event.id} />}
       </Column>
       <EventChangedDialog event={event} rsvpCreation={actions.rsvpCreation} />
+      <ShareOffer event={event} isNewEvent={isNewEvent} actions={actions} />
+      {actions.openDialog === 'doorCode' && (
+        <DoorCodeSheet event={event} onClose={actions.closeDialog} />
+      )}
       {actions.openDialog === 'cancelRsvp' && (
         <CancelRsvpDialog event={event} onClose={actions.closeDialog} />
       )}
@@ -104,12 +114,21 @@ function EventDetail({ query, fetchedEvent }: EventDetailProps) {
   );
 }
 
-export function EventDetailScreen({ eventId }: { eventId: string }) {
+export function EventDetailScreen({
+  eventId,
+  isNewEvent,
+}: {
+  eventId: string;
+  isNewEvent: boolean;
+}) {
   const query = useEventQuery(eventId);
   const hasFailed = useIsOffline() || query.error !== null;
   useRefetchOnFocus(query);
 
-  if (query.data) return <EventDetail key={eventId} query={query} fetchedEvent={query.data} />;
+  if (query.data)
+    return (
+      <EventDetail key={eventId} query={query} fetchedEvent={query.data} isNewEvent={isNewEvent} />
+    );
   return (
     <CoverLayout eventId={eventId} isScrollable={!hasFailed}>
       {hasFailed ? <QueryFailure query={query} /> : <EventDetailSkeleton />}

@@ -26,7 +26,7 @@ function EventFact({ icon, title, detail }: { icon: IconName; title: string; det
   );
 }
 
-/** When and where the event is. */
+/** When and where the event is, and who hosts it. */
 export function EventFacts({ event }: { event: Event }) {
   const clock = useClockSettings();
 
@@ -42,6 +42,13 @@ export function EventFacts({ event }: { event: Event }) {
         title={event.venueName}
         detail={`${event.venueAddress} · ${formatDistanceBand(event.distanceBand)}`}
       />
+      {event.hostFirstName && (
+        <EventFact
+          icon="person"
+          title={`Hosted by ${event.hostFirstName}`}
+          detail="Checks guests in and runs the rounds"
+        />
+      )}
     </RowGroup>
   );
 }

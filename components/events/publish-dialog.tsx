@@ -5,7 +5,7 @@ import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
 import { formatEventStart } from '@/utils/events/format-event';
 
 const CONSEQUENCE =
-  'We’ll tell people nearby. Anyone with its link can see the title, description, time and venue address. You can cancel it later, but not unpublish it.';
+  'We’ll tell people nearby. Anyone with its link can see the title, description, time, venue name and your first name. The address shows in the app and with an RSVP. You can cancel it later, but not unpublish it.';
 
 type PublishDialogProps = {
   event: Pick<Event, 'startsAt' | 'timeZone' | 'venueName'>;

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { ConsentFields } from '@/components/onboarding/consent-fields';
 import { DealbreakersSection } from '@/components/onboarding/dealbreakers-section';
 import { OnboardingHeader } from '@/components/onboarding/onboarding-header';
+import { WebRsvpNotice } from '@/components/onboarding/web-rsvp-notice';
 import { GenderField } from '@/components/profile-form/gender-field';
 import { SectionFields } from '@/components/profile-form/section-fields';
 import { SubmitButton } from '@/components/profile-form/submit-button';
@@ -53,6 +54,7 @@ export function OnboardingScreen() {
         <Text role="heading" variant="title1">
           {titles[section]}
         </Text>
+        {section === 'basics' && <WebRsvpNotice />}
         <SectionFields profileForm={profileForm} />
         {section === 'basics' && (
           <>

@@ -12,9 +12,9 @@ export type EventActions = ReturnType<typeof useEventActions>;
 export function useEventActions(event: Event) {
   const navigation = useStackNavigation();
   const rsvpCreation = useCreateRsvp(event);
-  const { addToCalendar, shareEvent } = useEventExport(event);
+  const { addToCalendar, shareEvent, openPoster } = useEventExport(event);
   const [openDialog, setOpenDialog] = useState<
-    'cancelRsvp' | 'deleteDraft' | 'messageGuests' | 'publish' | null
+    'cancelRsvp' | 'deleteDraft' | 'doorCode' | 'messageGuests' | 'publish' | null
   >(null);
 
   function confirmCancellation() {
@@ -29,7 +29,9 @@ export function useEventActions(event: Event) {
     cancelRsvp: confirmCancellation,
     leaveWaitlist: confirmCancellation,
     addToCalendar,
-    share: shareEvent,
+    share: () => void shareEvent(),
+    showDoorCode: () => setOpenDialog('doorCode'),
+    openPoster,
     browseEvents: () => navigation.popTo('Tabs', { screen: 'Events' }),
     openLiveRound: () => navigation.navigate('LiveRound', { eventId: event.id }),
     openMetProfiles: () => navigation.navigate('MetProfiles', { eventId: event.id }),
@@ -48,6 +50,7 @@ export function useEventActions(event: Event) {
   return {
     handlers,
     rsvpCreation,
+    shareEvent,
     openDialog,
     closeDialog: () => setOpenDialog(null),
   };

@@ -2,8 +2,10 @@ import { getLocales } from 'expo-localization';
 import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
 
+import { useAccount } from '@/hooks/account/use-account';
 import { useSession } from '@/hooks/app/use-session';
 import { useStoredDraft } from '@/hooks/app/use-stored-draft';
+import type { Account } from '@/types/api.generated';
 import { getDefaultCurrency } from '@/utils/profile-form/currencies';
 import {
   createEmptyProfileValues,
@@ -17,17 +19,22 @@ const onboardingDraftSchema = profileDraftSchema.extend({
   saveState: z.enum(['unsent', 'sent', 'edited']).default('unsent'),
 });
 
-function createEmptyDraft(): z.infer<typeof onboardingDraftSchema> {
+function createInitialDraft({ webGuest }: Account): z.infer<typeof onboardingDraftSchema> {
   const currency = getDefaultCurrency(getLocales()[0]?.currencyCode);
-  return { section: 'basics', values: createEmptyProfileValues(currency), saveState: 'unsent' };
+  const values = {
+    ...createEmptyProfileValues(currency),
+    ...(webGuest && { firstName: webGuest.firstName, role: webGuest.role }),
+  };
+  return { section: 'basics', values, saveState: 'unsent' };
 }
 
 export function useOnboardingDraft() {
+  const account = useAccount();
   const { initialValue, saveDraft, removeDraft } = useStoredDraft(
     DRAFT_NAME,
     onboardingDraftSchema,
   );
-  return { initialDraft: initialValue ?? createEmptyDraft(), saveDraft, removeDraft };
+  return { initialDraft: initialValue ?? createInitialDraft(account), saveDraft, removeDraft };
 }
 
 /** True while onboarding holds answers that a profile from an earlier Save would lack. */

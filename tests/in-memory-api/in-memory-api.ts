@@ -114,6 +114,9 @@ function addEventHandlers(router: InMemoryRouter, state: ApiState): void {
   );
   router.setHandler('get', '/me/events', () => createPage(state.events.filter(isOwnEvent)));
   router.setHandler('get', '/events/{id}', ({ path }) => getEvent(path.id));
+  router.setHandler('get', '/invitations/{code}', ({ path }) =>
+    getEvent(state.events.find(({ publicUrl }) => publicUrl.endsWith(`/${path.code}`))?.id ?? ''),
+  );
   router.setHandler('post', '/events/{id}/rsvp', ({ path }) => applyRsvp(getEvent(path.id)));
   router.setHandler('delete', '/events/{id}/rsvp', ({ path }) =>
     applyCancellation(getEvent(path.id)),

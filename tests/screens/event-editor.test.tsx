@@ -48,6 +48,7 @@ test('publishes a new event with its times in the zone of the picked venue', asy
   await pressButton('Increase capacity');
   await pressButton('Publish');
   await pressButton('Publish now');
+  await pressButton('Later');
 
   expect(await screen.findByText('Open for RSVPs')).toBeVisible();
   expect(api.listRequests('post', '/events').map(({ body }) => body)).toEqual([
@@ -127,6 +128,7 @@ test('a retry after a failed publish reuses the draft', async () => {
   await enterText('Title', 'Second Attempt');
   await pressButton('Publish');
   await pressButton('Publish now');
+  await pressButton('Later');
 
   expect(await screen.findByRole('heading', { name: 'Second Attempt' })).toBeVisible();
   expect(api.listRequests('post', '/events')).toHaveLength(1);

@@ -63,15 +63,15 @@ export function formatMutualAttendees(attendees: { firstName: string }[]): strin
   return `${first.firstName} and ${others} are going`;
 }
 
+/** Like the invitation page, it omits the street address. */
 export function formatShareText(
-  event: EventTimes & Venue & { title: string },
+  event: EventTimes & Pick<Event, 'title' | 'venueName' | 'neighborhoodLabel' | 'publicUrl'>,
   clock: ClockSettings,
-  eventUrl: string,
 ): string {
   return [
     event.title,
     `${formatDate(event.startsAt, event.timeZone, 'long')}, ${formatEventTimes(event, clock)}`,
-    formatVenue(event),
-    `See it on Housewarm: ${eventUrl}`,
+    `${event.venueName} · ${event.neighborhoodLabel}`,
+    `RSVP on Housewarm: ${event.publicUrl}`,
   ].join('\n');
 }

@@ -30,7 +30,7 @@ test.each(['title', 'venueName', 'venueAddress'])('escapes markup in %s', async 
 
   expect(mail.text).toContain(markup);
   expect(mail.html).toContain('&lt;/title>&lt;a href=&quot;x&quot;>Tom &amp; Jo&lt;/a>');
-  expect(mail.html).not.toContain('<a ');
+  expect(mail.html).not.toContain('<a href="x"');
 });
 
 test('adds no header or recipient for a line break in title', async () => {

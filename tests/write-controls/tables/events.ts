@@ -26,7 +26,7 @@ function createRsvpRow({
       if (hasRsvp) await user.api.post(`${event.path}/rsvp`);
       if (hasLateCancellation) await firstAttendee.api.delete(`${event.path}/rsvp`);
       const page = await openApp(user, path ?? event.path);
-      await prepare?.(page);
+      await prepare?.(page, event);
       return { page, event, user };
     },
     getControl: ({ page }) => getButton(page, label),
@@ -43,6 +43,18 @@ export const WRITE_CONTROLS = [
     name: 'RSVP on the featured card',
     label: 'RSVP',
     path: '/events',
+    expectedState: 'confirmed',
+    expectedText: 'You’re going',
+  },
+  {
+    label: 'Yes, RSVP',
+    async prepare(page, event) {
+      await getButton(page, 'RSVP').waitFor();
+      await page.waitForLoadState('networkidle');
+      await event.host.api.patch(event.path, { venueName: 'The Attic' });
+      await pressButton(page, 'RSVP');
+      await getButton(page, 'Yes, RSVP').waitFor();
+    },
     expectedState: 'confirmed',
     expectedText: 'You’re going',
   },
