@@ -23,7 +23,7 @@ jest.mock('@react-navigation/native', () => {
   };
 });
 jest.mock('expo-linking', () => ({
-  createURL: (path) => `housewarm://${path}`,
+  openURL: jest.fn(),
   getLinkingURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));

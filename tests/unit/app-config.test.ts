@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import { INVITATION_PATH_PREFIX } from '@/server/src/shared/invitation-paths';
+
 const RELEASE_VARIABLES = {
   NODE_ENV: 'production',
   HOUSEWARM_API_URL: 'https://api.example.com',
@@ -25,6 +27,15 @@ describe('environment variables', () => {
     const { extra } = loadConfig({ HOUSEWARM_API_URL: 'https://api.example.com/' });
 
     expect(extra.apiUrl).toBe('https://api.example.com');
+  });
+
+  test('claims only invitation links, on the host of HOUSEWARM_API_URL', () => {
+    const { ios, android } = loadConfig();
+
+    expect(ios.associatedDomains).toEqual(['applinks:api.example.com']);
+    expect(android.intentFilters).toMatchObject([
+      { autoVerify: true, data: { host: 'api.example.com', pathPrefix: INVITATION_PATH_PREFIX } },
+    ]);
   });
 
   test.each(['http://api.example.com', 'api.example.com', 'https://'])(
