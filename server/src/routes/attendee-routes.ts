@@ -18,6 +18,7 @@ import {
   attendeeSchema,
   hostSummarySchema,
   metProfilePageSchema,
+  removalQuerySchema,
   walkInInputSchema,
 } from './schemas/live-events';
 
@@ -48,9 +49,7 @@ export const attendeeRoutes = [
     body: attendanceInputSchema,
     handle({ context, session, params, body, writeOnce }) {
       const event = getHostedEvent(context, session.userId, params.id);
-      writeOnce(() =>
-        setAttendance(context, event, params.userId, body.attendance, body.occurredAt),
-      );
+      writeOnce(() => setAttendance(context, event, params.userId, body.attendance, body));
     },
   }),
   defineRoute({
@@ -60,9 +59,10 @@ export const attendeeRoutes = [
     summary: 'Remove an RSVP, with notice; that user cannot rejoin',
     access: 'host',
     params: idParams.extend(userIdParams.shape),
-    handle({ context, session, params, writeOnce }) {
+    query: removalQuerySchema,
+    handle({ context, session, params, query, writeOnce }) {
       const event = getHostedEvent(context, session.userId, params.id);
-      writeOnce(() => removeAttendee(context, event, params.userId));
+      writeOnce(() => removeAttendee(context, event, params.userId, query.occurredAt));
     },
   }),
   defineRoute({

@@ -11,7 +11,7 @@ import {
   startRound,
   updateEvent,
 } from '../support/event-scenarios';
-import { fetchAttendees } from '../support/live-event-requests';
+import { addWalkIn, fetchAttendees } from '../support/live-event-requests';
 import { createTestUser, fetchNotificationTypes } from '../support/test-users';
 
 function sendRsvp(user, event) {
@@ -96,6 +96,47 @@ test.each([[[1]], [[1, 0]], [[0, 2]], [[3, 1, 2]]])(
   },
 );
 
+describe('confirmsCapacityIncrease', () => {
+  async function fetchCapacity(event) {
+    return (await event.host.api.get(event.path)).body.capacity;
+  }
+
+  test('raises the capacity of a full event by one for an admission', async () => {
+    const { server, event, waitlistedUsers } = await setUpFullEvent();
+    server.clock.setTime(event.startsAt);
+
+    await event.host.api
+      .put(`${event.path}/attendees/${waitlistedUsers[1].userId}`)
+      .send({ attendance: 'checkedIn', confirmsCapacityIncrease: true })
+      .expect(204);
+
+    expect(await fetchCapacity(event)).toBe(5);
+  });
+
+  test.each([
+    [4, 5],
+    [3, 4],
+  ])(
+    'with %i of 4 seats taken, leaves capacity at %i after a walk-in',
+    async (attendeeCount, expectedCapacity) => {
+      const { event } = await setUpLiveEvent({ attendeeCount, capacity: 4 });
+
+      await addWalkIn(event, { confirmsCapacityIncrease: true }).expect(200);
+
+      expect(await fetchCapacity(event)).toBe(expectedCapacity);
+    },
+  );
+
+  test('is refused at the maximum capacity', async () => {
+    const { event } = await setUpLiveEvent({ attendeeCount: 0, capacity: 60 });
+    for (let index = 0; index < 60; index++) await addWalkIn(event).expect(200);
+
+    const { body } = await addWalkIn(event, { confirmsCapacityIncrease: true }).expect(409);
+
+    expect(body.code).toBe('EVENT_FULL');
+  });
+});
+
 describe('the removal of an RSVP', () => {
   function removeAttendee(event, user) {
     return event.host.api.delete(`${event.path}/attendees/${user.userId}`);
@@ -146,6 +187,20 @@ describe('the removal of an RSVP', () => {
     const { body } = await sendRsvp(attendee, event).expect(409);
 
     expect(body.code).toBe('RSVP_REMOVED');
+  });
+
+  test.each([
+    [-MINUTE_MS, 204],
+    [0, 409],
+  ])('answers an occurredAt of endsAt plus %i ms with %i', async (offsetMs, expectedStatus) => {
+    const { server, event, attendee } = await setUpConfirmedRsvp();
+    server.clock.setTime(event.endsAt, MINUTE_MS);
+
+    const { status } = await removeAttendee(event, attendee).query({
+      occurredAt: shiftTimestamp(event.endsAt, offsetMs),
+    });
+
+    expect(status).toBe(expectedStatus);
   });
 
   test('is refused for an attendee who has had a table', async () => {

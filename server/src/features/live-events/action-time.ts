@@ -26,3 +26,10 @@ export function resolveActionTime(
   assertCheckInOpen(event, now);
   return Math.min(Math.max(occurredAt ?? now, event.startsAt - CHECK_IN_LEAD_MS), now);
 }
+
+/** As resolveActionTime, and also throws unless the action happened before endsAt. */
+export function resolveTimeBeforeEnd(context: AppContext, event: EventRecord, occurredAt?: number) {
+  const actionTime = resolveActionTime(context, event, occurredAt);
+  if (actionTime >= event.endsAt) throw new ApiError(409, 'EVENT_ENDED', 'This event has ended.');
+  return actionTime;
+}

@@ -1,5 +1,9 @@
+import { eq } from 'drizzle-orm';
+
+import { events } from '../../database/schema/events';
 import { ApiError } from '../../lib/api-error';
 import { type Attendance, getStateAfterAttendance, hasArrived } from '../../shared/attendance';
+import { NUMBER_RANGES } from '../../shared/limits';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 import { setAttendanceState, wasAdmittedFromWaitlist } from '../rsvps/door-records';
@@ -8,18 +12,24 @@ import { findRsvp, getOccupancy, listAdmittedRsvps, type RsvpRecord } from '../r
 import { resolveActionTime } from './action-time';
 import { listRoundTables, listUserTables } from './round-records';
 
+export type AdmissionOptions = { occurredAt?: number; confirmsCapacityIncrease?: boolean };
+
 export function createAttendeeNotFoundError(): ApiError {
   return new ApiError(404, 'ATTENDEE_NOT_FOUND', 'This person is no longer on the list.');
 }
 
-export function assertHasRemainingCapacity(context: AppContext, event: EventRecord): void {
-  if (getOccupancy(context, event).confirmedCount >= event.capacity) {
-    throw new ApiError(
-      409,
-      'EVENT_FULL',
-      'There’s no free seat. Raise the capacity to admit more people.',
-    );
+/** At a full event, raises capacity by one if confirmsCapacityIncrease is true, or else throws. */
+export function ensureRemainingCapacity(
+  context: AppContext,
+  event: EventRecord,
+  confirmsCapacityIncrease = false,
+): void {
+  if (getOccupancy(context, event).confirmedCount < event.capacity) return;
+  if (!confirmsCapacityIncrease || event.capacity >= NUMBER_RANGES.capacity.max) {
+    throw new ApiError(409, 'EVENT_FULL', 'There’s no free seat.');
   }
+  const capacity = event.capacity + 1;
+  context.database.update(events).set({ capacity }).where(eq(events.id, event.id)).run();
 }
 
 /** A stored time in the future precedes a step of the clock, and orders nothing. */
@@ -35,7 +45,7 @@ export function setAttendance(
   event: EventRecord,
   userId: string,
   attendance: Attendance,
-  occurredAt?: number,
+  { occurredAt, confirmsCapacityIncrease }: AdmissionOptions = {},
 ): void {
   const actionTime = resolveActionTime(context, event, occurredAt);
   const rsvp = findRsvp(context, event.id, userId);
@@ -52,7 +62,8 @@ export function setAttendance(
   );
   if (state === rsvp.state) return;
   assertNotSuperseded(context, rsvp, actionTime);
-  if (rsvp.state === 'waitlisted') assertHasRemainingCapacity(context, event);
+  if (rsvp.state === 'waitlisted')
+    ensureRemainingCapacity(context, event, confirmsCapacityIncrease);
 
   setAttendanceState(context, rsvp, state, actionTime);
   sendEventUpdate(context, event.id, [event.hostId, ...(lastTable?.userIds ?? [userId])]);

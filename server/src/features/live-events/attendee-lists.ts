@@ -35,6 +35,9 @@ function createAttendeeViews(
       ...createGuestView(record),
       ...(record.profile && createProfileSummary(host, record.profile)),
       ...createRsvpView(context, event, rsvp),
+      ...(rsvp.doorRequestedAt !== null && {
+        doorRequestedAt: formatTimestamp(rsvp.doorRequestedAt),
+      }),
       hasProfile: record.profile !== undefined,
       checkedInAt: rsvp.checkedInAt === null ? null : formatTimestamp(rsvp.checkedInAt),
       hasHadTable: listUserTables(tables, rsvp.userId).length > 0,

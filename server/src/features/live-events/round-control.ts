@@ -14,7 +14,7 @@ import {
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 import { broadcastEventUpdate } from '../rsvps/event-updates';
-import { resolveActionTime } from './action-time';
+import { resolveTimeBeforeEnd } from './action-time';
 import { listArrivedRsvps } from './attendance';
 import { ensurePlanId } from './current-plan';
 import { listPlannedRounds, supersedeOtherPlans } from './plan-records';
@@ -24,12 +24,6 @@ import { findCurrentRound, getNextRoundNumber, listAssignments, listRounds } fro
 type RoundStart = { roundNumber: number; planId?: string; startedAt?: number };
 /** roundNumber is the round that the host saw. */
 type TimerAction = { roundNumber?: number; occurredAt?: number };
-
-function resolveRoundActionTime(context: AppContext, event: EventRecord, occurredAt?: number) {
-  const actionTime = resolveActionTime(context, event, occurredAt);
-  if (actionTime >= event.endsAt) throw new ApiError(409, 'EVENT_ENDED', 'This event has ended.');
-  return actionTime;
-}
 
 /** Includes those whom another phone marked as departed after time. */
 function listUserIdsPresentAt(context: AppContext, eventId: string, time: number): string[] {
@@ -55,7 +49,7 @@ function createUnplannedRoundError(event: EventRecord, start: RoundStart, presen
 export function startRound(context: AppContext, event: EventRecord, start: RoundStart): void {
   const { database } = context;
   const { roundNumber } = start;
-  const startedAt = resolveRoundActionTime(context, event, start.startedAt);
+  const startedAt = resolveTimeBeforeEnd(context, event, start.startedAt);
   const startedRound = listRounds(context, event.id).find(
     (round) => round.roundNumber === roundNumber,
   );
@@ -109,7 +103,7 @@ function changeTimer(
   action: TimerAction,
   applyChange: (timer: RoundTimer, now: number) => RoundTimer,
 ): void {
-  const actionTime = resolveRoundActionTime(context, event, action.occurredAt);
+  const actionTime = resolveTimeBeforeEnd(context, event, action.occurredAt);
   const round = findCurrentRound(context, event.id);
   if (!round) throw new ApiError(409, 'ROUND_NOT_STARTED', 'Start the first round first.');
   if (action.roundNumber !== undefined && action.roundNumber < round.roundNumber) return;

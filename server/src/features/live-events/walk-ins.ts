@@ -18,9 +18,9 @@ import { updateRsvp } from '../rsvps/door-records';
 import { sendEventUpdate } from '../rsvps/event-updates';
 import { findRsvp, setRsvpState } from '../rsvps/rsvp-records';
 import { resolveActionTime } from './action-time';
-import { assertHasRemainingCapacity } from './attendance';
+import { type AdmissionOptions, ensureRemainingCapacity } from './attendance';
 
-type WalkInInput = Pick<ProfileFields, 'firstName' | 'role'> & { id?: string; occurredAt?: number };
+type WalkInInput = Pick<ProfileFields, 'firstName' | 'role'> & AdmissionOptions & { id?: string };
 
 /**
  * Adds a checked-in user who has no email address, and so cannot sign in. Returns the user id.
@@ -29,7 +29,7 @@ type WalkInInput = Pick<ProfileFields, 'firstName' | 'role'> & { id?: string; oc
 export function addWalkIn(
   context: AppContext,
   event: EventRecord,
-  { id = randomUUID(), firstName, role, occurredAt }: WalkInInput,
+  { id = randomUUID(), firstName, role, occurredAt, confirmsCapacityIncrease }: WalkInInput,
 ): string {
   const { database, hmacSecret } = context;
   const createdAt = resolveActionTime(context, event, occurredAt);
@@ -38,7 +38,7 @@ export function addWalkIn(
   if (findUser(context, userId)) {
     throw new ApiError(409, 'WALK_IN_ID_REUSED', 'That didn’t go through. Add them again.');
   }
-  assertHasRemainingCapacity(context, event);
+  ensureRemainingCapacity(context, event, confirmsCapacityIncrease);
 
   // A report identifies its target by emailHmac, so each walk-in needs a distinct one.
   const emailHmac = calculateHmac(hmacSecret, userId);

@@ -18,8 +18,16 @@ const actionTimeSchema = timestampInputSchema
   .optional()
   .describe('When the host acted, for a request that was queued. Defaults to now.');
 
+const capacityIncreaseSchema = z
+  .boolean()
+  .optional()
+  .describe('Raises capacity by one if the admission finds the event full.');
+
+export const removalQuerySchema = z.object({ occurredAt: actionTimeSchema });
+
 export const attendanceInputSchema = z.object({
   attendance: z.enum(ATTENDANCE_VALUES),
+  confirmsCapacityIncrease: capacityIncreaseSchema,
   occurredAt: actionTimeSchema,
 });
 
@@ -29,6 +37,7 @@ export const walkInInputSchema = z
     firstName: createSingleLineSchema(TEXT_LENGTHS.firstName),
     role: roleSchema,
     isAdult: z.literal(true, 'Confirm that they’re 18 or older.'),
+    confirmsCapacityIncrease: capacityIncreaseSchema,
     occurredAt: actionTimeSchema,
   })
   .meta({ id: 'WalkInInput' });
