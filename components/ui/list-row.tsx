@@ -1,11 +1,12 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge, type BadgeProps } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Column } from '@/components/ui/layout';
+import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
@@ -16,6 +17,8 @@ import { useIsOffline } from '@/hooks/app/use-connectivity';
 export type ListRowProps = Omit<TouchableProps, 'children'> & {
   title: string;
   titleVariant?: TextVariant;
+  /** Shown beside title. */
+  badge?: BadgeProps;
   subtitle?: string;
   subtitleColor?: ColorName;
   icon?: IconName;
@@ -29,6 +32,7 @@ export type ListRowProps = Omit<TouchableProps, 'children'> & {
 export function ListRow({
   title,
   titleVariant = 'headline',
+  badge,
   subtitle,
   subtitleColor = 'textSecondary',
   icon,
@@ -40,15 +44,22 @@ export function ListRow({
 }: ListRowProps) {
   return (
     <Touchable
-      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      aria-label={[title, badge?.label, subtitle].filter(Boolean).join(', ')}
       style={[styles.row, style]}
       {...touchableProps}
     >
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column fills>
-        <Text variant={titleVariant} color={tone === 'danger' ? 'danger' : 'textPrimary'}>
-          {title}
-        </Text>
+        <Row wraps style={styles.titleLine}>
+          <Text
+            variant={titleVariant}
+            color={tone === 'danger' ? 'danger' : 'textPrimary'}
+            style={layoutStyles.shrink}
+          >
+            {title}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </Row>
         {subtitle ? (
           <Text variant="footnote" color={subtitleColor}>
             {subtitle}
@@ -109,6 +120,7 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingVertical: 10,
   },
+  titleLine: { columnGap: SPACING.md },
   indicator: { pointerEvents: 'none' },
   unavailable: { opacity: 0.45 },
   group: { paddingVertical: 0 },

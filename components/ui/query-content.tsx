@@ -93,11 +93,18 @@ export function QueryFailure({ query, children }: { query: QueryState; children?
 type QueryContentProps<Data> = {
   query: QueryState & { data: Data | undefined };
   skeleton: ReactNode;
+  /** Set it when children show their own notice while offline. */
+  hasOwnOfflineNotice?: boolean;
   children: (data: Data) => ReactNode;
 };
 
 /** Renders a query's loading, error and offline states, and its data through children. */
-export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>) {
+export function QueryContent<Data>({
+  query,
+  skeleton,
+  hasOwnOfflineNotice,
+  children,
+}: QueryContentProps<Data>) {
   const isOffline = useIsOffline();
   useRefetchOnFocus(query);
 
@@ -105,7 +112,7 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
     return query.error || isOffline ? <QueryFailure query={query} /> : skeleton;
   return (
     <>
-      <QueryBanner query={query} />
+      {!(isOffline && hasOwnOfflineNotice) && <QueryBanner query={query} />}
       {children(query.data)}
     </>
   );

@@ -31,10 +31,10 @@ const storedCacheSchema = z.object({
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
-function getPriority(query: PersistedQuery): number {
-  return query.meta?.persistence === 'required'
-    ? Number.MAX_SAFE_INTEGER
-    : query.state.dataUpdatedAt;
+/** Sorts required queries first, and then the most recently updated. */
+function comparePriority(first: PersistedQuery, second: PersistedQuery): number {
+  const getRank = ({ meta }: PersistedQuery) => (meta?.persistence === 'required' ? 0 : 1);
+  return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
 /** A time in the future means that the phone's clock was set back. */
@@ -55,9 +55,7 @@ async function serializeCache(client: PersistedClient): Promise<string> {
   // The persister calls this as soon as a new screen starts a fetch, ahead of its first frame.
   await new Promise((resolve) => setTimeout(resolve, SERIALIZATION_DELAY_MS));
 
-  const queriesByPriority = client.clientState.queries
-    .map(removeFetchError)
-    .sort((first, second) => getPriority(second) - getPriority(first));
+  const queriesByPriority = client.clientState.queries.map(removeFetchError).sort(comparePriority);
 
   const queries: PersistedQuery[] = [];
   let totalLength = 0;
