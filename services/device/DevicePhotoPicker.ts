@@ -64,7 +64,7 @@ export async function pickPhoto(): Promise<PhotoPickResult> {
 /** The picker reports a size of 0 when the system provides none. */
 function getRoomPhotoWidth({ width, height }: ImagePickerAsset): number {
   const maxSide = ROOM_PHOTO_SIDE_PIXELS.large;
-  return width ? Math.ceil(width * Math.min(1, maxSide / Math.max(width, height))) : maxSide;
+  return width ? Math.ceil((width * maxSide) / Math.max(width, height, maxSide)) : maxSide;
 }
 
 /** Converts one photo at a time, so that only one full-size bitmap is in memory. */

@@ -55,6 +55,7 @@ test('publishes a new event with its times in the zone of the picked venue', asy
     {
       id: expect.any(String),
       title: 'Loop Mixer',
+      neighborhoodLabel: 'Bed-Stuy',
       description: '',
       venueName: 'The Annex',
       venueAddress: '1 State St',
@@ -94,7 +95,7 @@ test('sends only the changed fields', async () => {
   await screen.findByText('Changes saved.');
 
   expect(api.listRequests('patch', '/events/event-1').map(({ body }) => body)).toEqual([
-    FAKE_DEVICE_LOCATION,
+    { ...FAKE_DEVICE_LOCATION, neighborhoodLabel: 'Bed-Stuy' },
   ]);
 });
 

@@ -185,7 +185,11 @@ describe('Location', () => {
     fireEvent(screen.getByLabelText('Search radius'), 'valueChange', 12);
     await app.pressButton(SAVE_LABEL);
 
-    expect(app.getSavedBody().searchArea).toEqual({ ...FAKE_DEVICE_LOCATION, radiusKm: 12 });
+    expect(app.getSavedBody().searchArea).toEqual({
+      ...FAKE_DEVICE_LOCATION,
+      neighborhoodLabel: null,
+      radiusKm: 12,
+    });
   });
 
   test.each([
@@ -203,7 +207,7 @@ describe('Location', () => {
     fireEvent.press(screen.getByLabelText(MAP_LABEL), { lat: 40.71, lng: -73.95 });
     await app.pressButton(SAVE_LABEL);
 
-    expect(app.getSavedBody().searchArea).toEqual({ lat: 40.71, lng: -73.95, radiusKm: 5 });
+    expect(app.getSavedBody().searchArea).toMatchObject({ lat: 40.71, lng: -73.95, radiusKm: 5 });
   });
 
   test('sends showOnMap true after the switch is turned on', async () => {

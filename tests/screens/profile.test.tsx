@@ -28,7 +28,8 @@ describe('Profile Detail', () => {
 
     expect(await screen.findByText('Born 1998')).toBeVisible();
     expect(screen.getByText('Near Williamsburg · <2 km')).toBeVisible();
-    expect(screen.getByText('From Feb 1, 2099 · Pets allowed')).toBeVisible();
+    expect(screen.getByText('Room from Feb 1, 2099')).toBeVisible();
+    expect(screen.getByText('Allowed')).toBeVisible();
     expect(screen.getByText('$1,100')).toBeVisible();
   });
 

@@ -2,9 +2,11 @@ import { neighborhoodLabels } from '../../src/database/schema/profiles';
 import type { AppContext } from '../../src/features/app-context';
 import { encodeGeohash } from '../../src/lib/geohash';
 
+const BED_STUY = { label: 'Bed-Stuy', lat: 40.681, lng: -73.942, weight: 10 };
+
 /** One per geohash5 cell. weight is the relative number of sample users. */
 export const SAMPLE_NEIGHBORHOODS = [
-  { label: 'Bed-Stuy', lat: 40.681, lng: -73.942, weight: 10 },
+  BED_STUY,
   { label: 'Park Slope', lat: 40.676, lng: -73.977, weight: 8 },
   { label: 'Williamsburg', lat: 40.712, lng: -73.948, weight: 8 },
   { label: 'Bushwick', lat: 40.685, lng: -73.908, weight: 5 },
@@ -16,13 +18,12 @@ export const SAMPLE_NEIGHBORHOODS = [
   { label: 'Astoria', lat: 40.764, lng: -73.924, weight: 1 },
 ];
 
-/** Replaces the gazetteer's labels with the names that residents use, as an admin would. */
+/** The gazetteer lacks Bed-Stuy, so its cell is corrected as an admin would. */
 export function storeSampleLabels({ database }: AppContext): void {
-  for (const { label, ...center } of SAMPLE_NEIGHBORHOODS) {
-    database
-      .insert(neighborhoodLabels)
-      .values({ geohash5: encodeGeohash(center, 5), label })
-      .onConflictDoUpdate({ target: neighborhoodLabels.geohash5, set: { label } })
-      .run();
-  }
+  const { label } = BED_STUY;
+  database
+    .insert(neighborhoodLabels)
+    .values({ geohash5: encodeGeohash(BED_STUY, 5), label, isCorrected: true })
+    .onConflictDoUpdate({ target: neighborhoodLabels.geohash5, set: { label } })
+    .run();
 }

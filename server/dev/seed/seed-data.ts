@@ -10,6 +10,7 @@ import { createSampleHistory } from './sample-history';
 import { createSampleId } from './sample-ids';
 import { storeSampleLabels } from './sample-neighborhoods';
 import { renderSamplePhoto } from './sample-photos';
+import { completeSampleRooms, renderSampleRoomPhotos } from './sample-rooms';
 import { renewExpiredSampleDates, setSampleStatuses } from './sample-statuses';
 import {
   findNamedUserId,
@@ -30,6 +31,7 @@ async function insertSeedData(context: AppContext): Promise<void> {
     Array.from({ length: PHOTO_COUNT }, (_value, index) => renderSamplePhoto(index)),
   );
   const holderPhoto = await renderSamplePhoto(HOLDER_PHOTO_INDEX);
+  const roomPhotos = await renderSampleRoomPhotos();
   context.transactions.run(() => {
     storeSampleLabels(context);
     insertMissingNamedUsers(context);
@@ -40,6 +42,7 @@ async function insertSeedData(context: AppContext): Promise<void> {
     }
     const holderId = getNamedUserId(context, 'holder');
     savePhoto(context, holderId, createSampleId('holder photo'), holderPhoto);
+    completeSampleRooms(context, roomPhotos);
     createSampleHistory(context);
     setSampleStatuses(context);
     // The history's mail would have been delivered days ago.

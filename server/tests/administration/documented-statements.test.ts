@@ -8,11 +8,11 @@ import { DAY_MS } from '../../src/shared/durations';
 import { readDataFiles } from '../support/data-files';
 import { openDatabaseConsole } from '../support/database-console';
 import { FakeClock } from '../support/fake-clock';
-import { fetchUserIds, reportUser } from '../support/profile-requests';
+import { fetchUserIds, patchProfile, reportUser, ROOM_FIELDS } from '../support/profile-requests';
 import { signIn } from '../support/sign-in';
 import { createPublishedEvent } from '../support/test-events';
 import { createEventInput } from '../support/test-inputs';
-import { uploadPhoto } from '../support/test-photos';
+import { uploadPhoto, uploadRoomPhoto } from '../support/test-photos';
 import { startTestServer } from '../support/test-server';
 import { createMutualFollow, createTestUser, fetchJson } from '../support/test-users';
 
@@ -99,6 +99,16 @@ const CHECKS_BY_HEADING = {
     expect(existsSync(path.join(server.dataDirectory, row.photo_path))).toBe(true);
   },
 
+  async 'Read a reported room'({ server, user, runStatement }, heading) {
+    await patchProfile(user, { ...ROOM_FIELDS, roomDescription: 'Pay first.' }).expect(200);
+    await uploadRoomPhoto(user);
+
+    const [row] = runStatement(heading);
+
+    expect(row.room_description).toBe('Pay first.');
+    expect(existsSync(path.join(server.dataDirectory, row.photo_path))).toBe(true);
+  },
+
   async 'Close a report'({ user, otherHost, runStatement }, heading) {
     await reportUser(otherHost, user);
     await reportUser(user, otherHost);
@@ -169,6 +179,14 @@ const CHECKS_BY_HEADING = {
     expect((await fetchJson(user, '/me')).photoUrl).toBeNull();
   },
 
+  async 'Clear a lost room photo'({ user, runStatement }, heading) {
+    await patchProfile(user, ROOM_FIELDS).expect(200);
+
+    runStatement(heading, `${path.basename(await uploadRoomPhoto(user))}-small`);
+
+    expect((await fetchJson(user, '/me/profile')).roomPhotoUrls).toEqual([]);
+  },
+
   'Find a label'({ runStatement }, heading) {
     expect(runStatement(heading)).toMatchObject([{ geohash5: 'dr5rm' }]);
   },
@@ -182,6 +200,14 @@ const CHECKS_BY_HEADING = {
       { neighborhoodLabel: label },
     ]);
     expect(await fetchUserIds(otherHost, `/profiles?searchText=${label}`)).toEqual([user.userId]);
+  },
+
+  async 'Offer the other names again'({ user, runStatement }, heading) {
+    runStatement('Correct a label');
+
+    runStatement(heading);
+
+    expect((await fetchJson(user, '/me/profile')).searchArea.neighborhoodLabel).toBe('Bushwick');
   },
 };
 

@@ -17,7 +17,7 @@ test('finds a profile by a label that the console replaced', async () => {
   await fetchJson(viewer, '/profiles');
 
   openDatabaseConsole(server).exec(
-    "INSERT OR REPLACE INTO neighborhood_labels SELECT geohash5, 'Old Town' FROM search_areas",
+    "INSERT OR REPLACE INTO neighborhood_labels SELECT geohash5, 'Old Town', 1 FROM search_areas",
   );
 
   expect((await fetchJson(viewer, '/profiles?searchText=old+town')).items).toMatchObject([

@@ -10,14 +10,14 @@ import {
   replaceFields,
   requirementsArbitrary,
 } from '../support/profile-arbitraries';
-import { patchProfile, sendProfile, updatePrivacy } from '../support/profile-requests';
+import { patchProfile, ROOM_FIELDS, sendProfile, updatePrivacy } from '../support/profile-requests';
 import {
   createSocialScenario,
   fetchAllResponses,
   listPathsShowingSubject,
 } from '../support/social-scenario';
 import { BROOKLYN_CENTER, createProfileInput } from '../support/test-inputs';
-import { uploadPhoto } from '../support/test-photos';
+import { uploadPhoto, uploadRoomPhoto } from '../support/test-photos';
 import { startTestServer } from '../support/test-server';
 
 const [MIN_LAT, MIN_LNG, MAX_LAT, MAX_LNG] = ngeohash.decode_bbox(
@@ -105,6 +105,28 @@ test.each([
 
   expect(await fetchAllResponses(viewer, scenario)).toEqual(expectedResponses);
 });
+
+test.each([
+  ['followee', 'mutual'],
+  ['mutualUser', 'hidden'],
+  ['host', 'mutual'],
+])(
+  'editing room photos changes no GET response of %s at visibility %s',
+  async (viewerName, level) => {
+    const scenario = await createSocialScenario(await startTestServer(), ROOM_FIELDS);
+    const { subject, [viewerName]: viewer } = scenario;
+    const roomPhotoUrls = [await uploadRoomPhoto(subject), await uploadRoomPhoto(subject)];
+    await updatePrivacy(subject, { fieldVisibility: { room: level } });
+    const expectedResponses = await fetchAllResponses(viewer, { ...scenario, roomPhotoUrls });
+
+    await subject.api.put(`/me${await uploadRoomPhoto(subject)}/cover`).expect(200);
+    for (const photoUrl of roomPhotoUrls) await subject.api.delete(`/me${photoUrl}`).expect(200);
+
+    expect(await fetchAllResponses(viewer, { ...scenario, roomPhotoUrls })).toEqual(
+      expectedResponses,
+    );
+  },
+);
 
 // A requirement decides who is in Discover and on the map, whether or not it is displayed.
 test.each(VIEWER_NAMES)(

@@ -74,8 +74,14 @@ export async function createSocialScenario(server, subjectOptions = {}) {
   return { subject, mutualUser, followee, host, liveEvent, upcomingEvent, photoUrl };
 }
 
-function listRequestPaths(path, { subject, liveEvent, upcomingEvent, photoUrl }) {
+function listRequestPaths(
+  path,
+  { subject, liveEvent, upcomingEvent, photoUrl, roomPhotoUrls = [] },
+) {
   if (path === '/photos/{id}') return [photoUrl];
+  if (path === '/room-photos/{id}') {
+    return roomPhotoUrls.flatMap((url) => [url, `${url}?size=small`]);
+  }
   if (path in QUERIES_BY_PATH) return QUERIES_BY_PATH[path].map((query) => `${path}?${query}`);
   return [liveEvent, upcomingEvent].map(({ id }) => fillPath(path, { id, userId: subject.userId }));
 }

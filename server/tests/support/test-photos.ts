@@ -14,6 +14,15 @@ export async function uploadPhoto(user, imageOptions = {}) {
   return (await sendPhoto(user, jpeg).expect(200)).body.photoUrl;
 }
 
+export function sendRoomPhoto(user, bytes) {
+  return user.api.post('/me/room-photos').attach('photo', bytes, 'photo.jpg');
+}
+
+export async function uploadRoomPhoto(user, imageOptions = {}) {
+  const jpeg = await createImage(imageOptions).jpeg().toBuffer();
+  return (await sendRoomPhoto(user, jpeg).expect(200)).body.photoUrl;
+}
+
 export async function downloadPhoto(user, photoUrl) {
   return (await user.api.get(photoUrl).expect('Content-Type', 'image/jpeg').expect(200)).body;
 }

@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
-import { deletePickedPhotos, pickPhoto } from '@/services/device/DevicePhotoPicker';
+import { deletePickedPhotos, pickPhoto, pickRoomPhotos } from '@/services/device/DevicePhotoPicker';
 import { fakeFiles } from '@/tests/support/fake-file-system';
 
 const ORIGINAL_URI = 'file:///cache/ImagePicker/1.heic';
@@ -115,4 +115,33 @@ test('deletePickedPhotos deletes the files of both libraries and no other', asyn
   await deletePickedPhotos();
 
   expect([...fakeFiles.keys()]).toEqual(['file:///cache/font.ttf']);
+});
+
+describe('pickRoomPhotos', () => {
+  function pickAssets(sizes, maxCount = 6) {
+    fakeFiles.set(ORIGINAL_URI, '');
+    const assets = sizes.map((size) => ({ uri: ORIGINAL_URI, ...size }));
+    jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets });
+    return pickRoomPhotos(maxCount);
+  }
+
+  test.each([
+    [4032, 3024, 1600],
+    [3024, 4032, 1200],
+    [900, 600, 900],
+    [0, 0, 1600],
+  ])('converts %i × %i pixels to width %i', async (width, height, expectedWidth) => {
+    await pickAssets([{ width, height }]);
+
+    expect(mockContext.resize).toHaveBeenLastCalledWith({ width: expectedWidth });
+  });
+
+  test('returns the readable photos among the first maxCount, and deletes the originals', async () => {
+    mockImage.saveAsync.mockRejectedValueOnce(new Error('Encoding failed'));
+
+    const result = await pickAssets(Array(3).fill({ width: 900, height: 600 }), 2);
+
+    expect(result).toMatchObject({ photos: [{ uri: JPEG_URI }], hasUnreadablePhoto: true });
+    expect([...fakeFiles.keys()]).toEqual([JPEG_URI]);
+  });
 });

@@ -15,15 +15,20 @@ type LabelRequest = {
   hasMoved: boolean;
 };
 
-/** The names that point can take, nearest first. An admin's correction is the only one. */
-export function listNearbyLabels(context: AppContext, point: Coordinates): [string, ...string[]] {
-  const correctedLabel = findCorrectedLabel(context, encodeGeohash(point, 5));
-  if (correctedLabel) return [correctedLabel];
+/** Nearest first, and never empty. */
+type Labels = [string, ...string[]];
 
+export function listGazetteerLabels(point: Coordinates): Labels {
   const nearest = findNearestLocality(point);
   const radiusKm = calculateDistanceKm(point, nearest) + MAX_EXTRA_DISTANCE_KM;
   const names = listNearbyLocalities(point, radiusKm, MAX_LABEL_COUNT).map(({ name }) => name);
   return [nearest.name, ...new Set(names.filter((name) => name !== nearest.name))];
+}
+
+/** The names that point can take. An admin's correction is the only one in its cell. */
+export function listNearbyLabels(context: AppContext, point: Coordinates): Labels {
+  const correctedLabel = findCorrectedLabel(context, encodeGeohash(point, 5));
+  return correctedLabel ? [correctedLabel] : listGazetteerLabels(point);
 }
 
 /**
