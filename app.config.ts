@@ -20,9 +20,16 @@ function readApiUrl(): string | undefined {
   return apiUrl?.replace(/\/+$/, '');
 }
 
+function readLinkHost(): string | undefined {
+  const linkHost = process.env.HOUSEWARM_LINK_HOST || undefined;
+  if (linkHost && !/^[\w.-]+$/.test(linkHost)) {
+    throw new Error(`HOUSEWARM_LINK_HOST must be a host name, received ${linkHost}`);
+  }
+  return linkHost;
+}
+
 const apiUrl = readApiUrl();
-/** The server that answers the API also serves the invitation pages and the association files. */
-const linkHost = apiUrl && new URL(apiUrl).hostname;
+const linkHost = readLinkHost() ?? (apiUrl && new URL(apiUrl).hostname);
 const androidGoogleMapsApiKey = process.env.HOUSEWARM_ANDROID_MAPS_API_KEY;
 
 /** react-native-maps crashes on Android without a key. This mod runs only in an Android prebuild. */

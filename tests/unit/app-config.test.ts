@@ -38,6 +38,13 @@ describe('environment variables', () => {
     ]);
   });
 
+  test('prefers HOUSEWARM_LINK_HOST, and refuses a URL there', () => {
+    const { ios } = loadConfig({ HOUSEWARM_LINK_HOST: 'example.com' });
+
+    expect(ios.associatedDomains).toEqual(['applinks:example.com']);
+    expect(() => loadConfig({ HOUSEWARM_LINK_HOST: 'https://example.com' })).toThrow('host name');
+  });
+
   test.each(['http://api.example.com', 'api.example.com', 'https://'])(
     'rejects the API URL %s',
     (apiUrl) => {
@@ -109,8 +116,10 @@ describe('expo config --type introspect', () => {
     expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
   });
 
-  test('has no iOS entitlements', () => {
-    expect(ios.entitlements).toEqual({});
+  test('has no iOS entitlement but the associated domain', () => {
+    expect(ios.entitlements).toEqual({
+      'com.apple.developer.associated-domains': ['applinks:api.example.com'],
+    });
   });
 
   test('allows the iOS background task', () => {

@@ -9,6 +9,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'What we keep',
       paragraphs: [
         'Your email address, profile and photo, your gender, dealbreakers and room details if you give them, the center and radius of your search, whether it’s paused or finished, your privacy and notification settings, your RSVPs, attendance and tables, who you follow or block, your notifications, your private notes, any events you host, any reports you send, and a random identifier for each phone you’re signed in on.',
+        'If you RSVP on the web, we create an account with your email address, your first name and whether you have or need a room. The host and the other people who come see the last two. You can delete it without the app.',
         'Notifications are deleted after 90 days. To get a copy of your data, open Me and choose Download my data.',
         'To stop people guessing sign-in codes, we also keep a scrambled form of the email and network address behind each attempt or sign-in link, for up to one day.',
       ],
@@ -21,6 +22,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         'Only the host and your mutual follows can see that you’re going to an event. Everyone else sees totals without names. At the event, your upcoming partners see your first name, each partner sees your profile, and people who checked in can see afterward who else came. The seating plan is erased a day after the event.',
         'If a host adds you at the door without an account, we keep your first name, whether you have or need a room, and your tables. The host and the other guests see your name and whether you have or need a room. We erase your name 7 days after the event, and from backups within 30 days of that.',
         'When you pause your search or find someone, you leave Discover and the map. People who already know you can still open your profile, and see that you found someone. If your move-in dates pass, we ask once, in the app and by email, whether you’re still looking, and pause your profile seven days later.',
+        'If you publish an event, anyone with its link can see its title, description, time, venue name and your first name. That page never shows who’s going or the street address.',
         'When you block someone, we don’t tell them, and you disappear for each other. A host still sees everyone on the list for their own event.',
       ],
     },
@@ -35,7 +37,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Email',
       paragraphs: [
-        'We email your sign-in codes, ask if you’re still looking when your dates have passed, and tell you when you get a seat from a waitlist or when an event you joined changes or is cancelled. Any other email follows your “Email me” setting, and has a link to unsubscribe. Our emails have no tracking, and we send no advertising.',
+        'We email your sign-in codes, confirm your RSVPs, ask if you’re still looking when your dates have passed, and tell you when you get a seat from a waitlist or when an event you joined changes or is cancelled. Any other email follows your “Email me” setting, and has a link to unsubscribe. Our emails have no tracking, and we send no advertising.',
       ],
     },
     {
