@@ -10,7 +10,6 @@ import { createSession } from '../src/features/auth/sessions';
 import { runJobsOnce } from '../src/jobs/job-runner';
 import { runCommand } from '../src/lib/run-command';
 import { MovableClock } from './movable-clock';
-import { enqueueSampleMail } from './sample-mail';
 import { resetLiveEvent } from './seed/live-event';
 import { appendNumberedMessages } from './seed/numbered-messages';
 import { grantHostRole } from './seed/sample-users';
@@ -49,11 +48,6 @@ function addControlRoutes(
   router.put('/test/clock', express.json(), async (request, response) => {
     clock.setTime(clockInputSchema.parse(request.body).epochMs);
     await runJobsOnce(context);
-    response.status(204).end();
-  });
-
-  router.post('/test/sample-mails/:userId', (request, response) => {
-    enqueueSampleMail(context, request.params.userId);
     response.status(204).end();
   });
 

@@ -109,6 +109,30 @@ const CHECKS_BY_HEADING = {
     expect(existsSync(path.join(server.dataDirectory, row.photo_path))).toBe(true);
   },
 
+  async 'Read a reported event'(fixture, heading) {
+    const { user, otherHost, runStatement } = fixture;
+    const event = await createHostedEvent(fixture);
+    await user.api.post(`${event.path}/host-messages`).send({ text: 'Bring cash' }).expect(200);
+    await otherHost.api.post(`${event.path}/reports`).send({ reason: 'Scam' }).expect(204);
+    await user.api.patch(event.path).send({ title: 'Edited' }).expect(200);
+    const [report] = runStatement('List open reports');
+
+    expect(report).toMatchObject({ event_id: event.id, target_email: user.email });
+    expect(runStatement(heading, report.id)[0].event_text).toMatch(/Roommate Night.*Bring cash/s);
+  },
+
+  async 'Take down an event'(fixture, heading) {
+    const { server, runStatement } = fixture;
+    const event = await createHostedEvent(fixture);
+
+    expect(runStatement(heading, event.id)).toEqual([{ event_id: event.id }]);
+    await server.runJobs();
+
+    const { text } = await server.api.get(new URL(event.publicUrl).pathname);
+    expect(text).toContain('This event was cancelled');
+    expect(text).not.toContain(event.title);
+  },
+
   async 'Close a report'({ user, otherHost, runStatement }, heading) {
     await reportUser(otherHost, user);
     await reportUser(user, otherHost);

@@ -57,7 +57,7 @@ describe.each([...Object.keys(CAUSES), 'unknown id'])('a target unavailable by %
     await reportUser(viewer, target, 'Harassment');
 
     expect((await fetchJson(viewer, '/me/export')).reports).toEqual([
-      { targetId: null, reason: 'Harassment', createdAt: now },
+      { targetId: null, eventId: null, reason: 'Harassment', createdAt: now },
     ]);
   });
 });

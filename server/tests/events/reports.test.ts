@@ -56,6 +56,16 @@ test('refuses a report about one’s own event or another host’s draft', async
   await reportEvent(attendee, await createDraftEvent(server)).expect(404);
 });
 
+test('the invitation page has a link that reports the event by mail', async () => {
+  const { server, event } = await setUpConfirmedRsvp();
+
+  const { text } = await server.api.get(new URL(event.publicUrl).pathname).expect(200);
+
+  expect(text).toContain(
+    `mailto:support@example.com?subject=${encodeURIComponent(`Report: ${event.publicUrl}`)}`,
+  );
+});
+
 test('a takedown cancels the event and leaves guests none of its text', async () => {
   const { server, event, attendee } = await setUpConfirmedRsvp(SCAM_TEXTS);
   await server.runJobs();

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getRecapTime } from '../../src/features/follow-ups/recap-schedule';
+import { getRecapTime } from '../../src/features/follow-ups/recap-time';
 import { getMailStatus } from '../../src/features/mail/mail-status';
 import { DAY_MS, HOUR_MS } from '../../src/shared/durations';
 import { banUser } from '../support/database-console';

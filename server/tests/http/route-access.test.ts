@@ -24,6 +24,7 @@ async function sendHostRequest({ method, path }, userOptions) {
   const body = {
     ...createEventInput(server),
     attendance: 'checkedIn',
+    text: 'Hello',
     roundNumber: 1,
     isPaused: true,
     firstName: 'Kofi',

@@ -31,6 +31,7 @@ test('restores every table except sessions, sign-in codes and queued mail', asyn
   expect(dumpTables(restoredServer.context.database.$client)).toEqual({
     ...dumpTables(server.context.database.$client),
     sessions: [],
+    scheduled_follow_ups: [],
     sign_in_codes: [],
     mail_outbox: [],
   });

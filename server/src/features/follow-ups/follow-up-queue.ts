@@ -16,7 +16,8 @@ import {
 } from '../notifications/notification-settings';
 import { createFollowUpContent } from './follow-up-content';
 import { listRecapRefIds } from './recap-mail';
-import { findEventAwaitingRecap, getRecapTime } from './recap-schedule';
+import { findEventAwaitingRecap } from './recap-schedule';
+import { getRecapTime } from './recap-time';
 
 type FollowUpPolicy = {
   requiredSetting: NotificationSetting;

@@ -2,28 +2,17 @@ import { and, between, eq } from 'drizzle-orm';
 
 import { events } from '../../database/schema/events';
 import { sentRecaps } from '../../database/schema/follow-ups';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../shared/durations';
+import { DAY_MS, HOUR_MS } from '../../shared/durations';
 import { CHECK_IN_LEAD_MS } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
 import { type EventRecord, listJoinedEvents } from '../events/event-records';
 import { hasAttended, listArrivedRsvps } from '../live-events/attendance';
 import { scheduleFollowUp } from '../notifications/follow-up-schedule';
+import { getRecapTime } from './recap-time';
 
-const RECAP_LOCAL_TIME = '09:00';
-const MIN_RECAP_DELAY_MS = 3 * HOUR_MS;
 const RECAP_LIFETIME_MS = 12 * HOUR_MS;
 // Exceeds the time from any endsAt to the expiry of its recap.
 const LOOKBACK_MS = 2 * DAY_MS;
-// Every UTC offset is a multiple of this.
-const OFFSET_STEP_MS = 15 * MINUTE_MS;
-
-/** Returns the first RECAP_LOCAL_TIME in timeZone that is MIN_RECAP_DELAY_MS or more after endsAt. */
-export function getRecapTime({ endsAt, timeZone }: Pick<EventRecord, 'endsAt' | 'timeZone'>) {
-  const timeFormat = new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' });
-  let time = Math.ceil((endsAt + MIN_RECAP_DELAY_MS) / OFFSET_STEP_MS) * OFFSET_STEP_MS;
-  while (timeFormat.format(time) !== RECAP_LOCAL_TIME) time += OFFSET_STEP_MS;
-  return time;
-}
 
 export function listRecentlyEndedEvents({ database, clock }: AppContext): EventRecord[] {
   const now = clock.now();

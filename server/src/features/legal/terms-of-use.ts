@@ -14,8 +14,9 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: 'How to treat people',
       paragraphs: [
-        'We don’t tolerate harassment, threats, hate, sexual content, scams, advertising or unlawful discrimination in housing, in the app or at an event. Don’t pass on what someone shared with you without asking them.',
-        'You can report or block anyone from their profile. We review every report, and may remove an account that breaks these terms.',
+        'We have no tolerance for objectionable content or abusive behavior: no harassment, threats, hate, sexual content, scams, advertising or unlawful discrimination in housing, in the app or at an event. Don’t pass on what someone shared with you without asking them.',
+        'That covers everything you add: names, photos, bios, rooms, events and messages. We refuse slurs and obscenities in bios, rooms and events.',
+        'You can report or block anyone from their profile or your conversation, and report an event from its screen. We aim to review every report within 24 hours. We remove content that breaks these terms, and may remove the account behind it.',
       ],
     },
     {
@@ -23,7 +24,7 @@ export const TERMS_OF_USE: LegalDocument = {
       heading: 'Child safety standards',
       paragraphs: [
         'Housewarm is for adults only, and prohibits child sexual abuse and exploitation in every form. That includes sexual material involving anyone under 18, and grooming, sextortion or trafficking, in the app or at an event.',
-        'If you see any of this, or think a member is under 18, choose Report on their profile or write to us. If a child is in danger, call your local emergency number first.',
+        'If you see any of this, or think a member is under 18, report the profile or event in the app and choose “Child safety”, or write to us. If a child is in danger, call your local emergency number first.',
         'We handle these reports before any others. When we learn of such material or conduct we remove it, ban the account, and report it to the authority responsible, such as the National Center for Missing & Exploited Children in the United States. We close accounts that belong to anyone under 18.',
       ],
       contactLabel: 'Child safety contact',
@@ -32,6 +33,7 @@ export const TERMS_OF_USE: LegalDocument = {
       heading: 'Events',
       paragraphs: [
         'If you can’t come, cancel your RSVP so someone else can have the seat. Hosts may change or cancel an event, and may ask anyone to leave.',
+        'If you host, describe your event honestly, and message your guests only about that event. We may take down an event that breaks these terms.',
       ],
     },
     {

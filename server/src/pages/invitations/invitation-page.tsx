@@ -116,8 +116,11 @@ function Actions({ invitation }: { invitation: Invitation }) {
   );
 }
 
-export function InvitationPage(props: InvitationProps & { storeUrls: StoreUrls }) {
-  const { invitation, now, storeUrls } = props;
+export function InvitationPage(
+  props: InvitationProps & { storeUrls: StoreUrls; supportEmail: string },
+) {
+  const { invitation, now, storeUrls, supportEmail } = props;
+  const reportSubject = encodeURIComponent(`Report: ${invitation.url}`);
   const notice = STATUS_NOTICES[invitation.status];
   const isOpen = acceptsRsvps(invitation);
   const venueTexts = isOpen
@@ -151,6 +154,9 @@ export function InvitationPage(props: InvitationProps & { storeUrls: StoreUrls }
         </section>
       )}
       <StoreLinks storeUrls={storeUrls} />
+      <p class="footnote">
+        <a href={`mailto:${supportEmail}?subject=${reportSubject}`}>Report this event</a>
+      </p>
       <Actions invitation={invitation} />
     </Layout>
   );

@@ -24,7 +24,10 @@ export const invitationPages: PageRoute[] = [
         // The page reads only the year from now, and the exact time would defeat cacheKey.
         now: Math.floor(context.clock.now() / MINUTE_MS) * MINUTE_MS,
       };
-      return { page: <InvitationPage {...props} />, cacheKey: JSON.stringify(props) };
+      return {
+        page: <InvitationPage supportEmail={context.supportEmail} {...props} />,
+        cacheKey: JSON.stringify(props),
+      };
     },
   },
   {
