@@ -84,7 +84,9 @@ test('sends a notification to its recipient only', async () => {
     { type: 'notification', notification: { type: 'newFollower', refId: follower.userId } },
     { type: 'profileUpdated', userId: follower.userId },
   ]);
-  expect(await followerClient.drainMessages()).toEqual([]);
+  expect(await followerClient.drainMessages()).toEqual([
+    { type: 'profileUpdated', userId: user.userId },
+  ]);
 });
 
 test.each(REVOCATIONS)('withholds the next message after %s', async (_cause, revokeSession) => {
