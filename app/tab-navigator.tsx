@@ -4,10 +4,11 @@ import type { TabParams } from '@/app/route-params';
 import { ConnectionsScreen } from '@/components/connections/connections-screen';
 import { DiscoverScreen } from '@/components/discover/discover-screen';
 import { EventsScreen } from '@/components/events/events-screen';
-import { LiveEventBanner } from '@/components/live-event/live-event-banner';
+import { HostStatePrefetch } from '@/components/hosting/host-state-prefetch';
 import { MapScreen } from '@/components/map/map-screen';
 import { MeScreen } from '@/components/me/me-screen';
 import { RoomPhotoInvitation } from '@/components/room-editor/room-photo-invitation';
+import { OwnEventBanner } from '@/components/shell/own-event-banner';
 import { TabBar } from '@/components/shell/tab-bar';
 import { useNearbyEventsQuery } from '@/hooks/events/use-nearby-events';
 
@@ -22,7 +23,8 @@ export function TabNavigator() {
       tabBar={(tabBarProps) => (
         <>
           <RoomPhotoInvitation />
-          <LiveEventBanner />
+          <HostStatePrefetch />
+          <OwnEventBanner />
           <TabBar {...tabBarProps} />
         </>
       )}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CapacityBar } from '@/components/ui/capacity-bar';
@@ -7,12 +8,14 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 
 type AttendanceCardProps = {
-  title: string;
+  title?: string;
   count: number;
   totalCount: number;
   /** Completes "19 of 24 …". */
   countLabel: string;
-  secondaryCounts: { label: string; count: number }[];
+  /** A button beside the count. */
+  action?: ReactNode;
+  secondaryCounts?: { label: string; count: number }[];
 };
 
 export function AttendanceCard({
@@ -20,14 +23,17 @@ export function AttendanceCard({
   count,
   totalCount,
   countLabel,
-  secondaryCounts,
+  action,
+  secondaryCounts = [],
 }: AttendanceCardProps) {
   const totalText = `of ${totalCount} ${countLabel}`;
   return (
     <SummaryCard>
-      <Text variant="overline" color="onAccentContainer">
-        {title}
-      </Text>
+      {title ? (
+        <Text variant="overline" color="onAccentContainer">
+          {title}
+        </Text>
+      ) : null}
       <Row gap="md" justify="space-between" wraps style={styles.counts}>
         <Row
           accessible
@@ -50,6 +56,7 @@ export function AttendanceCard({
               </Text>
             </Column>
           ))}
+          {action}
         </Row>
       </Row>
       {totalCount > 0 && <CapacityBar capacity={totalCount} occupiedCount={count} color="accent" />}

@@ -1,109 +1,123 @@
-import { type PropsWithChildren, useState } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AdmitButton } from '@/components/hosting/admit-button';
+import type { HostContentProps } from '@/components/hosting/host-screen';
 import { Avatar } from '@/components/ui/avatar';
+import { Badge, type BadgeProps } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { SwitchRow } from '@/components/ui/list-row';
-import { OptionSheet } from '@/components/ui/option-sheet';
-import type { SegmentOption } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { type ColorName, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
-import { type NamedAttendee, useSetAttendance } from '@/hooks/hosting/use-attendees';
-import type { Attendance } from '@/server/src/shared/attendance';
-import type { Event } from '@/types/api.generated';
-import { describeAttendance } from '@/utils/hosting/attendee-list';
-import { canEditAttendance, type CheckInPhase } from '@/utils/live-event/round-timing';
+import { useSetAttendance } from '@/hooks/hosting/use-host-actions';
+import { describeAttendance, type NamedAttendee } from '@/utils/hosting/attendee-list';
+import { canEditAttendance } from '@/utils/live-event/round-timing';
 import { formatTime } from '@/utils/time/format-time';
 
 const AVATAR_WIDTH = 36;
 
-const ARRIVED_OPTIONS: SegmentOption<Attendance>[] = [
-  { value: 'checkedIn', label: 'Checked in', icon: 'checkmark-circle' },
-  { value: 'departed', label: 'Left early', icon: 'walk' },
-];
-
-export type AttendeeRowProps = {
-  event: Event;
-  checkInPhase: CheckInPhase;
+export type AttendeeRowProps = HostContentProps & {
   attendee: NamedAttendee;
+  onOpenMenu: (userId: string) => void;
 };
 
-type StaticAttendeeRowProps = PropsWithChildren<{ attendee: NamedAttendee; subtitle: string }>;
+function findBadge({ hasProfile, isWalkIn }: NamedAttendee): BadgeProps | undefined {
+  return hasProfile ? undefined : { label: isWalkIn ? 'Walk-in' : 'No profile', tone: 'accent' };
+}
+
+type StaticAttendeeRowProps = PropsWithChildren<{
+  attendee: NamedAttendee;
+  subtitle: string;
+  subtitleColor?: ColorName;
+}>;
 
 /** A row that is not itself a control. */
-export function StaticAttendeeRow({ attendee, subtitle, children }: StaticAttendeeRowProps) {
+export function StaticAttendeeRow({
+  attendee,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  children,
+}: StaticAttendeeRowProps) {
+  const badge = findBadge(attendee);
   return (
     <Row gap="lg" style={styles.staticRow}>
       <Avatar profile={attendee} width={AVATAR_WIDTH} />
       <Column accessible fills>
-        <Text variant="headline">{attendee.displayName}</Text>
-        <Text variant="footnote" color="textSecondary">
+        <Row wraps style={styles.nameLine}>
+          <Text variant="headline" style={layoutStyles.shrink}>
+            {attendee.displayName}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </Row>
+        <Text variant="footnote" color={subtitleColor}>
           {subtitle}
         </Text>
       </Column>
-      {children}
+      <Row>{children}</Row>
     </Row>
   );
 }
 
-export function AttendeeRow({ event, checkInPhase, attendee }: AttendeeRowProps) {
-  const { displayName, state, checkedInAt, hasHadTable, wasWaitlisted } = attendee;
+export function MenuButton({ attendee, onOpenMenu }: Omit<AttendeeRowProps, 'hostedEvent'>) {
+  return (
+    <Touchable
+      aria-label={`More for ${attendee.displayName}`}
+      onPress={() => onOpenMenu(attendee.userId)}
+      style={styles.menuButton}
+    >
+      <Icon name="ellipsis-vertical" color="textSecondary" />
+    </Touchable>
+  );
+}
+
+export function AttendeeRow({ hostedEvent, attendee, onOpenMenu }: AttendeeRowProps) {
+  const { event, checkInPhase } = hostedEvent;
+  const { state, checkedInAt } = attendee;
   const clock = useClockSettings();
   const setAttendance = useSetAttendance(event.id);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const timePrefix = useIsCompactLayout() ? 'In at' : 'Checked in';
   const subtitle =
     state === 'checkedIn' && checkedInAt
       ? `${timePrefix} ${formatTime(checkedInAt, clock, event.timeZone)}`
       : describeAttendance(attendee, checkInPhase);
-  const undoOption: SegmentOption<Attendance> = {
-    value: 'absent',
-    label: wasWaitlisted ? 'Back to the waitlist' : 'Not checked in',
-    icon: 'close-circle',
-  };
+  const isEditable = canEditAttendance(checkInPhase);
+  const menuButton = <MenuButton attendee={attendee} onOpenMenu={onOpenMenu} />;
 
-  if (!canEditAttendance(checkInPhase))
-    return <StaticAttendeeRow attendee={attendee} subtitle={subtitle} />;
+  if (!isEditable || state === 'waitlisted') {
+    return (
+      <StaticAttendeeRow attendee={attendee} subtitle={subtitle}>
+        {isEditable && (
+          <AdmitButton hostedEvent={hostedEvent} attendee={attendee} variant="outlined" />
+        )}
+        {menuButton}
+      </StaticAttendeeRow>
+    );
+  }
 
   return (
     <Row>
       <SwitchRow
-        title={displayName}
+        title={attendee.displayName}
+        badge={findBadge(attendee)}
         subtitle={subtitle}
         subtitleColor={state === 'checkedIn' ? 'success' : 'textSecondary'}
         leading={<Avatar profile={attendee} width={AVATAR_WIDTH} />}
-        offlineAction="check people in"
         isOn={state === 'checkedIn'}
         onChange={(isOn) => setAttendance(attendee, isOn ? 'checkedIn' : 'absent')}
         style={layoutStyles.fill}
       />
-      <Touchable
-        aria-label={`More for ${displayName}`}
-        offlineAction="change attendance"
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.menuButton}
-      >
-        <Icon name="ellipsis-vertical" color="textSecondary" />
-      </Touchable>
-      {isSheetOpen && (
-        <OptionSheet<Attendance>
-          title={displayName}
-          options={hasHadTable ? ARRIVED_OPTIONS : [...ARRIVED_OPTIONS, undoOption]}
-          value={state === 'checkedIn' || state === 'departed' ? state : 'absent'}
-          onChange={(attendance) => setAttendance(attendee, attendance)}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {menuButton}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  staticRow: { paddingVertical: 10 },
+  staticRow: { paddingVertical: 9 },
+  nameLine: { columnGap: SPACING.md },
   menuButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,12 +1,15 @@
 import { FirstRoundButton } from '@/components/hosting/first-round-button';
+import type { HostContentProps } from '@/components/hosting/host-screen';
 import { Button } from '@/components/ui/button';
 import { ScreenFooter } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import type { LiveEvent } from '@/hooks/live-event/use-live-event';
+import { useConnectionStatus } from '@/hooks/hosting/use-host-state';
 import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { describeUnplannedArrivals, findNextRound } from '@/utils/hosting/host-state';
 
-function CheckInAction({ liveEvent }: { liveEvent: LiveEvent }) {
-  const { event, round, roundPhase } = liveEvent;
+function CheckInAction({ hostedEvent }: HostContentProps) {
+  const { event, round, roundPhase } = hostedEvent;
   const navigation = useStackNavigation();
   // popTo replaces this screen, so moving between the host's screens does not grow the stack.
   const openRounds = () => navigation.popTo('Rounds', { eventId: event.id });
@@ -18,7 +21,7 @@ function CheckInAction({ liveEvent }: { liveEvent: LiveEvent }) {
 
   switch (roundPhase) {
     case 'notStarted':
-      return <FirstRoundButton liveEvent={liveEvent} onStarted={openRoundsIfFocused} />;
+      return <FirstRoundButton hostedEvent={hostedEvent} onStarted={openRoundsIfFocused} />;
     case 'finished':
       return <Button {...EVENT_ACTION_LABELS.openSummary} onPress={openSummary} />;
     default:
@@ -28,10 +31,20 @@ function CheckInAction({ liveEvent }: { liveEvent: LiveEvent }) {
   }
 }
 
-export function CheckInFooter({ liveEvent }: { liveEvent: LiveEvent }) {
+export function CheckInFooter({ hostedEvent }: HostContentProps) {
+  const isRunningCachedPlan =
+    useConnectionStatus(hostedEvent.event.id) !== 'online' &&
+    hostedEvent.roundPhase !== 'finished' &&
+    findNextRound(hostedEvent) !== undefined;
+  const arrivalText = describeUnplannedArrivals(hostedEvent);
   return (
     <ScreenFooter>
-      <CheckInAction liveEvent={liveEvent} />
+      {isRunningCachedPlan && arrivalText ? (
+        <Text variant="footnote" color="textSecondary" align="center">
+          {arrivalText}
+        </Text>
+      ) : null}
+      <CheckInAction hostedEvent={hostedEvent} />
     </ScreenFooter>
   );
 }

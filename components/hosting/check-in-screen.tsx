@@ -1,25 +1,28 @@
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { AttendanceCard } from '@/components/hosting/attendance-card';
+import { AttendeeFilter, type AttendeeFilterValue } from '@/components/hosting/attendee-filter';
+import { AttendeeMenu, type AttendeeMenuStep } from '@/components/hosting/attendee-menu';
 import { AttendeeRow } from '@/components/hosting/attendee-row';
+import { CheckInCounts } from '@/components/hosting/check-in-counts';
 import { CheckInFooter } from '@/components/hosting/check-in-footer';
 import { CheckInNotice } from '@/components/hosting/check-in-notice';
+import { ConnectionBanner } from '@/components/hosting/connection-banner';
+import { DoorSection } from '@/components/hosting/door-section';
 import { type HostContentProps, HostScreen } from '@/components/hosting/host-screen';
-import { WaitlistRow } from '@/components/hosting/waitlist-row';
+import { MessageGuestsRow } from '@/components/hosting/message-guests-row';
+import { WalkInSheet } from '@/components/hosting/walk-in-sheet';
+import { Button } from '@/components/ui/button';
 import { CardSegment } from '@/components/ui/card-segment';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
+import { RowGroup } from '@/components/ui/list-row';
 import { useScrollProps } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionTitle } from '@/components/ui/section-title';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { listAbsenceCounts } from '@/utils/hosting/attendance-counts';
+import { useWakeLock } from '@/hooks/live-event/use-live-event';
 import { groupAttendees, searchAttendees } from '@/utils/hosting/attendee-list';
 import { hasEventEnded } from '@/utils/live-event/round-timing';
-
-const SEGMENTS = ['admitted', 'arrived', 'absent'] as const;
-type Segment = (typeof SEGMENTS)[number];
 
 const EMPTY_STATES = {
   admitted: { icon: 'ticket', title: 'No RSVPs yet', message: 'People appear here as they RSVP.' },
@@ -27,6 +30,11 @@ const EMPTY_STATES = {
     icon: 'people',
     title: 'No one is checked in',
     message: 'Choose All, then tap a name.',
+  },
+  departed: {
+    icon: 'walk',
+    title: 'No one has left early',
+    message: 'When someone does, choose Left early in their menu.',
   },
   absent: {
     icon: 'checkmark-done',
@@ -40,68 +48,78 @@ const EMPTY_STATES = {
   },
 } as const;
 
-function CheckInContent({ liveEvent, attendees }: HostContentProps) {
-  const { event, checkInPhase } = liveEvent;
+function CheckInContent({ hostedEvent }: HostContentProps) {
+  const { event, attendees, checkInPhase } = hostedEvent;
   const scrollProps = useScrollProps(styles.list);
   const [searchText, setSearchText] = useState('');
-  const [segment, setSegment] = useState<Segment>('admitted');
+  const [filter, setFilter] = useState<AttendeeFilterValue>('admitted');
+  const [menu, setMenu] = useState<{ userId: string; step?: AttendeeMenuStep }>();
+  const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
+  useWakeLock(hostedEvent);
 
   const groups = groupAttendees(attendees);
+  const isOpen = checkInPhase === 'open';
   const hasEnded = hasEventEnded(checkInPhase);
-  const hasOpened = hasEnded || checkInPhase === 'open';
-  const labels = {
-    admitted: 'All',
-    arrived: hasEnded || groups.departed.length > 0 ? 'Came' : 'Here',
-    absent: hasEnded ? 'No-shows' : 'Not here',
-  };
-  const absenceCounts = listAbsenceCounts({
-    absentCount: groups.absent.length,
-    departedCount: groups.departed.length,
-    isFinal: hasEnded,
-  });
-  const isFull = groups.admitted.length >= event.capacity;
-  const waitlistCount = { label: 'Waitlist', count: groups.waitlisted.length };
-  // A search covers every segment, and hides the counts to keep its results above the keyboard.
-  const isSearching = searchText !== '';
-  const visibleSegment = isSearching ? 'admitted' : segment;
-  const visibleWaitlist = visibleSegment === 'admitted' ? groups.waitlisted : [];
-  const sections = [
-    { key: 'admitted', data: searchAttendees(groups[visibleSegment], searchText) },
-    { key: 'waitlisted', data: searchAttendees(visibleWaitlist, searchText) },
-  ].filter(({ data }) => data.length > 0);
+  const menuAttendee = attendees.find(({ userId }) => userId === menu?.userId);
+  const openMenu = (userId: string) => setMenu({ userId, step: 'options' });
+  const openWalkInSheet = () => setIsAddingWalkIn(true);
 
-  const counts = hasOpened
-    ? {
-        count: groups.arrived.length,
-        totalCount: groups.admitted.length,
-        countLabel: labels.arrived.toLowerCase(),
-        secondaryCounts: [...absenceCounts, waitlistCount],
-      }
-    : {
-        count: groups.admitted.length,
-        totalCount: event.capacity,
-        countLabel: 'seats taken',
-        secondaryCounts: [waitlistCount],
-      };
+  // A search covers everyone, and hides the cards above it to keep its results above the keyboard.
+  const isSearching = searchText !== '';
+  const hasDoorSection = isOpen && !isSearching;
+  const visibleFilter = isSearching ? 'admitted' : filter;
+  const waitlist = groups.waitlisted.filter(
+    ({ doorRequestedAt }) => visibleFilter === 'admitted' && !(hasDoorSection && doorRequestedAt),
+  );
+  const sections = [
+    { key: 'admitted', data: searchAttendees(groups[visibleFilter], searchText) },
+    { key: 'waitlisted', data: searchAttendees(waitlist, searchText) },
+  ].filter(({ data }) => data.length > 0);
 
   const header = (
     <Column gap="lg">
-      {!isSearching && <AttendanceCard title={event.title} {...counts} />}
-      <CheckInNotice liveEvent={liveEvent} />
-      <SearchField placeholder="Search attendees" onSearch={setSearchText} />
-      {hasOpened && !isSearching && (
-        <SegmentedControl
-          label="Attendees"
-          options={SEGMENTS.map((value) => ({
-            value,
-            label: `${labels[value]} ${groups[value].length}`,
-          }))}
-          value={segment}
-          onChange={setSegment}
-        />
-      )}
+      <Column gap="lg" style={isSearching && styles.hidden}>
+        <ConnectionBanner hostedEvent={hostedEvent} />
+        <CheckInCounts hostedEvent={hostedEvent} />
+        <CheckInNotice liveEvent={hostedEvent} />
+        {hasDoorSection && (
+          <DoorSection
+            hostedEvent={hostedEvent}
+            onOpenMenu={openMenu}
+            onAddWalkIn={openWalkInSheet}
+          />
+        )}
+      </Column>
+      <Row gap="md">
+        <Column fills>
+          <SearchField placeholder="Search attendees" onSearch={setSearchText} />
+        </Column>
+        {(isOpen || hasEnded) && !isSearching && (
+          <AttendeeFilter groups={groups} hasEnded={hasEnded} value={filter} onChange={setFilter} />
+        )}
+      </Row>
     </Column>
   );
+
+  const emptyState = (
+    <EmptyState {...EMPTY_STATES[isSearching ? 'search' : filter]}>
+      {isSearching && isOpen && (
+        <Button
+          label="Add a walk-in"
+          icon="person-add"
+          variant="outlined"
+          onPress={openWalkInSheet}
+        />
+      )}
+    </EmptyState>
+  );
+
+  const canMessageGuests = (isOpen || checkInPhase === 'notOpen') && !isSearching;
+  const footer = canMessageGuests ? (
+    <RowGroup>
+      <MessageGuestsRow event={event} />
+    </RowGroup>
+  ) : null;
 
   return (
     <>
@@ -111,27 +129,33 @@ function CheckInContent({ liveEvent, attendees }: HostContentProps) {
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyState {...EMPTY_STATES[isSearching ? 'search' : segment]} />}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={footer}
         renderSectionHeader={({ section }) =>
           section.key === 'waitlisted' ? <SectionTitle>Waitlist</SectionTitle> : null
         }
         renderItem={({ item, index, section }) => (
           <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-            {item.state === 'waitlisted' ? (
-              <WaitlistRow
-                event={event}
-                checkInPhase={checkInPhase}
-                attendee={item}
-                isFull={isFull}
-              />
-            ) : (
-              <AttendeeRow event={event} checkInPhase={checkInPhase} attendee={item} />
-            )}
+            <AttendeeRow hostedEvent={hostedEvent} attendee={item} onOpenMenu={openMenu} />
           </CardSegment>
         )}
         {...scrollProps}
       />
-      {hasOpened && <CheckInFooter liveEvent={liveEvent} />}
+      {(isOpen || hasEnded) && <CheckInFooter hostedEvent={hostedEvent} />}
+      <WalkInSheet
+        hostedEvent={hostedEvent}
+        isOpen={isAddingWalkIn}
+        onClose={() => setIsAddingWalkIn(false)}
+      />
+      {menuAttendee && (
+        <AttendeeMenu
+          key={menuAttendee.userId}
+          hostedEvent={hostedEvent}
+          attendee={menuAttendee}
+          step={menu?.step}
+          onStepChange={(step) => setMenu({ userId: menuAttendee.userId, step })}
+        />
+      )}
     </>
   );
 }
@@ -143,4 +167,5 @@ export function CheckInScreen({ eventId }: { eventId: string }) {
 const styles = StyleSheet.create({
   // The padding keeps the search field's focus ring inside the list.
   list: { gap: 0, paddingTop: 1 },
+  hidden: { display: 'none' },
 });

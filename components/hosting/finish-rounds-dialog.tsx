@@ -1,21 +1,29 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { useRoundCommand } from '@/hooks/live-event/use-round';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
+import { useQueueHostAction } from '@/hooks/hosting/use-host-actions';
+import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 
-export function FinishRoundsDialog({ eventId, onClose }: { eventId: string; onClose: () => void }) {
-  const roundCommand = useRoundCommand(eventId, onClose);
+type FinishRoundsDialogProps = { liveEvent: LiveEvent; onClose: () => void };
+
+export function FinishRoundsDialog({
+  liveEvent: { event, round },
+  onClose,
+}: FinishRoundsDialogProps) {
+  const queueAction = useQueueHostAction(event.id);
+  const condition = useIsOffline() ? ' once your phone has a signal' : '';
+
+  function finishRounds() {
+    queueAction({ type: 'finishRounds', roundNumber: round.roundNumber });
+    onClose();
+  }
+
   return (
     <ConfirmDialog
       icon="flag"
       title="Finish the rounds?"
-      message="This ends the current round, and everyone can see and follow the people they met."
-      confirmButton={{
-        label: 'Finish now',
-        offlineAction: 'finish the rounds',
-        isLoading: roundCommand.isPending,
-        onPress: () => roundCommand.mutate({ type: 'finish' }),
-      }}
+      message={`This ends the current round. Guests see their matches and the people they met${condition}.`}
+      confirmButton={{ label: 'Finish now', onPress: finishRounds }}
       cancelLabel="Keep going"
-      error={roundCommand.error}
       onCancel={onClose}
     />
   );

@@ -1,31 +1,30 @@
+import type { HostContentProps } from '@/components/hosting/host-screen';
 import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import type { LiveEvent } from '@/hooks/live-event/use-live-event';
-import { useRoundCommand } from '@/hooks/live-event/use-round';
+import { useStartRound } from '@/hooks/hosting/use-host-actions';
+import { requiresNewPlan } from '@/utils/hosting/host-state';
 
-type FirstRoundButtonProps = { liveEvent: LiveEvent; onStarted?: () => void };
+type FirstRoundButtonProps = HostContentProps & { onStarted?: () => void };
 
-export function FirstRoundButton({ liveEvent, onStarted }: FirstRoundButtonProps) {
-  const { event, round, checkInPhase } = liveEvent;
-  const roundCommand = useRoundCommand(event.id, onStarted);
-  const isOpen = checkInPhase === 'open';
+export function FirstRoundButton({ hostedEvent, onStarted }: FirstRoundButtonProps) {
+  const { startRound, canStart, isStarting } = useStartRound(hostedEvent, onStarted);
+  const isOpen = hostedEvent.checkInPhase === 'open';
 
   return (
     <>
-      <ErrorNotice error={roundCommand.error} />
-      {isOpen && !round.hasRemainingPairs && (
+      {isOpen && !canStart && (
         <Text variant="footnote" color="textSecondary" align="center">
-          Check in enough people to make a pair.
+          {requiresNewPlan(hostedEvent)
+            ? 'Find a moment of signal to plan the tables.'
+            : 'Check in enough people to make a pair.'}
         </Text>
       )}
       <Button
-        label={`Start round 1 · ${event.roundMinutes} min`}
+        label={`Start round 1 · ${hostedEvent.event.roundMinutes} min`}
         icon="play"
-        offlineAction="start the round"
-        isDisabled={!isOpen || !round.hasRemainingPairs}
-        isLoading={roundCommand.isPending}
-        onPress={() => roundCommand.mutate({ type: 'start', roundNumber: 1 })}
+        isDisabled={!isOpen || !canStart}
+        isLoading={isStarting}
+        onPress={startRound}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { HostSkeleton } from '@/components/hosting/host-skeleton';
 import { Badge } from '@/components/ui/badge';
@@ -6,47 +6,51 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Redirect } from '@/components/ui/redirect';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { combineQueries } from '@/hooks/app/combine-queries';
-import { useEventQuery, useIsEventHost } from '@/hooks/events/use-event';
-import { type NamedAttendee, useAttendeesQuery } from '@/hooks/hosting/use-attendees';
+import { useIsEventHost } from '@/hooks/events/use-event';
+import { useHostStateQuery } from '@/hooks/hosting/use-host-state';
 import {
   type LiveEvent,
   useFallbackRefetch,
   useLiveEvent,
-  useWakeLock,
 } from '@/hooks/live-event/use-live-event';
-import { useRoundQuery } from '@/hooks/live-event/use-round';
+import { addDisplayNames, type NamedAttendee } from '@/utils/hosting/attendee-list';
+import type { HostState } from '@/utils/hosting/host-state';
 
-export type HostContentProps = { liveEvent: LiveEvent; attendees: NamedAttendee[] };
+export type HostedEvent = LiveEvent & Pick<HostState, 'plan'> & { attendees: NamedAttendee[] };
+export type HostContentProps = { hostedEvent: HostedEvent };
 
-type HostScreenProps = { eventId: string; title: string; Content: ComponentType<HostContentProps> };
+type ContentProps = { Content: ComponentType<HostContentProps> };
 
-type LoadedContentProps = Pick<LiveEvent, 'event' | 'round'> &
-  Pick<HostContentProps, 'attendees'> &
-  Pick<HostScreenProps, 'Content'>;
-
-function LoadedContent({ event, round, attendees, Content }: LoadedContentProps) {
+function LoadedContent({ state, Content }: ContentProps & { state: HostState }) {
+  const { event, round, plan } = state;
   const liveEvent = useLiveEvent(event, round);
-  useWakeLock(liveEvent);
+  const attendees = addDisplayNames(state.attendees);
   if (!useIsEventHost(event)) return <Redirect name="EventDetail" params={{ eventId: event.id }} />;
-  return <Content liveEvent={liveEvent} attendees={attendees} />;
+  return <Content hostedEvent={{ ...liveEvent, plan, attendees }} />;
 }
 
-/** Loads an event with its round and attendees, and renders Content for its host. */
-export function HostScreen({ eventId, title, Content }: HostScreenProps) {
-  const query = combineQueries({
-    event: useEventQuery(eventId),
-    round: useRoundQuery(eventId),
-    attendees: useAttendeesQuery(eventId),
-  });
-  useFallbackRefetch(eventId);
+type HostContentLoaderProps = ContentProps & { eventId: string; skeleton: ReactNode };
 
+/** Loads an event with its round, plan and attendees, and renders Content for its host. */
+export function HostContentLoader({ eventId, skeleton, Content }: HostContentLoaderProps) {
+  const query = useHostStateQuery(eventId);
+  useFallbackRefetch(eventId);
+  return (
+    <QueryContent query={query} skeleton={skeleton} hasOwnOfflineNotice>
+      {(state) => <LoadedContent state={state} Content={Content} />}
+    </QueryContent>
+  );
+}
+
+export function HostScreen({
+  eventId,
+  title,
+  Content,
+}: ContentProps & { eventId: string; title: string }) {
   return (
     <Screen>
       <ScreenHeader title={title} trailing={<Badge tone="event" icon="star" label="Host" />} />
-      <QueryContent query={query} skeleton={<HostSkeleton />}>
-        {(data) => <LoadedContent {...data} Content={Content} />}
-      </QueryContent>
+      <HostContentLoader eventId={eventId} skeleton={<HostSkeleton />} Content={Content} />
     </Screen>
   );
 }

@@ -1,41 +1,40 @@
 import { StyleSheet } from 'react-native';
 
 import { AttendanceCard } from '@/components/hosting/attendance-card';
+import { ConnectionBanner } from '@/components/hosting/connection-banner';
+import { HostContentLoader, type HostContentProps } from '@/components/hosting/host-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CoverHeading, CoverLayout } from '@/components/ui/cover-layout';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/layout';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { QueryContent } from '@/components/ui/query-content';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
-import { combineQueries } from '@/hooks/app/combine-queries';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import { useEventQuery } from '@/hooks/events/use-event';
 import { useHostSummaryQuery } from '@/hooks/hosting/use-host-summary';
-import {
-  type LiveEvent,
-  useFallbackRefetch,
-  useLiveEvent,
-} from '@/hooks/live-event/use-live-event';
-import { useRoundQuery } from '@/hooks/live-event/use-round';
-import type { HostSummary } from '@/types/api.generated';
 import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
 import { listAbsenceCounts } from '@/utils/hosting/attendance-counts';
+import { groupAttendees } from '@/utils/hosting/attendee-list';
 import { formatEventCaption } from '@/utils/live-event/format-live-event';
 import { canEditAttendance } from '@/utils/live-event/round-timing';
 
-type StatisticCardProps = { icon: IconName; tone: Tone; label: string; count: number };
+/** count is undefined until it has loaded. */
+type StatisticCardProps = { icon: IconName; tone: Tone; label: string; count?: number };
 
 function StatisticCard({ icon, tone, label, count }: StatisticCardProps) {
   return (
-    <Card accessible role="group" aria-label={`${label}: ${count}`} style={styles.statistic}>
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${count ?? 'not loaded'}`}
+      style={styles.statistic}
+    >
       <Row justify="space-between">
-        <Text variant="codeDigit">{count}</Text>
+        <Text variant="codeDigit">{count ?? '–'}</Text>
         <IconTile icon={icon} tone={tone} />
       </Row>
       <Text variant="label" color="textSecondary">
@@ -45,11 +44,11 @@ function StatisticCard({ icon, tone, label, count }: StatisticCardProps) {
   );
 }
 
-type SummaryContentProps = Pick<LiveEvent, 'event' | 'round'> & { summary: HostSummary };
-
-function SummaryContent({ event, round, summary }: SummaryContentProps) {
+function SummaryContent({ hostedEvent }: HostContentProps) {
+  const { event, round, attendees, roundPhase, checkInPhase } = hostedEvent;
   const navigation = useStackNavigation();
-  const { roundPhase, checkInPhase } = useLiveEvent(event, round);
+  const summary = useHostSummaryQuery(event.id).data;
+  const groups = groupAttendees(attendees);
   const isFinished = roundPhase === 'finished';
 
   return (
@@ -60,24 +59,21 @@ function SummaryContent({ event, round, summary }: SummaryContentProps) {
           title={isFinished ? 'How it went' : 'So far'}
           description="More mutual follows may still come in."
         />
+        <ConnectionBanner hostedEvent={hostedEvent} />
         <AttendanceCard
           title="Attendance"
-          count={summary.attendedCount}
-          totalCount={summary.attendedCount + summary.noShowCount}
+          count={groups.arrived.length}
+          totalCount={groups.admitted.length}
           countLabel="came"
-          secondaryCounts={listAbsenceCounts({
-            absentCount: summary.noShowCount,
-            departedCount: summary.departedCount,
-            isFinal: isFinished,
-          })}
+          secondaryCounts={listAbsenceCounts(groups, { isFinal: isFinished })}
         />
         <Row gap="lg" align="stretch">
-          <StatisticCard icon="timer" tone="event" label="Rounds" count={summary.roundCount} />
+          <StatisticCard icon="timer" tone="event" label="Rounds" count={round.roundNumber} />
           <StatisticCard
             icon="heart"
             tone="person"
             label="Mutual follows"
-            count={summary.mutualFollowCount}
+            count={summary?.mutualFollowCount}
           />
         </Row>
         {isFinished && (
@@ -122,18 +118,13 @@ function SummarySkeleton() {
 }
 
 export function HostSummaryScreen({ eventId }: { eventId: string }) {
-  const query = combineQueries({
-    summary: useHostSummaryQuery(eventId),
-    event: useEventQuery(eventId),
-    round: useRoundQuery(eventId),
-  });
-  useFallbackRefetch(eventId);
-
   return (
     <CoverLayout eventId={eventId}>
-      <QueryContent query={query} skeleton={<SummarySkeleton />}>
-        {(data) => <SummaryContent {...data} />}
-      </QueryContent>
+      <HostContentLoader
+        eventId={eventId}
+        skeleton={<SummarySkeleton />}
+        Content={SummaryContent}
+      />
     </CoverLayout>
   );
 }

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
-import type { NamedAttendee } from '@/hooks/hosting/use-attendees';
+import type { NamedAttendee } from '@/utils/hosting/attendee-list';
 
 type PairCardProps = { tableNumber: number; attendees: NamedAttendee[] };
 

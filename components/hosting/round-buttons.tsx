@@ -1,76 +1,71 @@
 import { StyleSheet } from 'react-native';
 
+import type { HostContentProps } from '@/components/hosting/host-screen';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { ErrorNotice } from '@/components/ui/notice';
+import { SPACING } from '@/constants/theme';
 import { useClockValue } from '@/hooks/app/use-clock-value';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import type { LiveEvent } from '@/hooks/live-event/use-live-event';
-import { useRoundCommand } from '@/hooks/live-event/use-round';
+import { useQueueHostAction, useStartRound } from '@/hooks/hosting/use-host-actions';
 import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
+import { requiresNewPlan } from '@/utils/hosting/host-state';
 import { isWithinRoundStartDebounce } from '@/utils/live-event/round-timing';
 
-type RoundButtonsProps = { liveEvent: LiveEvent; onFinish: () => void };
+type RoundButtonsProps = HostContentProps & { onFinish: () => void };
 
 /** The host's controls once the first round has started. Next round is always the second. */
-export function RoundButtons({ liveEvent, onFinish }: RoundButtonsProps) {
-  const { event, round, roundPhase, checkInPhase } = liveEvent;
+export function RoundButtons({ hostedEvent, onFinish }: RoundButtonsProps) {
+  const { event, round, roundPhase, checkInPhase } = hostedEvent;
+  const { roundNumber, isPaused } = round;
   const navigation = useStackNavigation();
-  const { mutate: sendCommand, variables: command, isPending, error } = useRoundCommand(event.id);
-  // After a fast response, the second tap of a double tap would request the round after that.
+  const queueAction = useQueueHostAction(event.id);
+  const { startRound, canStart, isStarting } = useStartRound(hostedEvent);
+  // The second tap of a double tap would start the round after that.
   const isDebouncing = useClockValue((now) => isWithinRoundStartDebounce(round, now));
   const isFinished = roundPhase === 'finished';
-  const canStartRound = checkInPhase === 'open' && round.hasNextRound;
-  const isStarting = isPending && command.type === 'start';
-  const sharedProps = { isDisabled: isPending || isDebouncing, style: styles.button };
+  const hasNextRound = checkInPhase === 'open' && (canStart || requiresNewPlan(hostedEvent));
+  const isDisabled = isStarting || isDebouncing;
+  const sharedProps = { isDisabled, style: styles.button };
 
   return (
-    <>
-      <ErrorNotice error={error} />
-      <Row gap="md" wraps>
-        {isFinished ? (
-          <Button
-            {...sharedProps}
-            {...EVENT_ACTION_LABELS.openSummary}
-            onPress={() => navigation.navigate('HostSummary', { eventId: event.id })}
-          />
-        ) : (
-          <Button
-            {...sharedProps}
-            label={round.isPaused ? 'Resume' : 'Pause'}
-            icon={round.isPaused ? 'play' : 'pause'}
-            variant="outlined"
-            offlineAction={round.isPaused ? 'resume the round' : 'pause the round'}
-            isDisabled={sharedProps.isDisabled || roundPhase === 'expired'}
-            isLoading={isPending && !isStarting}
-            onPress={() => sendCommand({ type: round.isPaused ? 'resume' : 'pause' })}
-          />
-        )}
-        {canStartRound && (
-          <Button
-            {...sharedProps}
-            label="Next round"
-            icon="play-skip-forward"
-            variant={isFinished ? 'outlined' : 'filled'}
-            offlineAction="start the next round"
-            isLoading={isStarting}
-            onPress={() => sendCommand({ type: 'start', roundNumber: round.roundNumber + 1 })}
-          />
-        )}
-        {!canStartRound && !isFinished && (
-          <Button
-            {...sharedProps}
-            label="Finish"
-            icon="flag"
-            offlineAction="finish the rounds"
-            onPress={onFinish}
-          />
-        )}
-      </Row>
-    </>
+    <Row gap="md" align="stretch">
+      {isFinished ? (
+        <Button
+          {...sharedProps}
+          {...EVENT_ACTION_LABELS.openSummary}
+          onPress={() => navigation.navigate('HostSummary', { eventId: event.id })}
+        />
+      ) : (
+        <Button
+          {...sharedProps}
+          label={isPaused ? 'Resume' : 'Pause'}
+          icon={isPaused ? 'play' : 'pause'}
+          variant="outlined"
+          isDisabled={isDisabled || roundPhase === 'expired'}
+          onPress={() =>
+            queueAction({ type: isPaused ? 'resumeRound' : 'pauseRound', roundNumber })
+          }
+        />
+      )}
+      {hasNextRound && (
+        <Button
+          {...sharedProps}
+          label="Next round"
+          icon="play-skip-forward"
+          variant={isFinished ? 'outlined' : 'filled'}
+          isDisabled={isDebouncing || !canStart}
+          isLoading={isStarting}
+          onPress={startRound}
+        />
+      )}
+      {!hasNextRound && !isFinished && (
+        <Button {...sharedProps} label="Finish" icon="flag" onPress={onFinish} />
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '40%' },
+  // Equal widths keep each button's position when its label changes.
+  button: { flex: 1, paddingHorizontal: SPACING.md },
 });

@@ -1,35 +1,35 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CheckInNotice } from '@/components/hosting/check-in-notice';
+import { ConnectionBanner } from '@/components/hosting/connection-banner';
 import { EventEndNotice } from '@/components/hosting/event-end-notice';
 import { FinishRoundsDialog } from '@/components/hosting/finish-rounds-dialog';
 import { FirstRoundButton } from '@/components/hosting/first-round-button';
 import { type HostContentProps, HostScreen } from '@/components/hosting/host-screen';
-import { PairCard } from '@/components/hosting/pair-card';
-import { PairingStatus } from '@/components/hosting/pairing-status';
+import { PlanNotices } from '@/components/hosting/plan-notices';
 import { RoundButtons } from '@/components/hosting/round-buttons';
 import { RoundCard } from '@/components/hosting/round-card';
+import { RoundPairsSection } from '@/components/hosting/round-pairs-section';
 import { RoundSettingsSheet } from '@/components/hosting/round-settings-sheet';
-import { Column } from '@/components/ui/layout';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { ScreenFooter, useScrollProps } from '@/components/ui/screen';
-import { SPACING } from '@/constants/theme';
-import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { useWakeLock } from '@/hooks/live-event/use-live-event';
 import { useRoundHaptics } from '@/hooks/live-event/use-round-haptics';
-import { groupAttendees, selectAttendees } from '@/utils/hosting/attendee-list';
+import { getArrivedLabel } from '@/utils/hosting/attendance-counts';
+import { groupAttendees } from '@/utils/hosting/attendee-list';
+import { hasEventEnded } from '@/utils/live-event/round-timing';
 import { formatCount } from '@/utils/text/format-number';
 
-function RoundsContent({ liveEvent, attendees }: HostContentProps) {
-  const { event, round, roundPhase, checkInPhase } = liveEvent;
+function RoundsContent({ hostedEvent }: HostContentProps) {
+  const { event, attendees, roundPhase, checkInPhase } = hostedEvent;
   const navigation = useStackNavigation();
-  const scrollProps = useScrollProps(styles.list);
-  const hasTwoColumns = !useIsCompactLayout();
   const [openModal, setOpenModal] = useState<'settings' | 'finish'>();
-  useRoundHaptics(liveEvent);
+  useRoundHaptics(hostedEvent);
+  useWakeLock(hostedEvent);
 
-  const { admitted, arrived } = groupAttendees(attendees);
+  const groups = groupAttendees(attendees);
+  const arrivedLabel = getArrivedLabel(groups, hasEventEnded(checkInPhase)).toLowerCase();
   const hasActiveRound = roundPhase !== 'notStarted' && roundPhase !== 'finished';
   const canChangeSettings = roundPhase !== 'finished' || checkInPhase === 'open';
   const openCheckIn = () => navigation.navigate('CheckIn', { eventId: event.id });
@@ -37,22 +37,13 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
   const confirmFinish = () => setOpenModal('finish');
   const closeModal = () => setOpenModal(undefined);
 
-  const header = (
-    <Column gap="lg">
-      <RoundCard liveEvent={liveEvent} onOpenCheckIn={openCheckIn} onOpenSettings={openSettings} />
-      <CheckInNotice liveEvent={liveEvent} />
-      {roundPhase !== 'finished' && <EventEndNotice liveEvent={liveEvent} />}
-      {hasActiveRound && <PairingStatus liveEvent={liveEvent} attendees={attendees} />}
-    </Column>
-  );
-
   const actionList = (
     <RowGroup>
       <ListRow
         icon="person-add"
         tone="event"
         title="Check-in"
-        subtitle={`${arrived.length} of ${admitted.length} checked in`}
+        subtitle={`${groups.arrived.length} of ${groups.admitted.length} ${arrivedLabel}`}
         onPress={openCheckIn}
       />
       {canChangeSettings && (
@@ -70,7 +61,6 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
           tone="event"
           title="Finish early"
           subtitle="Lets everyone see who they met"
-          offlineAction="finish the rounds"
           onPress={confirmFinish}
         />
       )}
@@ -79,39 +69,36 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
 
   return (
     <>
-      <FlatList
-        // FlatList cannot change numColumns while it is mounted.
-        key={String(hasTwoColumns)}
-        numColumns={hasTwoColumns ? 2 : 1}
-        columnWrapperStyle={hasTwoColumns && styles.gridRow}
-        data={hasActiveRound ? round.pairs : []}
-        keyExtractor={({ tableNumber }) => String(tableNumber)}
-        renderItem={({ item }) => (
-          <View style={hasTwoColumns && styles.gridCell}>
-            <PairCard
-              tableNumber={item.tableNumber}
-              attendees={selectAttendees(attendees, item.userIds)}
-            />
-          </View>
+      <ScreenScrollView>
+        <ConnectionBanner hostedEvent={hostedEvent} />
+        <RoundCard
+          liveEvent={hostedEvent}
+          onOpenCheckIn={openCheckIn}
+          onOpenSettings={openSettings}
+        />
+        <CheckInNotice liveEvent={hostedEvent} />
+        {roundPhase !== 'finished' && (
+          <>
+            <EventEndNotice liveEvent={hostedEvent} />
+            <PlanNotices hostedEvent={hostedEvent} />
+            <RoundPairsSection hostedEvent={hostedEvent} />
+          </>
         )}
-        initialNumToRender={4}
-        ListHeaderComponent={header}
-        ListFooterComponent={actionList}
-        ListFooterComponentStyle={styles.actionList}
-        {...scrollProps}
-      />
+        {actionList}
+      </ScreenScrollView>
       <ScreenFooter>
         {roundPhase === 'notStarted' ? (
-          <FirstRoundButton liveEvent={liveEvent} />
+          <FirstRoundButton hostedEvent={hostedEvent} />
         ) : (
-          // The key clears the error of a request whose response was lost but whose round started.
-          <RoundButtons key={round.roundNumber} liveEvent={liveEvent} onFinish={confirmFinish} />
+          <RoundButtons hostedEvent={hostedEvent} onFinish={confirmFinish} />
         )}
       </ScreenFooter>
       {openModal === 'settings' && (
-        <RoundSettingsSheet liveEvent={liveEvent} onClose={closeModal} />
+        <RoundSettingsSheet liveEvent={hostedEvent} onClose={closeModal} />
       )}
-      {openModal === 'finish' && <FinishRoundsDialog eventId={event.id} onClose={closeModal} />}
+      {openModal === 'finish' && (
+        <FinishRoundsDialog liveEvent={hostedEvent} onClose={closeModal} />
+      )}
     </>
   );
 }
@@ -119,10 +106,3 @@ function RoundsContent({ liveEvent, attendees }: HostContentProps) {
 export function RoundsScreen({ eventId }: { eventId: string }) {
   return <HostScreen eventId={eventId} title="Rounds" Content={RoundsContent} />;
 }
-
-const styles = StyleSheet.create({
-  list: { gap: SPACING.md },
-  gridRow: { marginHorizontal: -SPACING.xs },
-  gridCell: { width: '50%', paddingHorizontal: SPACING.xs },
-  actionList: { marginTop: SPACING.xs },
-});

@@ -9,26 +9,23 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { DARK_COLORS, SCREEN_INSET, SPACING } from '@/constants/theme';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
-import { useIsEventHost } from '@/hooks/events/use-event';
 import { type LiveEvent, useLiveEvent } from '@/hooks/live-event/use-live-event';
-import { useOwnLiveEvent } from '@/hooks/live-event/use-own-live-event';
 import { useRoundQuery } from '@/hooks/live-event/use-round';
-import type { Event } from '@/types/api.generated';
+import type { Event, Round } from '@/types/api.generated';
 import { getAttendeeStatus } from '@/utils/live-event/attendee-status';
-import { formatRoundTitle } from '@/utils/live-event/format-live-event';
 import { ATTENDEE_STATUS_LABELS } from '@/utils/live-event/live-event-labels';
 
 const MAX_FONT_SCALE = 1.3;
 
-function describeHostStatus({ round, roundPhase }: LiveEvent): string {
-  return {
-    notStarted: 'Check-in is open',
-    running: formatRoundTitle(round),
-    paused: `Round ${round.roundNumber} is paused`,
-    expired: `Time’s up for round ${round.roundNumber}`,
-    finished: 'The rounds are over',
-  }[roundPhase];
-}
+type StatusProps = Pick<LiveEvent, 'event' | 'round'> & {
+  describeStatus: (liveEvent: LiveEvent) => string;
+};
+
+/** round is undefined until it has loaded. */
+type BannerProps = Omit<StatusProps, 'round'> & {
+  round?: Round;
+  routeName: 'Rounds' | 'LiveRound';
+};
 
 function describeAttendeeStatus(liveEvent: LiveEvent): string {
   const status = getAttendeeStatus(liveEvent);
@@ -37,16 +34,12 @@ function describeAttendeeStatus(liveEvent: LiveEvent): string {
   return `Round ${roundNumber} · Table ${pairs[0]?.tableNumber}`;
 }
 
-function StatusText({ event, round }: Pick<LiveEvent, 'event' | 'round'>) {
-  const liveEvent = useLiveEvent(event, round);
-  return useIsEventHost(event) ? describeHostStatus(liveEvent) : describeAttendeeStatus(liveEvent);
+function StatusText({ event, round, describeStatus }: StatusProps) {
+  return describeStatus(useLiveEvent(event, round));
 }
 
-function BannerButton({ event }: { event: Event }) {
+function BannerButton({ event, round, routeName, describeStatus }: BannerProps) {
   const navigation = useStackNavigation();
-  const routeName = useIsEventHost(event) ? 'Rounds' : 'LiveRound';
-  const round = useRoundQuery(event.id).data;
-
   return (
     <Touchable
       onPress={() => navigation.navigate(routeName, { eventId: event.id })}
@@ -63,7 +56,11 @@ function BannerButton({ event }: { event: Event }) {
           {`Live now · ${event.title}`}
         </Text>
         <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {round ? <StatusText event={event} round={round} /> : 'Open the rounds'}
+          {round ? (
+            <StatusText event={event} round={round} describeStatus={describeStatus} />
+          ) : (
+            'Open the rounds'
+          )}
         </Text>
       </Column>
       <Icon name="chevron-forward" size={20} />
@@ -71,11 +68,7 @@ function BannerButton({ event }: { event: Event }) {
   );
 }
 
-/** Leads to the live round, or to round control for the host, while the user has a live event. */
-export function LiveEventBanner() {
-  const event = useOwnLiveEvent();
-  if (!event) return null;
-
+export function LiveEventBanner(props: BannerProps) {
   return (
     <LinearGradient
       colors={[DARK_COLORS.gradientStart, DARK_COLORS.gradientEnd]}
@@ -83,9 +76,21 @@ export function LiveEventBanner() {
       end={{ x: 1, y: 0 }}
     >
       <DarkPalette>
-        <BannerButton event={event} />
+        <BannerButton {...props} />
       </DarkPalette>
     </LinearGradient>
+  );
+}
+
+export function AttendeeEventBanner({ event }: { event: Event }) {
+  const round = useRoundQuery(event.id).data;
+  return (
+    <LiveEventBanner
+      event={event}
+      round={round}
+      routeName="LiveRound"
+      describeStatus={describeAttendeeStatus}
+    />
   );
 }
 

@@ -32,5 +32,7 @@ export function useOwnEventsQuery() {
     queryFn: ({ pageParam }) =>
       api.get('/me/events', { query: { cursor: pageParam, limit: PAGE_SIZE } }),
     ...PAGED_QUERY_OPTIONS,
+    // Without a connection, this list is the way to a live event.
+    meta: { persistence: 'required' },
   });
 }

@@ -3,6 +3,7 @@ import { rankedProfileRecords } from '@/hooks/discover/use-ranked-profiles';
 import { eventDetailRecords } from '@/hooks/events/use-event';
 import { nearbyEventRecords } from '@/hooks/events/use-nearby-events';
 import { ownEventRecords } from '@/hooks/events/use-own-events';
+import { hostStateRecords } from '@/hooks/hosting/host-state-query';
 import { metProfileRecords } from '@/hooks/live-event/use-met-profiles';
 import { roundRecords } from '@/hooks/live-event/use-round';
 import { mapContentRecords } from '@/hooks/map/use-map-content';
@@ -25,5 +26,6 @@ export const QUERY_RECORDS: QueryRecords<unknown>[] = [
   eventDetailRecords,
   nearbyEventRecords,
   ownEventRecords,
+  hostStateRecords,
   mapContentRecords,
 ];

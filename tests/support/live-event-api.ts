@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { getStateAfterAttendance, getWalkInUserId } from '@/server/src/shared/attendance';
 import { MINUTE_MS } from '@/server/src/shared/durations';
 import { createInMemoryApi, createPage } from '@/tests/in-memory-api/in-memory-api';
 import { createEvent, SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
@@ -28,6 +29,17 @@ export function createAttendee(firstName, overrides = {}) {
 /** The fields of an attendee's round that put the sample user at a table with partner. */
 export function createTableFields(tableNumber, partner) {
   return { pairs: [{ tableNumber, userIds: [SAMPLE_SESSION.userId, partner.userId] }], partner };
+}
+
+/** Pairs the first two of userIds and so on, after rotating all but the first once per round. */
+function planRound(userIds, roundNumber) {
+  const [firstUserId, ...otherUserIds] = userIds;
+  const offset = (roundNumber - 1) % otherUserIds.length;
+  const queue = [firstUserId, ...otherUserIds.slice(offset), ...otherUserIds.slice(0, offset)];
+  const pairs = [];
+  while (queue.length >= 2)
+    pairs.push({ tableNumber: pairs.length + 1, userIds: queue.splice(0, 2) });
+  return { roundNumber, pairs, unpairedUserIds: queue };
 }
 
 /** An in-memory API with one live event. serverOffsetMs is the server's clock minus the phone's. */
@@ -85,11 +97,26 @@ export function createLiveEventApi({
     return getRound();
   }
 
+  function getPlan() {
+    const { roundNumber, roundCount, hasNextRound, serverTime } = getRound();
+    const userIds = attendees
+      .filter(({ state }) => state === 'checkedIn')
+      .map(({ userId }) => userId);
+    const length = hasNextRound && userIds.length >= 2 ? roundCount - roundNumber : 0;
+    const rounds = Array.from({ length }, (_, index) =>
+      planRound(userIds, roundNumber + 1 + index),
+    );
+    return { planId: `plan-for-${userIds.length}`, serverTime, rounds };
+  }
+
+  api.setHandler('get', '/events/{id}/plan', getPlan);
   api.setHandler('patch', '/events/{id}', ({ body }) => Object.assign(liveEvent, body));
   api.setHandler('get', '/events/{id}/rounds/current', getRound);
-  api.setHandler('patch', '/events/{id}/rounds/current', ({ body }) => updateRound(body));
+  api.setHandler('patch', '/events/{id}/rounds/current', ({ body }) =>
+    updateRound({ isPaused: body.isPaused }),
+  );
   api.setHandler('post', '/events/{id}/rounds', ({ body }) =>
-    updateRound({ ...body, remainingMs: ROUND_DURATION_MS }),
+    updateRound({ roundNumber: body.roundNumber, remainingMs: ROUND_DURATION_MS }),
   );
   api.setHandler('post', '/events/{id}/rounds/finish', () =>
     updateRound({ isFinished: true, remainingMs: 0 }),
@@ -97,7 +124,19 @@ export function createLiveEventApi({
   api.setHandler('get', '/events/{id}/attendees', () => createPage(attendees));
   api.setHandler('put', '/events/{id}/attendees/{userId}', ({ path, body: { attendance } }) => {
     const attendee = attendees.find(({ userId }) => userId === path.userId);
-    attendee.state = attendance === 'absent' ? 'confirmed' : attendance;
+    attendee.wasWaitlisted ||= attendee.state === 'waitlisted';
+    attendee.state = getStateAfterAttendance(attendee, attendance);
+  });
+  api.setHandler('delete', '/events/{id}/attendees/{userId}', ({ path }) => {
+    attendees.splice(
+      attendees.findIndex(({ userId }) => userId === path.userId),
+      1,
+    );
+  });
+  api.setHandler('post', '/events/{id}/walk-ins', ({ body: { id, firstName, role } }) => {
+    const fields = { role, state: 'checkedIn', hasProfile: false, isWalkIn: true };
+    attendees.push(createAttendee(firstName, { userId: getWalkInUserId(id), ...fields }));
+    return attendees.at(-1);
   });
   return Object.assign(api, { getRound, updateRound, clockOffsetMs: serverOffsetMs });
 }

@@ -34,7 +34,7 @@ test.each([
   [1, 'No-show'],
   [2, 'No-shows'],
 ])('labels a final absentCount of %i as %s', (absentCount, label) => {
-  expect(listAbsenceCounts({ absentCount, departedCount: 0, isFinal: true })).toEqual([
-    { label, count: absentCount },
-  ]);
+  expect(
+    listAbsenceCounts({ absent: ATTENDEES.slice(0, absentCount), departed: [] }, { isFinal: true }),
+  ).toEqual([{ label, count: absentCount }]);
 });

@@ -1,10 +1,18 @@
-type AttendanceTotals = { absentCount: number; departedCount: number; isFinal: boolean };
+import type { AttendeeGroups } from '@/utils/hosting/attendee-list';
+
+/** The arrived attendees include those who have left, so "Here" is wrong once anyone has. */
+export function getArrivedLabel({ departed }: AttendeeGroups, hasEnded: boolean): string {
+  return hasEnded || departed.length > 0 ? 'Came' : 'Here';
+}
 
 /** The counts beside "19 of 21 came", in Check-in and Summary alike. */
-export function listAbsenceCounts({ absentCount, departedCount, isFinal }: AttendanceTotals) {
-  const noShowLabel = absentCount === 1 ? 'No-show' : 'No-shows';
+export function listAbsenceCounts(
+  { absent, departed }: AttendeeGroups,
+  { isFinal }: { isFinal: boolean },
+) {
+  const noShowLabel = absent.length === 1 ? 'No-show' : 'No-shows';
   return [
-    ...(departedCount > 0 ? [{ label: 'Left early', count: departedCount }] : []),
-    { label: isFinal ? noShowLabel : 'Not here', count: absentCount },
+    ...(departed.length > 0 ? [{ label: 'Left early', count: departed.length }] : []),
+    { label: isFinal ? noShowLabel : 'Not here', count: absent.length },
   ];
 }

@@ -1,13 +1,28 @@
 import { hasArrived } from '@/server/src/shared/attendance';
+import { NUMBER_RANGES } from '@/server/src/shared/limits';
+import type { ProfileRole } from '@/server/src/shared/profile-fields';
 import type { RoundPairs } from '@/server/src/shared/round-pairs';
 import {
   createSearchableText,
   createSearchMatcher,
   normalizeSearchText,
 } from '@/server/src/shared/search';
-import type { Attendee } from '@/types/api.generated';
+import type { Attendee, Event } from '@/types/api.generated';
 import { getAttendeeCode } from '@/utils/live-event/attendee-code';
+import { formatNameList } from '@/utils/live-event/format-live-event';
 import { type CheckInPhase, hasEventEnded } from '@/utils/live-event/round-timing';
+
+const MAX_LISTED_NAME_COUNT = 4;
+
+export const SHORT_ROLE_LABELS: Record<ProfileRole, string> = {
+  seeker: 'Needs a room',
+  holder: 'Has a room',
+};
+
+export const CAPACITY_LIMIT_MESSAGE = `An event can’t have more than ${NUMBER_RANGES.capacity.max} seats. Remove a no-show to free one.`;
+
+export type NamedAttendee = Attendee & { displayName: string };
+export type AttendeeGroups = ReturnType<typeof groupAttendees>;
 
 /** displayName is firstName, followed by the attendee code if another attendee has that name. */
 export function addDisplayNames<Item extends Attendee>(
@@ -53,11 +68,24 @@ export function selectAttendees<Item extends Attendee>(
   return attendees.filter(({ userId }) => userIds.includes(userId));
 }
 
+export function compareNames(first: Attendee, second: Attendee): number {
+  return first.firstName.localeCompare(second.firstName);
+}
+
+/** "Ana sits", "Ana and Ben sit", "5 people sit" */
+export function formatNamesWithVerb(
+  attendees: NamedAttendee[],
+  singularVerb: string,
+  pluralVerb: string,
+): string {
+  if (attendees.length > MAX_LISTED_NAME_COUNT) return `${attendees.length} people ${pluralVerb}`;
+  const names = formatNameList(attendees.map(({ displayName }) => displayName));
+  return `${names} ${attendees.length === 1 ? singularVerb : pluralVerb}`;
+}
+
 /** Sorts the admitted attendees by name. The waitlist keeps its order. */
 export function groupAttendees<Item extends Attendee>(attendees: Item[]) {
-  const admitted = attendees
-    .filter(({ state }) => state !== 'waitlisted')
-    .sort((first, second) => first.firstName.localeCompare(second.firstName));
+  const admitted = attendees.filter(({ state }) => state !== 'waitlisted').sort(compareNames);
   return {
     admitted,
     arrived: admitted.filter(({ state }) => hasArrived(state)),
@@ -67,12 +95,45 @@ export function groupAttendees<Item extends Attendee>(attendees: Item[]) {
   };
 }
 
+export function countAdmitted(attendees: Attendee[]): number {
+  return attendees.filter(({ state }) => state !== 'waitlisted').length;
+}
+
+/** Counts attendees, because event.confirmedCount lacks the queued admissions. */
+export function getCapacityStatus({ capacity }: Event, attendees: Attendee[]) {
+  if (countAdmitted(attendees) < capacity) return 'available';
+  return capacity < NUMBER_RANGES.capacity.max ? 'full' : 'atLimit';
+}
+
+/** Oldest first. An admitted attendee stays until their first table, while an undo is possible. */
+export function listDoorRequests<Item extends Attendee>(attendees: Item[]) {
+  return attendees
+    .filter(
+      (attendee): attendee is Item & { doorRequestedAt: string } =>
+        attendee.doorRequestedAt !== undefined,
+    )
+    .filter(
+      ({ state, hasHadTable }) => state === 'waitlisted' || (state === 'checkedIn' && !hasHadTable),
+    )
+    .sort(
+      (first, second) => Date.parse(first.doorRequestedAt) - Date.parse(second.doorRequestedAt),
+    );
+}
+
+export function listPresentUserIds(attendees: Attendee[]): string[] {
+  return attendees.filter(({ state }) => state === 'checkedIn').map(({ userId }) => userId);
+}
+
+export function listRoundUserIds({ pairs, unpairedUserIds }: RoundPairs): string[] {
+  return [...pairs.flatMap(({ userIds }) => userIds), ...unpairedUserIds];
+}
+
 /** Lists the attendees who checked in after round was paired. */
 export function listLateArrivals<Item extends Attendee>(
   attendees: Item[],
   round: RoundPairs,
 ): Item[] {
-  const roundUserIds = [...round.pairs.flatMap(({ userIds }) => userIds), ...round.unpairedUserIds];
+  const roundUserIds = listRoundUserIds(round);
   return attendees.filter(
     ({ state, userId }) => state === 'checkedIn' && !roundUserIds.includes(userId),
   );

@@ -1,47 +1,45 @@
-import { ProgressRing } from '@/components/ui/progress-ring';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useRemainingTime } from '@/hooks/live-event/use-remaining-time';
 import type { Round } from '@/types/api.generated';
 import { formatCountdown, formatSpokenCountdown } from '@/utils/live-event/format-live-event';
 
-const REGULAR_RING = { size: 204, textVariant: 'hostCountdown' } as const;
-const COMPACT_RING = { size: 166, textVariant: 'statistic' } as const;
-
-export function CountdownRing({ round }: { round: Round }) {
+export function HostCountdown({ round }: { round: Round }) {
   const remainingMs = useRemainingTime(round);
-  const { size, textVariant } = useIsCompactLayout() ? COMPACT_RING : REGULAR_RING;
+  const isCompactLayout = useIsCompactLayout();
   const isExpired = remainingMs === 0;
-  const arcColor = round.isPaused ? 'borderStrong' : 'accent';
+  const runningColor = round.isPaused ? 'textSecondary' : 'textPrimary';
   const caption =
     round.roundNumber === 0 ? 'per round' : `left of ${formatCountdown(round.durationMs)}`;
   useAnnouncement(isExpired ? 'Time’s up' : undefined);
 
   return (
-    <ProgressRing
-      fraction={remainingMs / round.durationMs}
-      size={size}
-      strokeWidth={10}
-      startColor={arcColor}
-      endColor={arcColor}
-      trackColor="background"
-    >
+    <Row fills align="baseline" wraps style={isCompactLayout ? styles.stacked : styles.inline}>
       <Text
         role="timer"
         aria-label={formatSpokenCountdown(remainingMs)}
-        variant={textVariant}
-        color={isExpired ? 'accent' : 'textPrimary'}
+        variant={isCompactLayout ? 'statistic' : 'hostCountdown'}
+        color={isExpired ? 'accent' : runningColor}
       >
         {formatCountdown(remainingMs)}
       </Text>
       <Text
-        variant={isExpired ? 'headline' : 'footnote'}
+        variant={isExpired ? 'smallLabel' : 'footnote'}
         color={isExpired ? 'accent' : 'textSecondary'}
         maxFontSizeMultiplier={1.3}
       >
         {isExpired ? 'Time’s up' : caption}
       </Text>
-    </ProgressRing>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  inline: { columnGap: SPACING.md },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+});
