@@ -8,18 +8,29 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconFact } from '@/components/ui/icon-fact';
 import { PagedList } from '@/components/ui/paged-list';
+import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { flattenPages } from '@/hooks/app/query-options';
+import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { type ProfileFilters, useRankedProfilesQuery } from '@/hooks/discover/use-ranked-profiles';
 import type { HiddenProfiles } from '@/types/api.generated';
 import { describeHiddenProfiles, summarizeHiddenProfiles } from '@/utils/discover/hidden-profiles';
+import { listDealbreakerLabels } from '@/utils/profiles/dealbreaker-labels';
 
 function EmptyAreaState() {
+  const navigation = useStackNavigation();
+  const hasDealbreakers = listDealbreakerLabels(useOwnProfile()).length > 0;
   return (
     <EmptyState title="No one in your area yet." message="Widen your radius or join an event">
       <WidenRadiusButton />
       <JoinEventButton />
+      {hasDealbreakers && (
+        <TextButton
+          label="Review my dealbreakers"
+          onPress={() => navigation.navigate('Dealbreakers')}
+        />
+      )}
     </EmptyState>
   );
 }

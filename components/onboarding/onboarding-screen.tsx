@@ -62,7 +62,7 @@ export function OnboardingScreen() {
             <ConsentFields profileForm={profileForm} />
           </>
         )}
-        {section === 'lifestyle' && <DealbreakersSection control={form.control} />}
+        {section === 'lifestyle' && <DealbreakersSection profileForm={profileForm} />}
         {section === 'location' && (
           <RowGroup>
             <SwitchField

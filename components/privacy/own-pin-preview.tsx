@@ -44,7 +44,13 @@ export function OwnPinPreview({ privacy }: { privacy: Privacy }) {
           markers={hasPin ? [marker] : []}
         />
       )}
-      {!hasPin && <Tag iconColor="textSecondary" icon="eye-off" label="You have no pin" />}
+      {!hasPin && (
+        <Tag
+          iconColor="textSecondary"
+          icon="eye-off"
+          label={privacy.isPaused ? 'You have no pin until you look again' : 'You have no pin'}
+        />
+      )}
     </Column>
   );
 }

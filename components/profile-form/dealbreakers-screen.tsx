@@ -98,8 +98,8 @@ export function DealbreakersScreen() {
         )}
         <DealbreakerPreview control={form.control} />
         <Text variant="footnote" color="textSecondary" align="center">
-          Hiding your gender or smoking in Privacy hides its dealbreaker too. It still applies, so
-          someone could notice its effect.
+          If you hide your gender or smoking in Privacy, its dealbreaker still applies, and someone
+          could notice.
         </Text>
       </FormBody>
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} isSaving={isSaving} />

@@ -9,12 +9,13 @@ import { Column, Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
-import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useOwnProfile, useOwnProfileQuery } from '@/hooks/account/use-own-profile';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useToday } from '@/hooks/app/use-current-time';
+import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
 import {
@@ -36,6 +37,8 @@ export function SearchStatusCard() {
     timeZone: useClockSettings().timeZone,
     showOnMap: usePrivacyQuery().data?.showOnMap ?? false,
   });
+  // The server or another phone can change the status while Me stays mounted.
+  useRefetchOnFocus(useOwnProfileQuery());
   useAnnouncement(isSuccess ? title : undefined);
 
   function openSheet() {
@@ -96,7 +99,7 @@ export function SearchStatusCard() {
             isCompact
             variant={index === 0 ? 'filled' : 'outlined'}
             offlineAction="change your search"
-            style={styles.button}
+            style={index === 0 && actions.length > 2 ? styles.fullWidthButton : styles.button}
             {...buttonsByAction[action]}
             {...(isCompactLayout && { icon: undefined })}
           />
@@ -118,5 +121,6 @@ export function SearchStatusCard() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
+  fullWidthButton: { width: '100%' },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

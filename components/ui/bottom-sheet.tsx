@@ -10,6 +10,7 @@ import { ModalLayer } from '@/components/ui/modal-layer';
 import { Text } from '@/components/ui/text';
 import { UnconfirmedWriteNotice } from '@/components/ui/unconfirmed-write-notice';
 import { CARD_GAP, DURATIONS_MS, RADII, SCREEN_INSET, SHADOWS, SPACING } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useTheme } from '@/hooks/app/use-theme';
 
 const SLIDE_ANIMATION = {
@@ -57,6 +58,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps) {
   const sheetStyle = useSheetStyle();
+  const isCompactLayout = useIsCompactLayout();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_INSET);
   const content = <FieldLockContext value={isSaving}>{children}</FieldLockContext>;
   const closeButton = <IconButton icon="close" label="Close" onPress={onClose} />;
@@ -93,7 +95,7 @@ export function BottomSheet({
             {artwork ? (
               <Text
                 role="heading"
-                variant="title1"
+                variant={isCompactLayout ? 'title2' : 'title1'}
                 align="center"
                 maxFontSizeMultiplier={1.1}
                 style={styles.centeredTitle}

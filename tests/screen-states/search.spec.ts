@@ -57,7 +57,7 @@ test('everyone hidden, and the notices of restricted fields', async ({
 
   await pressButton(page, 'Back');
   await pressButton(page, /^Privacy,/);
-  await page.getByText('Not everyone can see your gender').scrollIntoViewIfNeeded();
+  await page.getByText('Birth year').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'privacy-dealbreaker-notice');
 });
 
@@ -69,6 +69,7 @@ test('gender and dealbreakers in onboarding', async ({ server, openApp, captureS
 
   await pressButton(page, 'Continue');
   await fillLifestyle(page);
+  await expect(page.getByRole('switch', { name: 'No smokers' })).toBeInViewport();
   await page.getByRole('checkbox', { name: 'Women' }).click();
   await page.getByRole('switch', { name: 'No smokers' }).click();
   await captureScreen(page, 'onboarding-dealbreakers');
@@ -87,6 +88,7 @@ test('Still looking, and the automatic pause', async ({ server, openApp, capture
   await captureScreen(page, 'search-still-looking');
 
   await server.advanceClock(7 * DAY_MS);
+  await page.clock.setSystemTime(server.getTime());
   await page.reload();
   await expect(page.getByText('New dates bring you back.')).toBeVisible();
   await captureScreen(page, 'search-auto-paused');

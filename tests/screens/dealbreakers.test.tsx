@@ -91,6 +91,15 @@ test.each(['Gender: Mutual', 'Smoking: Hidden'])(
   },
 );
 
+test('an empty Discover leads a user with dealbreakers to their editor', async () => {
+  const ownProfile = createOwnProfile({ requiresNonSmoker: true });
+  const app = await renderApp({ api: createInMemoryApi({ ownProfile }) });
+
+  await app.pressButton('Review my dealbreakers');
+
+  expect(app.getPathname()).toBe('/settings/dealbreakers');
+});
+
 test('onboarding saves dealbreakers, also from a draft of release 1.0.0', async () => {
   const values = createFormValues({
     gender: undefined,
