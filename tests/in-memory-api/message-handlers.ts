@@ -12,16 +12,21 @@ export function createMessage(sequence: number, fields: Partial<Message> = {}): 
   return {
     id: `message-${sequence}`,
     sequence,
-    senderId: 'priya',
+    senderId: 'user-priya',
     text: `Message ${sequence}`,
     createdAt: new Date().toISOString(),
     ...fields,
   };
 }
 
+/** Returns the newest first. */
+export function createMessages(messageCount: number): Message[] {
+  return Array.from({ length: messageCount }, (_, index) => createMessage(messageCount - index));
+}
+
 export function createConversation(fields: Partial<Conversation> = {}): Conversation {
   return {
-    userId: 'priya',
+    userId: 'user-priya',
     firstName: 'Priya',
     unreadCount: 0,
     lastMessage: createMessage(1),

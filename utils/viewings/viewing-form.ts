@@ -58,6 +58,8 @@ export function createViewingFormSchema(timeZone: string, getTime: () => number)
     const lengthError = location ? getTextLengthError(location, allowedLength) : emptyMessage;
 
     const fieldErrors = validateViewing({ startsAt, [locationField]: location }, getTime());
+    // The form selects one location, so emptyMessage replaces the error for having neither.
+    delete fieldErrors.address;
     if (lengthError) fieldErrors[locationField] = lengthError;
     if (Number.isNaN(startsAt)) fieldErrors.startsAt = 'The clocks skip that time. Choose another.';
     addFieldIssues(context, fieldErrors);

@@ -70,6 +70,14 @@ test('confirms once after a date and a time are picked', async () => {
   expect(onConfirm.mock.calls).toEqual([['2027-03-15T20:30']]);
 });
 
+test('confirms after one pick in time mode', async () => {
+  const { onConfirm } = await renderPicker({ mode: 'time', value: '2027-02-01T19:00' });
+
+  pickerDriver.confirmDates(new Date(2027, 1, 1, 20, 30));
+
+  expect(onConfirm.mock.calls).toEqual([['2027-02-01T20:30']]);
+});
+
 test('starts at minimumDate when value is earlier', async () => {
   await renderPicker({ mode: 'datetime', value: '2027-02-01T19:00', minimumDate: '2027-03-01' });
 
