@@ -26,7 +26,7 @@ export function ContactTextInvitation({ subjectName }: ContactTextInvitationProp
   return (
     <ContactTextSheet
       title="You have a mutual follow"
-      message={`You and ${firstName} follow each other. Add a way to reach you. Only mutual follows will see it.`}
+      message={`You and ${firstName} follow each other, so you can message. You can also share contact details with your mutual follows.`}
       onClose={closeSheet}
     />
   );

@@ -56,7 +56,11 @@ export function ConversationBody({ profile, recent }: ConversationBodyProps) {
 
   const shownMessages = recentMessages.filter(({ sequence }) => sequence <= maxSequence);
   const items = createTimeline([...shownMessages, ...older.messages], queuedMessages);
-  useOpenConversation(userId, shownMessages.find(({ senderId }) => senderId === userId)?.sequence);
+  const receivedMessages = recentMessages.filter(({ senderId }) => senderId === userId);
+  useOpenConversation(
+    userId,
+    receivedMessages.find(({ sequence }) => sequence <= maxSequence)?.sequence,
+  );
 
   function handleScroll(isAtEnd: boolean) {
     setMaxSequence(isAtEnd ? Infinity : (shownMessages[0]?.sequence ?? Infinity));
@@ -69,6 +73,7 @@ export function ConversationBody({ profile, recent }: ConversationBodyProps) {
   }
 
   function renderHeader() {
+    if (!recent) return null;
     if (!older.hasMore)
       return <ConversationIntro profile={profile} sourceEvent={recent?.sourceEvent} />;
     if (!older.hasFailed) return <Spinner label="Loading earlier messages" />;
@@ -98,7 +103,7 @@ export function ConversationBody({ profile, recent }: ConversationBodyProps) {
         />
         {maxSequence !== Infinity && (
           <LatestMessagesButton
-            newCount={recentMessages.length - shownMessages.length}
+            newCount={receivedMessages.filter(({ sequence }) => sequence > maxSequence).length}
             onPress={showLatestMessages}
           />
         )}
@@ -107,6 +112,7 @@ export function ConversationBody({ profile, recent }: ConversationBodyProps) {
         <MessageComposer
           profile={profile}
           latestViewing={recentMessages.find(({ viewing }) => viewing)?.viewing}
+          isConversationEmpty={recent !== undefined && items.length === 0}
           onSent={showLatestMessages}
         />
       ) : (

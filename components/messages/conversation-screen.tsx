@@ -40,7 +40,7 @@ function EndedState({ onReport }: { onReport: () => void }) {
     <ScreenScrollView>
       <EmptyState
         title={ENDED_CONVERSATION_TITLE}
-        message="Its messages are no longer available. If something wasn’t right, you can still tell us."
+        message="If something wasn’t right, you can still report it."
       >
         <Button label="Go back" onPress={closeScreen} />
         <Button

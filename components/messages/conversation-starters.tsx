@@ -24,7 +24,13 @@ export function ConversationStarters({ profile, onSelect }: ConversationStarters
         No messages yet. Start with…
       </Text>
       {starters.map((text) => (
-        <Button key={text} label={text} variant="outlined" isCompact onPress={() => onSelect(`${text} `)} />
+        <Button
+          key={text}
+          label={text}
+          variant="outlined"
+          isCompact
+          onPress={() => onSelect(`${text} `)}
+        />
       ))}
     </Column>
   );

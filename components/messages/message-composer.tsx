@@ -1,7 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ConversationStarters } from '@/components/messages/conversation-starters';
 import { FieldError } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
@@ -24,18 +26,33 @@ export function useKeyboardOverlap(): number {
 type MessageComposerProps = {
   profile: Profile;
   latestViewing: Viewing | undefined;
+  isConversationEmpty: boolean;
   onSent: () => void;
 };
 
 /** Owns the typed text, so a keystroke renders nothing outside it. */
-export function MessageComposer({ profile, latestViewing, onSent }: MessageComposerProps) {
+export function MessageComposer({
+  profile,
+  latestViewing,
+  isConversationEmpty,
+  onSent,
+}: MessageComposerProps) {
   const { colors } = useTheme();
   const keyboardOverlap = useKeyboardOverlap();
   const { text, isEmpty, error, changeText, sendMessage } = useComposer(profile.userId, onSent);
+  const inputRef = useRef<TextInput>(null);
   const canSend = !isEmpty && !error;
+
+  function insertStarter(starter: string) {
+    changeText(starter);
+    inputRef.current?.focus();
+  }
 
   return (
     <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
+      {isConversationEmpty && text === '' && (
+        <ConversationStarters profile={profile} onSelect={insertStarter} />
+      )}
       <ScreenFooter>
         <FieldError message={error} />
         <Row gap="md" align="flex-end">
@@ -45,6 +62,7 @@ export function MessageComposer({ profile, latestViewing, onSent }: MessageCompo
             onSuggested={onSent}
           />
           <TextBox
+            ref={inputRef}
             nativeID={COMPOSER_INPUT_ID}
             aria-label="Message"
             placeholder={`Message ${profile.firstName}`}

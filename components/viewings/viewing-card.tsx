@@ -47,6 +47,9 @@ export function ViewingCard({ viewing, profile }: ViewingCardProps) {
   const isOpen = state === 'suggested' || state === 'accepted';
   // A call has no venue, so each user sees it in their own time zone.
   const shownTimeZone = videoUrl ? clock.timeZone : timeZone;
+  const date = formatDate(startsAt, shownTimeZone, 'short');
+  const time = formatTime(startsAt, clock, shownTimeZone);
+  const separator = useIsCompactLayout() ? '\n' : ' · ';
 
   return (
     <Card style={styles.card}>
@@ -59,8 +62,7 @@ export function ViewingCard({ viewing, profile }: ViewingCardProps) {
             color={isOpen ? 'textPrimary' : 'textSecondary'}
             style={!isOpen && styles.closedTime}
           >
-            {formatDate(startsAt, shownTimeZone, 'short')} ·{' '}
-            {formatTime(startsAt, clock, shownTimeZone)}
+            {date + separator + time}
           </Text>
           <Text variant="footnote" color="textSecondary" selectable>
             {address ?? videoUrl}

@@ -1,13 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { invalidateChangedQueries } from '@/hooks/app/query-cache';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useSession } from '@/hooks/app/use-session';
+import { useStreamMessage } from '@/hooks/app/use-stream-message';
 import { CONVERSATIONS_KEY } from '@/hooks/messages/use-conversations';
 import type { ConversationList } from '@/types/api.generated';
+import { formatMessagePreview } from '@/utils/messages/format-message';
 
 function useIsScreenVisible(): boolean {
   const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
@@ -43,4 +46,10 @@ export function useOpenConversation(userId: string, sequence: number | undefined
   useEffect(() => {
     if (isVisible) return pushGateway.silenceConversation(userId);
   }, [isVisible, pushGateway, userId]);
+
+  // Without an alert, a screen reader would not notice the message.
+  useStreamMessage('conversationUpdated', ({ conversation, message }) => {
+    if (isVisible && message?.senderId === userId)
+      AccessibilityInfo.announceForAccessibility(formatMessagePreview(message, conversation));
+  });
 }

@@ -7,6 +7,7 @@ import { createEventQueryKey, queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useSession } from '@/hooks/app/use-session';
 import { useStreamMessage } from '@/hooks/app/use-stream-message';
+import { getConnectionsKey } from '@/hooks/connections/connection-cache';
 import { NEARBY_EVENTS_KEY } from '@/hooks/events/use-nearby-events';
 import { OWN_EVENTS_KEY } from '@/hooks/events/use-own-events';
 import { useWaitlistUpdates } from '@/hooks/events/use-waitlist-updates';
@@ -43,6 +44,13 @@ export function useStream(): void {
       OWN_EVENTS_KEY,
     ),
   );
+  // A message reorders the Mutual list, which refetches when its tab is next opened.
+  useStreamMessage('conversationUpdated', () => {
+    void queryClient.invalidateQueries({
+      queryKey: getConnectionsKey('mutual'),
+      refetchType: 'none',
+    });
+  });
   useWaitlistUpdates();
 
   const handleRecord = useEffectEvent((record: NotificationRecord) =>

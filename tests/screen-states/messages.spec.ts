@@ -52,7 +52,7 @@ test('a conversation from loading to ended', async ({
 
   const viewing = await suggestViewing(priya, maya, { videoUrl: 'https://meet.example.com/priya' });
   await maya.api.patch(`/viewings/${viewing.id}`, { state: 'accepted' });
-  await sendMessage(priya, maya, 'שלום! נתראה מחר 👋🏽\nتصبح على خير');
+  await sendMessage(priya, maya, 'שלום! נתראה מחר\nتصبح على خير');
   await expect(page.getByText(/שלום/)).toBeVisible();
   await page.context().setOffline(true);
   await getComposer(page).fill('Perfect, see you then!');

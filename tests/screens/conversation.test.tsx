@@ -5,7 +5,12 @@ import { ApiError } from '@/services/api/ApiErrors';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { createConversation, createMessage } from '@/tests/in-memory-api/message-handlers';
 import { createPrivacy, createProfile } from '@/tests/in-memory-api/sample-records';
-import { advanceTime, PERSISTENCE_DELAY_MS, readStoredText, renderApp } from '@/tests/support/render-app';
+import {
+  advanceTime,
+  PERSISTENCE_DELAY_MS,
+  readStoredText,
+  renderApp,
+} from '@/tests/support/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -61,7 +66,8 @@ test('renders neither the list nor a row on a keystroke', async () => {
 
   await user.type(screen.getByLabelText('Message'), 'Hi');
 
-  for (const [index, { props }] of elements.entries()) expect(props === expectedProps[index]).toBe(true);
+  for (const [index, { props }] of elements.entries())
+    expect(props === expectedProps[index]).toBe(true);
 });
 
 test('keeps the draft and the unsent messages across a restart, and sends them in order', async () => {
@@ -75,7 +81,10 @@ test('keeps the draft and the unsent messages across a restart, and sends them i
   await restartedApp.setConnected(true);
   await advanceTime(1000);
 
-  expect(app.api.listRequests('post', MESSAGES_PATH)).toMatchObject([{ body: { text: 'First' } }, { body: { text: 'Second' } }]);
+  expect(app.api.listRequests('post', MESSAGES_PATH)).toMatchObject([
+    { body: { text: 'First' } },
+    { body: { text: 'Second' } },
+  ]);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Unfinished');
 });
 
@@ -141,7 +150,9 @@ test('removes the messages and the draft from the phone when the conversation en
   expect(await readStoredText()).toContain('Message 1');
   Object.assign(api.state, { profiles: [], conversations: [] });
 
-  await act(async () => adapters.stream.emitMessage({ type: 'conversationEnded', userId: 'user-priya' }));
+  await act(async () =>
+    adapters.stream.emitMessage({ type: 'conversationEnded', userId: 'user-priya' }),
+  );
 
   expect(await screen.findByText('This conversation has ended')).toBeVisible();
   expect(await readStoredText()).not.toMatch(/Message 1|Unfinished/);
@@ -175,6 +186,12 @@ test('adds an accepted viewing to the calendar', async () => {
   await pressButton('Add to calendar');
 
   expect(addCalendarEntry.mock.calls).toMatchObject([
-    [{ title: 'Housewarm viewing with Priya', location: viewing.address, startDate: new Date(viewing.startsAt) }],
+    [
+      {
+        title: 'Housewarm viewing with Priya',
+        location: viewing.address,
+        startDate: new Date(viewing.startsAt),
+      },
+    ],
   ]);
 });

@@ -3,7 +3,11 @@ import NodeWebSocket from 'ws';
 
 import { invalidateChangedQueries } from '@/hooks/app/query-cache';
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
-import { cacheMessage, createMessagesQueryOptions, getCachedMessages } from '@/hooks/messages/message-cache';
+import {
+  cacheMessage,
+  createMessagesQueryOptions,
+  getCachedMessages,
+} from '@/hooks/messages/message-cache';
 import { messageWrite } from '@/hooks/messages/message-write';
 import { STREAM_PATH } from '@/server/src/shared/stream-protocol';
 import { createApiClient } from '@/services/api/ApiClient';
@@ -15,14 +19,24 @@ import { WriteQueue } from '@/services/write-queue/WriteQueue';
 /** Runs the app's write queue and message cache for one open conversation, without its screens. */
 export async function startMessageClient(options, storedCache = {}) {
   const { apiUrl, httpAdapter, token, userId, otherUserId } = options;
-  const createApi = (idempotencyKey?) => createApiClient({ apiUrl, httpAdapter, token, idempotencyKey });
+  const createApi = (idempotencyKey?) =>
+    createApiClient({ apiUrl, httpAdapter, token, idempotencyKey });
   const queryClient = createQueryClient();
   hydrate(queryClient, storedCache);
-  const observer = new QueryObserver(queryClient, createMessagesQueryOptions(createApi(), otherUserId));
+  const observer = new QueryObserver(
+    queryClient,
+    createMessagesQueryOptions(createApi(), otherUserId),
+  );
   const unsubscribe = observer.subscribe(() => {});
   const storage = new UserStorage(userId);
   const recordCache = new RecordCache(queryClient, []);
-  const queue = new WriteQueue({ kinds: [messageWrite], storage, recordCache, createApi, getTime: Date.now });
+  const queue = new WriteQueue({
+    kinds: [messageWrite],
+    storage,
+    recordCache,
+    createApi,
+    getTime: Date.now,
+  });
   await queue.loadWrites();
   const stopSending = queue.startSending();
   let socket;
@@ -61,7 +75,9 @@ export async function startMessageClient(options, storedCache = {}) {
     hasQueuedMessages: () => queue.hasWrites(),
     listMessages: () => getCachedMessages(queryClient, otherUserId),
     restart() {
-      const cache = dehydrate(queryClient, { shouldDehydrateQuery: ({ state }) => Boolean(state.data) });
+      const cache = dehydrate(queryClient, {
+        shouldDehydrateQuery: ({ state }) => Boolean(state.data),
+      });
       stop();
       return startMessageClient(options, cache);
     },

@@ -1,6 +1,10 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
-import { createMessagesQueryOptions, getCachedMessages, trimCachedMessages } from '@/hooks/messages/message-cache';
+import {
+  createMessagesQueryOptions,
+  getCachedMessages,
+  trimCachedMessages,
+} from '@/hooks/messages/message-cache';
 import { createApiClient } from '@/services/api/ApiClient';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { createMessage, createMessages } from '@/tests/in-memory-api/message-handlers';
@@ -41,7 +45,9 @@ test('drops the cached messages before a gap of more than 200', async () => {
 test('drops the cached messages that a restored server lacks', async () => {
   const restoredHistory = [createMessage(2, { id: 'after-restore' }), createMessage(1)];
 
-  expect((await loadHistories(createMessages(5), restoredHistory)).messages).toEqual(restoredHistory);
+  expect((await loadHistories(createMessages(5), restoredHistory)).messages).toEqual(
+    restoredHistory,
+  );
 });
 
 test('keeps one page after the conversation closes', async () => {

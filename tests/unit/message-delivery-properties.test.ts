@@ -20,7 +20,10 @@ const WAIT_OPTIONS = { timeout: 30_000 };
 const TEST_TIMEOUT_MS = 240_000;
 
 function createActionArbitrary(weight, type, fields = {}) {
-  return { weight, arbitrary: fc.record({ type: fc.constant(type), clientIndex: fc.nat(1), ...fields }) };
+  return {
+    weight,
+    arbitrary: fc.record({ type: fc.constant(type), clientIndex: fc.nat(1), ...fields }),
+  };
 }
 
 const actionArbitrary = fc.oneof(
@@ -56,7 +59,9 @@ function sendRequest(config) {
 
 async function createUser() {
   const options = { apiUrl, httpAdapter: sendRequest };
-  const session = await createApiClient(options).post('/test/sessions', { body: { email: `${randomUUID()}@example.com` } });
+  const session = await createApiClient(options).post('/test/sessions', {
+    body: { email: `${randomUUID()}@example.com` },
+  });
   const api = createApiClient({ ...options, token: session.token });
   await api.put('/me/profile', { body: createProfileBody(Date.now(), {}) });
   return { ...session, api, sentTexts: [], isStreamOpen: true };
@@ -79,7 +84,12 @@ async function runActions(actions) {
   for (const [index, user] of users.entries()) {
     const otherUserId = users[1 - index].userId;
     await user.api.post('/follows', { body: { followeeId: otherUserId } });
-    user.client = await startMessageClient({ ...user, otherUserId, apiUrl, httpAdapter: sendWithFaults });
+    user.client = await startMessageClient({
+      ...user,
+      otherUserId,
+      apiUrl,
+      httpAdapter: sendWithFaults,
+    });
   }
 
   const handlers = {
@@ -127,7 +137,9 @@ async function runActions(actions) {
       query: { limit: 100 },
     });
     for (const { userId, sentTexts, client } of users) {
-      expect(items.filter(({ senderId }) => senderId === userId).map(({ text }) => text)).toEqual(sentTexts);
+      expect(items.filter(({ senderId }) => senderId === userId).map(({ text }) => text)).toEqual(
+        sentTexts,
+      );
       await waitFor(() => expect(client.listMessages()).toEqual(items), WAIT_OPTIONS);
     }
   } finally {
@@ -137,6 +149,10 @@ async function runActions(actions) {
 
 test(
   'loses, repeats and reorders no message',
-  () => fc.assert(fc.asyncProperty(fc.array(actionArbitrary, { minLength: 40, maxLength: 60 }), runActions), PROPERTY_OPTIONS),
+  () =>
+    fc.assert(
+      fc.asyncProperty(fc.array(actionArbitrary, { minLength: 40, maxLength: 60 }), runActions),
+      PROPERTY_OPTIONS,
+    ),
   TEST_TIMEOUT_MS,
 );

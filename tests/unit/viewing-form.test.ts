@@ -24,7 +24,9 @@ test.each([
   ' Https://meet.example.com/a-b\n',
   'Join my call: https://meet.example.com/a-b. See you!',
 ])('reads the video link in %j', (videoUrl) => {
-  expect(parseForm({ locationField: 'videoUrl', videoUrl }).data.videoUrl).toBe('https://meet.example.com/a-b');
+  expect(parseForm({ locationField: 'videoUrl', videoUrl }).data.videoUrl).toBe(
+    'https://meet.example.com/a-b',
+  );
 });
 
 test.each([
@@ -32,7 +34,10 @@ test.each([
   [{ startsAt: '2027-03-14T02:30' }, 'The clocks skip that time. Choose another.'],
   [{ address: ' ' }, 'Add the address.'],
   [{ locationField: 'videoUrl' }, 'Add the link to your call.'],
-  [{ locationField: 'videoUrl', videoUrl: 'http://meet.example.com' }, 'Use a full link that starts with https://.'],
+  [
+    { locationField: 'videoUrl', videoUrl: 'http://meet.example.com' },
+    'Use a full link that starts with https://.',
+  ],
 ])('refuses %j', (values, expectedMessage) => {
   expect(parseForm(values).error.issues).toMatchObject([{ message: expectedMessage }]);
 });

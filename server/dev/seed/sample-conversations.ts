@@ -79,7 +79,7 @@ function createEndedConversation(context: AppContext, seekerId: string): void {
 function createUnfollowedConversation(context: AppContext, seekerId: string): void {
   const otherUserId = getNamedUserId(context, 'longestText');
   insertMutualFollow(context, seekerId, otherUserId);
-  const [seeker, holder] = createParticipants(context, seekerId, otherUserId, 23 * HOUR_MS);
+  const [seeker, holder] = createParticipants(context, seekerId, otherUserId, 40 * HOUR_MS);
   seeker.sendText('Hi! Is your room still open?');
   const startsAt = getNewYorkTime(context.clock.now(), 3, 17);
   seeker.answerViewing(holder.suggestViewing(startsAt, { address: '95 Sample St' }), 'accepted');
@@ -94,13 +94,18 @@ function createSuggestionConversation(context: AppContext, seekerId: string): vo
   const [seeker, sofia] = createParticipants(context, seekerId, sofiaId, 3 * DAY_MS);
   seeker.sendText('Want to look for a two-bedroom together?');
   sofia.sendText('Yes! Quick call first?');
-  const callTime = Math.floor(now / HOUR_MS - 20) * HOUR_MS;
+  const callTime = getNewYorkTime(now, -1, 18);
   const callId = sofia.suggestViewing(callTime, { videoUrl: 'https://meet.example.com/sofia' });
   seeker.answerViewing(callId, 'accepted');
-  const reminderContext = createFixedClockContext(context, now - 22 * HOUR_MS);
+  const reminderContext = createFixedClockContext(context, now - 36 * HOUR_MS);
   sendViewingReminders(reminderContext, getOwnViewing(context, seekerId, callId));
 
-  const [laterSeeker, laterSofia] = createParticipants(context, seekerId, sofiaId, 19 * HOUR_MS);
+  const [laterSeeker, laterSofia] = createParticipants(
+    context,
+    seekerId,
+    sofiaId,
+    now - callTime - HOUR_MS,
+  );
   laterSofia.sendText('That was fun. Coffee and listings next?');
   laterSofia.suggestViewing(getNewYorkTime(now, 4, 18), { address: 'The café at 64 Halsey St' });
   laterSeeker.readMessages();
@@ -122,7 +127,7 @@ function createDeclinedConversation(context: AppContext): void {
   amara.sendText('I’m on shift that night.\nWould the weekend work?');
 }
 
-/** Its notifications are between 22 and 24 hours old. */
+/** Its notifications are between 36 and 40 hours old. */
 export function createEarlierConversations(context: AppContext): void {
   const seekerId = getNamedUserId(context, 'seeker');
   createEndedConversation(context, seekerId);

@@ -97,7 +97,7 @@ function createPastEvent(context: AppContext): EventRecord {
 
 /**
  * Replays two weeks of activity in chronological order. It leaves the Seeker with notifications of
- * every type but rsvpRemoved, of which the latest three are unread.
+ * every type but rsvpRemoved and stillLooking, of which the latest three are unread.
  */
 export function createSampleHistory(context: AppContext): void {
   const { confirmed, waitlisted, open, nearlyFull, full } = UPCOMING_TEMPLATES;
@@ -117,6 +117,7 @@ export function createSampleHistory(context: AppContext): void {
   createFollows(rewindClock(context, 4 * DAY_MS), DISCOVER_FOLLOWS);
   publishBackdatedEvent(context, open, 3 * DAY_MS);
   cancelEvent(rewindClock(context, 2 * DAY_MS), cancelledEvent);
+  createEarlierConversations(context);
   updateEvent(rewindClock(context, DAY_MS), waitlistedEvent, {
     endsAt: waitlistedEvent.endsAt + 30 * MINUTE_MS,
   });
@@ -125,7 +126,6 @@ export function createSampleHistory(context: AppContext): void {
     confirmedEvent,
     'We’re downstairs. Take the door on the left and follow the string lights.',
   );
-  createEarlierConversations(context);
   context.database.update(notifications).set({ read: true }).run();
 
   createFollows(rewindClock(context, 3 * HOUR_MS), [['luis', 'seeker']], pastEvent.id);

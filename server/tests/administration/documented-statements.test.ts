@@ -5,6 +5,7 @@ import { parseEnv } from 'node:util';
 import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/shared/durations';
+import { sendMessage } from '../support/conversations';
 import { readDataFiles } from '../support/data-files';
 import { openDatabaseConsole } from '../support/database-console';
 import { FakeClock } from '../support/fake-clock';
@@ -131,6 +132,23 @@ const CHECKS_BY_HEADING = {
     const { text } = await server.api.get(new URL(event.publicUrl).pathname);
     expect(text).toContain('This event was cancelled');
     expect(text).not.toContain(event.title);
+  },
+
+  async 'Read a reported conversation'({ user, otherHost, runStatement }, heading) {
+    await createMutualFollow(user, otherHost);
+    const { createdAt } = (await sendMessage(user, otherHost, 'Wire the deposit')).body;
+    await sendMessage(otherHost, user, 'No');
+    await reportUser(otherHost, user);
+    const [{ id }] = runStatement('List open reports');
+
+    expect(runStatement(heading, id)).toMatchObject([
+      {
+        sender: 'target',
+        text: 'Wire the deposit',
+        sent_at_utc: createdAt.slice(0, 19).replace('T', ' '),
+      },
+      { sender: 'reporter', text: 'No' },
+    ]);
   },
 
   async 'Close a report'({ user, otherHost, runStatement }, heading) {

@@ -27,11 +27,11 @@ test('leaves the Newcomer without a profile', async () => {
   expect(newcomer.hasProfile).toBe(false);
 });
 
-test('gives the Seeker a notification of every type but rsvpRemoved', async () => {
+test('gives the Seeker a notification of every type but rsvpRemoved and stillLooking', async () => {
   const seeker = await signInWithDevCode(await startSeededDevServer(), TEST_EMAILS.seeker);
 
   expect(new Set(await fetchNotificationTypes(seeker))).toEqual(
-    new Set(NOTIFICATION_TYPES.filter((type) => type !== 'rsvpRemoved')),
+    new Set(NOTIFICATION_TYPES.filter((type) => type !== 'rsvpRemoved' && type !== 'stillLooking')),
   );
 });
 

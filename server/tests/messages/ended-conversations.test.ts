@@ -2,7 +2,15 @@ import { describe, expect, test } from 'vitest';
 
 import { calculateHmac } from '../../src/lib/hashing';
 import { DAY_MS, HOUR_MS } from '../../src/shared/durations';
-import { createAcceptedViewing, createMutualPair, deliverMails, ENDING_CAUSES, fetchMessages, sendMessage, setViewingState } from '../support/conversations';
+import {
+  createAcceptedViewing,
+  createMutualPair,
+  deliverMails,
+  ENDING_CAUSES,
+  fetchMessages,
+  sendMessage,
+  setViewingState,
+} from '../support/conversations';
 import { readDataFiles } from '../support/data-files';
 import { banUser, openDatabaseConsole } from '../support/database-console';
 import { blockUser, reportUser } from '../support/profile-requests';
@@ -42,7 +50,10 @@ async function observeEnding(cause) {
     await maya.api.get(`/conversations/${priya.userId}/messages`).expect(404),
     await sendMessage(maya, priya).expect(404),
     await setViewingState(maya, viewing, 'cancelled').expect(404),
-    await maya.api.post('/reports').send({ targetId: (await fetchEndedIds(maya))[0], reason: 'Scam' }).expect(204),
+    await maya.api
+      .post('/reports')
+      .send({ targetId: (await fetchEndedIds(maya))[0], reason: 'Scam' })
+      .expect(204),
     await maya.api.get('/notifications'),
     await maya.api.get('/me/export'),
   ];
@@ -59,21 +70,27 @@ test.each(['ban', 'deletion', 'purge'])('a %s looks the same as a block', async 
 });
 
 describe.each(Object.keys(ENDING_CAUSES))('after a %s', (cause) => {
-  test.each(['conversation id', 'user id'])('a report by %s holds the messages and the HMACs', async (idKind) => {
-    const pair = await createConversation();
-    const { server, maya, priya } = pair;
-    await ENDING_CAUSES[cause](pair);
-    server.clock.advanceBy(13 * DAY_MS);
+  test.each(['conversation id', 'user id'])(
+    'a report by %s holds the messages and the HMACs',
+    async (idKind) => {
+      const pair = await createConversation();
+      const { server, maya, priya } = pair;
+      await ENDING_CAUSES[cause](pair);
+      server.clock.advanceBy(13 * DAY_MS);
 
-    await reportUser(maya, idKind === 'user id' ? priya : { userId: (await fetchEndedIds(maya))[0] });
+      await reportUser(
+        maya,
+        idKind === 'user id' ? priya : { userId: (await fetchEndedIds(maya))[0] },
+      );
 
-    const expectedHmac = calculateHmac(server.context.hmacSecret, priya.email);
-    expect(readReport(server)).toMatchObject({
-      target_email_hmac: expectedHmac,
-      target_mailbox_hmac: expectedHmac,
-      messages: [{ sender: 'target', text: TEXT }],
-    });
-  });
+      const expectedHmac = calculateHmac(server.context.hmacSecret, priya.email);
+      expect(readReport(server)).toMatchObject({
+        target_email_hmac: expectedHmac,
+        target_mailbox_hmac: expectedHmac,
+        messages: [{ sender: 'target', text: TEXT }],
+      });
+    },
+  );
 
   test('a backup holds no message', async () => {
     const pair = await createConversation(await startServerWithBackups());
@@ -92,7 +109,10 @@ test('shows the same row before and after a ban is enforced', async () => {
 
   await server.runJobs();
 
-  expect(expectedList).toEqual({ conversations: [], endedConversations: [{ id: expect.any(String) }] });
+  expect(expectedList).toEqual({
+    conversations: [],
+    endedConversations: [{ id: expect.any(String) }],
+  });
   expect(await fetchJson(maya, '/conversations')).toEqual(expectedList);
 });
 

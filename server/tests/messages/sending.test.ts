@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/shared/durations';
-import { createMutualPair, fetchMessages, sendMessage, unfollowUser } from '../support/conversations';
+import {
+  createMutualPair,
+  fetchMessages,
+  sendMessage,
+  unfollowUser,
+} from '../support/conversations';
 import { fetchUserIds } from '../support/profile-requests';
 import { connectStream } from '../support/stream-client';
 import { createMutualFollow, createTestUser, fetchJson } from '../support/test-users';
@@ -62,7 +67,10 @@ test('keeps ids and sequence numbers separate for each conversation', async () =
   const id = randomUUID();
   await sendMessage(priya, noah, 'Private', id).expect(200);
 
-  expect((await sendMessage(maya, priya, 'Hello', id)).body).toMatchObject({ sequence: 1, text: 'Hello' });
+  expect((await sendMessage(maya, priya, 'Hello', id)).body).toMatchObject({
+    sequence: 1,
+    text: 'Hello',
+  });
 });
 
 test('lets both read and neither send after an unfollow', async () => {
@@ -71,7 +79,10 @@ test('lets both read and neither send after an unfollow', async () => {
 
   await unfollowUser(maya, priya);
 
-  for (const [user, otherUser] of [[maya, priya], [priya, maya]]) {
+  for (const [user, otherUser] of [
+    [maya, priya],
+    [priya, maya],
+  ]) {
     expect((await sendMessage(user, otherUser).expect(403)).body.code).toBe('NOT_MUTUAL');
     expect(await fetchMessages(user, otherUser)).toHaveLength(1);
   }
@@ -136,7 +147,10 @@ test('lists the mutual follow with the latest message first', async () => {
 
   await sendMessage(priya, maya);
 
-  expect(await fetchUserIds(maya, '/follows?relationshipType=mutual')).toEqual([priya.userId, noah.userId]);
+  expect(await fetchUserIds(maya, '/follows?relationshipType=mutual')).toEqual([
+    priya.userId,
+    noah.userId,
+  ]);
 });
 
 test('exports only the messages that the user sent', async () => {
@@ -144,5 +158,7 @@ test('exports only the messages that the user sent', async () => {
   await sendMessage(priya, maya, 'Received');
   const { id, text, createdAt } = (await sendMessage(maya, priya, 'Sent')).body;
 
-  expect((await fetchJson(maya, '/me/export')).messages).toEqual([{ id, recipientId: priya.userId, text, createdAt }]);
+  expect((await fetchJson(maya, '/me/export')).messages).toEqual([
+    { id, recipientId: priya.userId, text, createdAt },
+  ]);
 });

@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS } from '../../src/shared/durations';
-import { createMutualPair, deliverMails, fetchConversation, markRead, sendMessage, unfollowUser } from '../support/conversations';
+import {
+  createMutualPair,
+  deliverMails,
+  fetchConversation,
+  markRead,
+  sendMessage,
+  unfollowUser,
+} from '../support/conversations';
 import { connectStream } from '../support/stream-client';
 import { fetchNotificationTypes } from '../support/test-users';
 
@@ -27,7 +34,10 @@ test('counts the messages after the read mark, which never moves back', async ()
   await markRead(maya, priya, 2);
   await markRead(maya, priya, 1);
 
-  expect(await fetchConversation(maya)).toMatchObject({ unreadCount: 1, alertMessage: { text: 'Third' } });
+  expect(await fetchConversation(maya)).toMatchObject({
+    unreadCount: 1,
+    alertMessage: { text: 'Third' },
+  });
 });
 
 test('limits the read mark to the messages that exist', async () => {
@@ -71,7 +81,9 @@ test('mails after 10 minutes, without the text', async () => {
 
   const mails = await deliverUnreadMails(pair, 1);
 
-  expect(mails).toMatchObject([{ subject: 'Priya sent you 2 messages', unsubscribeUrl: expect.any(String) }]);
+  expect(mails).toMatchObject([
+    { subject: 'Priya sent you 2 messages', unsubscribeUrl: expect.any(String) },
+  ]);
   expect(JSON.stringify(mails)).not.toContain('Private');
 });
 

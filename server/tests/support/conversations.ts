@@ -79,5 +79,7 @@ export async function createAcceptedViewing(existingServer?) {
 /** Runs the jobs, and returns every mail so far to user whose subject matches subjectPattern. */
 export async function deliverMails(server, user, subjectPattern) {
   await server.runJobs();
-  return server.mailer.listMessagesTo(user.email).filter(({ subject }) => subjectPattern.test(subject));
+  return server.mailer
+    .listMessagesTo(user.email)
+    .filter(({ subject }) => subjectPattern.test(subject));
 }

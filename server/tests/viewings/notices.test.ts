@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/shared/durations';
-import { createAcceptedViewing, createSuggestedViewing, deliverMails, ENDING_CAUSES, setViewingState, unfollowUser } from '../support/conversations';
+import {
+  createAcceptedViewing,
+  createSuggestedViewing,
+  deliverMails,
+  ENDING_CAUSES,
+  setViewingState,
+  unfollowUser,
+} from '../support/conversations';
 import { fetchJson } from '../support/test-users';
 
 const CANCELLATION_CAUSES = {
@@ -18,7 +25,10 @@ test('mails both users a calendar file on acceptance, even with "Email me" off',
   const { server, maya, priya, viewing } = await createAcceptedViewing();
   await maya.api.put('/me/notification-settings').send({ isEmailEnabled: false }).expect(200);
 
-  for (const [user, otherName] of [[maya, 'Priya'], [priya, 'Maya']]) {
+  for (const [user, otherName] of [
+    [maya, 'Priya'],
+    [priya, 'Maya'],
+  ]) {
     const mails = await deliverMails(server, user, /^Confirmed/);
     expect(mails).toMatchObject([{ subject: `Confirmed: your viewing with ${otherName}` }]);
     expect(mails[0].attachments[0].content).toContain(`UID:${viewing.id}`);
@@ -48,32 +58,37 @@ test('sends no reminder for a cancelled viewing', async () => {
   expect(await deliverMails(server, priya, /^Reminder/)).toEqual([]);
 });
 
-test.each(Object.keys(CANCELLATION_CAUSES))('sends one notice with only the time after a %s', async (cause) => {
-  const scenario = await createAcceptedViewing();
-  const { server, maya, viewing } = scenario;
-  const { id, startsAt, timeZone } = viewing;
-  server.clock.setTime(startsAt, -DAY_MS);
-  await server.runJobs();
+test.each(Object.keys(CANCELLATION_CAUSES))(
+  'sends one notice with only the time after a %s',
+  async (cause) => {
+    const scenario = await createAcceptedViewing();
+    const { server, maya, viewing } = scenario;
+    const { id, startsAt, timeZone } = viewing;
+    server.clock.setTime(startsAt, -DAY_MS);
+    await server.runJobs();
 
-  await CANCELLATION_CAUSES[cause](scenario);
+    await CANCELLATION_CAUSES[cause](scenario);
 
-  const mails = await deliverMails(server, maya, /^Cancelled/);
-  expect(mails).toMatchObject([{ subject: 'Cancelled: your viewing or meet-up on Monday, Jan 11' }]);
-  expect(mails[0].attachments[0].content).toMatch(new RegExp(`METHOD:CANCEL.*UID:${id}`, 's'));
-  expect(JSON.stringify(mails)).not.toMatch(/Priya|Sterling/);
-  expect(await fetchViewingNotifications(maya)).toEqual([
-    {
-      id: expect.any(String),
-      createdAt: expect.any(String),
-      userId: maya.userId,
-      type: 'viewingCancelled',
-      refId: id,
-      read: false,
-      shouldAlert: true,
-      viewing: { startsAt, timeZone },
-    },
-  ]);
-});
+    const mails = await deliverMails(server, maya, /^Cancelled/);
+    expect(mails).toMatchObject([
+      { subject: 'Cancelled: your viewing or meet-up on Monday, Jan 11' },
+    ]);
+    expect(mails[0].attachments[0].content).toMatch(new RegExp(`METHOD:CANCEL.*UID:${id}`, 's'));
+    expect(JSON.stringify(mails)).not.toMatch(/Priya|Sterling/);
+    expect(await fetchViewingNotifications(maya)).toEqual([
+      {
+        id: expect.any(String),
+        createdAt: expect.any(String),
+        userId: maya.userId,
+        type: 'viewingCancelled',
+        refId: id,
+        read: false,
+        shouldAlert: true,
+        viewing: { startsAt, timeZone },
+      },
+    ]);
+  },
+);
 
 test('mails nothing when an unanswered suggestion is cancelled', async () => {
   const { server, maya, priya, viewing } = await createSuggestedViewing();

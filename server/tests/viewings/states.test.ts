@@ -1,20 +1,35 @@
 import { expect, test } from 'vitest';
 
-import { createAcceptedViewing, createMutualPair, createSuggestedViewing, fetchMessages, setViewingState, suggestViewing, unfollowUser } from '../support/conversations';
-import { createUserSession, startRestoredServer, startServerWithBackups } from '../support/test-backups';
+import {
+  createAcceptedViewing,
+  createMutualPair,
+  createSuggestedViewing,
+  fetchMessages,
+  setViewingState,
+  suggestViewing,
+  unfollowUser,
+} from '../support/conversations';
+import {
+  createUserSession,
+  startRestoredServer,
+  startServerWithBackups,
+} from '../support/test-backups';
 import { createTestUser, fetchJson } from '../support/test-users';
 
-test.each(['accepted', 'declined', 'cancelled'])('records %s once when it is sent twice', async (state) => {
-  const { maya, priya, viewing } = await createSuggestedViewing();
+test.each(['accepted', 'declined', 'cancelled'])(
+  'records %s once when it is sent twice',
+  async (state) => {
+    const { maya, priya, viewing } = await createSuggestedViewing();
 
-  await setViewingState(maya, viewing, state).expect(200);
-  await setViewingState(maya, viewing, state).expect(200, { ...viewing, state });
+    await setViewingState(maya, viewing, state).expect(200);
+    await setViewingState(maya, viewing, state).expect(200, { ...viewing, state });
 
-  expect(await fetchMessages(priya, maya)).toMatchObject([
-    { viewingAction: state, senderId: maya.userId, viewing: { state } },
-    { viewingAction: 'suggested', senderId: priya.userId },
-  ]);
-});
+    expect(await fetchMessages(priya, maya)).toMatchObject([
+      { viewingAction: state, senderId: maya.userId, viewing: { state } },
+      { viewingAction: 'suggested', senderId: priya.userId },
+    ]);
+  },
+);
 
 test.each([
   ['startsAt', { startsAt: '2027-01-08T18:00:00Z' }],
@@ -52,7 +67,10 @@ test('refuses an answer from the suggester and from a third user', async () => {
 
 test.each([
   ['was replaced by the suggester', (scenario) => suggestViewing(scenario)],
-  ['was replaced by the invitee', ({ server, maya, priya }) => suggestViewing({ server, maya: priya, priya: maya })],
+  [
+    'was replaced by the invitee',
+    ({ server, maya, priya }) => suggestViewing({ server, maya: priya, priya: maya }),
+  ],
   ['has passed', ({ server, viewing }) => server.clock.setTime(viewing.startsAt)],
   ['was declined', ({ maya, viewing }) => setViewingState(maya, viewing, 'declined')],
   ['was cancelled by an unfollow', ({ maya, priya }) => unfollowUser(priya, maya)],
@@ -70,11 +88,16 @@ test('keeps an accepted viewing after a new suggestion, and exports both', async
 
   await suggestViewing(scenario).expect(200);
 
-  expect((await fetchJson(scenario.maya, '/me/export')).viewings).toMatchObject([{ state: 'accepted' }, { state: 'suggested' }]);
+  expect((await fetchJson(scenario.maya, '/me/export')).viewings).toMatchObject([
+    { state: 'accepted' },
+    { state: 'suggested' },
+  ]);
 });
 
 test('keeps a viewing cancelled when an earlier backup is restored', async () => {
-  const { server, maya, priya, viewing } = await createAcceptedViewing(await startServerWithBackups());
+  const { server, maya, priya, viewing } = await createAcceptedViewing(
+    await startServerWithBackups(),
+  );
   const backupPath = await server.createBackup();
   await setViewingState(priya, viewing, 'cancelled').expect(200);
   await server.createLaterBackup();

@@ -1,6 +1,10 @@
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { createConversation, createMessage } from '@/tests/in-memory-api/message-handlers';
-import { createConnectedGateway, listShownTitles, mockBackgroundTask } from '@/tests/support/device-gateway';
+import {
+  createConnectedGateway,
+  listShownTitles,
+  mockBackgroundTask,
+} from '@/tests/support/device-gateway';
 import { notificationCenter } from '@/tests/support/fake-expo-notifications';
 
 function createUnreadConversation(sequence = 1) {
@@ -20,7 +24,13 @@ test('alerts once for a message that the stream and a backfill both deliver', as
   await mockBackgroundTask.runTask();
 
   expect(notificationCenter.shownRequests).toMatchObject([
-    { content: { title: 'Priya', body: 'Message 1', data: { type: 'message', refId: 'user-priya' } } },
+    {
+      content: {
+        title: 'Priya',
+        body: 'Message 1',
+        data: { type: 'message', refId: 'user-priya' },
+      },
+    },
   ]);
 });
 

@@ -8,7 +8,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'What we keep',
       paragraphs: [
-        'Your email address, profile and photo, your gender, dealbreakers and room details if you give them, the center and radius of your search, whether it’s paused or finished, your privacy and notification settings, your RSVPs, attendance and tables, who you follow or block, your notifications, your private notes, any events you host and your messages to their guests, any reports you send, and a random identifier for each phone you’re signed in on.',
+        'Your email address, profile and photo, your gender, dealbreakers and room details if you give them, the center and radius of your search, whether it’s paused or finished, your privacy and notification settings, your RSVPs, attendance and tables, who you follow or block, your notifications, your messages and viewings, your private notes, any events you host and your messages to their guests, any reports you send, and a random identifier for each phone you’re signed in on.',
         'If you RSVP on the web, we create an account with your email address, your first name and whether you have or need a room. The host and the other people who come see the last two. You can delete it without the app.',
         'Notifications are deleted after 90 days. To get a copy of your data, open Me and choose Download my data.',
         'To stop people guessing sign-in codes, we also keep a scrambled form of the email and network address behind each attempt or sign-in link, for up to one day.',
@@ -27,6 +27,14 @@ export const PRIVACY_POLICY: LegalDocument = {
       ],
     },
     {
+      heading: 'Messages and viewings',
+      paragraphs: [
+        'Only people you follow who follow you back can message you. No other member or host sees your messages, or the address or link of a viewing. They are stored on our server and are not end-to-end encrypted. We never put a message’s text in an email.',
+        'When either of you blocks the other, is banned or deletes their account, the conversation is removed for both of you. So that it can still be reported, we keep its last 50 messages and a scrambled form of both email addresses for 14 days, outside our backups, and then erase them.',
+        'A report includes the last 50 messages between you and that person. Our staff can read that copy until the report is closed, and then it is erased.',
+      ],
+    },
+    {
       heading: 'Your location',
       paragraphs: [
         'We never show anyone the point you picked or your radius. Distances appear in broad bands, measured to the middle of an area about 1.2 × 0.6 km around your point. Someone who searched again and again from different places could work out that area and how far you search, but nothing more exact. Pick the neighborhood you want to live in rather than your front door.',
@@ -37,7 +45,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Email',
       paragraphs: [
-        'We email your sign-in codes, confirm your RSVPs, ask if you’re still looking when your dates have passed, and tell you when you get a seat from a waitlist or when an event you joined changes or is cancelled. Any other email follows your “Email me” setting, and has a link to unsubscribe. Our emails have no tracking, and no ads for anyone else.',
+        'We email your sign-in codes, confirm your RSVPs, tell you when a viewing is accepted or cancelled, ask if you’re still looking when your dates have passed, and tell you when you get a seat from a waitlist or when an event you joined changes or is cancelled. Any other email follows your “Email me” setting, and has a link to unsubscribe. Our emails have no tracking, and no ads for anyone else.',
         'With “Email me” on, we remind you of an event, sum it up the next morning, and tell you about new followers, matches and the next event by a host you’ve been to. We keep the time of the latest email of each kind, to limit how often we write. A host’s message reaches everyone with a seat, and the host never sees your address.',
         'The companies that run our server and deliver our email handle your data only for us, and must protect it as this policy describes. We share it with nobody else, unless the law requires it or we have to report a danger to a child.',
       ],
@@ -46,6 +54,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'When you delete your account',
       paragraphs: [
         'Your profile disappears at once. Your data is erased from our server within an hour (six hours if an event is under way), and from backups within 30 days.',
+        'The last 50 messages of each conversation stay for 14 days, only so that the other person can report it.',
         'A report by you or about you stays until we’ve dealt with it, and one about an event keeps a copy of its text and its host’s messages to guests. While one about you is open, or if your account was banned, we keep a scrambled form of your email address, only to recognize it if it signs up again.',
         'Anyone who blocked you keeps a nameless entry in their list of blocked people.',
         'Events you hosted keep their title, time and venue for the people who joined them.',
