@@ -50,7 +50,7 @@ test('check-in in each phase', async ({ server, openApp, captureScreen }) => {
   await server.advanceClock(HOUR_MS);
   await setAttendance(event, [attendees[0]], 'checkedIn');
   await setAttendance(event, [attendees[3]], 'departed');
-  await expect(page.getByText('Left early')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Zoë, Left early' })).toBeVisible();
   await captureScreen(page, 'check-in-waitlist');
 
   await page.getByRole('button', { name: 'Admit Wren' }).click();
