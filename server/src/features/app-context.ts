@@ -7,6 +7,7 @@ import type { Mailer } from '../lib/mailer';
 import type { SocketRegistry } from '../lib/socket-registry';
 import type { CandidateIndex } from './discover/candidate-index';
 import type { ListingQuota } from './discover/listing-quota';
+import type { RoundState } from './live-events/round-state';
 import type { ConversationSummary } from './messages/conversation-list';
 import type { MessageView } from './messages/message-records';
 import type { NotificationView } from './notifications/notification-view';
@@ -19,7 +20,7 @@ export type StreamMessage =
   | { type: 'profileUpdated'; userId: string }
   | { type: 'conversationUpdated'; conversation: ConversationSummary; message?: MessageView }
   | { type: 'conversationEnded'; userId: string }
-  | { type: 'eventUpdated'; eventId: string };
+  | { type: 'eventUpdated'; eventId: string; round?: RoundState };
 
 export type StoreUrls = { appStore?: string; playStore?: string };
 

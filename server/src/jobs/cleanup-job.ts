@@ -6,6 +6,7 @@ import { deleteExpiredSignInCodes } from '../features/auth/sign-in-codes';
 import { deleteExpiredSignInFailures } from '../features/auth/sign-in-failures';
 import { deleteExpiredSignInLinks } from '../features/auth/sign-in-links';
 import { deleteExpiredVerifiedRequests } from '../features/auth/verified-requests';
+import { deleteExpiredPicks } from '../features/connections/pick-records';
 import { deleteExpiredPlans } from '../features/live-events/plan-records';
 import { anonymizeWalkIns } from '../features/live-events/walk-ins';
 
@@ -21,6 +22,7 @@ export function deleteExpiredRows(context: AppContext): void {
     deleteExpiredIdempotencyKeys(context);
     deleteExpiredTombstones(context);
     deleteExpiredPlans(context);
+    deleteExpiredPicks(context);
     anonymizeWalkIns(context);
   });
 }

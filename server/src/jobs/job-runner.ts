@@ -15,6 +15,7 @@ import {
   deliverQueuedMail,
   sendDueReminders,
 } from './notification-jobs';
+import { resolveDuePicks } from './pick-job';
 import { enqueueDueRsvpMails } from './rsvp-mail-job';
 import { expireMoveInWindows } from './search-status-job';
 
@@ -33,6 +34,7 @@ const JOBS: Job[] = [
   { run: sendDueViewingReminders, intervalMs: 15 * SECOND_MS },
   { run: sendDueUnreadMail, intervalMs: 15 * SECOND_MS },
   { run: expireMoveInWindows, intervalMs: 10 * MINUTE_MS },
+  { run: resolveDuePicks, intervalMs: 15 * SECOND_MS },
   { run: queueDueFollowUps, intervalMs: 15 * SECOND_MS },
   { run: enqueueDueRsvpMails, intervalMs: SECOND_MS },
   { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },

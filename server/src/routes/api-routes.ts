@@ -10,6 +10,7 @@ import { messageRoutes } from './message-routes';
 import { moderationRoutes } from './moderation-routes';
 import { notificationRoutes } from './notification-routes';
 import { photoRoutes } from './photo-routes';
+import { pickRoutes } from './pick-routes';
 import { roomPhotoRoutes } from './room-photo-routes';
 import { roundRoutes } from './round-routes';
 import { siteRoutes } from './site-routes';
@@ -30,5 +31,6 @@ export const API_ROUTES: Route[] = [
   ...hostingRoutes,
   ...attendeeRoutes,
   ...roundRoutes,
+  ...pickRoutes,
   ...notificationRoutes,
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { resolvePicks } from '../features/connections/pick-resolution';
 import { getHostedEvent, getVisibleEvent, isEventHost } from '../features/events/event-records';
 import { setAttendance } from '../features/live-events/attendance';
 import {
@@ -89,13 +90,11 @@ export const attendeeRoutes = [
     params: idParams,
     query: pageQuery,
     response: metProfilePageSchema,
-    handle: ({ context, session, getViewer, params, query }) =>
-      listMetProfiles(
-        context,
-        getViewer(),
-        getVisibleEvent(context, session.userId, params.id),
-        query,
-      ),
+    handle({ context, session, getViewer, params, query }) {
+      const event = getVisibleEvent(context, session.userId, params.id);
+      resolvePicks(context, event);
+      return listMetProfiles(context, getViewer(), event, query);
+    },
   }),
   defineRoute({
     method: 'get',

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
+import { resolvePicks } from '../features/connections/pick-resolution';
 import { getHostedEvent, getVisibleEvent, isEventHost } from '../features/events/event-records';
+import { finishRounds, setRoundPaused, startRound } from '../features/live-events/round-control';
 import {
   getAttendeePlanView,
   getAttendeeRoundView,
-} from '../features/live-events/attendee-round-view';
-import { finishRounds, setRoundPaused, startRound } from '../features/live-events/round-control';
-import { getHostPlanView, getHostRoundView } from '../features/live-events/round-view';
+  getHostPlanView,
+  getHostRoundView,
+} from '../features/live-events/round-view';
 import { defineRoute } from './define-route';
 import { idParams } from './schemas/common';
 import {
@@ -89,7 +91,10 @@ export const roundRoutes = [
     response: roundSchema,
     handle({ context, session, params, body, writeOnce }) {
       const event = getHostedEvent(context, session.userId, params.id);
-      writeOnce(() => finishRounds(context, event, body));
+      writeOnce(() => {
+        finishRounds(context, event, body);
+        resolvePicks(context, event);
+      });
       return getHostRoundView(context, event);
     },
   }),

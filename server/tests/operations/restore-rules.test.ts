@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../src/shared/durations';
 import { readDataFiles } from '../support/data-files';
 import { banUser, openDatabaseConsole } from '../support/database-console';
+import { setAttendance } from '../support/event-scenarios';
+import { createReciprocalPicks, deletePick } from '../support/pick-requests';
 import { blockUser, reportUser, updatePrivacy } from '../support/profile-requests';
 import { signIn } from '../support/sign-in';
 import {
@@ -291,4 +293,21 @@ test('ignores an earlier backup', async () => {
   const restored = await startRestoredServer(server, await server.createLaterBackup());
 
   expect(selectRows(restored, 'SELECT * FROM blocks')).toEqual([]);
+});
+
+test('deletes a pick that was undone later, and keeps the other one', async () => {
+  const server = await startServerWithBackups();
+  const event = await createPublishedEvent(server);
+  const [first, second] = await createAttendees(server, event, 2);
+  server.clock.setTime(event.startsAt);
+  for (const user of [first, second]) await setAttendance(event, user, 'checkedIn').expect(204);
+  await createReciprocalPicks(event, first, second);
+  const backupPath = await server.createBackup();
+  await deletePick(event, first, second).expect(204);
+
+  const restored = await backUpAndRestore(server, backupPath);
+
+  expect(selectRows(restored, 'SELECT picker_id FROM picks')).toEqual([
+    { picker_id: second.userId },
+  ]);
 });

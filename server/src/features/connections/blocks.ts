@@ -14,6 +14,7 @@ import { matchAvailableUser } from '../relationships/availability';
 import { loadRelationships } from '../relationships/relationships';
 import { deletePairViewings } from '../viewings/viewing-cancellation';
 import { deleteFollow } from './follows';
+import { deletePendingPick } from './pick-records';
 
 type BlockedProfile = { userId: string; firstName: string; blockedAt: string };
 
@@ -32,6 +33,8 @@ export function blockUser(context: AppContext, blockerId: string, targetId: stri
 
   endConversation(context, blockerId, targetId);
   deletePairViewings(context, blockerId, targetId);
+  deletePendingPick(context, { pickerId: blockerId, targetId });
+  deletePendingPick(context, { pickerId: targetId, targetId: blockerId });
 
   // The target gets an update only where a deletion or ban of the blocker would also send one.
   const { following, followers } = loadRelationships(context, blockerId);

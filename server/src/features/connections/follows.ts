@@ -1,4 +1,4 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, gt, or } from 'drizzle-orm';
 
 import { followHistory, follows } from '../../database/schema/connections';
 import { ApiError, createValidationError } from '../../lib/api-error';
@@ -6,12 +6,14 @@ import type { AppContext } from '../app-context';
 import { findEvent } from '../events/event-records';
 import { hasAttended } from '../live-events/attendance';
 import { createFollowNotification } from '../notifications/notification-delivery';
-import { findProfileRecord } from '../profiles/profile-records';
+import { findProfileRecord, type ProfileRecord } from '../profiles/profile-records';
 import { sendProfileUpdate } from '../profiles/profile-updates';
 import { getAccessibleRecord } from '../profiles/profile-view';
 import { getSearchStatus } from '../profiles/search-status';
 import type { Viewer } from '../profiles/viewer';
+import { isMutualFollow } from '../relationships/relationships';
 import { cancelPairViewings } from '../viewings/viewing-cancellation';
+import { deletePendingPick } from './pick-records';
 
 type FollowInput = { followeeId: string; sourceEventId?: string | null };
 
@@ -58,6 +60,12 @@ function notifyFirstMutualFollow(context: AppContext, firstId: string, secondId:
   createFollowNotification(context, secondId, 'mutual', firstId);
 }
 
+export function assertAcceptsFollowers(record: ProfileRecord): void {
+  if (getSearchStatus(record) !== 'found') return;
+  const message = `${record.fields.firstName} has found someone and isn’t taking new followers.`;
+  throw new ApiError(409, 'SEARCH_FINISHED', message);
+}
+
 export function followUser(context: AppContext, viewer: Viewer, input: FollowInput): void {
   const { database, clock } = context;
   const { followeeId } = input;
@@ -66,10 +74,7 @@ export function followUser(context: AppContext, viewer: Viewer, input: FollowInp
     throw createValidationError({ followeeId: 'You can’t follow yourself.' });
   }
   const followee = getAccessibleRecord(context, viewer, followeeId);
-  if (getSearchStatus(followee) === 'found' && !viewer.following.has(followeeId)) {
-    const message = `${followee.fields.firstName} has found someone and isn’t taking new followers.`;
-    throw new ApiError(409, 'SEARCH_FINISHED', message);
-  }
+  if (!viewer.following.has(followeeId)) assertAcceptsFollowers(followee);
 
   const sourceEventId = getVerifiedSourceEventId(context, followerId, input);
   const followInsert = database
@@ -90,6 +95,52 @@ export function followUser(context: AppContext, viewer: Viewer, input: FollowInp
   sendFollowUpdates(context, followerId, followeeId);
 }
 
+/** Each user gets one mutual notification and no newFollower. A mutual pair is left as it is. */
+export function createMutualFollow(
+  context: AppContext,
+  [firstId, secondId]: [string, string],
+  sourceEventId: string,
+): void {
+  const { database, clock } = context;
+  if (isMutualFollow(context, firstId, secondId)) return;
+  for (const follow of [
+    { followerId: firstId, followeeId: secondId },
+    { followerId: secondId, followeeId: firstId },
+  ]) {
+    database
+      .insert(follows)
+      .values({ ...follow, sourceEventId, createdAt: clock.now() })
+      .onConflictDoUpdate({
+        target: [follows.followerId, follows.followeeId],
+        set: { sourceEventId },
+      })
+      .run();
+    database
+      .insert(followHistory)
+      .values({ ...follow, hasBeenMutual: true })
+      .onConflictDoUpdate({
+        target: [followHistory.followerId, followHistory.followeeId],
+        set: { hasBeenMutual: true },
+      })
+      .run();
+    createFollowNotification(context, follow.followeeId, 'mutual', follow.followerId);
+  }
+  sendFollowUpdates(context, firstId, secondId);
+}
+
+export function hasUnfollowedSince(
+  { database }: AppContext,
+  followerId: string,
+  followeeId: string,
+  time: number,
+): boolean {
+  const isLaterUnfollow = and(
+    matchFollow(followHistory, followerId, followeeId),
+    gt(followHistory.unfollowedAt, time),
+  );
+  return database.select().from(followHistory).where(isLaterUnfollow).get() !== undefined;
+}
+
 /** Returns false when there was no such follow. */
 export function deleteFollow(
   { database }: AppContext,
@@ -101,6 +152,12 @@ export function deleteFollow(
 }
 
 export function unfollowUser(context: AppContext, followerId: string, followeeId: string): void {
+  deletePendingPick(context, { pickerId: followerId, targetId: followeeId });
+  context.database
+    .update(followHistory)
+    .set({ unfollowedAt: context.clock.now() })
+    .where(matchFollow(followHistory, followerId, followeeId))
+    .run();
   // The follow of a banned user still has a row, and an update for it would reveal the ban.
   if (deleteFollow(context, followerId, followeeId) && findProfileRecord(context, followeeId)) {
     cancelPairViewings(context, followerId, followeeId);

@@ -1,8 +1,12 @@
+import { and, isNull } from 'drizzle-orm';
+
 import type { Database } from '../../database/connection';
-import { blocks, orphanedBlocks } from '../../database/schema/connections';
+import { blocks, orphanedBlocks, picks } from '../../database/schema/connections';
 import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
+import { isMutualFollow } from '../relationships/relationships';
 import { blockUser } from './blocks';
+import { deletePendingPick, matchPick } from './pick-records';
 
 type Block = typeof blocks.$inferSelect;
 
@@ -23,4 +27,25 @@ function mergeBlocks(context: AppContext, laterDatabase: Database): number {
   return newBlocks.length;
 }
 
-export const restoreRules = { blockCount: mergeBlocks };
+/** A restored pick would share contact details after an undo, or after its match had ended. */
+function deleteRevokedPicks(context: AppContext, laterDatabase: Database): number {
+  const isPending = isNull(picks.matchedAt);
+  const laterContext = { ...context, database: laterDatabase };
+  const revokedPicks = context.database
+    .select()
+    .from(picks)
+    .where(isPending)
+    .all()
+    .filter(
+      (pick) =>
+        !laterDatabase
+          .select()
+          .from(picks)
+          .where(and(matchPick(pick), isPending))
+          .get() && !isMutualFollow(laterContext, pick.pickerId, pick.targetId),
+    );
+  for (const pick of revokedPicks) deletePendingPick(context, pick);
+  return revokedPicks.length;
+}
+
+export const restoreRules = { blockCount: mergeBlocks, revokedPickCount: deleteRevokedPicks };

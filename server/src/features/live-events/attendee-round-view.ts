@@ -1,31 +1,55 @@
-import { ApiError } from '../../lib/api-error';
-import { formatTimestamp } from '../../lib/clock';
 import type { RoundPairs } from '../../shared/round-pairs';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
+import { getNoteText } from '../notes/notes';
 import { createProfileView } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
-import { findRsvp, findRsvpView, type RsvpView } from '../rsvps/rsvp-records';
-import { createGuestView, findAttendeeRecord } from './attendee-records';
-import { getCurrentPlan } from './current-plan';
+import { createRsvpView, listActiveRsvps } from '../rsvps/rsvp-records';
+import { type AttendeeRecord, createGuestView, findAttendeeRecord } from './attendee-records';
 import type { PlannedRound } from './plan-records';
-import { createRoundView } from './round-view';
+import { listRoundTables, selectRoundPairs } from './round-records';
+import { getRoundState } from './round-state';
 
-function getActiveRsvp(context: AppContext, viewer: Viewer, event: EventRecord): RsvpView {
-  const rsvp = findRsvpView(context, event, viewer.userId);
-  if (!rsvp || rsvp.state === 'cancelled') {
-    throw new ApiError(403, 'NOT_ATTENDING', 'Rounds are only for people at this event.');
+/** Reads what the views of all attendees share, so that a broadcast reads it once. */
+export function loadRoundSnapshot(
+  context: AppContext,
+  event: EventRecord,
+  plannedRounds: PlannedRound[],
+) {
+  const tables = listRoundTables(context, event.id);
+  const state = getRoundState(context, event, tables);
+  const attendeesByUserId = new Map<string, AttendeeRecord | undefined>();
+
+  function findAttendee(userId: string): AttendeeRecord | undefined {
+    if (!attendeesByUserId.has(userId)) {
+      attendeesByUserId.set(userId, findAttendeeRecord(context, userId));
+    }
+    return attendeesByUserId.get(userId);
   }
-  return rsvp;
+
+  return {
+    event,
+    state,
+    rsvpsByUserId: new Map(listActiveRsvps(context, event.id).map((rsvp) => [rsvp.userId, rsvp])),
+    startedRounds: Array.from({ length: state.roundNumber }, (_, index) => ({
+      roundNumber: index + 1,
+      ...selectRoundPairs(tables, index + 1),
+    })),
+    // A plan can be made in the transaction that starts its first round.
+    plannedRounds: plannedRounds.filter((round) => round.roundNumber > state.roundNumber),
+    findAttendee,
+  };
 }
 
+type RoundSnapshot = ReturnType<typeof loadRoundSnapshot>;
+
 /** A viewer whose partner is now blocked, banned or deleted is shown as unpaired. */
-function selectOwnAssignment(context: AppContext, viewer: Viewer, round: RoundPairs) {
+export function selectOwnAssignment(snapshot: RoundSnapshot, viewer: Viewer, round: RoundPairs) {
   const pair = round.pairs.find(({ userIds }) => userIds.includes(viewer.userId));
   const partnerId = pair?.userIds.find(
     (userId) => userId !== viewer.userId && !viewer.blockedIds.has(userId),
   );
-  const partner = partnerId ? findAttendeeRecord(context, partnerId) : undefined;
+  const partner = partnerId ? snapshot.findAttendee(partnerId) : undefined;
   const isAssigned = pair !== undefined || round.unpairedUserIds.includes(viewer.userId);
   const roundPairs: RoundPairs =
     pair && partner
@@ -34,44 +58,37 @@ function selectOwnAssignment(context: AppContext, viewer: Viewer, round: RoundPa
   return { roundPairs, partner, isAssigned };
 }
 
-function listNextTables(context: AppContext, viewer: Viewer, rounds: PlannedRound[]) {
+function listOwnTables(snapshot: RoundSnapshot, viewer: Viewer, rounds: PlannedRound[]) {
   return rounds.flatMap((round) => {
-    const { roundPairs, partner, isAssigned } = selectOwnAssignment(context, viewer, round);
+    const { roundPairs, partner, isAssigned } = selectOwnAssignment(snapshot, viewer, round);
     if (!isAssigned) return [];
     return {
       roundNumber: round.roundNumber,
       tableNumber: roundPairs.pairs[0]?.tableNumber ?? null,
-      partner: partner ? { userId: partner.userId, firstName: partner.firstName } : null,
+      partner: partner ? { ...createGuestView(partner), hasProfile: !!partner.profile } : null,
     };
   });
 }
 
 /** Holds everything that an attendee's live screen shows, and no other attendee's table. */
-export function getAttendeeRoundView(context: AppContext, viewer: Viewer, event: EventRecord) {
-  const rsvp = getActiveRsvp(context, viewer, event);
-  const plannedRounds = getCurrentPlan(context, event).rounds;
-  const roundView = createRoundView(context, event);
-  const { roundPairs, partner } = selectOwnAssignment(context, viewer, roundView);
+export function createAttendeeRoundView(
+  context: AppContext,
+  viewer: Viewer,
+  snapshot: RoundSnapshot,
+) {
+  const { event, state, rsvpsByUserId, startedRounds, plannedRounds } = snapshot;
+  const { roundPairs, partner } = selectOwnAssignment(snapshot, viewer, state);
+  const rsvp = rsvpsByUserId.get(viewer.userId);
   return {
-    ...roundView,
+    ...state,
     ...roundPairs,
-    rsvp,
+    rsvp: rsvp && createRsvpView(context, event, rsvp),
     partner: partner?.profile && createProfileView(context, viewer, partner.profile),
+    partnerNote: partner?.profile && getNoteText(context, viewer.userId, partner.userId),
     guestPartner: partner && !partner.profile ? createGuestView(partner) : undefined,
-    hasPartnerLeft: partner && findRsvp(context, event.id, partner.userId)?.state === 'departed',
+    hasPartnerLeft: partner && rsvpsByUserId.get(partner.userId)?.state === 'departed',
     hasNextRound: plannedRounds.length > 0,
-    nextTables: listNextTables(context, viewer, plannedRounds),
-  };
-}
-
-export function getAttendeePlanView(context: AppContext, viewer: Viewer, event: EventRecord) {
-  const isPresent = getActiveRsvp(context, viewer, event).state === 'checkedIn';
-  const plannedRounds = isPresent ? getCurrentPlan(context, event).rounds : [];
-  return {
-    serverTime: formatTimestamp(context.clock.now()),
-    rounds: plannedRounds.map((round) => ({
-      roundNumber: round.roundNumber,
-      ...selectOwnAssignment(context, viewer, round).roundPairs,
-    })),
+    startedTables: listOwnTables(snapshot, viewer, startedRounds),
+    nextTables: listOwnTables(snapshot, viewer, plannedRounds),
   };
 }

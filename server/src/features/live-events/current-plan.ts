@@ -2,7 +2,6 @@ import { calculateHmac } from '../../lib/hashing';
 import { isCheckInOpen } from '../../shared/event-status';
 import type { AppContext } from '../app-context';
 import { type EventRecord, isEventActive } from '../events/event-records';
-import { sendEventUpdate } from '../rsvps/event-updates';
 import { listBlockedPairKeys, listPairingAttendees, listPresentUserIds } from './pairing-input';
 import {
   findPlanByInput,
@@ -13,6 +12,7 @@ import {
 } from './plan-records';
 import { planRounds } from './planner/plan-rounds';
 import { getNextRoundNumber } from './round-records';
+import { sendRoundUpdates } from './round-updates';
 
 type PlanOptions = { isSentToHost?: boolean };
 
@@ -41,7 +41,7 @@ export function ensurePlanId(
     event.roundCount - nextRoundNumber + 1,
   ).map((roundPairs, index) => ({ roundNumber: nextRoundNumber + index, ...roundPairs }));
   return transactions.run(() => {
-    sendEventUpdate(context, event.id, [event.hostId, ...presentIds]);
+    sendRoundUpdates(context, event, rounds, presentIds);
     return insertPlan(context, { eventId: event.id, inputHmac, isSentToHost }, rounds).id;
   });
 }

@@ -13,12 +13,12 @@ import {
 } from '../../shared/round-timer';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
-import { broadcastEventUpdate } from '../rsvps/event-updates';
 import { resolveTimeBeforeEnd } from './action-time';
 import { listArrivedRsvps } from './attendance';
-import { ensurePlanId } from './current-plan';
+import { ensurePlanId, getCurrentPlan } from './current-plan';
 import { listPlannedRounds, supersedeOtherPlans } from './plan-records';
 import { findCurrentRound, getNextRoundNumber, listAssignments, listRounds } from './round-records';
+import { sendRoundUpdates } from './round-updates';
 
 /** planId and startedAt describe a round that the host has already run. */
 type RoundStart = { roundNumber: number; planId?: string; startedAt?: number };
@@ -43,6 +43,10 @@ function createUnplannedRoundError(event: EventRecord, start: RoundStart, presen
   return presentCount < 2
     ? new ApiError(409, 'TOO_FEW_ATTENDEES', 'Check in at least two people first.')
     : new ApiError(409, 'NO_PAIRS_REMAINING', 'There are no new pairs left among the people here.');
+}
+
+function broadcastRound(context: AppContext, event: EventRecord): void {
+  sendRoundUpdates(context, event, getCurrentPlan(context, event).rounds);
 }
 
 /** Repeating the request for a round that has already started changes nothing. */
@@ -83,7 +87,7 @@ export function startRound(context: AppContext, event: EventRecord, start: Round
   if (roundNumber > event.roundCount) {
     database.update(events).set({ roundCount: roundNumber }).where(eq(events.id, event.id)).run();
   }
-  broadcastEventUpdate(context, event);
+  broadcastRound(context, { ...event, roundCount: Math.max(event.roundCount, roundNumber) });
 }
 
 function saveTimer(context: AppContext, event: EventRecord, timer: RoundTimer): void {
@@ -93,7 +97,7 @@ function saveTimer(context: AppContext, event: EventRecord, timer: RoundTimer): 
     .set({ endsAt, pausedAt, isFinished })
     .where(and(eq(rounds.eventId, event.id), eq(rounds.roundNumber, roundNumber)))
     .run();
-  broadcastEventUpdate(context, event);
+  broadcastRound(context, event);
 }
 
 /** An action on a round that a later one has replaced changes nothing. */

@@ -1,47 +1,25 @@
+import { ApiError } from '../../lib/api-error';
 import { formatTimestamp } from '../../lib/clock';
-import { MINUTE_MS } from '../../shared/durations';
-import { deriveRoundPairs } from '../../shared/round-pairs';
-import { getTimerRemainingMs } from '../../shared/round-timer';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
-import { getAdmissions } from '../rsvps/rsvp-records';
+import type { Viewer } from '../profiles/viewer';
+import { findRsvp, type RsvpRecord } from '../rsvps/rsvp-records';
+import {
+  createAttendeeRoundView,
+  loadRoundSnapshot,
+  selectOwnAssignment,
+} from './attendee-round-view';
 import { getCurrentPlan } from './current-plan';
 import { listPairingHistories } from './pairing-input';
 import { hasPossiblePair } from './planner/candidate-pairs';
 import { correctClockStep } from './round-control';
-import {
-  areRoundsFinished,
-  findCurrentRound,
-  listRoundTables,
-  selectRoundPairs,
-} from './round-records';
-
-/** Before the first round, roundNumber is 0 and endsAt is null. */
-export function createRoundView(context: AppContext, event: EventRecord) {
-  correctClockStep(context, event);
-  const now = context.clock.now();
-  const round = findCurrentRound(context, event.id);
-  const roundNumber = round?.roundNumber ?? 0;
-  const durationMs = round?.durationMs ?? event.roundMinutes * MINUTE_MS;
-  const recordedPairs = selectRoundPairs(listRoundTables(context, event.id), roundNumber);
-  return {
-    roundNumber,
-    roundCount: event.roundCount,
-    serverTime: formatTimestamp(now),
-    endsAt: round ? formatTimestamp(round.endsAt) : null,
-    durationMs,
-    remainingMs: round ? getTimerRemainingMs(round, now) : durationMs,
-    isPaused: typeof round?.pausedAt === 'number',
-    isFinished: areRoundsFinished(context, event),
-    // An attendee counts as unpaired once the partner's RSVP is cancelled or purged.
-    ...deriveRoundPairs(recordedPairs, new Set(getAdmissions(context, event.id).admittedIds)),
-  };
-}
+import { getRoundState } from './round-state';
 
 export function getHostRoundView(context: AppContext, event: EventRecord) {
+  correctClockStep(context, event);
   const hasNextRound = getCurrentPlan(context, event).rounds.length > 0;
   return {
-    ...createRoundView(context, event),
+    ...getRoundState(context, event),
     hasNextRound,
     hasRemainingPairs: hasNextRound || hasPossiblePair(listPairingHistories(context, event.id)),
   };
@@ -51,5 +29,33 @@ export function getHostPlanView(context: AppContext, event: EventRecord) {
   return {
     ...getCurrentPlan(context, event, { isSentToHost: true }),
     serverTime: formatTimestamp(context.clock.now()),
+  };
+}
+
+function getActiveRsvp(context: AppContext, viewer: Viewer, event: EventRecord): RsvpRecord {
+  const rsvp = findRsvp(context, event.id, viewer.userId);
+  if (!rsvp || rsvp.state === 'cancelled') {
+    throw new ApiError(403, 'NOT_ATTENDING', 'Rounds are only for people at this event.');
+  }
+  return rsvp;
+}
+
+export function getAttendeeRoundView(context: AppContext, viewer: Viewer, event: EventRecord) {
+  getActiveRsvp(context, viewer, event);
+  correctClockStep(context, event);
+  const snapshot = loadRoundSnapshot(context, event, getCurrentPlan(context, event).rounds);
+  return createAttendeeRoundView(context, viewer, snapshot);
+}
+
+export function getAttendeePlanView(context: AppContext, viewer: Viewer, event: EventRecord) {
+  const isPresent = getActiveRsvp(context, viewer, event).state === 'checkedIn';
+  const plannedRounds = isPresent ? getCurrentPlan(context, event).rounds : [];
+  const snapshot = loadRoundSnapshot(context, event, plannedRounds);
+  return {
+    serverTime: snapshot.state.serverTime,
+    rounds: plannedRounds.map((round) => ({
+      roundNumber: round.roundNumber,
+      ...selectOwnAssignment(snapshot, viewer, round).roundPairs,
+    })),
   };
 }

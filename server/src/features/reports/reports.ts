@@ -8,6 +8,7 @@ import { findUser } from '../accounts/users';
 import { scheduleVacuum } from '../accounts/vacuum-schedule';
 import type { AppContext } from '../app-context';
 import { assertOtherUser } from '../connections/blocks';
+import { deletePendingPick } from '../connections/pick-records';
 import { enqueueMail } from '../mail/mail-outbox';
 import { listReportSnapshots } from '../messages/ended-conversations';
 import { renderReportMail } from './report-mail';
@@ -46,6 +47,8 @@ function describeTarget(context: AppContext, { reporterId, targetId, eventId }: 
 
 export function createReport(context: AppContext, report: ReportInput): void {
   assertOtherUser(report.reporterId, report.targetId);
+  // The target's own pick stays, since its removal would reveal the report.
+  deletePendingPick(context, { pickerId: report.reporterId, targetId: report.targetId });
   const now = context.clock.now();
   context.database
     .insert(reports)

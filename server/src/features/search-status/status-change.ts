@@ -1,6 +1,7 @@
 import { getEventStatus } from '../../shared/event-status';
 import type { SearchStatus } from '../../shared/search-status';
 import type { AppContext } from '../app-context';
+import { deleteUserPendingPicks } from '../connections/pick-records';
 import { listJoinedEvents } from '../events/event-records';
 import { publishProfileChange } from '../profiles/profile-updates';
 import { setSearchStatus } from '../profiles/search-status';
@@ -22,5 +23,6 @@ export function changeSearchStatus(
   { searchStatus, cancelledRsvpEventIds }: StatusChange,
 ): void {
   publishProfileChange(context, userId, () => setSearchStatus(context, userId, searchStatus));
+  if (searchStatus === 'found') deleteUserPendingPicks(context, userId);
   if (cancelledRsvpEventIds) cancelFutureRsvps(context, userId, cancelledRsvpEventIds);
 }

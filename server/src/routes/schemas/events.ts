@@ -102,6 +102,7 @@ export const eventSchema = z
     roundMinutes: z.int(),
     roundCount: z.int(),
     status: z.enum(EVENT_STATUSES),
+    areRoundsFinished: z.boolean().optional().describe('From the opening of check-in to endsAt.'),
     confirmedCount: z.int(),
     waitlistCount: z.int(),
     createdAt: timestampSchema,

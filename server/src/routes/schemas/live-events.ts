@@ -92,13 +92,13 @@ const roundPairsSchema = z.object({
   unpairedUserIds: z.array(z.string()),
 });
 
-const nextTableSchema = z
+const ownTableSchema = z
   .object({
     roundNumber: z.int(),
     tableNumber: z.int().nullable().describe('Null, as partner is, for an unpaired round.'),
-    partner: z.object({ userId: z.string(), firstName: z.string() }).nullable(),
+    partner: z.object({ ...guestSchema.shape, hasProfile: z.boolean() }).nullable(),
   })
-  .meta({ id: 'NextTable' });
+  .meta({ id: 'OwnTable' });
 
 export const roundSchema = z
   .object({
@@ -115,9 +115,14 @@ export const roundSchema = z
     hasRemainingPairs: z.boolean().optional().describe('For the host. It ignores roundCount.'),
     rsvp: rsvpSchema.optional(),
     partner: profileSchema.optional(),
+    partnerNote: z.string().optional().describe('The viewer’s private note about partner.'),
     guestPartner: guestSchema.optional(),
     hasPartnerLeft: z.boolean().optional().describe('Accompanies partner and guestPartner.'),
-    nextTables: z.array(nextTableSchema).optional().describe('For an attendee.'),
+    startedTables: z
+      .array(ownTableSchema)
+      .optional()
+      .describe('For an attendee, up to this round.'),
+    nextTables: z.array(ownTableSchema).optional().describe('For an attendee.'),
   })
   .meta({ id: 'Round' });
 

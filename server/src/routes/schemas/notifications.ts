@@ -5,6 +5,7 @@ import { TIME_AND_VENUE_FIELDS } from '../../shared/event-changes';
 import { NOTIFICATION_TYPES } from '../../shared/notification-types';
 import { eventSummarySchema, profileSummarySchema, timestampSchema } from './common';
 import { hostMessageSchema } from './events';
+import { roundSchema } from './live-events';
 import { conversationSchema, messageSchema } from './messages';
 import { followStateSchema } from './profiles';
 
@@ -64,7 +65,11 @@ export const streamMessageSchema = z
       message: messageSchema.optional().describe('The new message, in full.'),
     }),
     z.object({ type: z.literal('conversationEnded'), userId: z.string() }),
-    z.object({ type: z.literal('eventUpdated'), eventId: z.string() }),
+    z.object({
+      type: z.literal('eventUpdated'),
+      eventId: z.string(),
+      round: roundSchema.optional().describe('For an attendee, when nothing else has changed.'),
+    }),
     z.object({
       type: z.literal('waitlistMoved'),
       eventId: z.string(),
