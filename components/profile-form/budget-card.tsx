@@ -6,7 +6,7 @@ import { FormCard } from '@/components/profile-form/form-card';
 import { FieldPair } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
-import { getCurrencySymbol } from '@/utils/profile-form/currencies';
+import { hasLongSymbol } from '@/utils/profile-form/currencies';
 import { parseAmount } from '@/utils/profile-form/number-input';
 import { formatMoney } from '@/utils/text/format-number';
 
@@ -44,8 +44,7 @@ export function BudgetCard({
       description={isHolder ? 'The range you’d accept from a roommate.' : undefined}
       trailing={!isHolder && <CurrencyPicker control={control} />}
     >
-      {/* A three-letter symbol leaves too little of half a row for the amount. */}
-      <FieldPair isStacked={getCurrencySymbol(currency).length > 2}>
+      <FieldPair isStacked={hasLongSymbol(currency)}>
         <AmountField
           control={control}
           name="budgetMin"

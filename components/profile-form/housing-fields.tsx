@@ -1,10 +1,11 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { BudgetCard } from '@/components/profile-form/budget-card';
 import { CurrencyPicker } from '@/components/profile-form/currency-picker';
 import { FormCard } from '@/components/profile-form/form-card';
 import { ProfileDateField } from '@/components/profile-form/profile-date-field';
+import { RoomCostFields } from '@/components/profile-form/room-cost-fields';
 import {
   RentField,
   RoomDateField,
@@ -21,14 +22,17 @@ type HousingCardProps = { profileForm: ProfileForm; isHolder: boolean };
 function RoomCard({ profileForm }: { profileForm: ProfileForm }) {
   const { form, getSectionRef } = profileForm;
   const { control } = form;
+  // Saved costs are shown here too, because a change of currency applies to them.
+  const { roomBills, roomDeposit } = useFormState({ control }).defaultValues ?? {};
   return (
     <FormCard
-      ref={getSectionRef('roomRent', 'roomAvailable')}
+      ref={getSectionRef('roomRent', 'roomAvailable', 'roomBills', 'roomDeposit')}
       title="Your room"
       icon="bed"
       trailing={<CurrencyPicker control={control} />}
     >
       <RentField profileForm={profileForm} label="Monthly rent" />
+      {roomBills || roomDeposit ? <RoomCostFields profileForm={profileForm} /> : null}
       <RoomDateField profileForm={profileForm} />
       <RoomQuestions profileForm={profileForm} />
     </FormCard>

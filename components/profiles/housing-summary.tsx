@@ -5,6 +5,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { VisibleProfileFields } from '@/server/src/shared/profile-fields';
 import { formatHousingTerms } from '@/utils/profiles/format-housing';
@@ -30,6 +31,7 @@ function describeHousing(profile: HousingProfile) {
 export function HousingSummary({ profile, isCardHeader }: HousingSummaryProps) {
   const { colors } = useTheme();
   const rent = formatRent(profile);
+  const hasIcon = !useIsCompactLayout() || !rent;
   const { title, detail } = describeHousing(profile);
 
   return (
@@ -40,12 +42,14 @@ export function HousingSummary({ profile, isCardHeader }: HousingSummaryProps) {
       style={isCardHeader ? styles.cardHeader : styles.block}
     >
       <Row accessible wraps style={styles.content}>
-        <IconTile
-          icon={profile.role === 'holder' ? 'bed' : 'search'}
-          tone="person"
-          size={40}
-          background="surface"
-        />
+        {hasIcon && (
+          <IconTile
+            icon={profile.role === 'holder' ? 'bed' : 'search'}
+            tone="person"
+            size={40}
+            background="surface"
+          />
+        )}
         <Column fills style={styles.description}>
           <Text variant="headline">{title}</Text>
           {detail ? (

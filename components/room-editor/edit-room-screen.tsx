@@ -1,8 +1,8 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AmountField } from '@/components/profile-form/amount-field';
 import { EditScreen } from '@/components/profile-form/edit-screens';
+import { RoomCostFields } from '@/components/profile-form/room-cost-fields';
 import {
   RentField,
   RoomDateField,
@@ -20,45 +20,26 @@ import { Redirect } from '@/components/ui/redirect';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useProfileEditor } from '@/hooks/profile-form/use-profile-editor';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
-import { getCurrencySymbol } from '@/utils/profile-form/currencies';
+import { hasLongSymbol } from '@/utils/profile-form/currencies';
 import { formatMinStay } from '@/utils/profiles/room-facts';
 
 function RoomFields({ profileForm }: { profileForm: ProfileForm }) {
-  const { form, getSectionRef, validateFilledFields } = profileForm;
+  const { form, getSectionRef } = profileForm;
   const { control } = form;
-  const { errors } = useFormState({ control });
-  // A three-letter symbol leaves too little of half a row for the amount.
-  const isStacked = getCurrencySymbol(useWatch({ control, name: 'currency' })).length > 2;
-
-  function renderAmount(name: 'roomBills' | 'roomDeposit', label: string, hint?: string) {
-    return (
-      <AmountField
-        isPlain
-        control={control}
-        name={name}
-        label={label}
-        hint={hint}
-        error={errors[name]?.message}
-        onBlur={() => validateFilledFields(name)}
-      />
-    );
-  }
+  const currency = useWatch({ control, name: 'currency' });
 
   return (
     <>
       <RoomPhotoGrid />
       <View ref={getSectionRef('roomRent', 'roomAvailable')}>
-        <FieldPair isStacked={isStacked}>
+        <FieldPair isStacked={hasLongSymbol(currency)}>
           <RentField isPlain profileForm={profileForm} label="Rent" hint="a month" />
           <RoomDateField profileForm={profileForm} />
         </FieldPair>
       </View>
       <RoomQuestions profileForm={profileForm} />
       <View ref={getSectionRef('roomBills', 'roomDeposit')}>
-        <FieldPair isStacked={isStacked}>
-          {renderAmount('roomBills', 'Bills', 'a month, 0 if included')}
-          {renderAmount('roomDeposit', 'Deposit')}
-        </FieldPair>
+        <RoomCostFields profileForm={profileForm} />
       </View>
       <FieldPair>
         <CountField

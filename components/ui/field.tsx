@@ -51,12 +51,13 @@ type FieldPairProps = { isStacked?: boolean; children: [ReactNode, ReactNode] };
 
 /** Two fields side by side, or stacked in a compact layout. */
 export function FieldPair({ isStacked, children }: FieldPairProps) {
-  if (useIsCompactLayout() || isStacked) return <Column gap="lg">{children}</Column>;
+  const isRow = !useIsCompactLayout() && !isStacked;
+  // Both layouts use the same elements, so a field keeps its focus and open picker across a change.
   return (
-    <Row gap="lg" align="flex-start">
-      <Column fills>{children[0]}</Column>
-      <Column fills>{children[1]}</Column>
-    </Row>
+    <Column gap="lg" style={isRow && styles.pairRow}>
+      <Column fills={isRow}>{children[0]}</Column>
+      <Column fills={isRow}>{children[1]}</Column>
+    </Column>
   );
 }
 
@@ -78,6 +79,7 @@ export function useInputBoxStyle({
 }
 
 const styles = StyleSheet.create({
+  pairRow: { flexDirection: 'row', alignItems: 'flex-start' },
   inputBox: {
     minHeight: 48,
     flexDirection: 'row',

@@ -35,9 +35,9 @@ export function useRoomUploads() {
     queryClient.setQueryData<RoomUpload[]>(UPLOADS_KEY, (current = []) => update(current));
   }
 
-  function replaceUpload(upload: RoomUpload) {
+  function changeUpload(photo: PickedRoomPhoto, changes: Partial<RoomUpload>) {
     updateUploads((current) =>
-      current.map((item) => (item.photo.uri === upload.photo.uri ? upload : item)),
+      current.map((item) => (item.photo.uri === photo.uri ? { ...item, ...changes } : item)),
     );
   }
 
@@ -51,14 +51,14 @@ export function useRoomUploads() {
     mutationFn: (photo: PickedRoomPhoto) =>
       api.post('/me/room-photos', {
         body: photo.formData,
-        onProgress: (progress) => replaceUpload({ photo, progress }),
+        onProgress: (progress) => changeUpload(photo, { progress }),
       }),
     onSuccess({ roomPhotoUrls }, photo) {
       cacheRoomPhotos(queryClient, roomPhotoUrls);
       discardUpload(photo);
     },
     onError(error, photo) {
-      replaceUpload({ photo, progress: 0, error });
+      changeUpload(photo, { error });
       if (!navigation.isFocused()) showToast('A photo of your room wasn’t added.', 'alert-circle');
     },
   });
@@ -78,7 +78,7 @@ export function useRoomUploads() {
     choosePhotos: photoPick.mutate,
     discardUpload,
     retryUpload(this: void, photo: PickedRoomPhoto) {
-      replaceUpload({ photo, progress: 0 });
+      changeUpload(photo, { progress: 0, error: undefined });
       photoUpload.mutate(photo);
     },
   };

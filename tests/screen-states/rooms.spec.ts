@@ -45,7 +45,15 @@ test.describe('with sample data', () => {
     await page.getByRole('radio', { name: 'Flatbush' }).waitFor();
     await captureScreen(page, 'room-editor-area');
 
-    await page.goto('/settings/profile');
+    await page.goto('/settings/preview');
+    await getButton(page, 'Room photo 1 of 4').locator('img').first().waitFor();
+    await captureScreen(page, 'room-preview');
+
+    await page.goto('/settings/profile?section=housing');
+    await page.getByRole('textbox', { name: 'Deposit' }).waitFor();
+    await captureScreen(page, 'room-housing');
+
+    await selectOption(page, 'Profile section', 'Basics');
     await page.getByRole('radio', { name: 'I need a room' }).click();
     await pressButton(page, 'Save');
     await expect(page.getByText('Delete your room?')).toBeVisible();

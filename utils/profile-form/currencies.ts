@@ -26,3 +26,8 @@ export function searchCurrencies(searchText: string, selectedCode: string) {
     ...matches.filter(({ code }) => code !== selectedCode),
   ];
 }
+
+/** A three-letter symbol leaves too little of half a row for the amount. */
+export function hasLongSymbol(currency: string): boolean {
+  return getCurrencySymbol(currency).length > 2;
+}

@@ -74,6 +74,8 @@ export const NAMED_PROFILES = {
     birthYear: 1998,
     bio: 'High school science teacher. Up at six, coffee made for two.',
     cleanliness: 5,
+    social: 2,
+    guests: 1,
     budgetMin: 1100,
     budgetMax: 1400,
     searchArea: { ...BED_STUY, lng: -73.933 },

@@ -12,6 +12,7 @@ export const DEFAULT_RATE_LIMITS = {
   // The two sign-in limits allow for 60 attendees behind one venue's IP address.
   codeRequest: { limit: 200, windowMs: HOUR_MS },
   codeVerification: { limit: 600, windowMs: HOUR_MS },
+  photoDownload: { limit: 3000, windowMs: MINUTE_MS },
   photoUpload: { limit: 30, windowMs: HOUR_MS },
   follow: { limit: 200, windowMs: HOUR_MS },
   block: { limit: 100, windowMs: HOUR_MS },

@@ -70,12 +70,14 @@ export function createRouter(routes: Route[], context: AppContext, rateLimits: R
   const router = Router();
   const requireSession = createSessionGuard(context);
   const limitRequests = createRateLimiter(rateLimits.request);
+  // A list loads up to two photos a row, which must not use up the limit on other requests.
+  const limitDownloads = createRateLimiter(rateLimits.photoDownload);
   const limitUploads = createUploadLimiter();
 
   for (const route of routes) {
     const middleware: RequestHandler[] = [];
     if (route.access !== 'public') middleware.push(requireSession);
-    middleware.push(limitRequests);
+    middleware.push(route.responseType === 'image/jpeg' ? limitDownloads : limitRequests);
     if (route.rateLimit) middleware.push(createRateLimiter(rateLimits[route.rateLimit]));
     if (route.access === 'host') middleware.push(requireHostRole);
     if (route.body && !route.bodyType) middleware.push(parseJsonBody);

@@ -26,6 +26,8 @@ test.each([
   ['block', 'post', '/blocks'],
   ['report', 'post', '/reports'],
   ['photoUpload', 'put', '/me/photo'],
+  ['photoUpload', 'post', '/me/room-photos'],
+  ['photoDownload', 'get', '/room-photos/unknown'],
 ])('counts the %s limit per user', async (limitName, method, path) => {
   const rateLimits = { ...DEFAULT_RATE_LIMITS, [limitName]: { limit: 1, windowMs: HOUR_MS } };
   const server = await startTestServer({ configOverrides: { rateLimits } });
