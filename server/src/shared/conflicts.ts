@@ -75,32 +75,45 @@ function hasBudgetMismatch(first: Profile, second: Profile): boolean {
   );
 }
 
-const CONFLICT_CHECKS = {
-  dealbreaker: (first, second) =>
-    (findRejectedField(first, second) ?? findRejectedField(second, first)) !== undefined,
-  pets: hasPetConflict,
-  smoking: hasSmokingConflict,
-  rentAboveBudget: (first, second) =>
-    isRentAboveBudget(first, second) || isRentAboveBudget(second, first),
-  bothHaveRoom: (first, second) => first.role === 'holder' && second.role === 'holder',
-  moveInMismatch: hasMoveInMismatch,
-  budgetMismatch: hasBudgetMismatch,
-} satisfies Record<string, (first: Profile, second: Profile) => boolean>;
+export const CONFLICTS = [
+  'dealbreaker',
+  'pets',
+  'smoking',
+  'rentAboveBudget',
+  'bothHaveRoom',
+  'moveInMismatch',
+  'budgetMismatch',
+] as const;
 
-export type Conflict = keyof typeof CONFLICT_CHECKS;
-export const CONFLICTS = Object.keys(CONFLICT_CHECKS) as Conflict[];
-const CONFLICT_RULES = CONFLICTS.map((conflict) => ({
-  conflict,
-  hasConflict: CONFLICT_CHECKS[conflict],
-}));
+export type Conflict = (typeof CONFLICTS)[number];
+
+// Discover tests every nearby profile, and a table of functions is slower than this switch.
+function hasConflict(conflict: Conflict, first: Profile, second: Profile): boolean {
+  switch (conflict) {
+    case 'dealbreaker':
+      return (findRejectedField(first, second) ?? findRejectedField(second, first)) !== undefined;
+    case 'pets':
+      return hasPetConflict(first, second);
+    case 'smoking':
+      return hasSmokingConflict(first, second);
+    case 'rentAboveBudget':
+      return isRentAboveBudget(first, second) || isRentAboveBudget(second, first);
+    case 'bothHaveRoom':
+      return first.role === 'holder' && second.role === 'holder';
+    case 'moveInMismatch':
+      return hasMoveInMismatch(first, second);
+    case 'budgetMismatch':
+      return hasBudgetMismatch(first, second);
+  }
+}
 
 /** Lists the conflicts that the visible fields show. A hidden or missing value never conflicts. */
 export function findConflicts(first: Profile, second: Profile): Conflict[] {
-  return CONFLICTS.filter((conflict) => CONFLICT_CHECKS[conflict](first, second));
+  return CONFLICTS.filter((conflict) => hasConflict(conflict, first, second));
 }
 
 export function findFirstConflict(first: Profile, second: Profile): Conflict | undefined {
-  return CONFLICT_RULES.find(({ hasConflict }) => hasConflict(first, second))?.conflict;
+  return CONFLICTS.find((conflict) => hasConflict(conflict, first, second));
 }
 
 export function isViable(first: Profile, second: Profile): boolean {
