@@ -57,6 +57,11 @@ test.each([
   ...REMOVALS,
   ['an unfollow', ({ subject, viewer }) => unfollowUser(subject, viewer)],
   ['an unfollow on another phone', ({ subject, viewer }) => unfollowUser(viewer, subject)],
+  [
+    'searchStatus found',
+    ({ subject }) =>
+      subject.api.put('/me/search-status').send({ searchStatus: 'found' }).expect(200),
+  ],
   ['removed contactText', ({ subject }) => updatePrivacy(subject, { contactText: '' })],
   ['leaving the map', ({ subject }) => updatePrivacy(subject, { showOnMap: false })],
   ['a visible edit', ({ subject }) => sendProfile(subject, { firstName: 'Mia' }).expect(200)],
