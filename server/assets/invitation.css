@@ -34,6 +34,7 @@ body.has-cover {
   width: 100%;
   height: 100%;
   object-fit: cover;
+  object-position: center 80%;
 }
 .has-cover .brand {
   position: relative;
@@ -89,6 +90,9 @@ body.has-cover {
   grid-template-columns: repeat(auto-fit, minmax(7px, 1fr));
   gap: 3px;
 }
+.capacity-bar:not(:has(:nth-child(17))) {
+  grid-template-columns: repeat(16, 1fr);
+}
 .capacity-bar span {
   height: 17px;
   border: 1px solid var(--border-strong);
@@ -113,20 +117,31 @@ body.has-cover {
   margin-bottom: 6px;
   border-radius: 18px;
 }
+.assignment {
+  gap: 0;
+  text-align: center;
+}
+.assignment h2 {
+  margin: 0;
+  font-size: 2.5rem;
+  line-height: 1.3;
+}
 .description {
   white-space: pre-line;
 }
 
 /* Actions */
 
+body:has(.action-bar) {
+  padding-bottom: 5rem;
+}
 .action-bar {
-  position: sticky;
-  bottom: 0;
+  position: fixed;
+  inset: auto 0 0;
   display: flex;
   gap: 8px;
-  margin: auto -16px 0;
   padding: 10px 16px;
-  border-block: 1px solid var(--border);
+  border-top: 1px solid var(--border);
   background: var(--surface);
 }
 .action-bar .button {
@@ -197,7 +212,8 @@ body.has-cover {
   }
   .action-bar {
     bottom: 12px;
-    margin-inline: 0;
+    max-width: 32rem;
+    margin-inline: auto;
     padding: 10px;
     border: 1px solid var(--border);
     border-radius: 36px;

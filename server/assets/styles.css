@@ -351,7 +351,24 @@ legend {
   flex: none;
   width: 24px;
   height: 24px;
-  accent-color: var(--primary);
+  display: grid;
+  place-content: center;
+  border: 1.5px solid var(--border-strong);
+  border-radius: 7px;
+  background: var(--surface);
+  appearance: none;
+}
+.checkbox input:checked {
+  border-color: var(--primary);
+  background: var(--primary);
+}
+.checkbox input:checked::before {
+  content: '';
+  width: 5px;
+  height: 11px;
+  border: solid var(--on-primary);
+  border-width: 0 2px 2px 0;
+  transform: translateY(-1.5px) rotate(45deg);
 }
 .field-error,
 .notice {

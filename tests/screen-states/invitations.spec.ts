@@ -49,21 +49,29 @@ test('invitation page, web RSVP, mails and poster', async ({ server, openApp, ca
   await captureState('RSVP cancelled', 'rsvp-cancelled');
 
   // The content security policy of a page would block the styles of a mail.
-  await page.goto('about:blank');
-  await page.setContent(mail.html);
-  await captureState('Seat saved', 'mail-confirmed');
-  await page.setContent((await server.waitForMail(EMAIL, /^RSVP cancelled/)).html);
-  await captureState('See the event', 'mail-cancelled');
+  const mailPage = await openApp(undefined, null);
+  await mailPage.setContent(mail.html);
+  await captureScreen(mailPage, 'invitation-mail-confirmed');
+  await mailPage.setContent((await server.waitForMail(EMAIL, /^RSVP cancelled/)).html);
+  await captureScreen(mailPage, 'invitation-mail-cancelled');
 });
 
-test('full, live, ended, cancelled and unknown invitations', async ({ server, openApp, captureScreen }) => {
+test('full, live, ended, cancelled and unknown invitations', async ({
+  server,
+  openApp,
+  captureScreen,
+}) => {
   const event = await server.createEvent({ ...EVENT_FIELDS, capacity: 4 });
-  await server.createAttendees(event, ['Ana', 'Ben', 'Cho', 'Dev', 'Eli']);
+  const [attendee] = await server.createAttendees(event, ['Ana', 'Ben', 'Cho', 'Dev', 'Eli']);
   const page = await openApp(undefined, event.publicUrl);
   const captureState = createStateCapture(page, captureScreen);
   await captureState('Join waitlist', 'full');
 
-  const longEvent = await server.createEvent({ title: 'W'.repeat(80), venueName: 'M'.repeat(80), capacity: 60 });
+  const longEvent = await server.createEvent({
+    title: 'W'.repeat(80),
+    venueName: 'M'.repeat(80),
+    capacity: 60,
+  });
   await page.goto(longEvent.publicUrl.replace('/e/', '/poster/'));
   await captureState('Your poster', 'poster-long-text');
   await page.goto(longEvent.publicUrl);
@@ -81,6 +89,13 @@ test('full, live, ended, cancelled and unknown invitations', async ({ server, op
   await submitRsvpForm(page, EMAIL);
   await submitRsvpCode(page, server, EMAIL);
   await captureState('Find the host', 'door-request');
+  await event.host.api.patch(event.path, { capacity: 5 });
+  for (const { userId } of [attendee, await server.signInAs(EMAIL)]) {
+    await event.host.api.put(`${event.path}/attendees/${userId}`, { attendance: 'checkedIn' });
+  }
+  await event.host.api.post(`${event.path}/rounds`, { roundNumber: 1 });
+  await followLink(page, 'Check for my table');
+  await captureState('With Ana', 'table');
 
   await server.setClock(event.endsAt);
   await page.goto(event.publicUrl);

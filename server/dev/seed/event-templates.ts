@@ -7,6 +7,8 @@ export type EventTemplate = {
   generatedRsvpCount: number;
   /** These users RSVP after the generated users, in this order. */
   attendeeNames?: ProfileName[];
+  /** The first names of guests without a profile, who RSVP last. */
+  webGuestNames?: string[];
 };
 
 /** The event starts at this hour, New York time, dayOffset days after today. */
@@ -81,8 +83,9 @@ export const UPCOMING_TEMPLATES = {
     },
     dayOffset: 9,
     hour: 19,
-    generatedRsvpCount: 11,
+    generatedRsvpCount: 9,
     attendeeNames: ['amara', 'longestText'],
+    webGuestNames: ['Wren', 'Ines'],
   },
   nearlyFull: {
     fields: {

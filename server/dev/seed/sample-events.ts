@@ -1,3 +1,4 @@
+import { findOrCreateUser } from '../../src/features/accounts/users';
 import type { AppContext } from '../../src/features/app-context';
 import { insertDraft } from '../../src/features/event-editor/event-editing';
 import { storePublication } from '../../src/features/event-editor/event-lifecycle';
@@ -6,6 +7,7 @@ import {
   findEvent,
   getHostedEvent,
 } from '../../src/features/events/event-records';
+import { saveGuest } from '../../src/features/invitations/web-rsvp';
 import { setAttendance } from '../../src/features/live-events/attendance';
 import { startRound } from '../../src/features/live-events/round-control';
 import { updateRsvp } from '../../src/features/rsvps/door-records';
@@ -60,9 +62,15 @@ export function createSampleDraft(
   });
 }
 
+function createSampleWebGuest(context: AppContext, firstName: string): string {
+  const { id } = findOrCreateUser(context, `web-guest-${firstName.toLowerCase()}@example.com`);
+  saveGuest(context, id, { firstName, role: 'seeker' });
+  return id;
+}
+
 /** Publishes the event and creates its RSVPs, even if a developer has reached the Host's limits. */
 export function publishSampleEvent(context: AppContext, occurrence: EventOccurrence): EventRecord {
-  const { id, generatedRsvpCount, attendeeNames = [] } = occurrence;
+  const { id, generatedRsvpCount, attendeeNames = [], webGuestNames = [] } = occurrence;
   const draft = createSampleDraft(context, occurrence);
   storePublication(context, draft);
   const event = getHostedEvent(context, draft.hostId, id);
@@ -71,6 +79,7 @@ export function publishSampleEvent(context: AppContext, occurrence: EventOccurre
   const attendeeIds = [
     ...random.shuffleItems(listGeneratedUserIds(context)).slice(0, generatedRsvpCount),
     ...attendeeNames.flatMap((name) => findNamedUserId(context, name) ?? []),
+    ...webGuestNames.map((firstName) => createSampleWebGuest(context, firstName)),
   ];
   for (const userId of attendeeIds) {
     if (!isBelowRsvpLimit(context, userId)) continue;

@@ -9,6 +9,7 @@ import {
   rescheduleEvent,
   setAttendance,
   setUpFullEvent,
+  startRound,
 } from '../support/event-scenarios';
 import { createIncorrectCode, getLatestCode } from '../support/sign-in';
 import { createAttendees, createPublishedEvent } from '../support/test-events';
@@ -212,6 +213,20 @@ test('creates a door request while the event is live', async () => {
   expect((await event.host.api.get(`${event.path}/attendees`)).text).toContain(
     '"firstName":"Maya"',
   );
+});
+
+test('shows a checked-in guest the current table, unless the partner is deleted', async () => {
+  const { server, event } = await setUpEvent();
+  const [partner] = await createAttendees(server, event, 1, { firstName: 'Priya' });
+  const [statusUrl] = (await createWebRsvp(server, event)).redirects;
+  const guest = createTestUser(server, { email: GUEST_EMAIL, hasProfile: false });
+  server.clock.setTime(event.startsAt);
+  for (const user of [partner, guest]) await setAttendance(event, user, 'checkedIn').expect(204);
+  await startRound(event, 1).expect(200);
+
+  expect((await openLink(server, statusUrl)).text).toMatch(/Round 1 of.*Table 1.*With Priya/);
+  await partner.api.delete('/me').expect(204);
+  expect((await openLink(server, statusUrl)).text).toContain('sitting this round out');
 });
 
 test('confirms 60 guests behind one IP address', async () => {

@@ -17,24 +17,26 @@ import { createRsvp } from '../rsvps/rsvp-changes';
 import { findRsvp } from '../rsvps/rsvp-records';
 import type { OwnRsvp } from './rsvp-stage';
 
-type WebRsvpRequest = CodeRequest & Pick<ProfileFields, 'firstName' | 'role'>;
+type GuestFields = Pick<ProfileFields, 'firstName' | 'role'>;
+
+export function saveGuest({ database }: AppContext, userId: string, fields: GuestFields): void {
+  database
+    .insert(guests)
+    .values({ userId, ...fields })
+    .onConflictDoUpdate({ target: guests.userId, set: fields })
+    .run();
+}
 
 export function createWebRsvp(
   context: AppContext,
   event: EventRecord,
-  { firstName, role, ...codeRequest }: WebRsvpRequest,
+  { firstName, role, ...codeRequest }: CodeRequest & GuestFields,
 ): RsvpKey {
   return runWithCode(context, codeRequest, () => {
     const user = resolveVerifiedUser(context, codeRequest.email);
     if (user instanceof ApiError) return user;
 
-    if (!hasProfile(context, user.id)) {
-      context.database
-        .insert(guests)
-        .values({ userId: user.id, firstName, role })
-        .onConflictDoUpdate({ target: guests.userId, set: { firstName, role } })
-        .run();
-    }
+    if (!hasProfile(context, user.id)) saveGuest(context, user.id, { firstName, role });
     createRsvp(context, event, user.id);
     return { eventId: event.id, userId: user.id };
   });

@@ -44,7 +44,11 @@ export function loadRoundSnapshot(
 type RoundSnapshot = ReturnType<typeof loadRoundSnapshot>;
 
 /** A viewer whose partner is now blocked, banned or deleted is shown as unpaired. */
-export function selectOwnAssignment(snapshot: RoundSnapshot, viewer: Viewer, round: RoundPairs) {
+export function selectOwnAssignment(
+  snapshot: RoundSnapshot,
+  viewer: Pick<Viewer, 'userId' | 'blockedIds'>,
+  round: RoundPairs,
+) {
   const pair = round.pairs.find(({ userIds }) => userIds.includes(viewer.userId));
   const partnerId = pair?.userIds.find(
     (userId) => userId !== viewer.userId && !viewer.blockedIds.has(userId),

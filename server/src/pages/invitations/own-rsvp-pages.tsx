@@ -1,4 +1,5 @@
 import { getOwnRsvpPath, OWN_RSVP_PATHS } from '../../features/events/event-links';
+import { findCurrentAssignment } from '../../features/invitations/current-assignment';
 import { createInvitation } from '../../features/invitations/invitation-view';
 import { getRsvpStage } from '../../features/invitations/rsvp-stage';
 import { findOwnRsvp } from '../../features/invitations/web-rsvp';
@@ -27,6 +28,7 @@ function loadProps({ context, query: { token = '' } }: PageInput): OwnRsvpProps 
     token,
     now: context.clock.now(),
     hasProfile: hasProfile(context, ownRsvp.rsvp.userId),
+    assignment: findCurrentAssignment(context, ownRsvp.event, ownRsvp.rsvp.userId),
     isSeatAvailable: status === 'published' && !isFull,
   };
 }

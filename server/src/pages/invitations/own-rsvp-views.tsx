@@ -3,6 +3,7 @@ import {
   getOwnRsvpPath,
   OPEN_APP_PATH,
 } from '../../features/events/event-links';
+import type { CurrentAssignment } from '../../features/invitations/current-assignment';
 import {
   describeRsvp,
   getRsvpStage,
@@ -26,6 +27,7 @@ export type OwnRsvpProps = OwnRsvp & {
   token: string;
   now: number;
   hasProfile: boolean;
+  assignment: CurrentAssignment;
   /** True if repeating a waitlisted RSVP would confirm it. */
   isSeatAvailable: boolean;
 };
@@ -68,6 +70,20 @@ function EventFacts({ event, now }: OwnRsvpProps) {
   return <IconList tone="event" items={[createTimeItem(event, now), venueItem]} />;
 }
 
+function AssignmentCard({ event, rsvp, assignment }: OwnRsvpProps) {
+  if (rsvp.state !== 'checkedIn' || !assignment) return null;
+  const { roundNumber, table } = assignment;
+  return (
+    <section class="card assignment">
+      <p class="secondary">
+        Round {roundNumber} of {event.roundCount}
+      </p>
+      <h2>{table ? `Table ${table.tableNumber}` : 'Take a break'}</h2>
+      <p>{table ? `With ${table.partnerName}` : 'You’re sitting this round out.'}</p>
+    </section>
+  );
+}
+
 function StageButton({ event, rsvp, token, now, isSeatAvailable }: OwnRsvpProps) {
   switch (getRsvpStage(event, rsvp, now)) {
     case 'confirmed': {
@@ -79,6 +95,9 @@ function StageButton({ event, rsvp, token, now, isSeatAvailable }: OwnRsvpProps)
       return (
         <Button label="Take a free seat" icon="ticket" href={getRsvpFormPath(event.publicCode)} />
       );
+    case 'doorRequested':
+    case 'checkedIn':
+      return <Button label="Check for my table" href={getOwnRsvpPath('status', token)} />;
     case 'cancelled':
       return <Button label="See the event" variant="outlined" href={getInvitationPath(event)} />;
     default:
@@ -95,6 +114,7 @@ export function StatusPage(props: OwnRsvpProps) {
       <EventHeading coverIndex={getCoverIndex(event.id)} title={heading}>
         {message}
       </EventHeading>
+      <AssignmentCard {...props} />
       {ACTIVE_STAGES.includes(stage) && <EventFacts {...props} />}
       <StageButton {...props} />
       <AppCard {...props} />

@@ -44,7 +44,9 @@ export function FormStep({ invitation, now, values, error }: StepProps & { value
   return (
     <Layout title={title} styleSheet={INVITATION_STYLE_SHEET}>
       <EventHeading coverIndex={invitation.coverIndex} title={title}>
-        <strong>{invitation.title}</strong> · {formatStartTime(invitation, now)}
+        <strong>{invitation.title}</strong>
+        <br />
+        {formatStartTime(invitation, now)}
       </EventHeading>
       <ChangeNotice invitation={invitation} now={now} detailsHash={values.detailsHash} />
       <FormError error={error} />
