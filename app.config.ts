@@ -122,7 +122,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Housewarm uses the one photo you choose as your profile photo.',
+        photosPermission: 'Housewarm uses the photos you choose for your profile and your room.',
         cameraPermission: false,
         microphonePermission: false,
       },

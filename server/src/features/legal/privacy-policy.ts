@@ -8,7 +8,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'What we keep',
       paragraphs: [
-        'Your email address, profile and photo, your gender, dealbreakers and room details if you give them, the center and radius of your search, whether it’s paused or finished, your privacy and notification settings, your RSVPs, attendance and tables, who you follow or block, your notifications, your messages and viewings, your private notes, any events you host and your messages to their guests, any reports you send, and a random identifier for each phone you’re signed in on.',
+        'Your email address, profile and photo, your gender, dealbreakers and room details and photos if you give them, the center and radius of your search, whether it’s paused or finished, your privacy and notification settings, your RSVPs, attendance and tables, who you follow or block, your notifications, your messages and viewings, your private notes, any events you host and your messages to their guests, any reports you send, and a random identifier for each phone you’re signed in on.',
         'If you RSVP on the web, we create an account with your email address, your first name and whether you have or need a room. The host and the other people who come see the last two. You can delete it without the app.',
         'Notifications are deleted after 90 days. To get a copy of your data, open Me and choose Download my data.',
         'To stop people guessing sign-in codes, we also keep a scrambled form of the email and network address behind each attempt or sign-in link, for up to one day.',
@@ -38,7 +38,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Your location',
       paragraphs: [
         'We never show anyone the point you picked or your radius. Distances appear in broad bands, measured to the middle of an area about 1.2 × 0.6 km around your point. Someone who searched again and again from different places could work out that area and how far you search, but nothing more exact. Pick the neighborhood you want to live in rather than your front door.',
-        'You appear on the map only if you turn that on, and then at the middle of an area about 5 km wide. The app reads your phone’s location only when you ask it to.',
+        'You appear on the map only if you turn that on, and then at the middle of an area about 5 km wide. Your profile then also shows the neighborhood name you chose, from those nearest that 1.2 × 0.6 km area. If you give your room an area, everyone who can see the room sees it. We remove location data from every photo. The app reads your phone’s location only when you ask it to.',
         'Map tiles come from Apple on an iPhone and from Google on Android, under their own privacy policies. Neighborhood names come from GeoNames (geonames.org), licensed under CC BY 4.0.',
       ],
     },
