@@ -91,7 +91,7 @@ function EventDetail({ query, fetchedEvent, isNewEvent }: EventDetailProps) {
           </DeferredContent>
         </Card>
         {isEventActive(event) && !isHost && <EventFormatCard roundMinutes={event.roundMinutes} />}
-        {event.hostId !== account.id && <ReportEventRow eventId={event.id} />}
+        {event.hostId !== account.id && <ReportEventRow event={event} />}
       </Column>
       <EventChangedDialog event={event} rsvpCreation={actions.rsvpCreation} />
       <ShareOffer event={event} isNewEvent={isNewEvent} actions={actions} />

@@ -15,13 +15,12 @@ import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { useBlockUser } from '@/hooks/moderation/use-blocks';
 import { useReportForm } from '@/hooks/moderation/use-report-form';
-import { REPORTED_MESSAGE_COUNT } from '@/server/src/shared/limits';
 import {
   getTargetName,
   getTargetTitle,
   type ModerationTarget,
 } from '@/utils/moderation/moderation-target';
-import { PROFILE_PRESET_REASONS, REPORT_SENT_MESSAGE } from '@/utils/moderation/report-form';
+import { describeReport } from '@/utils/moderation/report-form';
 
 const REPORT_SENT_TITLE = 'Report sent';
 
@@ -91,23 +90,18 @@ export function ModerationSheet({ target, step, onStepChange, onBlocked }: Moder
   const reportForm = useReportForm(target, () => {
     if (onBlocked) return onStepChange('reported');
     closeSheet();
-    showToast(REPORT_SENT_MESSAGE);
+    showToast(`${REPORT_SENT_TITLE}. We’ll look into it.`);
   });
   useAnnouncement(step === 'reported' ? REPORT_SENT_TITLE : undefined);
 
   const name = getTargetName(target);
+  const { title: reportTitle, ...reportTexts } = describeReport(target);
   const blockActions = <BlockActions name={name} block={block} onCancel={closeSheet} />;
   const contentByStep: Record<ModerationStep, SheetContent> = {
     options: { title: getTargetTitle(target), children: <MenuOptions onSelect={onStepChange} /> },
     report: {
-      title: `Report ${name}`,
-      children: (
-        <ReportFields
-          control={reportForm.control}
-          presetReasons={PROFILE_PRESET_REASONS}
-          privacyNote={`${getTargetTitle(target)} won’t be told about your report. If you’ve messaged each other, we’ll see the last ${REPORTED_MESSAGE_COUNT} messages.`}
-        />
-      ),
+      title: reportTitle,
+      children: <ReportFields control={reportForm.control} {...reportTexts} />,
       footer: <ReportActions form={reportForm} />,
     },
     reported: {

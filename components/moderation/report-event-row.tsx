@@ -1,48 +1,40 @@
 import { useState } from 'react';
 
-import { ReportActions } from '@/components/moderation/report-actions';
-import { ReportFields } from '@/components/moderation/report-fields';
-import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { ModerationSheet, type ModerationStep } from '@/components/moderation/moderation-sheet';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { useShowToast } from '@/hooks/app/use-show-toast';
-import { useReportForm } from '@/hooks/moderation/use-report-form';
-import { EVENT_PRESET_REASONS, REPORT_SENT_MESSAGE } from '@/utils/moderation/report-form';
+import type { Event } from '@/types/api.generated';
+import { getTargetTitle } from '@/utils/moderation/moderation-target';
+import { describeReport } from '@/utils/moderation/report-form';
 
-const TITLE = 'Report this event';
-
-export function ReportEventRow({ eventId }: { eventId: string }) {
+/** Reports event, and then offers to block its host. */
+export function ReportEventRow({ event }: { event: Event }) {
   const showToast = useShowToast();
-  const [isOpen, setIsOpen] = useState(false);
-  // The form outlives the sheet, so closing the sheet loses no typed text.
-  const form = useReportForm({ eventId }, () => {
-    setIsOpen(false);
-    showToast(REPORT_SENT_MESSAGE);
-  });
+  const [step, setStep] = useState<ModerationStep>();
+  const target = { userId: event.hostId, firstName: event.hostFirstName ?? '', eventId: event.id };
+
+  function confirmBlock() {
+    setStep(undefined);
+    showToast(`${getTargetTitle(target)} is blocked. You won’t get their messages.`, 'ban');
+  }
 
   return (
     <>
       <RowGroup>
         <ListRow
-          title={TITLE}
+          title={describeReport(target).title}
           icon="flag"
           offlineAction="send a report"
-          onPress={() => setIsOpen(true)}
+          onPress={() => setStep('report')}
         />
       </RowGroup>
-      {isOpen && (
-        <BottomSheet
-          title={TITLE}
-          isSaving={form.isPending}
-          footer={<ReportActions form={form} />}
-          onClose={() => setIsOpen(false)}
-        >
-          <ReportFields
-            control={form.control}
-            presetReasons={EVENT_PRESET_REASONS}
-            privacyNote="The host won’t be told who reported it."
-          />
-        </BottomSheet>
-      )}
+      <ModerationSheet
+        target={target}
+        step={step}
+        onStepChange={setStep}
+        // A host without a name is already blocked, or gone.
+        onBlocked={target.firstName ? confirmBlock : undefined}
+      />
     </>
   );
 }

@@ -4,14 +4,12 @@ import { useForm } from 'react-hook-form';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useApi } from '@/hooks/app/use-session';
+import type { ModerationTarget } from '@/utils/moderation/moderation-target';
 import { reportFormSchema } from '@/utils/moderation/report-form';
 
 export type ReportForm = ReturnType<typeof useReportForm>;
 
-export function useReportForm(
-  target: { userId: string } | { eventId: string },
-  onReported: () => void,
-) {
+export function useReportForm({ userId, eventId }: ModerationTarget, onReported: () => void) {
   const api = useApi();
   const { playHaptic } = useAdapters();
   const { control, handleSubmit, reset } = useForm({
@@ -20,9 +18,9 @@ export function useReportForm(
   });
   const { mutate, isPending, error } = useMutation({
     mutationFn: (reason: string) =>
-      'eventId' in target
-        ? api.post('/events/{id}/reports', { path: { id: target.eventId }, body: { reason } })
-        : api.post('/reports', { body: { targetId: target.userId, reason } }),
+      eventId
+        ? api.post('/events/{id}/reports', { path: { id: eventId }, body: { reason } })
+        : api.post('/reports', { body: { targetId: userId, reason } }),
     onSuccess() {
       reset();
       onReported();

@@ -34,10 +34,13 @@ test('a host messages a guest, who reports the event', async ({
   await pressButton(guestPage, 'Report this event');
   await selectOption(guestPage, 'Reason', 'Fake event');
   await captureScreen(guestPage, 'event-report');
+  const listPage = await openApp(guest, '/notifications');
+  await expect(listPage.getByText('Bring a pen.')).toBeVisible();
+  await captureScreen(listPage, 'notifications-host-message');
 
-  await guestPage.goto('/notifications');
-  await expect(guestPage.getByText('Bring a pen.')).toBeVisible();
-  await captureScreen(guestPage, 'notifications-host-message');
+  await pressButton(guestPage, 'Send report');
+  await pressButton(guestPage, 'Block Dana');
+  await expect(guestPage.getByText(text, { exact: true })).toBeHidden();
 });
 
 test('a refused word', async ({ server, openApp, captureScreen }) => {

@@ -84,13 +84,13 @@ test('shows a guest the newest message, and the others on request', async () => 
   expect(screen.getByText('Oldest')).toBeVisible();
 });
 
-test('a guest reports the event', async () => {
+test('a guest reports the event, and is offered to block its host', async () => {
   const app = await renderDetail({});
   await app.pressButton('Report this event');
   await app.user.press(screen.getByRole('radio', { name: 'Fake event' }));
 
   await app.pressButton('Send report');
 
-  expect(await screen.findByText(/^Report sent/)).toBeVisible();
+  expect(await screen.findByText(/^Also block/)).toBeVisible();
   expect(app.listRequests('reports')).toMatchObject([{ body: { reason: 'Fake event' } }]);
 });

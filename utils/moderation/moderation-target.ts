@@ -1,5 +1,10 @@
-/** firstName is empty or undefined when the profile is unavailable. */
-export type ModerationTarget = { userId: string; firstName?: string };
+export type ModerationTarget = {
+  userId: string;
+  /** Empty or undefined when the profile is unavailable. */
+  firstName?: string;
+  /** Set to report this event, which userId hosts. */
+  eventId?: string;
+};
 
 /** The name within a sentence. */
 export function getTargetName({ firstName }: ModerationTarget): string {

@@ -1,16 +1,19 @@
 import { z } from 'zod';
 
-import { TEXT_LENGTHS } from '@/server/src/shared/limits';
+import { REPORTED_MESSAGE_COUNT, TEXT_LENGTHS } from '@/server/src/shared/limits';
 import {
   countCodePoints,
   getTextLengthError,
   normalizeMultilineText,
 } from '@/server/src/shared/text';
+import {
+  getTargetName,
+  getTargetTitle,
+  type ModerationTarget,
+} from '@/utils/moderation/moderation-target';
 
 const OTHER_REASON = 'Something else';
 const REASON_SEPARATOR = ': ';
-
-export const REPORT_SENT_MESSAGE = 'Report sent. We’ll look into it.';
 
 export const PROFILE_PRESET_REASONS = [
   'Fake profile',
@@ -31,6 +34,20 @@ export const EVENT_PRESET_REASONS = [
   'Child safety',
   OTHER_REASON,
 ];
+
+export function describeReport(target: ModerationTarget) {
+  if (target.eventId)
+    return {
+      title: 'Report this event',
+      presetReasons: EVENT_PRESET_REASONS,
+      privacyNote: 'The host won’t be told who reported it.',
+    };
+  return {
+    title: `Report ${getTargetName(target)}`,
+    presetReasons: PROFILE_PRESET_REASONS,
+    privacyNote: `${getTargetTitle(target)} won’t be told about your report. If you’ve messaged each other, we’ll see the last ${REPORTED_MESSAGE_COUNT} messages.`,
+  };
+}
 
 export function requiresDetails(presetReason: string): boolean {
   return presetReason === '' || presetReason === OTHER_REASON;

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@/server/src/shared/durations';
+import { normalizeSingleLineText } from '@/server/src/shared/text';
 import type { EventSummary, NotificationRecord } from '@/types/api.generated';
 import { formatEventChange } from '@/utils/notifications/format-event-change';
 import { isKnownNotificationType } from '@/utils/notifications/notification-labels';
@@ -7,6 +8,7 @@ import { type ClockSettings, formatDate, formatTime } from '@/utils/time/format-
 import { countCalendarDays } from '@/utils/time/zoned-time';
 
 const DAYS_PER_WEEK = 7;
+const MAX_EXCERPT_LENGTH = 140;
 
 export type NotificationContent = Pick<
   NotificationRecord,
@@ -21,6 +23,12 @@ function formatEventDay({ startsAt, timeZone }: EventSummary, now: number): stri
   const dayCount = countCalendarDays(now, Date.parse(startsAt), timeZone);
   const isInComingWeek = dayCount >= 0 && dayCount < DAYS_PER_WEEK;
   return formatDate(startsAt, timeZone, isInComingWeek ? 'weekday' : 'day');
+}
+
+function createExcerpt(text: string): string {
+  const characters = Array.from(normalizeSingleLineText(text));
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.trimEnd()}…` : excerpt;
 }
 
 function describeFollow({ type, profile }: NotificationContent): NotificationText {
@@ -76,7 +84,7 @@ export function describeNotification(
       return { emphasis: 'You’re in!', suffix: ` A seat opened up at ${title} on ${day}.` };
     case 'hostMessage':
       return notification.hostMessage
-        ? { emphasis: title, suffix: `: “${notification.hostMessage.text}”` }
+        ? { emphasis: title, suffix: `: “${createExcerpt(notification.hostMessage.text)}”` }
         : { prefix: 'A message about ', emphasis: title, suffix: ' is no longer available.' };
     case 'rsvpRemoved':
       return { prefix: 'The host removed your RSVP to ', emphasis: title, suffix: ` on ${day}.` };

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { retryWhileLocked } from '../database/write-lock';
@@ -63,6 +64,8 @@ async function repeatJob(context: AppContext, job: Job, signal: AbortSignal): Pr
 
 export function startJobs(context: AppContext): { stop(): Promise<void> } {
   const controller = new AbortController();
+  // Each sleeping job listens for the abort.
+  setMaxListeners(JOBS.length, controller.signal);
   const loops = JOBS.map((job) => repeatJob(context, job, controller.signal));
   return {
     async stop() {

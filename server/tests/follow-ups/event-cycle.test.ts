@@ -123,6 +123,22 @@ test('follows and a new event between the end and the recap cost one mail beside
   expect(mails[1].text).toMatch(/matched with Ben and Cho.*Dev followed you.*Second Night/s);
 });
 
+test('Talk again matches share one mail, and a one-sided pick is in none', async () => {
+  const { server, event, attendees } = await setUpAttendedEvent();
+  const [ana, ben, cho, dev] = attendees;
+  for (const picker of [ben, cho, dev]) await picker.api.put(`${event.path}/picks/${ana.userId}`);
+  for (const { userId } of [ben, cho]) await ana.api.put(`${event.path}/picks/${userId}`);
+
+  await runJobsAt(server, event.endsAt);
+  await runJobsAt(server, RECAP_TIME);
+
+  const [mutualMail, recapMail, ...otherMails] = listOptionalMails(server, ana);
+  expect(mutualMail.subject).toBe('It’s mutual with Ben and Cho');
+  expect(recapMail.text).toContain('You matched with Ben and Cho');
+  expect(recapMail.text).not.toContain('Dev ');
+  expect(otherMails).toEqual([]);
+});
+
 test('a restore repeats no reminder that became due after the backup', async () => {
   const { server, attendees } = await setUpUpcomingEvent(await startServerWithBackups());
   const backupPath = await server.createBackup();

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { findObsceneWord } from '../../src/lib/obscene-words';
 import { openDatabaseConsole } from '../support/database-console';
 import { setUpConfirmedRsvp, updateEvent } from '../support/event-scenarios';
+import { createDraftEvent } from '../support/test-events';
 import { createEventInput, createProfileInput } from '../support/test-inputs';
 import { startTestServer } from '../support/test-server';
 import { createMutualFollow, createTestUser } from '../support/test-users';
@@ -82,6 +83,16 @@ test('text stored earlier blocks no other edit, even when it is sent again', asy
     .send(createProfileInput({ bio: 'Shit', noise: 1 }))
     .expect(200);
   await updateEvent(event, { title: 'Shit', capacity: 8 }).expect(200);
+});
+
+test('a draft stored earlier cannot be published with an obscenity', async () => {
+  const server = await startTestServer();
+  const draft = await createDraftEvent(server);
+  openDatabaseConsole(server).exec("UPDATE events SET title = 'Shit'");
+
+  const { body } = await draft.host.api.post(`${draft.path}/publish`).expect(422);
+
+  expect(body.message).toBe('Please take “Shit” out of the title.');
 });
 
 test('first names, notes and messages are not filtered', async () => {

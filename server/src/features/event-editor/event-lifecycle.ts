@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { users } from '../../database/schema/accounts';
 import { events } from '../../database/schema/events';
 import { assertNoFieldErrors } from '../../lib/api-error';
+import { validatePublicTexts } from '../../lib/text-filter';
 import { validateEventSchedule } from '../../shared/event-validation';
 import type { AppContext } from '../app-context';
 import { assertNotCancelled, assertNotEnded, type EventRecord } from '../events/event-records';
@@ -14,7 +15,10 @@ import { assertCanPublish } from './hosting-limits';
 export function publishEvent(context: AppContext, event: EventRecord): void {
   if (event.publicationState === 'published') return;
   assertNotCancelled(event);
-  assertNoFieldErrors(validateEventSchedule(event, context.clock.now()));
+  assertNoFieldErrors({
+    ...validatePublicTexts(event),
+    ...validateEventSchedule(event, context.clock.now()),
+  });
   assertCanPublish(context, event);
   storePublication(context, event);
 }

@@ -8,10 +8,17 @@ import { getRoundNumbersByPartnerId, listRoundTables } from '../live-events/roun
 import type { MailContent, MailFact } from '../mail/mail-content';
 import { createTimeFact } from '../mail/time-fact';
 import { getNotificationSettings } from '../notifications/notification-settings';
-import { hasProfile } from '../profiles/profile-records';
+import { findProfileRecord } from '../profiles/profile-records';
+import { getSearchStatus } from '../profiles/search-status';
 import { loadRelationships } from '../relationships/relationships';
 import { findSuggestedEvent } from './event-suggestions';
 import { formatNames, listFirstNames } from './first-names';
+
+const PICK_FACT: MailFact = {
+  icon: 'message',
+  title: 'Want to talk again?',
+  detail: 'Pick anyone this week. They only find out if they pick you too.',
+};
 
 type Recap = {
   event: EventRecord;
@@ -87,7 +94,7 @@ export function createRecapContent(
 
   const { event, partnerCount, nextEvent } = recap;
   const heading = formatHeading(partnerCount);
-  const isMember = hasProfile(context, userId);
+  const profile = findProfileRecord(context, userId);
   return {
     subject: `${heading} at ${event.title}`,
     coverEventId: eventId,
@@ -95,17 +102,13 @@ export function createRecapContent(
     paragraphs: [`Thanks for coming to ${event.title}.`],
     facts: [
       ...createConnectionFacts(context, recap),
-      {
-        icon: 'message',
-        title: 'Anyone you’d like to talk to again?',
-        detail: 'Pick them this week. They only find out if they pick you too.',
-      },
+      ...(profile && getSearchStatus(profile) === 'found' ? [] : [PICK_FACT]),
     ],
     button: {
-      label: isMember ? 'See who you met' : 'Finish my profile',
+      label: profile ? 'See who you met' : 'Finish my profile',
       url: createOpenAppUrl(context, `events/${eventId}/people`),
     },
-    note: isMember
+    note: profile
       ? undefined
       : 'Sign in to the app with this email address and finish your profile to see who you met.',
     callToAction: nextEvent && {
