@@ -4,7 +4,7 @@ html {
   /* Keeps a focused control clear of .action-bar. */
   scroll-padding-bottom: 96px;
 }
-section > h2 {
+section:not([class]) > h2 {
   margin-bottom: 8px;
 }
 img.arch {
@@ -122,7 +122,6 @@ body.has-cover {
   text-align: center;
 }
 .assignment h2 {
-  margin: 0;
   font-size: 2.5rem;
   line-height: 1.3;
 }
@@ -159,9 +158,6 @@ body:has(.action-bar) {
   color: #fff6ee;
   --primary: var(--accent);
   --on-primary: var(--on-accent);
-}
-.app-card h2 {
-  margin: 0;
 }
 .app-card img {
   border-radius: 16px;

@@ -129,7 +129,6 @@ test('a retry after a failed publish reuses the draft', async () => {
   await enterText('Title', 'Second Attempt');
   await pressButton('Publish');
   await pressButton('Publish now');
-  await pressButton('Later');
 
   expect(await screen.findByRole('heading', { name: 'Second Attempt' })).toBeVisible();
   expect(api.listRequests('post', '/events')).toHaveLength(1);

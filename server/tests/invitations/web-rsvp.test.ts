@@ -10,6 +10,7 @@ import {
   setAttendance,
   setUpFullEvent,
   startRound,
+  updateEvent,
 } from '../support/event-scenarios';
 import { createIncorrectCode, getLatestCode } from '../support/sign-in';
 import { createAttendees, createPublishedEvent } from '../support/test-events';
@@ -227,6 +228,17 @@ test('shows a checked-in guest the current table, unless the partner is deleted'
   expect((await openLink(server, statusUrl)).text).toMatch(/Round 1 of.*Table 1.*With Priya/);
   await partner.api.delete('/me').expect(204);
   expect((await openLink(server, statusUrl)).text).toContain('sitting this round out');
+});
+
+test('shows an earlier host message once the guest is confirmed', async () => {
+  const { server, event } = await setUpFullEvent({ waitlistCount: 0 });
+  await event.host.api.post(`${event.path}/host-messages`).send({ text: 'We’re downstairs.' });
+  const page = await createWebRsvp(server, event);
+  expect(page.text).not.toContain('We’re downstairs.');
+
+  await updateEvent(event, { capacity: 5 }).expect(200);
+
+  expect((await openLink(server, page.redirects[0])).text).toContain('We’re downstairs.');
 });
 
 test('confirms 60 guests behind one IP address', async () => {

@@ -1,4 +1,5 @@
 import { getOwnRsvpPath, OWN_RSVP_PATHS } from '../../features/events/event-links';
+import { listHostMessages } from '../../features/events/host-message-records';
 import { findCurrentAssignment } from '../../features/invitations/current-assignment';
 import { createInvitation } from '../../features/invitations/invitation-view';
 import { getRsvpStage } from '../../features/invitations/rsvp-stage';
@@ -9,12 +10,8 @@ import { hasProfile } from '../../features/profiles/profile-records';
 import { cancelRsvp } from '../../features/rsvps/rsvp-changes';
 import { ApiError } from '../../lib/api-error';
 import type { PageInput, PageResponse, PageRoute } from '../page-route';
-import {
-  CANCELLABLE_STAGES,
-  CancellationPage,
-  type OwnRsvpProps,
-  StatusPage,
-} from './own-rsvp-views';
+import { CANCELLABLE_STAGES, type OwnRsvpProps } from './own-rsvp-cards';
+import { CancellationPage, StatusPage } from './own-rsvp-views';
 
 function loadProps({ context, query: { token = '' } }: PageInput): OwnRsvpProps {
   const ownRsvp = findOwnRsvp(context, token);
@@ -29,6 +26,7 @@ function loadProps({ context, query: { token = '' } }: PageInput): OwnRsvpProps 
     now: context.clock.now(),
     hasProfile: hasProfile(context, ownRsvp.rsvp.userId),
     assignment: findCurrentAssignment(context, ownRsvp.event, ownRsvp.rsvp.userId),
+    hostMessages: listHostMessages(context, ownRsvp.event.id, ownRsvp.rsvp.userId),
     isSeatAvailable: status === 'published' && !isFull,
   };
 }
