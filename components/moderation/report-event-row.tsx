@@ -32,8 +32,7 @@ export function ReportEventRow({ event }: { event: Event }) {
         target={target}
         step={step}
         onStepChange={setStep}
-        // A host without a name is already blocked, or gone.
-        onBlocked={target.firstName ? confirmBlock : undefined}
+        onBlocked={confirmBlock}
       />
     </>
   );

@@ -39,6 +39,15 @@ describe('describeNotification', () => {
     expect(formatMessage(type)).toBe(expectedMessage);
   });
 
+  test.each([
+    ['on one line', 'Downstairs.\n\nTurn left.', 'Downstairs. Turn left.'],
+    ['cut to 140 characters', '🏠'.repeat(141), `${'🏠'.repeat(140)}…`],
+  ])('quotes a host message %s', (_name, text, expectedExcerpt) => {
+    const notification = { type: 'hostMessage', event: EVENT, hostMessage: { text } };
+
+    expect(describeNotification(notification, NOW, CLOCK).suffix).toBe(`: “${expectedExcerpt}”`);
+  });
+
   test('names the date of an event seven days away', () => {
     expect(formatMessage('promoted', { event: { startsAt: '2027-01-21T15:00:00Z' } })).toContain(
       'on Jan 21',
