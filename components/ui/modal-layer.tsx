@@ -5,7 +5,7 @@ import { RootSiblingParent } from 'react-native-root-siblings';
 
 import { FieldLockContext } from '@/components/ui/field-lock';
 import { layoutStyles } from '@/components/ui/layout';
-import { useIsModalVisible } from '@/components/ui/modal-queue';
+import { ModalQueueProvider, useIsModalVisible } from '@/components/ui/modal-queue';
 import { acceptTap } from '@/components/ui/repeated-tap';
 import { useTopInset } from '@/components/ui/screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
@@ -48,7 +48,10 @@ export function ModalLayer({ label, justify, onClose, children }: ModalLayerProp
           onPress={(event) => acceptTap(event, { controlId }) && onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <FieldLockContext value={false}>{children}</FieldLockContext>
+        {/* iOS presents a nested modal from this one, so it must not wait for this one to close. */}
+        <ModalQueueProvider>
+          <FieldLockContext value={false}>{children}</FieldLockContext>
+        </ModalQueueProvider>
       </KeyboardAvoidingView>
       {/* A native modal covers the app's toasts, so the offline toast gets a host inside it. */}
       {isOffline && <RootSiblingParent>{null}</RootSiblingParent>}
