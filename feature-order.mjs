@@ -20,6 +20,7 @@ export const APP_FEATURES = [
   'messages',
   'viewings',
   'moderation',
+  'picks',
   'privacy',
   'profiles',
   'notifications',

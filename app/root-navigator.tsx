@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import type { StackParams } from '@/app/route-params';
 import { createStackRouter } from '@/app/stack-router';
 import { type RouteAccess, STACK_ROUTES } from '@/app/stack-routes';
+import { RoundAlertBar } from '@/components/live-event/round-alert-bar';
 import { NotificationDelivery } from '@/components/shell/notification-delivery';
 import { StartupScreen } from '@/components/shell/startup-screen';
 import { DURATIONS_MS } from '@/constants/theme';
@@ -62,6 +63,11 @@ export function RootNavigator() {
     <>
       <Stack.Navigator
         UNSTABLE_router={createStackRouter}
+        layout={({ state, children }) => (
+          <RoundAlertBar routeName={state.routes[state.index]?.name} hasProfile={hasProfile}>
+            {children}
+          </RoundAlertBar>
+        )}
         screenOptions={{
           headerShown: false,
           ...(isMotionReduced && {

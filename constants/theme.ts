@@ -127,8 +127,8 @@ export const TEXT_STYLES = {
   codeDigit: { ...NUMERALS, fontSize: 28, lineHeight: 34 },
   statistic: { ...NUMERALS, fontSize: 48, lineHeight: 54 },
   hostCountdown: { ...NUMERALS, fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },
-  countdown: { ...NUMERALS, fontSize: 72, lineHeight: 80, letterSpacing: -1.5 },
-  tableNumber: { ...NUMERALS, fontSize: 132, lineHeight: 142 },
+  countdown: { ...NUMERALS, fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },
+  tableNumber: { ...NUMERALS, fontSize: 96, lineHeight: 104 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -25,13 +25,21 @@ const CANCELLATION_TEXTS = {
     confirmLabel: 'Give up my place',
     cancelLabel: 'Keep my place',
   },
+  withdrawRequest: {
+    icon: 'hand-left',
+    title: 'Withdraw your request?',
+    message: 'The host won’t see you at the door any more. You can ask again while it’s on.',
+    confirmLabel: 'Withdraw my request',
+    cancelLabel: 'Keep waiting',
+  },
 } as const;
 
 type EventDialogProps = { event: Event; onClose: () => void };
 
 export function CancelRsvpDialog({ event, onClose }: EventDialogProps) {
   const { mutate, isPending, error } = useCancelRsvp(event.id);
-  const action = isWaitlisted(event) ? 'leaveWaitlist' : 'cancelRsvp';
+  const waitlistAction = event.rsvp?.doorRequestedAt ? 'withdrawRequest' : 'leaveWaitlist';
+  const action = isWaitlisted(event) ? waitlistAction : 'cancelRsvp';
   const { confirmLabel, ...texts } = CANCELLATION_TEXTS[action];
 
   return (

@@ -1,83 +1,82 @@
 import { StyleSheet } from 'react-native';
 
-import { LiveRoundLayout } from '@/components/live-event/live-round-layout';
+import { AttendeeCodeText } from '@/components/live-event/attendee-code-text';
+import { DoorButton } from '@/components/live-event/door-button';
+import { BrowseEventsButton, MetProfilesButton } from '@/components/live-event/exit-buttons';
+import { NextTableButton } from '@/components/live-event/next-table-button';
 import { RoundCountdown } from '@/components/live-event/round-countdown';
-import { WindowArtwork, WindowText } from '@/components/live-event/window-artwork';
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { StatusView } from '@/components/live-event/status-view';
 import { Column } from '@/components/ui/layout';
+import { Redirect } from '@/components/ui/redirect';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
-import { useOwnProfile } from '@/hooks/account/use-own-profile';
-import { useAnnouncement } from '@/hooks/app/use-announcement';
-import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { useClockValue } from '@/hooks/app/use-clock-value';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
-import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
-import { hasAttended } from '@/utils/events/event-state';
+import type { Event } from '@/types/api.generated';
+import { advanceEventStatus, hasAttended, isDoorOpen } from '@/utils/events/event-state';
 import { formatVenue } from '@/utils/events/format-event';
-import { getAttendeeCode } from '@/utils/live-event/attendee-code';
-import { ATTENDEE_STATUS_LABELS, type AttendeeStatus } from '@/utils/live-event/live-event-labels';
+import { ATTENDEE_STATUS_LABELS } from '@/utils/live-event/live-event-labels';
 
-function StatusFooter({ liveEvent: { event, roundPhase } }: { liveEvent: LiveEvent }) {
-  const navigation = useStackNavigation();
+type AttendeeStatusViewProps = {
+  liveEvent: LiveEvent;
+  status: keyof typeof ATTENDEE_STATUS_LABELS;
+};
 
-  if (roundPhase !== 'finished') {
-    return (
-      <Column accessible gap="xxs" style={styles.eventCaption}>
-        <Text variant="overline" color="onAccentContainer" align="center" numberOfLines={2}>
-          {event.title}
-        </Text>
-        <Text variant="footnote" color="textSecondary" align="center" numberOfLines={2}>
-          {formatVenue(event)}
-        </Text>
-      </Column>
-    );
-  }
-  return hasAttended(event) ? (
-    <Button
-      {...EVENT_ACTION_LABELS.openMetProfiles}
-      onPress={() => navigation.replace('MetProfiles', { eventId: event.id })}
-    />
-  ) : (
-    <Button
-      {...EVENT_ACTION_LABELS.browseEvents}
-      onPress={() => navigation.popTo('Tabs', { screen: 'Events' })}
-    />
+function useIsDoorOpen(event: Event): boolean {
+  return useClockValue((now) => isDoorOpen(advanceEventStatus(event, now)));
+}
+
+function StatusFooter({
+  liveEvent: { event, round, roundPhase },
+  status,
+}: AttendeeStatusViewProps) {
+  const canAskToJoin = useIsDoorOpen(event);
+
+  if (roundPhase === 'finished')
+    return hasAttended(event) ? <MetProfilesButton eventId={event.id} /> : <BrowseEventsButton />;
+  if (canAskToJoin && (status === 'waitlisted' || status === 'atDoor'))
+    return <DoorButton event={event} />;
+  if (round.nextTables?.length || round.startedTables?.length)
+    return <NextTableButton event={event} round={round} />;
+  return (
+    <Column accessible gap="xxs" style={styles.eventCaption}>
+      <Text variant="overline" color="onAccentContainer" align="center" numberOfLines={2}>
+        {event.title}
+      </Text>
+      <Text variant="footnote" color="textSecondary" align="center" numberOfLines={2}>
+        {formatVenue(event)}
+      </Text>
+    </Column>
   );
 }
 
-type AttendeeStatusViewProps = { liveEvent: LiveEvent; status: AttendeeStatus };
-
 /** The live round of an attendee who has no table. */
-export function AttendeeStatusView({ liveEvent, status }: AttendeeStatusViewProps) {
-  const { firstName, userId } = useOwnProfile();
+export function AttendeeStatusView(props: AttendeeStatusViewProps) {
+  const {
+    liveEvent: { round, roundPhase },
+    status,
+  } = props;
   const label = ATTENDEE_STATUS_LABELS[status];
-  const hasCountdown = status === 'unpaired' || status === 'awaitingNextRound';
-  useAnnouncement(label.title);
+  const hasCountdown = ['unpaired', 'awaitingNextRound', 'awaitingFinish'].includes(status);
 
   return (
-    <LiveRoundLayout round={liveEvent.round} footer={<StatusFooter liveEvent={liveEvent} />}>
-      <WindowArtwork>
-        {'icon' in label ? (
-          <Icon name={label.icon} size={96} color="onAccent" />
-        ) : (
-          <WindowText label={firstName} value={getAttendeeCode(userId)} valueVariant="statistic" />
-        )}
-      </WindowArtwork>
-      <Column gap="md" style={styles.texts}>
-        <Text role="heading" variant="title1" align="center">
-          {label.title}
-        </Text>
-        <Text variant="input" color="textSecondary" align="center">
-          {label.message}
-        </Text>
-      </Column>
-      {hasCountdown && <RoundCountdown round={liveEvent.round} />}
-    </LiveRoundLayout>
+    <StatusView label={label} round={round} footer={<StatusFooter {...props} />}>
+      {hasCountdown && <RoundCountdown round={round} />}
+      {'icon' in label && roundPhase !== 'finished' && <AttendeeCodeText />}
+    </StatusView>
   );
+}
+
+/** The live round of a user without an RSVP, to whom the server sends no round. */
+export function NonAttendeeView({ event }: { event: Event }) {
+  const canAskToJoin = useIsDoorOpen(event);
+  const { removed, notJoined } = ATTENDEE_STATUS_LABELS;
+
+  if (event.rsvp?.isRemoved) return <StatusView label={removed} footer={<BrowseEventsButton />} />;
+  if (!canAskToJoin) return <Redirect name="EventDetail" params={{ eventId: event.id }} />;
+  return <StatusView label={notJoined} footer={<DoorButton event={event} />} />;
 }
 
 const styles = StyleSheet.create({
-  texts: { paddingVertical: SPACING.xl, paddingHorizontal: SPACING.md },
   eventCaption: { paddingBottom: SPACING.xs },
 });

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DarkPalette } from '@/components/ui/dark-palette';
@@ -9,16 +10,17 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { DARK_COLORS, SCREEN_INSET, SPACING } from '@/constants/theme';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { useAttendeeStatus } from '@/hooks/live-event/use-attendee-status';
 import { type LiveEvent, useLiveEvent } from '@/hooks/live-event/use-live-event';
 import { useRoundQuery } from '@/hooks/live-event/use-round';
 import type { Event, Round } from '@/types/api.generated';
-import { getAttendeeStatus } from '@/utils/live-event/attendee-status';
+import { describeRoundChange } from '@/utils/live-event/attendee-status';
 import { ATTENDEE_STATUS_LABELS } from '@/utils/live-event/live-event-labels';
 
 const MAX_FONT_SCALE = 1.3;
 
 type StatusProps = Pick<LiveEvent, 'event' | 'round'> & {
-  describeStatus: (liveEvent: LiveEvent) => string;
+  describeStatus: (liveEvent: LiveEvent) => ReactNode;
 };
 
 /** round is undefined until it has loaded. */
@@ -27,10 +29,11 @@ type BannerProps = Omit<StatusProps, 'round'> & {
   routeName: 'Rounds' | 'LiveRound';
 };
 
-function describeAttendeeStatus(liveEvent: LiveEvent): string {
-  const status = getAttendeeStatus(liveEvent);
+function AttendeeStatusText(liveEvent: LiveEvent) {
+  const status = useAttendeeStatus(liveEvent);
   if (status !== 'paired') return ATTENDEE_STATUS_LABELS[status].title;
-  const { roundNumber, pairs } = liveEvent.round;
+  const { roundNumber, pairs, hasPartnerLeft } = liveEvent.round;
+  if (hasPartnerLeft) return describeRoundChange(status, liveEvent.round);
   return `Round ${roundNumber} · Table ${pairs[0]?.tableNumber}`;
 }
 
@@ -89,7 +92,7 @@ export function AttendeeEventBanner({ event }: { event: Event }) {
       event={event}
       round={round}
       routeName="LiveRound"
-      describeStatus={describeAttendeeStatus}
+      describeStatus={(liveEvent) => <AttendeeStatusText {...liveEvent} />}
     />
   );
 }

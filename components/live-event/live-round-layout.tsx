@@ -4,18 +4,22 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/layout';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { StepProgress } from '@/components/ui/step-progress';
-import { SPACING } from '@/constants/theme';
+import { CARD_GAP, SPACING } from '@/constants/theme';
 import type { Round } from '@/types/api.generated';
 
-type LiveRoundLayoutProps = PropsWithChildren<{ round: Round; footer: ReactNode }>;
+type LiveRoundLayoutProps = PropsWithChildren<{
+  /** Omit it to hide the progress. */
+  round?: Round;
+  footer: ReactNode;
+}>;
 
 export function LiveRoundLayout({ round, footer, children }: LiveRoundLayoutProps) {
   return (
     <>
       {/* The key resets the scroll position, so that each round opens on its table number. */}
-      <ScreenScrollView key={round.roundNumber} contentContainerStyle={styles.scrollContent}>
-        <StepProgress stepCount={round.roundCount} stepNumber={round.roundNumber} />
-        <Column justify="center" style={styles.content}>
+      <ScreenScrollView key={round?.roundNumber} contentContainerStyle={styles.scrollContent}>
+        {round && <StepProgress stepCount={round.roundCount} stepNumber={round.roundNumber} />}
+        <Column gap="lg" style={styles.content}>
           {children}
         </Column>
       </ScreenScrollView>
@@ -25,7 +29,7 @@ export function LiveRoundLayout({ round, footer, children }: LiveRoundLayoutProp
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { gap: SPACING.xs, paddingBottom: 0 },
+  scrollContent: { gap: SPACING.xs, paddingBottom: CARD_GAP },
   content: { flexGrow: 1 },
-  footer: { backgroundColor: 'transparent', borderTopWidth: 0 },
+  footer: { backgroundColor: 'transparent' },
 });

@@ -1,60 +1,127 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HousingLine } from '@/components/live-event/housing-line';
 import { ProfileName } from '@/components/profiles/profile-name';
+import { RoomThumbnail } from '@/components/profiles/room-photo';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
-import { Divider } from '@/components/ui/divider';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
+import { useTheme } from '@/hooks/app/use-theme';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
-import type { Profile } from '@/types/api.generated';
+import type { Guest, Profile } from '@/types/api.generated';
+import { isGuest } from '@/utils/live-event/attendee-status';
 import { listConversationPrompts } from '@/utils/live-event/conversation-prompts';
 
-export function PartnerCard({ eventId, partner }: { eventId: string; partner: Profile }) {
+type PartnerCardProps = {
+  eventId: string;
+  partner: Profile | Guest;
+  hasLeft: boolean;
+  onOpenGuestOptions: (guest: Guest) => void;
+};
+
+function PartnerSummary({ eventId, partner, hasLeft, onOpenGuestOptions }: PartnerCardProps) {
   const navigation = useStackNavigation();
   const viewer = useOwnProfile();
+  const identity = (
+    <>
+      <Avatar profile={partner} width={48} />
+      <Column fills>
+        <Text variant="footnote" color="textSecondary">
+          {hasLeft ? 'You were talking with' : 'You’re talking with'}
+        </Text>
+        <ProfileName firstName={partner.firstName} />
+      </Column>
+    </>
+  );
+
+  if (isGuest(partner)) {
+    return (
+      <Row gap="lg">
+        {identity}
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Report or block ${partner.firstName}`}
+          onPress={() => onOpenGuestOptions(partner)}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Touchable
+      accessibilityHint="Opens the profile"
+      onPress={() =>
+        navigation.navigate('Profile', { userId: partner.userId, sourceEventId: eventId })
+      }
+      style={styles.row}
+    >
+      {identity}
+      <ScoreRing score={calculateCompatibilityScore(viewer, partner)} />
+    </Touchable>
+  );
+}
+
+function PromptButton({ partner }: Pick<PartnerCardProps, 'partner'>) {
+  const prompts = listConversationPrompts(useOwnProfile(), partner);
+  const [pressCount, setPressCount] = useState(0);
+  const prompt = prompts[pressCount % prompts.length];
+  if (!prompt) return null;
+
+  return (
+    <Touchable
+      accessibilityHint="Shows another question"
+      haptic="selection"
+      onPress={() => setPressCount(pressCount + 1)}
+      style={styles.row}
+    >
+      <IconTile icon={prompt.icon} tone="accent" size={40} />
+      <Column fills gap="xxs">
+        <Text variant="footnote" color="onAccentContainer">
+          {prompt.topic}
+        </Text>
+        <Text variant="headline">{prompt.question}</Text>
+      </Column>
+      <Icon name="shuffle" size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+export function PartnerCard(props: PartnerCardProps) {
+  const { partner, hasLeft } = props;
+  const { colors } = useTheme();
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        accessibilityHint="Opens the profile"
-        onPress={() =>
-          navigation.navigate('Profile', { userId: partner.userId, sourceEventId: eventId })
-        }
-        style={styles.summary}
-      >
-        <Avatar profile={partner} width={48} />
-        <Column fills>
-          <Text variant="footnote" color="textSecondary">
-            You’re talking with
-          </Text>
-          <ProfileName firstName={partner.firstName} />
-        </Column>
-        <ScoreRing score={calculateCompatibilityScore(viewer, partner)} />
-      </Touchable>
-      <Divider />
-      {listConversationPrompts(viewer, partner).map(({ icon, topic, question }) => (
-        <Row key={topic} accessible gap="lg">
-          <IconTile icon={icon} tone="accent" size={40} />
-          <Column fills gap="xxs">
-            <Text variant="footnote" color="onAccentContainer">
-              {topic}
-            </Text>
-            <Text variant="headline">{question}</Text>
-          </Column>
-        </Row>
-      ))}
+      <PartnerSummary {...props} />
+      <Row accessible gap="lg" style={[styles.housing, { backgroundColor: colors.surfaceMuted }]}>
+        {partner.role === 'holder' ? (
+          <RoomThumbnail profile={isGuest(partner) ? {} : partner} width={56} height={44} />
+        ) : (
+          <IconTile icon="search" tone="person" size={44} />
+        )}
+        <HousingLine
+          attendee={partner}
+          variant="label"
+          roleColor="personAccent"
+          style={layoutStyles.fill}
+        />
+      </Row>
+      {!hasLeft && <PromptButton partner={partner} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, paddingVertical: 14 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  card: { gap: SPACING.lg },
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  housing: { padding: SPACING.md, borderRadius: RADII.block },
 });

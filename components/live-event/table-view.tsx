@@ -1,39 +1,93 @@
 import { LiveRoundLayout } from '@/components/live-event/live-round-layout';
+import { NextTableButton } from '@/components/live-event/next-table-button';
 import { PartnerCard } from '@/components/live-event/partner-card';
-import { RoundCountdown } from '@/components/live-event/round-countdown';
-import { WindowArtwork, WindowText } from '@/components/live-event/window-artwork';
+import { TableArtwork } from '@/components/live-event/table-artwork';
 import { NoteButton } from '@/components/notes/note-button';
-import { Column } from '@/components/ui/layout';
-import { useAnnouncement } from '@/hooks/app/use-announcement';
-import { useSavedNoteText } from '@/hooks/notes/use-note';
-import type { Profile, Round } from '@/types/api.generated';
+import { RowGroup, SwitchRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import type { LiveEvent } from '@/hooks/live-event/use-live-event';
+import { usePickSwitch } from '@/hooks/live-event/use-pick-switch';
+import type { Event, Guest, Profile, ProfileSummary } from '@/types/api.generated';
+import { isGuest, type TableAssignment } from '@/utils/live-event/attendee-status';
+import { PICK_DISCLOSURE } from '@/utils/live-event/live-event-labels';
 
-export type TableAssignment = { tableNumber: number; partner: Profile };
+function PickCard({ event, partner }: { event: Event; partner: Profile | Guest }) {
+  const { firstName } = partner;
+  const switchProps = usePickSwitch(event, partner);
+
+  if (switchProps) {
+    return (
+      <RowGroup>
+        <SwitchRow
+          title="Talk again"
+          titleVariant="title3"
+          subtitle={`${firstName} only finds out if it’s mutual.\n${PICK_DISCLOSURE}.`}
+          icon="chatbubble-ellipses"
+          tone="person"
+          {...switchProps}
+        />
+      </RowGroup>
+    );
+  }
+  if (isGuest(partner)) {
+    return (
+      partner.isWalkIn && (
+        <Notice
+          tone="neutral"
+          icon="walk"
+          title={`${firstName} came without the app`}
+          message="To stay in touch, swap details at the table."
+        />
+      )
+    );
+  }
+  return (
+    partner.isMutual && (
+      <Notice tone="success" icon="checkmark-circle" title="You already follow each other" />
+    )
+  );
+}
 
 type TableViewProps = TableAssignment & {
-  eventId: string;
-  round: Round;
-  onEditNote: () => void;
+  liveEvent: LiveEvent;
+  onEditNote: (subject: ProfileSummary) => void;
+  onOpenGuestOptions: (guest: Guest) => void;
 };
 
-export function TableView({ eventId, round, tableNumber, partner, onEditNote }: TableViewProps) {
-  const savedText = useSavedNoteText(partner.userId);
-  useAnnouncement(`Round ${round.roundNumber}. Table ${tableNumber}, with ${partner.firstName}.`);
+export function TableView(props: TableViewProps) {
+  const { liveEvent, tableNumber, partner, onEditNote, onOpenGuestOptions } = props;
+  const { event, round } = liveEvent;
+  const hasLeft = round.hasPartnerLeft ?? false;
 
   return (
     <LiveRoundLayout
       round={round}
-      footer={
-        <NoteButton profile={partner} savedText={savedText} isSingleLine onPress={onEditNote} />
-      }
+      footer={<NextTableButton key={round.roundNumber} event={event} round={round} />}
     >
-      <WindowArtwork>
-        <WindowText label="Table" value={String(tableNumber)} valueVariant="tableNumber" />
-      </WindowArtwork>
-      <Column gap="lg">
-        <RoundCountdown round={round} />
-        <PartnerCard eventId={eventId} partner={partner} />
-      </Column>
+      <TableArtwork round={round} tableNumber={tableNumber} />
+      {hasLeft && (
+        <Notice
+          tone="accent"
+          icon="walk"
+          title={`${partner.firstName} has left for the evening`}
+          message="Take a break for the rest of this round."
+        />
+      )}
+      <PartnerCard
+        eventId={event.id}
+        partner={partner}
+        hasLeft={hasLeft}
+        onOpenGuestOptions={onOpenGuestOptions}
+      />
+      <PickCard event={event} partner={partner} />
+      {!isGuest(partner) && (
+        <NoteButton
+          profile={partner}
+          savedText={round.partnerNote}
+          isSingleLine
+          onPress={() => onEditNote(partner)}
+        />
+      )}
     </LiveRoundLayout>
   );
 }

@@ -10,7 +10,9 @@ import { useAdapters } from '@/hooks/app/use-adapters';
 import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useApi } from '@/hooks/app/use-session';
 import { useShowErrorToast } from '@/hooks/app/use-show-toast';
+import { useWriteQueue } from '@/hooks/app/use-write-queue';
 import { useRequestPushPermission } from '@/hooks/notifications/use-push-permission';
+import { discardQueuedPicks } from '@/hooks/picks/pick-write';
 import {
   invalidateRelationships,
   redactCachedProfile,
@@ -42,6 +44,7 @@ export function useToggleFollow(target: FollowTarget, sourceEventId?: string): (
   const api = useApi();
   const queryClient = useQueryClient();
   const recordCache = useRecordCache();
+  const writeQueue = useWriteQueue();
   const { playHaptic } = useAdapters();
   const showErrorToast = useShowErrorToast();
   const requestPushPermission = useRequestPushPermission();
@@ -62,6 +65,7 @@ export function useToggleFollow(target: FollowTarget, sourceEventId?: string): (
     onSuccess(followState, { optimisticTarget }) {
       setCachedFollowState(recordCache, optimisticTarget, { ...optimisticTarget, ...followState });
       if (followState.isFollowing) requestPushPermission();
+      else discardQueuedPicks(writeQueue, userId);
       if (followState.isMutual) playHaptic('success');
       else if (optimisticTarget.isFollower) void revokeMutualFields();
     },

@@ -44,7 +44,7 @@ export function useUpdateEvent(eventId: string) {
   });
 }
 
-export function useIsEventHost(event: Pick<Event, 'hostId'>): boolean {
+export function useIsEventHost(event: Pick<Event, 'hostId'> | undefined): boolean {
   const account = useAccount();
-  return useIsHost() && event.hostId === account.id;
+  return useIsHost() && event?.hostId === account.id;
 }

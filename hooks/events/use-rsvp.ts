@@ -59,7 +59,9 @@ export function useCreateRsvp(event: Event) {
       }),
     onSuccess(rsvp, eventAtRequest) {
       const isUnexpectedlyWaitlisted =
-        rsvp.state === 'waitlisted' && getRemainingCapacity(eventAtRequest) > 0;
+        rsvp.state === 'waitlisted' &&
+        !rsvp.doorRequestedAt &&
+        getRemainingCapacity(eventAtRequest) > 0;
       cacheRsvp(eventAtRequest.id, rsvp);
       playHaptic(isUnexpectedlyWaitlisted ? 'warning' : 'success');
       if (isUnexpectedlyWaitlisted)

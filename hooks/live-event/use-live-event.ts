@@ -35,19 +35,20 @@ export function useLiveEvent(event: Event, round: Round): LiveEvent {
   return { event, round, roundPhase, checkInPhase };
 }
 
-/** Refetches the event, its round and its attendees, in case the stream has dropped a message. */
-export function useFallbackRefetch(eventId: string): void {
+/** Refetches one resource of the event, or by default all, in case the stream dropped a message. */
+export function useFallbackRefetch(eventId: string, resource?: string): void {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
 
   useEffect(() => {
     if (!isFocused) return;
+    const queryKey = createEventQueryKey(resource ? { eventId, resource } : { eventId });
     const timer = setInterval(
-      () => void queryClient.invalidateQueries({ queryKey: createEventQueryKey({ eventId }) }),
+      () => void queryClient.invalidateQueries({ queryKey }),
       FALLBACK_REFETCH_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [queryClient, eventId, isFocused]);
+  }, [queryClient, eventId, resource, isFocused]);
 }
 
 /** Keeps the display on while the screen is focused and a round can still start or run. */

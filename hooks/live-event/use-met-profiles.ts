@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
 import {
@@ -9,6 +9,7 @@ import {
 } from '@/hooks/app/query-options';
 import { useApi } from '@/hooks/app/use-session';
 import { NUMBER_RANGES } from '@/server/src/shared/limits';
+import type { ApiClient } from '@/services/api/ApiTypes';
 import { applyProfileChange, type QueryRecords } from '@/services/api/RecordCache';
 import type { MetProfile } from '@/types/api.generated';
 
@@ -27,12 +28,11 @@ export const metProfileRecords: QueryRecords<PagedData<MetProfile>> = {
     mapPageItems(data, (item) => (item.userId === userId ? { ...item, note: text } : item)),
 };
 
-/** Partners come first and a round has one, so the first page holds all of them. */
-const MET_PROFILE_PAGE_SIZE = NUMBER_RANGES.roundCount.max;
+/** One page holds every attendee, so the whole list is available offline. */
+const MET_PROFILE_PAGE_SIZE = NUMBER_RANGES.capacity.max;
 
-export function useMetProfilesQuery(eventId: string) {
-  const api = useApi();
-  return useInfiniteQuery({
+export function createMetProfilesQueryOptions(api: ApiClient, eventId: string) {
+  return infiniteQueryOptions({
     queryKey: [...MET_PROFILES_KEY, eventId],
     queryFn: ({ pageParam }) =>
       api.get('/events/{id}/met-profiles', {
@@ -41,4 +41,8 @@ export function useMetProfilesQuery(eventId: string) {
       }),
     ...PAGED_QUERY_OPTIONS,
   });
+}
+
+export function useMetProfilesQuery(eventId: string) {
+  return useInfiniteQuery(createMetProfilesQueryOptions(useApi(), eventId));
 }

@@ -20,6 +20,6 @@ export function useOwnLiveEvent(): Event | undefined {
   return (
     openEvents.find(({ hostId }) => isHost && hostId === account.id) ??
     openEvents.find(({ rsvp }) => rsvp?.state === 'checkedIn') ??
-    openEvents.find(({ rsvp }) => rsvp?.state === 'confirmed')
+    openEvents.find(({ rsvp }) => rsvp?.state === 'confirmed' || rsvp?.doorRequestedAt)
   );
 }

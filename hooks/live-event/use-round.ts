@@ -14,13 +14,18 @@ export const roundRecords: QueryRecords<Round> = {
   listProfiles: ({ partner }) => (partner ? [partner] : []),
   updateProfile: (round, change) =>
     round.partner ? { ...round, partner: applyProfileChange(round.partner, change) } : round,
+  findNote: ({ partner, partnerNote }, userId) =>
+    partner?.userId === userId && partnerNote !== undefined ? { text: partnerNote } : undefined,
+  updateNote: (round, userId, { text }) =>
+    round.partner?.userId === userId ? { ...round, partnerNote: text } : round,
 };
 
-export function useRoundQuery(eventId: string) {
+export function useRoundQuery(eventId: string, { enabled = true } = {}) {
   const api = useApi();
   return useQuery({
     queryKey: getRoundKey(eventId),
     queryFn: () => api.get('/events/{id}/rounds/current', { path: { id: eventId } }),
     staleTime: 0,
+    enabled,
   });
 }

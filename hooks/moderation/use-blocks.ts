@@ -9,6 +9,8 @@ import { queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { PAGED_QUERY_OPTIONS } from '@/hooks/app/query-options';
 import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useApi } from '@/hooks/app/use-session';
+import { useWriteQueue } from '@/hooks/app/use-write-queue';
+import { discardQueuedPicks } from '@/hooks/picks/pick-write';
 import { invalidateRelationships, removeCachedProfile } from '@/hooks/profiles/profile-cache';
 import type { Page } from '@/services/api/ApiTypes';
 import type { BlockedProfile } from '@/types/api.generated';
@@ -28,10 +30,12 @@ export function useBlockUser(targetId: string, onBlocked: () => void) {
   const api = useApi();
   const queryClient = useQueryClient();
   const recordCache = useRecordCache();
+  const writeQueue = useWriteQueue();
   return useMutation({
     mutationFn: () => api.post('/blocks', { body: { targetId } }),
     onSuccess() {
       onBlocked();
+      discardQueuedPicks(writeQueue, targetId);
       removeCachedProfile(recordCache, targetId);
       invalidateRelationships(queryClient);
       void queryClient.invalidateQueries({ queryKey: BLOCKED_PROFILES_KEY });

@@ -10,6 +10,7 @@ import { mapContentRecords } from '@/hooks/map/use-map-content';
 import { messageRecords } from '@/hooks/messages/message-cache';
 import { conversationRecords } from '@/hooks/messages/use-conversations';
 import { notificationRecords } from '@/hooks/notifications/use-notifications';
+import { pickRecords } from '@/hooks/picks/use-picks';
 import { profileDetailRecords } from '@/hooks/profiles/use-profile';
 import type { QueryRecords } from '@/services/api/RecordCache';
 
@@ -22,6 +23,7 @@ export const QUERY_RECORDS: QueryRecords<unknown>[] = [
   profileDetailRecords,
   metProfileRecords,
   roundRecords,
+  pickRecords,
   notificationRecords,
   eventDetailRecords,
   nearbyEventRecords,

@@ -2,7 +2,7 @@ import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { OWN_PROFILE_KEY } from '@/hooks/account/use-own-profile';
-import { invalidateChangedQueries } from '@/hooks/app/query-cache';
+import { cacheWriteResult, invalidateChangedQueries } from '@/hooks/app/query-cache';
 import { createEventQueryKey, queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { useSession } from '@/hooks/app/use-session';
@@ -12,6 +12,7 @@ import { NEARBY_EVENTS_KEY } from '@/hooks/events/use-nearby-events';
 import { OWN_EVENTS_KEY } from '@/hooks/events/use-own-events';
 import { useWaitlistUpdates } from '@/hooks/events/use-waitlist-updates';
 import { MET_PROFILES_KEY } from '@/hooks/live-event/use-met-profiles';
+import { getRoundKey } from '@/hooks/live-event/use-round';
 import { useMessageSynchronization } from '@/hooks/messages/use-message-synchronization';
 import { NOTIFICATIONS_KEY } from '@/hooks/notifications/use-notifications';
 import { useProfileSynchronization } from '@/hooks/shell/use-profile-synchronization';
@@ -36,14 +37,15 @@ export function useStream(): void {
 
   // The server does not replay the messages that it sent while the stream was closed.
   useStreamMessage('ready', () => invalidateQueries(NOTIFICATIONS_KEY, queryKeyPrefixes.events));
-  useStreamMessage('eventUpdated', ({ eventId }) =>
+  useStreamMessage('eventUpdated', ({ eventId, round }) => {
+    if (round) return void cacheWriteResult(queryClient, getRoundKey(eventId), round);
     invalidateQueries(
       createEventQueryKey({ eventId }),
       [...MET_PROFILES_KEY, eventId],
       NEARBY_EVENTS_KEY,
       OWN_EVENTS_KEY,
-    ),
-  );
+    );
+  });
   // A message reorders the Mutual list, which refetches when its tab is next opened.
   useStreamMessage('conversationUpdated', () => {
     void queryClient.invalidateQueries({

@@ -184,7 +184,7 @@ test('closes RSVPs at startsAt while the screen is open', async () => {
 
   await advanceTime(2 * MINUTE_MS);
 
-  expect(screen.getByText('RSVPs have closed')).toBeVisible();
+  expect(screen.getByText('The host can still let you in')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'RSVP' })).toBeNull();
 });
 

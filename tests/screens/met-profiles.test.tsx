@@ -35,7 +35,7 @@ async function replaceNote({ user }, text) {
 test('counts partners only, and lists the other attendees separately', async () => {
   await openMetProfiles();
 
-  expect(screen.getByText('You met 1 person. Only you see your notes.')).toBeVisible();
+  expect(screen.getByText('You met 1 person. Only you see your notes and picks.')).toBeVisible();
   expect(screen.getByText(/^100% match\W+Round 5$/)).toBeVisible();
   expect(screen.getByRole('heading', { name: 'Also there' })).toBeVisible();
 });

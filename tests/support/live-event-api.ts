@@ -138,11 +138,23 @@ export function createLiveEventApi({
     attendees.push(createAttendee(firstName, { userId: getWalkInUserId(id), ...fields }));
     return attendees.at(-1);
   });
-  return Object.assign(api, { getRound, updateRound, clockOffsetMs: serverOffsetMs });
+  const picks = { pendingUserIds: [], matches: [] };
+  api.setHandler('get', '/events/{id}/picks', () => ({
+    ...picks,
+    areRoundsFinished: storedRound.isFinished,
+  }));
+  api.setHandler('put', '/events/{id}/picks/{userId}', ({ path }) => {
+    picks.pendingUserIds.push(path.userId);
+  });
+  api.setHandler('delete', '/events/{id}/picks/{userId}', ({ path }) => {
+    picks.pendingUserIds = picks.pendingUserIds.filter((userId) => userId !== path.userId);
+  });
+  return Object.assign(api, { picks, getRound, updateRound, clockOffsetMs: serverOffsetMs });
 }
 
 /** Changes the round on the server and delivers the stream's message about it. */
 export async function broadcastRoundChange({ api, adapters }, changes) {
-  api.updateRound(changes);
-  await act(async () => adapters.stream.emitMessage({ type: 'eventUpdated', eventId: EVENT_ID }));
+  const round = api.updateRound(changes);
+  const message = { type: 'eventUpdated', eventId: EVENT_ID, ...(!api.state.isHost && { round }) };
+  await act(async () => adapters.stream.emitMessage(message));
 }

@@ -57,3 +57,14 @@ test('gives both partners the same questions', () => {
 
   expect(listQuestions(viewer, partner)).toEqual(listQuestions(partner, viewer));
 });
+
+test.each([
+  [{ requiresNonSmoker: true }, { smoking: 'outside' }],
+  [{ smoking: 'yes' }, { requiresNonSmoker: true }],
+  [{ gender: 'woman', acceptedGenders: ['woman'] }, { gender: 'man' }],
+])('names no dealbreaker between %j and %j', (viewerFields, partnerFields) => {
+  expect(listTopics(createProfile(partnerFields), createOwnProfile(viewerFields))).toEqual([
+    'Both early birds',
+    'Picture the place',
+  ]);
+});

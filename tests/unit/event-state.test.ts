@@ -51,9 +51,10 @@ test.each([
 test.each([
   [null, -5, 'This event is full', 'joinWaitlist', undefined],
   ['cancelled', -5, 'This event is full', 'joinWaitlist', undefined],
-  [null, 1, 'Happening now', undefined, 'browseEvents'],
+  [null, 1, 'Happening now', 'askToJoin', undefined],
   ['waitlisted', -5, 'You’re #2 on the waitlist', undefined, 'leaveWaitlist'],
-  ['waitlisted', 1, 'You’re #2 on the waitlist', undefined, 'browseEvents'],
+  ['waitlisted', 1, 'You’re #2 on the waitlist', 'askToJoin', 'showCode'],
+  ['waitlisted', -0.25, 'You’re #2 on the waitlist', 'showCode', 'leaveWaitlist'],
   ['confirmed', -0.6, 'You’re going', 'addToCalendar', 'cancelRsvp'],
   ['confirmed', -0.5, 'You’re going', 'openLiveRound', 'cancelRsvp'],
   ['confirmed', 0, 'It has started', 'openLiveRound', undefined],

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/server/src/shared/durations';
-import { getAttendeeStatus } from '@/utils/live-event/attendee-status';
+import { getAttendeeStatus, isRoundOutdated } from '@/utils/live-event/attendee-status';
 import { formatCountdown, formatNameList } from '@/utils/live-event/format-live-event';
 import {
   doRoundsExceedEndTime,
@@ -54,16 +54,31 @@ test.each([
   ['awaitingFirstRound', { roundPhase: 'notStarted' }],
   ['awaitingNextRound', {}],
   ['unpaired', { unpairedUserIds: ['user-maya'] }],
+  ['awaitingFinish', { hasNextRound: false }],
+  ['followingPlan', { pairs: [{}], isOutdated: true }],
+  ['withoutPlan', { pairs: [{}], isOutdated: true, hasNextRound: false }],
   ['paired', { pairs: [{}] }],
   ['departed', { state: 'departed', pairs: [{}] }],
   ['finished', { state: 'departed', roundPhase: 'finished' }],
   ['missed', { state: 'noShow', roundPhase: 'finished' }],
   ['cancelled', { checkInPhase: 'cancelled', roundPhase: 'finished' }],
 ])('getAttendeeStatus returns %s for %j', (expectedStatus, fields) => {
-  const { state = 'checkedIn', pairs = [], unpairedUserIds = [], ...phases } = fields;
+  const {
+    state = 'checkedIn',
+    pairs = [],
+    unpairedUserIds = [],
+    hasNextRound = true,
+    ...phases
+  } = fields;
   const liveEvent = {
     event: { rsvp: { state } },
-    round: { pairs, unpairedUserIds },
+    round: {
+      pairs,
+      unpairedUserIds,
+      partner: {},
+      hasNextRound,
+      nextTables: hasNextRound ? [{}] : [],
+    },
     roundPhase: 'running',
     checkInPhase: 'open',
     ...phases,
@@ -87,3 +102,21 @@ test.each([
 ])('formatNameList joins %j', (names, expectedText) => {
   expect(formatNameList(names)).toBe(expectedText);
 });
+
+test.each([
+  [false, {}, MINUTE_MS - 1, true],
+  [true, {}, MINUTE_MS, true],
+  [false, {}, 3 * MINUTE_MS - 1, false],
+  [true, {}, 3 * MINUTE_MS, false],
+  [false, { isPaused: true }, HOUR_MS, false],
+  [true, { isPaused: true }, MINUTE_MS, true],
+  [false, { endsAt: null }, HOUR_MS, false],
+  [true, { endsAt: null }, 0, true],
+])(
+  'isRoundOutdated returns %s for %j after %i ms when isOffline is %s',
+  (expected, fields, elapsedMs, isOffline) => {
+    const round = { ...ROUND, serverTime: new Date(NOW).toISOString(), ...fields };
+
+    expect(isRoundOutdated(round, NOW + elapsedMs, isOffline)).toBe(expected);
+  },
+);

@@ -37,6 +37,7 @@ export function getParticipationBadge(event: Event, isHost: boolean): EventBadge
     return { label: 'You were there', tone: 'success', icon: 'checkmark-circle' };
   if (!isEventActive(event)) return undefined;
   if (isHost) return { label: 'You’re hosting', tone: 'event', icon: 'star' };
+  if (rsvp?.doorRequestedAt) return { label: 'At the door', tone: 'accent', icon: 'hand-left' };
 
   switch (rsvp?.state) {
     case 'confirmed':

@@ -33,12 +33,14 @@ function getPublishedParticipation(event: Event, now: number): Participation {
   if (!isWaitlisted(event)) return hasCapacity ? 'open' : 'full';
   // Before the cutoff the server promotes at once, so remaining capacity implies the cutoff.
   if (hasCapacity) return 'waitlistedWithCapacity';
+  if (isCheckInOpen(schedule, now)) return 'waitlistedAtCheckIn';
   return isPastPromotionCutoff(schedule.startsAt, now) ? 'waitlistedPastCutoff' : 'waitlisted';
 }
 
 function getLiveParticipation(event: Event): Participation {
   if (isAdmitted(event)) return 'confirmedWhileLive';
-  return isWaitlisted(event) ? 'waitlistedWhileLive' : 'closed';
+  if (event.rsvp?.doorRequestedAt) return 'atDoor';
+  return isWaitlisted(event) ? 'waitlistedWhileLive' : 'doorOpen';
 }
 
 function getEndedParticipation(event: Event): Participation {
@@ -53,6 +55,8 @@ function getParticipation(event: Event, isHost: boolean, now: number): Participa
   if (event.status === 'cancelled')
     return hasAttended(event) ? 'cancelledAfterCheckIn' : 'cancelled';
   if (event.status === 'ended') return getEndedParticipation(event);
+  if (event.rsvp?.isRemoved) return 'removed';
+  if (event.areRoundsFinished) return hasAttended(event) ? 'roundsFinished' : 'roundsMissed';
   // Before check-in opens, 'departed' remains from a postponement, and the seat still stands.
   const isBeforeCheckIn = event.status === 'published' && !isCheckInOpen(getSchedule(event), now);
   if (rsvpState === 'checkedIn' || (rsvpState === 'departed' && !isBeforeCheckIn)) return rsvpState;

@@ -39,6 +39,11 @@ export function isWaitlisted({ rsvp }: Pick<Event, 'rsvp'>): boolean {
   return rsvp?.state === 'waitlisted';
 }
 
+/** True while a user without a seat can still ask the host for one. */
+export function isDoorOpen(event: Event): boolean {
+  return event.status === 'live' && !event.areRoundsFinished;
+}
+
 /** Returns what an RSVP request would do for a user who is not the host, if anything. */
 export function getRsvpAction(event: Event): 'rsvp' | 'joinWaitlist' | 'takeSeat' | undefined {
   if (event.status !== 'published' || isAdmitted(event)) return undefined;
@@ -53,9 +58,10 @@ export function applyRsvpChange(event: Event, rsvp: Rsvp, now: number): Event {
   const occupancy = {
     ...getSchedule(event),
     capacity: event.capacity,
-    confirmedCount: isWaitlisted({ rsvp })
-      ? event.capacity
-      : Math.min(event.confirmedCount + admittedDelta, event.capacity),
+    confirmedCount:
+      isWaitlisted({ rsvp }) && !rsvp.doorRequestedAt
+        ? event.capacity
+        : Math.min(event.confirmedCount + admittedDelta, event.capacity),
     waitlistCount: Math.max(event.waitlistCount + waitlistedDelta, rsvp.waitlistPos ?? 0),
   };
   const promotionCount = countDuePromotions(occupancy, now);

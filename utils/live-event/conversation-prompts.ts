@@ -68,14 +68,22 @@ function createCategoryTopic(category: ScoreCategory, topic: string) {
   return { icon: CATEGORY_LABELS[category].icon, topic, questions: CATEGORY_QUESTIONS[category] };
 }
 
+function rejectsSmoking(owner: VisibleProfileFields, { smoking = 'no' }: VisibleProfileFields) {
+  return owner.requiresNonSmoker === true && smoking !== 'no';
+}
+
 /** Prefers conflicts, then the largest visible differences, one agreement, and general questions. */
 export function listConversationPrompts(
   viewer: ProfileFields & { userId: string },
   partner: VisibleProfileFields & { userId: string },
 ): ConversationPrompt[] {
-  // A table never names a dealbreaker.
-  const conflicts = findConflicts(viewer, partner).filter((conflict) => conflict !== 'dealbreaker');
+  // A table never names a dealbreaker, nor raises smoking when that is one.
+  const avoidsSmoking = rejectsSmoking(viewer, partner) || rejectsSmoking(partner, viewer);
+  const conflicts = findConflicts(viewer, partner)
+    .filter((conflict) => conflict !== 'dealbreaker')
+    .filter((conflict) => conflict !== 'smoking' || !avoidsSmoking);
   const conflictCategories = conflicts.map((conflict) => CONFLICT_CATEGORIES[conflict]);
+  if (avoidsSmoking) conflictCategories.push('smoking');
   const scores = calculateScoreBreakdown(viewer, partner).filter(
     ({ category, isPrivate }) => !isPrivate && !conflictCategories.includes(category),
   );

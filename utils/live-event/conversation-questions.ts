@@ -48,15 +48,16 @@ export const CATEGORY_QUESTIONS: Record<ScoreCategory, QuestionList> = {
   ],
 };
 
+/** None of these asks either person to give way. */
 export const CONFLICT_QUESTIONS: Record<
   Exclude<Conflict, 'dealbreaker'>,
   { icon: IconName; questions: QuestionList }
 > = {
-  pets: { icon: 'paw', questions: ['Is no pets a firm rule, or does it depend on the animal?'] },
-  smoking: { icon: 'leaf', questions: ['Would smoking only outside work for you both?'] },
+  pets: { icon: 'paw', questions: ['Who have you met tonight that would suit the other?'] },
+  smoking: { icon: 'leaf', questions: ['What’s the best tip from your search so far?'] },
   rentAboveBudget: {
     icon: 'wallet',
-    questions: ['What does the rent include, and is there any wiggle room?'],
+    questions: ['Who do you know that’s looking in the other’s price range?'],
   },
   bothHaveRoom: {
     icon: 'home',

@@ -1,0 +1,115 @@
+import { Image } from 'expo-image';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import mutualHouseImage from '@/assets/images/mutual-house.webp';
+import { MetProfilesButton } from '@/components/live-event/exit-buttons';
+import { HousingLine } from '@/components/live-event/housing-line';
+import { ARTWORK_WIDTH, ScaledArtwork } from '@/components/live-event/scaled-artwork';
+import { MessageButton } from '@/components/messages/message-button';
+import { Avatar } from '@/components/ui/avatar';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { ScreenFooter, useTopInset } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { SectionTitle } from '@/components/ui/section-title';
+import { Text } from '@/components/ui/text';
+import { CARD_GAP, SCREEN_INSET, SPACING } from '@/constants/theme';
+import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import type { Profile } from '@/types/api.generated';
+import { ATTENDEE_STATUS_LABELS } from '@/utils/live-event/live-event-labels';
+
+// These heights and the offsets in styles follow assets/artwork/mutual-house.svg.
+const ARTWORK_HEIGHT = 416;
+const CROPPED_ARTWORK_HEIGHT = 372;
+const MIN_UNCROPPED_WINDOW_HEIGHT = 700;
+
+function MatchArtwork({ match }: { match: Profile }) {
+  const viewer = useOwnProfile();
+  const isCropped = useWindowDimensions().height < MIN_UNCROPPED_WINDOW_HEIGHT;
+  return (
+    <ScaledArtwork height={isCropped ? CROPPED_ARTWORK_HEIGHT : ARTWORK_HEIGHT}>
+      <Image source={mutualHouseImage} accessibilityLabel="" style={styles.image} />
+      <Row style={styles.avatars}>
+        <Avatar profile={viewer} width={104} />
+        <Avatar profile={match} width={104} />
+      </Row>
+    </ScaledArtwork>
+  );
+}
+
+function MatchCard({ profile }: { profile: Profile }) {
+  const isCompactLayout = useIsCompactLayout();
+  const messageButton = <MessageButton profile={profile} variant="outlined" isCompact />;
+  return (
+    <Card style={styles.card}>
+      <Row gap="lg">
+        <Avatar profile={profile} width={48} />
+        <Column fills accessible>
+          <Text variant="title3">{`You and ${profile.firstName}`}</Text>
+          <HousingLine attendee={profile} variant="footnote" color="textSecondary" />
+        </Column>
+        {!isCompactLayout && messageButton}
+      </Row>
+      {isCompactLayout && messageButton}
+    </Card>
+  );
+}
+
+type MatchViewProps = { eventId: string; match: Profile; otherMatches: Profile[] };
+
+/** The finish of an attendee with a match. Its artwork extends behind the status bar. */
+export function MatchView({ eventId, match, otherMatches }: MatchViewProps) {
+  const topInset = useTopInset();
+  const isCompact = useIsCompactLayout();
+  const titleVariant = isCompact ? 'title2' : 'title1';
+  const messageLabel = `Message ${match.firstName}`;
+  useAnnouncement(`It’s mutual with ${match.firstName}`);
+
+  return (
+    <>
+      <ScrollView tabIndex={0} style={{ marginTop: -topInset }}>
+        <View style={[styles.header, { top: topInset }]}>
+          <ScreenHeader closeKind="close" title={ATTENDEE_STATUS_LABELS.finished.title} />
+        </View>
+        <MatchArtwork match={match} />
+        <Column gap="lg" style={styles.content}>
+          <Column gap="md" style={styles.texts}>
+            <Text role="heading" variant={titleVariant} align="center">
+              {`You and ${match.firstName} both want\u00a0to `}
+              <Text variant={titleVariant} color="accent">
+                talk again
+              </Text>
+            </Text>
+            <HousingLine attendee={match} color="textSecondary" align="center" />
+          </Column>
+          {otherMatches.length > 0 && <SectionTitle>Also mutual</SectionTitle>}
+          {otherMatches.map((profile) => (
+            <MatchCard key={profile.userId} profile={profile} />
+          ))}
+        </Column>
+      </ScrollView>
+      <ScreenFooter style={styles.footer}>
+        <MessageButton
+          profile={match}
+          label={messageLabel}
+          aria-label={messageLabel}
+          icon="chatbubble"
+          isCompact={isCompact}
+        />
+        <MetProfilesButton eventId={eventId} variant="outlined" isCompact={isCompact} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
+  image: { position: 'absolute', bottom: -24, width: ARTWORK_WIDTH, height: 440 },
+  avatars: { position: 'absolute', bottom: 38, left: 81, gap: 20 },
+  content: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
+  texts: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  card: { gap: SPACING.lg, padding: 14 },
+  footer: { backgroundColor: 'transparent', borderTopWidth: 0 },
+});
