@@ -26,6 +26,11 @@ test.describe('with sample data', () => {
     await expect(page.getByText('left in this round')).toBeVisible();
     await captureScreen(page, 'live-round');
 
+    await page.getByRole('button', { name: /^Next: / }).click();
+    await page.getByRole('switch', { name: /^Round 2 / }).click();
+    await captureScreen(page, 'live-round-tables');
+    await page.getByRole('button', { name: 'Close' }).last().click();
+
     await host.api.patch(`${eventPath}/rounds/current`, { isPaused: true });
     await expect(page.getByText('The host paused the clock')).toBeVisible();
     await captureScreen(page, 'live-round-paused');
@@ -91,7 +96,7 @@ test('live round without a table', async ({ server, openApp, captureScreen }) =>
   await setAttendance(event, [maya], 'departed');
   await captureState('Still here?', 'departed');
   await event.host.api.post(`${event.path}/rounds/finish`);
-  await captureState('Follow the people you liked', 'finished');
+  await captureState('You can pick them until', 'finished');
   await event.host.api.post(`${event.path}/cancel`);
   await captureState('There won’t be any more rounds.', 'cancelled');
 

@@ -4,7 +4,9 @@ import { users } from '../../src/database/schema/accounts';
 import { events } from '../../src/database/schema/events';
 import { notifications } from '../../src/database/schema/notifications';
 import type { AppContext, StreamMessage } from '../../src/features/app-context';
-import { findEvent } from '../../src/features/events/event-records';
+import { createPick } from '../../src/features/connections/picks';
+import { type EventRecord, findEvent } from '../../src/features/events/event-records';
+import { listArrivedRsvps } from '../../src/features/live-events/attendance';
 import { startRound } from '../../src/features/live-events/round-control';
 import { findCurrentRound } from '../../src/features/live-events/round-records';
 import { addWalkIn } from '../../src/features/live-events/walk-ins';
@@ -35,6 +37,22 @@ const INITIAL_ROUND_NUMBER = 3;
 const ABSENT_COUNT = 3;
 const START_TIME_STEP_MS = 15 * MINUTE_MS;
 
+/** Every attendee without a test login picks the Seeker, so the Seeker's picks become matches. */
+function createSamplePicks(context: AppContext, event: EventRecord): void {
+  const targetId = findNamedUserId(context, 'seeker');
+  const holderId = findNamedUserId(context, 'holder');
+  if (!targetId) return;
+  for (const { userId: pickerId } of listArrivedRsvps(context, event.id)) {
+    if (pickerId === targetId || pickerId === holderId) continue;
+    try {
+      createPick(context, event, { pickerId, targetId });
+    } catch (error) {
+      // An ApiError means that a developer has blocked this user or finished the Seeker's search.
+      if (!(error instanceof ApiError)) throw error;
+    }
+  }
+}
+
 /** Replaces the live event, so that a long-running server does not accumulate past events. */
 export function resetLiveEvent(context: AppContext): void {
   const { database, clock } = context;
@@ -52,6 +70,7 @@ export function resetLiveEvent(context: AppContext): void {
   database.delete(notifications).where(eq(notifications.refId, LIVE_EVENT_ID)).run();
   checkInAttendees(context, event, ABSENT_COUNT);
   startRounds(createFixedClockContext(context, firstRoundStartsAt), event, INITIAL_ROUND_NUMBER);
+  createSamplePicks(context, event);
   for (const walkIn of WALK_INS) {
     database
       .delete(users)
