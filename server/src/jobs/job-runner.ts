@@ -36,7 +36,7 @@ const JOBS: Job[] = [
   { run: sendDueUnreadMail, intervalMs: 15 * SECOND_MS },
   { run: expireMoveInWindows, intervalMs: 10 * MINUTE_MS },
   { run: resolveDuePicks, intervalMs: 15 * SECOND_MS },
-  { run: enqueueDueRsvpMails, intervalMs: SECOND_MS },
+  { run: enqueueDueRsvpMails, intervalMs: 2 * SECOND_MS },
   { run: queueDueFollowUps, intervalMs: 15 * SECOND_MS },
   { run: deliverQueuedMail, intervalMs: 2 * SECOND_MS },
   { run: deleteExpiredRows, intervalMs: MINUTE_MS },
