@@ -14,9 +14,18 @@ test.describe('with sample data', () => {
     await host.api.post(`${eventPath}/rounds`, { roundNumber: 4 });
     await server.advanceClock(MINUTE_MS);
     const page = await openApp(host, `${eventPath}/rounds`);
-    await expect(page.getByText('Pairs by table')).toBeVisible();
+    await expect(page.getByText('At the tables')).toBeVisible();
     await captureScreen(page, 'rounds');
 
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: 'Next round' }).click();
+    await page.getByRole('radio', { name: 'By name' }).click();
+    await expect(page.getByRole('button', { name: 'Pause' })).toBeEnabled();
+    await captureScreen(page, 'rounds-by-name-offline');
+
+    await page.context().setOffline(false);
+    await expect(page.getByText('All changes sent')).toBeVisible();
+    await page.getByRole('checkbox', { name: 'Show next' }).click();
     await page.getByRole('button', { name: 'Pause' }).click();
     await expect(page.getByRole('button', { name: 'Resume' })).toBeEnabled();
     await captureScreen(page, 'rounds-paused');
@@ -72,6 +81,38 @@ test('check-in in each phase', async ({ server, openApp, captureScreen }) => {
   await captureScreen(page, 'check-in-closed');
 });
 
+test('the door', async ({ server, openApp, captureScreen }) => {
+  const { event, attendees } = await createOpenEvent(server, ['Ana', 'Ben', 'Cy'], { capacity: 5 });
+  await server.advanceClock(20 * MINUTE_MS);
+  await setAttendance(event, attendees.slice(0, 2), 'checkedIn');
+  await event.host.api.post(`${event.path}/walk-ins`, {
+    firstName: 'Abe',
+    role: 'holder',
+    isAdult: true,
+  });
+  await server.createAttendees(event, ['Sofia', 'Luis']);
+  const page = await openApp(event.host, `${event.path}/check-in`);
+  await page.getByRole('button', { name: 'Add a walk-in' }).click();
+  await page.getByRole('textbox', { name: 'First name' }).fill('Kofi');
+  await captureScreen(page, 'check-in-walk-in');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Admit Sofia' }).click();
+  await captureScreen(page, 'check-in-door');
+
+  await page.getByRole('button', { name: 'More for Luis' }).click();
+  await page.getByRole('button', { name: 'Remove from the event' }).click();
+  await expect(page.getByRole('heading', { name: 'Remove Luis?' })).toBeVisible();
+  await captureScreen(page, 'check-in-removal-dialog');
+
+  await page.getByRole('button', { name: 'Keep on the list' }).click();
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Add a walk-in' }).click();
+  await page.getByRole('button', { name: 'Add a seat for Kofi' }).click();
+  await expect(page.getByText('Confirm that they’re 18 or older.')).toBeVisible();
+  await captureScreen(page, 'check-in-walk-in-full-offline');
+});
+
 test('round control in each phase', async ({ server, openApp, captureScreen }) => {
   const { event, attendees } = await createOpenEvent(server, FIRST_NAMES);
   await setAttendance(event, attendees.slice(1, 3), 'checkedIn');
@@ -89,7 +130,13 @@ test('round control in each phase', async ({ server, openApp, captureScreen }) =
   await captureScreen(page, 'rounds-expired');
 
   await page.context().setOffline(true);
-  await expect(page.getByRole('button', { name: 'Next round' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Check people in' }).click();
+  await page.getByRole('switch', { name: 'Not here yet' }).click();
+  await page.getByRole('switch', { name: /^Maximiliana/ }).click();
+  await captureScreen(page, 'check-in-offline');
+
+  await page.getByRole('button', { name: 'Go to round 1' }).click();
+  await expect(page.getByText('Their partners sit out')).toBeVisible();
   await captureScreen(page, 'rounds-offline');
 
   await page.context().setOffline(false);

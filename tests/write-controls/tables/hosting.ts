@@ -8,7 +8,7 @@ function createArrangement(path, { hasRound = false, prepare } = {}) {
     const { event, attendees } = await createOpenEvent(server, ['Ana', 'Ben', 'Cy', 'Di', 'Wren']);
     await setAttendance(event, attendees.slice(0, 3), 'checkedIn');
     if (hasRound) await startRound(event, 1);
-    const scenario = { event, page: await openApp(event.host, `${event.path}/${path}`) };
+    const scenario = { event, attendees, page: await openApp(event.host, `${event.path}/${path}`) };
     await prepare?.(scenario);
     return scenario;
   };
@@ -30,7 +30,15 @@ function createRoleAssertion(role, name) {
   return ({ page }) => expect(page.getByRole(role, { name })).toBeVisible();
 }
 
-export const WRITE_CONTROLS = [
+async function expectOneAddedSeat({ event }) {
+  expect(await event.host.api.get(event.path)).toMatchObject({ capacity: 5, confirmedCount: 5 });
+}
+
+function expectOneQueuedAction({ page }) {
+  return expect(page.getByText('1 change to send').last()).toBeVisible();
+}
+
+const QUEUED_CONTROLS = [
   {
     name: 'check-in switch',
     request: 'PUT /events/{id}/attendees/{userId}',
@@ -53,27 +61,24 @@ export const WRITE_CONTROLS = [
     name: 'Admit',
     request: 'PUT /events/{id}/attendees/{userId}',
     arrange: createArrangement('check-in', {
-      async prepare({ event, page }) {
-        await event.host.api.patch(event.path, { capacity: 5, title: 'One more seat' });
-        await expect(page.getByText('One more seat').last()).toBeVisible();
+      async prepare({ event, attendees, page }) {
+        await event.host.api.patch(event.path, { capacity: 5 });
+        await setAttendance(event, [attendees[3]], 'checkedIn');
+        await expect(page.getByRole('heading', { name: '4 of 4 here' })).toBeVisible();
       },
     }),
     getControl: ({ page }) => getButton(page, 'Admit Wren'),
     expectServer: createAttendeeAssertion('Wren', 'checkedIn'),
-    expectScreen: createRoleAssertion('heading', '4 of 5 here'),
+    expectScreen: createRoleAssertion('heading', '5 of 5 here'),
   },
   {
     name: 'Add a seat and admit',
-    request: 'PATCH /events/{id}',
+    request: 'PUT /events/{id}/attendees/{userId}',
     arrange: createArrangement('check-in', {
       prepare: ({ page }) => pressButton(page, 'Admit Wren'),
     }),
     getControl: ({ page }) => getButton(page, 'Add a seat and admit'),
-    expectServer: async ({ event }) =>
-      expect(await event.host.api.get(event.path)).toMatchObject({
-        capacity: 5,
-        confirmedCount: 5,
-      }),
+    expectServer: expectOneAddedSeat,
     expectScreen: createRoleAssertion('heading', '4 of 5 here'),
   },
   {
@@ -101,6 +106,62 @@ export const WRITE_CONTROLS = [
     expectScreen: createRoleAssertion('button', 'Resume'),
   },
   {
+    name: 'Add a walk-in',
+    request: 'POST /events/{id}/walk-ins',
+    arrange: createArrangement('check-in', {
+      async prepare({ page }) {
+        await pressButton(page, 'Add a walk-in');
+        await page.getByRole('textbox', { name: 'First name' }).fill('Kofi');
+        await page.getByRole('switch', { name: 'They’re 18 or older' }).click();
+      },
+    }),
+    getControl: ({ page }) => getButton(page, 'Add a seat for Kofi'),
+    expectServer: expectOneAddedSeat,
+    expectScreen: createRoleAssertion('heading', '4 of 5 here'),
+  },
+  {
+    name: 'Remove',
+    request: 'DELETE /events/{id}/attendees/{userId}',
+    arrange: createArrangement('check-in', {
+      async prepare({ page }) {
+        await pressButton(page, 'More for Di');
+        await pressButton(page, 'Remove from the event');
+      },
+    }),
+    getControl: ({ page }) => getButton(page, 'Remove'),
+    expectServer: async ({ event }) =>
+      expect(await event.host.api.get(event.path)).toMatchObject({ confirmedCount: 3 }),
+    expectScreen: createRoleAssertion('heading', '3 of 3 here'),
+  },
+  {
+    name: 'Undo of an admission',
+    request: 'PUT /events/{id}/attendees/{userId}',
+    async arrange({ server, openApp }) {
+      const { event } = await createOpenEvent(server, ['Ana']);
+      await server.setClock(event.startsAt);
+      await setAttendance(event, await server.createAttendees(event, ['Sofia']), 'checkedIn');
+      return { event, page: await openApp(event.host, `${event.path}/check-in`) };
+    },
+    getControl: ({ page }) => getButton(page, 'Undo admitting Sofia'),
+    expectServer: createAttendeeAssertion('Sofia', 'waitlisted'),
+    expectScreen: createRoleAssertion('button', 'Admit Sofia'),
+  },
+  {
+    name: 'Finish now',
+    request: 'POST /events/{id}/rounds/finish',
+    arrange: createArrangement('rounds', {
+      hasRound: true,
+      prepare: ({ page }) => pressButton(page, /^Finish early/),
+    }),
+    getControl: ({ page }) => getButton(page, 'Finish now'),
+    expectServer: createRoundAssertion({ roundNumber: 1, isFinished: true }),
+    expectScreen: createRoleAssertion('button', 'Summary'),
+  },
+];
+
+export const WRITE_CONTROLS = [
+  ...QUEUED_CONTROLS.map((row) => ({ ...row, expectUnconfirmed: expectOneQueuedAction })),
+  {
     name: 'Save of the round settings',
     request: 'PATCH /events/{id}',
     arrange: createArrangement('rounds', {
@@ -113,16 +174,5 @@ export const WRITE_CONTROLS = [
     getControl: ({ page }) => getButton(page, 'Save'),
     expectServer: createRoundAssertion({ roundNumber: 1, roundCount: 11, isPaused: false }),
     expectScreen: createRoleAssertion('heading', 'Round 1 of 11'),
-  },
-  {
-    name: 'Finish now',
-    request: 'POST /events/{id}/rounds/finish',
-    arrange: createArrangement('rounds', {
-      hasRound: true,
-      prepare: ({ page }) => pressButton(page, /^Finish early/),
-    }),
-    getControl: ({ page }) => getButton(page, 'Finish now'),
-    expectServer: createRoundAssertion({ roundNumber: 1, isFinished: true }),
-    expectScreen: createRoleAssertion('button', 'Summary'),
   },
 ];
