@@ -126,7 +126,6 @@ export const TEXT_STYLES = {
   score: { ...NUMERALS, fontSize: 17, lineHeight: 21 },
   codeDigit: { ...NUMERALS, fontSize: 28, lineHeight: 34 },
   statistic: { ...NUMERALS, fontSize: 48, lineHeight: 54 },
-  hostCountdown: { ...NUMERALS, fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },
   countdown: { ...NUMERALS, fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },
   tableNumber: { ...NUMERALS, fontSize: 96, lineHeight: 104 },
 } satisfies Record<string, TextStyle>;

@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { renderSVG } from 'uqr';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button, type ButtonProps } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useAdapters } from '@/hooks/app/use-adapters';
@@ -33,21 +32,6 @@ export function DoorCodeSheet({ event, onClose }: EventProps & { onClose: () => 
         </Text>
       </Column>
     </BottomSheet>
-  );
-}
-
-export function DoorCodeButton({ event, ...buttonProps }: EventProps & Partial<ButtonProps>) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        {...EVENT_ACTION_LABELS.showDoorCode}
-        variant="outlined"
-        {...buttonProps}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <DoorCodeSheet event={event} onClose={() => setIsOpen(false)} />}
-    </>
   );
 }
 

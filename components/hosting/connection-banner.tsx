@@ -16,6 +16,8 @@ import { isPlanOutdated } from '@/utils/hosting/host-state';
 import { formatCount } from '@/utils/text/format-number';
 import { formatUpdateTime } from '@/utils/time/format-time';
 
+const UNBROKEN_SEPARATOR = '\u00a0·\u00a0';
+
 const STATUS_LABELS = {
   offline: { title: 'No signal.', icon: 'cloud-offline', tone: 'accent' },
   slow: { title: 'Still sending.', icon: 'cloud-upload', tone: 'accent' },
@@ -52,7 +54,7 @@ export function ConnectionBanner({ hostedEvent }: HostContentProps) {
       <IconTile icon={icon} tone={tone} size={40} />
       <Text style={[layoutStyles.fill, styles.text]}>
         <Text variant="label">{title}</Text>
-        {` ${source} · ${describeProgress()}`}
+        {` ${source}${UNBROKEN_SEPARATOR}${describeProgress()}`}
       </Text>
     </Card>
   );

@@ -23,7 +23,7 @@ export function HostCountdown({ round }: { round: Round }) {
       <Text
         role="timer"
         aria-label={formatSpokenCountdown(remainingMs)}
-        variant={isCompactLayout ? 'statistic' : 'hostCountdown'}
+        variant={isCompactLayout ? 'statistic' : 'countdown'}
         color={isExpired ? 'accent' : runningColor}
       >
         {formatCountdown(remainingMs)}

@@ -13,20 +13,18 @@ import {
   useFallbackRefetch,
   useLiveEvent,
 } from '@/hooks/live-event/use-live-event';
-import { addDisplayNames, type NamedAttendee } from '@/utils/hosting/attendee-list';
-import type { HostState } from '@/utils/hosting/host-state';
+import type { NamedHostState } from '@/utils/hosting/host-state';
 
-export type HostedEvent = LiveEvent & Pick<HostState, 'plan'> & { attendees: NamedAttendee[] };
+type HostedEvent = LiveEvent & NamedHostState;
 export type HostContentProps = { hostedEvent: HostedEvent };
 
 type ContentProps = { Content: ComponentType<HostContentProps> };
 
-function LoadedContent({ state, Content }: ContentProps & { state: HostState }) {
-  const { event, round, plan } = state;
+function LoadedContent({ state, Content }: ContentProps & { state: NamedHostState }) {
+  const { event, round } = state;
   const liveEvent = useLiveEvent(event, round);
-  const attendees = addDisplayNames(state.attendees);
   if (!useIsEventHost(event)) return <Redirect name="EventDetail" params={{ eventId: event.id }} />;
-  return <Content hostedEvent={{ ...liveEvent, plan, attendees }} />;
+  return <Content hostedEvent={{ ...state, ...liveEvent }} />;
 }
 
 type HostContentLoaderProps = ContentProps & { eventId: string; skeleton: ReactNode };

@@ -9,7 +9,8 @@ import { StepProgress } from '@/components/ui/step-progress';
 import { SummaryCard } from '@/components/ui/summary-card';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
-import { useConnectionStatus } from '@/hooks/hosting/use-host-state';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useConnectionStatus, useHostWrites } from '@/hooks/hosting/use-host-state';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 import { formatRoundTitle } from '@/utils/live-event/format-live-event';
 import { formatCount } from '@/utils/text/format-number';
@@ -28,6 +29,8 @@ function getTitle({ round, roundPhase }: LiveEvent): string {
 export function RoundCard({ liveEvent, onOpenCheckIn, onOpenSettings }: RoundCardProps) {
   const { round, roundPhase } = liveEvent;
   const isOnline = useConnectionStatus(liveEvent.event.id) === 'online';
+  const hasUnsentActions = useHostWrites(liveEvent.event.id).length > 0 && !isOnline;
+  const isCompactLayout = useIsCompactLayout();
   const isRunningLocally = !isOnline && (roundPhase === 'running' || roundPhase === 'expired');
   return (
     <SummaryCard>
@@ -36,7 +39,11 @@ export function RoundCard({ liveEvent, onOpenCheckIn, onOpenSettings }: RoundCar
           {getTitle(liveEvent)}
         </Text>
         {isRunningLocally ? (
-          <Badge tone="accent" icon="phone-portrait-outline" label="On this phone" />
+          <Badge
+            tone="accent"
+            icon="phone-portrait-outline"
+            label={isCompactLayout ? 'Offline' : 'On this phone'}
+          />
         ) : (
           <RoundBadge roundPhase={roundPhase} />
         )}
@@ -44,7 +51,7 @@ export function RoundCard({ liveEvent, onOpenCheckIn, onOpenSettings }: RoundCar
       <StepProgress stepCount={round.roundCount} stepNumber={round.roundNumber} />
       {roundPhase === 'finished' ? (
         <Text color="textSecondary">
-          {`You ran ${formatCount(round.roundNumber, 'round')}. Guests see their matches and the people they met${isOnline ? '' : ' once your changes are sent'}.`}
+          {`You ran ${formatCount(round.roundNumber, 'round')}. Guests see their matches and the people they met${hasUnsentActions ? ' once your changes are sent' : ''}.`}
         </Text>
       ) : (
         <Row gap="md" style={styles.countdownRow}>

@@ -12,6 +12,8 @@ import {
   selectEventWrites,
 } from '@/hooks/hosting/host-write';
 import { SECOND_MS } from '@/server/src/shared/durations';
+import { addDisplayNames } from '@/utils/hosting/attendee-list';
+import type { NamedHostState } from '@/utils/hosting/host-state';
 
 export const SLOW_CONNECTION_THRESHOLD_MS = 3 * SECOND_MS;
 
@@ -29,7 +31,10 @@ export function useHostStateQuery(eventId: string) {
     ...createHostStateOptions(api, eventId),
     // A plan that the server made before it had a queued round could repeat that round's pairs.
     enabled: writes.length === 0,
-    select: (state) => applyHostWrites(state, writes),
+    select(serverState): NamedHostState {
+      const state = applyHostWrites(serverState, writes);
+      return { ...state, attendees: addDisplayNames(state.attendees) };
+    },
   });
 }
 

@@ -51,9 +51,10 @@ export function searchAttendees<Item extends Attendee>(
 
 /** Describes an attendee who is not checked in. waitlistPos is null while an undo is pending. */
 export function describeAttendance(
-  { state, waitlistPos }: Attendee,
+  { state, waitlistPos, doorRequestedAt }: Attendee,
   checkInPhase: CheckInPhase,
 ): string {
+  if (state === 'waitlisted' && doorRequestedAt && checkInPhase === 'open') return 'At the door';
   if (state === 'waitlisted')
     return waitlistPos ? `#${waitlistPos} on the waitlist` : 'On the waitlist';
   if (state === 'departed') return 'Left early';

@@ -19,6 +19,8 @@ export type HostState = {
   plan: PairingPlan & { userIds: string[] };
 };
 
+export type NamedHostState = Omit<HostState, 'attendees'> & { attendees: NamedAttendee[] };
+
 export type NumberedRoundPairs = RoundPairs & { roundNumber: number };
 
 type AttendeeName = Pick<Attendee, 'userId' | 'firstName'>;
@@ -68,9 +70,7 @@ export function isPlanOutdated(state: HostState): boolean {
   return unplannedUserIds.length + absentUserIds.length > 0;
 }
 
-export function describeUnplannedArrivals(
-  state: Omit<HostState, 'attendees'> & { attendees: NamedAttendee[] },
-): string | undefined {
+export function describeUnplannedArrivals(state: NamedHostState): string | undefined {
   const arrivals = selectAttendees(
     state.attendees,
     comparePlanToAttendance(state).unplannedUserIds,
