@@ -62,8 +62,9 @@ export function setAttendance(
   );
   if (state === rsvp.state) return;
   assertNotSuperseded(context, rsvp, actionTime);
-  if (rsvp.state === 'waitlisted')
+  if (rsvp.state === 'waitlisted') {
     ensureRemainingCapacity(context, event, confirmsCapacityIncrease);
+  }
 
   setAttendanceState(context, rsvp, state, actionTime);
   sendEventUpdate(context, event.id, [event.hostId, ...(lastTable?.userIds ?? [userId])]);
