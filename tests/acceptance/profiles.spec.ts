@@ -61,7 +61,7 @@ test('a report followed by a block hides each user from the other', async ({ ser
   const { viewer, target } = await createUserPair(server);
   await createMutualFollow(viewer, target);
   const page = await openApp(viewer, '/connections');
-  await page.getByRole('button', { name: /Priya/ }).click();
+  await page.getByRole('button', { name: /^Priya/ }).click();
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: /^Report/ }).click();
   await page.getByRole('radio', { name: 'Scam or spam' }).click();
