@@ -26,6 +26,7 @@ function createHostRow({
   preparePage,
   expectedEvents,
   expectedText,
+  expectedDialogCount = 0,
 }) {
   return {
     name,
@@ -42,7 +43,7 @@ function createHostRow({
       expect((await event.host.api.get('/me/events')).items).toMatchObject(expectedEvents);
     },
     async expectScreen({ page }) {
-      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await expect(page.getByRole('dialog')).toHaveCount(expectedDialogCount);
       await expect(page.getByText(expectedText, { exact: true }).last()).toBeVisible();
     },
   };
@@ -63,7 +64,8 @@ export const WRITE_CONTROLS = [
     getPath: getCopyPath,
     preparePage: (page) => pressButton(page, 'Publish'),
     expectedEvents: [{ status: 'published' }, { status: 'published' }],
-    expectedText: 'Open for RSVPs',
+    expectedText: 'Now fill the room',
+    expectedDialogCount: 1,
   },
   {
     name: 'Publish now on a draft',
@@ -72,7 +74,8 @@ export const WRITE_CONTROLS = [
     eventOptions: DRAFT,
     preparePage: (page) => pressButton(page, 'Publish'),
     expectedEvents: [{ status: 'published' }],
-    expectedText: 'Open for RSVPs',
+    expectedText: 'Now fill the room',
+    expectedDialogCount: 1,
   },
   {
     label: 'Delete',
