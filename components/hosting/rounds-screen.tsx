@@ -11,6 +11,7 @@ import { RoundButtons } from '@/components/hosting/round-buttons';
 import { RoundCard } from '@/components/hosting/round-card';
 import { RoundPairsSection } from '@/components/hosting/round-pairs-section';
 import { RoundSettingsSheet } from '@/components/hosting/round-settings-sheet';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
@@ -77,14 +78,16 @@ function RoundsContent({ hostedEvent }: HostContentProps) {
           onOpenSettings={openSettings}
         />
         <CheckInNotice liveEvent={hostedEvent} />
-        {roundPhase !== 'finished' && (
-          <>
-            <EventEndNotice liveEvent={hostedEvent} />
-            <PlanNotices hostedEvent={hostedEvent} />
-            <RoundPairsSection hostedEvent={hostedEvent} />
-          </>
-        )}
-        {actionList}
+        <DeferredContent>
+          {roundPhase !== 'finished' && (
+            <>
+              <EventEndNotice liveEvent={hostedEvent} />
+              <PlanNotices hostedEvent={hostedEvent} />
+              <RoundPairsSection hostedEvent={hostedEvent} />
+            </>
+          )}
+          {actionList}
+        </DeferredContent>
       </ScreenScrollView>
       <ScreenFooter>
         {roundPhase === 'notStarted' ? (

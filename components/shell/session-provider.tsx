@@ -1,19 +1,35 @@
+import { focusManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useAdapters } from '@/hooks/app/use-adapters';
 import { RecordCacheContext } from '@/hooks/app/use-record-cache';
-import { SessionContext, type SessionState } from '@/hooks/app/use-session';
+import { SessionContext, type SessionState, useSession } from '@/hooks/app/use-session';
 import { QUERY_RECORDS } from '@/hooks/shell/query-records';
 import { createSessionScope } from '@/hooks/shell/session-scope';
 import { createQueryClient } from '@/services/api/QueryClientFactory';
 import { RecordCache } from '@/services/api/RecordCache';
-import { createPersistOptions } from '@/services/storage/QueryPersistence';
+import { createPersistOptions, storeQueriesNow } from '@/services/storage/QueryPersistence';
 
 type SessionScopeProviderProps = PropsWithChildren<{
   state: SessionState;
   onStateChange: (state: SessionState) => void;
 }>;
+
+/** Stores the newest responses as the app leaves the foreground, after which it may be killed. */
+function BackgroundCacheWriter() {
+  const queryClient = useQueryClient();
+  const { storage } = useSession();
+  const isRestoring = useIsRestoring();
+
+  useEffect(() => {
+    if (isRestoring) return;
+    return focusManager.subscribe((isFocused) => {
+      if (!isFocused) void storeQueriesNow(queryClient, storage);
+    });
+  }, [queryClient, storage, isRestoring]);
+  return null;
+}
 
 function SessionScopeProvider({ state, onStateChange, children }: SessionScopeProviderProps) {
   const adapters = useAdapters();
@@ -25,6 +41,7 @@ function SessionScopeProvider({ state, onStateChange, children }: SessionScopePr
   return (
     <SessionContext value={scope}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <BackgroundCacheWriter />
         <RecordCacheContext value={recordCache}>{children}</RecordCacheContext>
       </PersistQueryClientProvider>
     </SessionContext>

@@ -1,7 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  type PersistQueryClientOptions,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { z } from 'zod';
@@ -51,10 +53,7 @@ function removeFetchError(query: PersistedQuery): PersistedQuery {
 }
 
 /** Keeps the most recently updated queries that fit in MAX_CACHE_LENGTH. */
-async function serializeCache(client: PersistedClient): Promise<string> {
-  // The persister calls this as soon as a new screen starts a fetch, ahead of its first frame.
-  await new Promise((resolve) => setTimeout(resolve, SERIALIZATION_DELAY_MS));
-
+function serializeCache(client: PersistedClient): string {
   const queriesByPriority = client.clientState.queries.map(removeFetchError).sort(comparePriority);
 
   const queries: PersistedQuery[] = [];
@@ -66,6 +65,12 @@ async function serializeCache(client: PersistedClient): Promise<string> {
     queries.push(query);
   }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+async function serializeAfterDelay(client: PersistedClient): Promise<string> {
+  // The persister calls this as soon as a new screen starts a fetch, ahead of its first frame.
+  await new Promise((resolve) => setTimeout(resolve, SERIALIZATION_DELAY_MS));
+  return serializeCache(client);
 }
 
 /** The persister's maxAge cannot expire a query, because every save renews its timestamp. */
@@ -89,7 +94,7 @@ export function createPersistOptions(
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: {
-      ...createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize: serializeCache }),
+      ...createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize: serializeAfterDelay }),
       restoreClient: () => restoreCache(storage),
     },
     maxAge: CACHE_LIFETIME_MS,
@@ -100,4 +105,16 @@ export function createPersistOptions(
         query.state.data !== undefined && query.meta?.persistence !== 'none' && !isExpired(query),
     },
   };
+}
+
+/** Stores the cache without the persister's timers, which do not run in a suspended app. */
+export function storeQueriesNow(queryClient: QueryClient, storage: UserStorage): Promise<void> {
+  const { persister, ...options } = createPersistOptions(storage);
+  const persistClient = (client: PersistedClient) =>
+    storage.setItem(CACHE_KEY, serializeCache(client));
+  return persistQueryClientSave({
+    ...options,
+    queryClient,
+    persister: { ...persister, persistClient },
+  });
 }

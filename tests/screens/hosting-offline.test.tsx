@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '@/server/src/shared/durations';
 import { ApiError } from '@/services/api/ApiErrors';
@@ -87,6 +88,23 @@ test('sends each queued round once, in order, with its time, after a restart', a
     { roundNumber: 3, planId: 'plan-for-4' },
   ]);
   expect(Date.parse(listRoundStarts(api)[1].startedAt)).toBeLessThan(restartedAt);
+});
+
+test('keeps an accepted round when the app is killed just after leaving the foreground', async () => {
+  const { api, pressButton, unmount } = await openScreen('rounds');
+  await advanceTime(PERSISTENCE_DELAY_MS);
+  await pressButton('Next round');
+  await screen.findByRole('heading', { name: 'Round 2 of 10' });
+
+  await act(async () => focusManager.setFocused(false));
+  unmount();
+  jest.clearAllTimers();
+  focusManager.setFocused(undefined);
+  api.isReachable = false;
+  await openOffline('rounds', api);
+
+  expect(await screen.findByText(/^No signal\..*All changes sent$/)).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Round 2 of 10' })).toBeVisible();
 });
 
 test('leaves the partner of a departed attendee unpaired', async () => {

@@ -5,7 +5,11 @@ import {
 
 import { DAY_MS } from '@/server/src/shared/durations';
 import { createQueryClient } from '@/services/api/QueryClientFactory';
-import { createPersistOptions } from '@/services/storage/QueryPersistence';
+import {
+  createPersistOptions,
+  MAX_CACHE_LENGTH,
+  storeQueriesNow,
+} from '@/services/storage/QueryPersistence';
 import { UserStorage } from '@/services/storage/UserStorage';
 
 const storage = new UserStorage('user-maya');
@@ -44,6 +48,20 @@ test('removes a response on day 15, although the cache was stored on day 10', as
 
   expect(queryClient.getQueryData(['contact'])).toBeUndefined();
   expect(await storage.getItem('query-cache')).not.toContain('555-0142');
+});
+
+test('stores the newest required response when only one fits', async () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryDefaults(['plan'], { meta: { persistence: 'required' } });
+  for (const queryKey of [['plan', 'old'], ['plan', 'new'], ['profiles']]) {
+    queryClient.setQueryData(queryKey, 'x'.repeat(MAX_CACHE_LENGTH * 0.6));
+    jest.advanceTimersByTime(1);
+  }
+
+  await storeQueriesNow(queryClient, storage);
+
+  const { clientState } = await storage.getJson('query-cache');
+  expect(clientState.queries.map(({ queryKey }) => queryKey)).toEqual([['plan', 'new']]);
 });
 
 test.each(['{"clientState":', 'null', '{"clientState":{"queries":[null]}}'])(

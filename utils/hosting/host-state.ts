@@ -21,7 +21,7 @@ export type HostState = {
 
 export type NamedHostState = Omit<HostState, 'attendees'> & { attendees: NamedAttendee[] };
 
-export type NumberedRoundPairs = RoundPairs & { roundNumber: number };
+type NumberedRoundPairs = RoundPairs & { roundNumber: number };
 
 type AttendeeName = Pick<Attendee, 'userId' | 'firstName'>;
 type Admission = { confirmsCapacityIncrease?: boolean };
