@@ -37,7 +37,7 @@ function StatusFooter({
   if (canAskToJoin && (status === 'waitlisted' || status === 'atDoor'))
     return <DoorButton event={event} />;
   if (round.nextTables?.length || round.startedTables?.length)
-    return <NextTableButton event={event} round={round} />;
+    return <NextTableButton key={round.roundNumber} event={event} round={round} />;
   return (
     <Column accessible gap="xxs" style={styles.eventCaption}>
       <Text variant="overline" color="onAccentContainer" align="center" numberOfLines={2}>

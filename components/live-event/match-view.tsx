@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import mutualHouseImage from '@/assets/images/mutual-house.webp';
 import { MetProfilesButton } from '@/components/live-event/exit-buttons';
@@ -13,21 +13,20 @@ import { ScreenFooter, useTopInset } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
-import { CARD_GAP, SCREEN_INSET, SPACING } from '@/constants/theme';
+import { CARD_GAP, DARK_COLORS, SCREEN_INSET, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
-import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
+import { useIsCompactLayout, useIsShortLayout } from '@/hooks/app/use-compact-layout';
 import type { Profile } from '@/types/api.generated';
 import { ATTENDEE_STATUS_LABELS } from '@/utils/live-event/live-event-labels';
 
 // These heights and the offsets in styles follow assets/artwork/mutual-house.svg.
 const ARTWORK_HEIGHT = 416;
-const CROPPED_ARTWORK_HEIGHT = 372;
-const MIN_UNCROPPED_WINDOW_HEIGHT = 700;
+const CROPPED_ARTWORK_HEIGHT = 384;
 
 function MatchArtwork({ match }: { match: Profile }) {
   const viewer = useOwnProfile();
-  const isCropped = useWindowDimensions().height < MIN_UNCROPPED_WINDOW_HEIGHT;
+  const isCropped = useIsShortLayout();
   return (
     <ScaledArtwork height={isCropped ? CROPPED_ARTWORK_HEIGHT : ARTWORK_HEIGHT}>
       <Image source={mutualHouseImage} accessibilityLabel="" style={styles.image} />
@@ -69,7 +68,7 @@ export function MatchView({ eventId, match, otherMatches }: MatchViewProps) {
 
   return (
     <>
-      <ScrollView tabIndex={0} style={{ marginTop: -topInset }}>
+      <ScrollView tabIndex={0} style={[styles.scrollView, { marginTop: -topInset }]}>
         <View style={[styles.header, { top: topInset }]}>
           <ScreenHeader closeKind="close" title={ATTENDEE_STATUS_LABELS.finished.title} />
         </View>
@@ -105,11 +104,12 @@ export function MatchView({ eventId, match, otherMatches }: MatchViewProps) {
 }
 
 const styles = StyleSheet.create({
+  scrollView: { backgroundColor: DARK_COLORS.background },
   header: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
   image: { position: 'absolute', bottom: -24, width: ARTWORK_WIDTH, height: 440 },
   avatars: { position: 'absolute', bottom: 38, left: 81, gap: 20 },
   content: { paddingHorizontal: SCREEN_INSET, paddingBottom: CARD_GAP },
   texts: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
   card: { gap: SPACING.lg, padding: 14 },
-  footer: { backgroundColor: 'transparent', borderTopWidth: 0 },
+  footer: { backgroundColor: DARK_COLORS.background, borderTopWidth: 0 },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { HousingLine } from '@/components/live-event/housing-line';
@@ -70,7 +70,7 @@ function PartnerSummary({ eventId, partner, hasLeft, onOpenGuestOptions }: Partn
   );
 }
 
-function PromptButton({ partner }: Pick<PartnerCardProps, 'partner'>) {
+export function PromptButton({ partner }: Pick<PartnerCardProps, 'partner'>) {
   const prompts = listConversationPrompts(useOwnProfile(), partner);
   const [pressCount, setPressCount] = useState(0);
   const prompt = prompts[pressCount % prompts.length];
@@ -95,8 +95,8 @@ function PromptButton({ partner }: Pick<PartnerCardProps, 'partner'>) {
   );
 }
 
-export function PartnerCard(props: PartnerCardProps) {
-  const { partner, hasLeft } = props;
+export function PartnerCard({ children, ...props }: PropsWithChildren<PartnerCardProps>) {
+  const { partner } = props;
   const { colors } = useTheme();
 
   return (
@@ -115,7 +115,7 @@ export function PartnerCard(props: PartnerCardProps) {
           style={layoutStyles.fill}
         />
       </Row>
-      {!hasLeft && <PromptButton partner={partner} />}
+      {children}
     </Card>
   );
 }

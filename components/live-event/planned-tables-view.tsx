@@ -4,11 +4,9 @@ import { OwnTableList } from '@/components/live-event/own-table-list';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
-import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 import type { ProfileSummary } from '@/types/api.generated';
 import { ATTENDEE_STATUS_LABELS } from '@/utils/live-event/live-event-labels';
-import { formatTime } from '@/utils/time/format-time';
 
 type PlannedTablesViewProps = {
   liveEvent: LiveEvent;
@@ -20,7 +18,6 @@ type PlannedTablesViewProps = {
 export function PlannedTablesView({ liveEvent, status, onEditNote }: PlannedTablesViewProps) {
   const { event, round } = liveEvent;
   const { title, message } = ATTENDEE_STATUS_LABELS[status];
-  const fetchTime = formatTime(round.serverTime, useClockSettings(), event.timeZone);
   useAnnouncement(title);
 
   return (
@@ -29,7 +26,7 @@ export function PlannedTablesView({ liveEvent, status, onEditNote }: PlannedTabl
         <Text role="heading" variant="title2">
           {title}
         </Text>
-        <Text color="textSecondary">{`As of ${fetchTime}. ${message}`}</Text>
+        <Text color="textSecondary">{message}</Text>
       </Column>
       <OwnTableList event={event} round={round} isPlanFirst onEditNote={onEditNote} />
     </LiveRoundLayout>

@@ -54,5 +54,5 @@ export function RoundCountdown({ round }: { round: Round }) {
 
 const styles = StyleSheet.create({
   // The line keeps the countdown's height, so the content below it does not move.
-  expiredTitle: { fontSize: 36, letterSpacing: -0.6 },
+  expiredTitle: { fontSize: 32, letterSpacing: -0.6 },
 });

@@ -1,10 +1,12 @@
 import { LiveRoundLayout } from '@/components/live-event/live-round-layout';
 import { NextTableButton } from '@/components/live-event/next-table-button';
-import { PartnerCard } from '@/components/live-event/partner-card';
+import { PartnerCard, PromptButton } from '@/components/live-event/partner-card';
 import { TableArtwork } from '@/components/live-event/table-artwork';
 import { NoteButton } from '@/components/notes/note-button';
+import { Card } from '@/components/ui/card';
 import { RowGroup, SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { useIsShortLayout } from '@/hooks/app/use-compact-layout';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 import { usePickSwitch } from '@/hooks/live-event/use-pick-switch';
 import type { Event, Guest, Profile, ProfileSummary } from '@/types/api.generated';
@@ -58,11 +60,15 @@ export function TableView(props: TableViewProps) {
   const { liveEvent, tableNumber, partner, onEditNote, onOpenGuestOptions } = props;
   const { event, round } = liveEvent;
   const hasLeft = round.hasPartnerLeft ?? false;
+  const isShortLayout = useIsShortLayout();
+  const prompt = !hasLeft && <PromptButton partner={partner} />;
+  // A new key closes the list of tables, which would hide the change.
+  const footerKey = `${round.roundNumber} ${hasLeft}`;
 
   return (
     <LiveRoundLayout
       round={round}
-      footer={<NextTableButton key={round.roundNumber} event={event} round={round} />}
+      footer={<NextTableButton key={footerKey} event={event} round={round} />}
     >
       <TableArtwork round={round} tableNumber={tableNumber} />
       {hasLeft && (
@@ -78,8 +84,11 @@ export function TableView(props: TableViewProps) {
         partner={partner}
         hasLeft={hasLeft}
         onOpenGuestOptions={onOpenGuestOptions}
-      />
+      >
+        {!isShortLayout && prompt}
+      </PartnerCard>
       <PickCard event={event} partner={partner} />
+      {isShortLayout && prompt && <Card>{prompt}</Card>}
       {!isGuest(partner) && (
         <NoteButton
           profile={partner}

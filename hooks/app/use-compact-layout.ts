@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 350;
 const MIN_WIDE_WIDTH = 380;
+const MIN_REGULAR_HEIGHT = 700;
 
 function useScaledWidth(): number {
   const { width, fontScale } = useWindowDimensions();
@@ -16,4 +17,9 @@ export function useIsCompactLayout(): boolean {
 /** Also true on 360 and 375 pt phones, where a row fits only without its optional parts. */
 export function useIsNarrowLayout(): boolean {
   return useScaledWidth() < MIN_WIDE_WIDTH;
+}
+
+/** True on a short phone, where the main control must come before optional content. */
+export function useIsShortLayout(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }

@@ -40,5 +40,8 @@ export const pickWrite: WriteKind<PickChange> = {
 
 /** Removes the unsent picks of userId, or by default of everyone. */
 export function discardQueuedPicks(writeQueue: WriteQueue, userId?: string): void {
-  writeQueue.removeWrites(pickWrite, ({ payload }) => !userId || payload.userId === userId);
+  writeQueue.removeWrites(
+    pickWrite,
+    ({ payload }) => userId === undefined || payload.userId === userId,
+  );
 }

@@ -223,7 +223,7 @@ test('replaces an expired round with the planned tables while offline', async ()
 
   await suspendApp(4 * MINUTE_MS);
 
-  expect(screen.getByText(/^As of \d+:\d\d/)).toBeVisible();
+  expect(screen.getByText(/last updated \d+:\d\d/)).toBeVisible();
   expect(screen.getByRole('switch', { name: /Round 4.+2\. Talk again with Noah/ })).toBeVisible();
   expect(screen.queryByRole('heading', { name: /Table 7|Round 3/ })).toBeNull();
 });

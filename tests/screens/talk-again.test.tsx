@@ -112,6 +112,13 @@ test.each([
       await app.pressButton('Following Priya');
     },
   ],
+  [
+    'finished search',
+    async (app) => {
+      await app.openLink('/me');
+      for (const name of [/^I found someone/, 'Finish my search']) await app.pressButton(name);
+    },
+  ],
 ])('discards a queued pick on a %s', async (_name, revokePick) => {
   const app = await openLiveRound();
   app.api.setHandler('put', PICK_ROUTE, () => Promise.reject(SERVER_ERROR));

@@ -8,7 +8,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'What we keep',
       paragraphs: [
-        'Your email address, profile and photo, your gender, dealbreakers and room details and photos if you give them, the center and radius of your search, whether it’s paused or finished, your privacy and notification settings, your RSVPs, attendance and tables, who you follow or block, your notifications, your messages and viewings, your private notes, any events you host and your messages to their guests, any reports you send, and a random identifier for each phone you’re signed in on.',
+        'Your email address, profile and photo, your gender, dealbreakers and room details and photos if you give them, the center and radius of your search, whether it’s paused or finished, your privacy and notification settings, your RSVPs, attendance and tables, who you follow or block, your notifications, your messages and viewings, your private notes, your Talk again picks, any events you host and your messages to their guests, any reports you send, and a random identifier for each phone you’re signed in on.',
         'If you RSVP on the web, we create an account with your email address, your first name and whether you have or need a room. The host and the other people who come see the last two. You can delete it without the app.',
         'Notifications are deleted after 90 days. To get a copy of your data, open Me and choose Download my data.',
         'To stop people guessing sign-in codes, we also keep a scrambled form of the email and network address behind each attempt or sign-in link, for up to one day.',
@@ -18,6 +18,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'What other people see',
       paragraphs: [
         'People who are signed in always see your first name and whether you have or need a room. For everything else on your profile you choose: everyone, only people you follow who follow you back, or nobody. What you hide has no effect on anyone else’s scores, search results or seating. Your dealbreakers are the exception: they apply even when hidden, so someone could notice their effect.',
+        'When you choose Talk again, nobody is told, not even the host, unless that person picks you too. You then follow each other, which shares your contact details. We delete picks 7 days after the event.',
         'Your contact details show only to people you follow who follow you back. No other member or host sees your email address or your notes. The staff who run Housewarm can reach what’s stored, to handle reports and your requests.',
         'Only the host and your mutual follows can see that you’re going to an event. Everyone else sees totals without names. At the event, your upcoming partners see your first name, each partner sees your profile, and people who checked in can see afterward who else came. The seating plan is erased a day after the event.',
         'If a host adds you at the door without an account, we keep your first name, whether you have or need a room, and your tables. The host and the other guests see your name and whether you have or need a room. We erase your name 7 days after the event, and from backups within 30 days of that.',
