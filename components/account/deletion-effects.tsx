@@ -8,7 +8,8 @@ const EFFECTS: IconLabel[] = [
   { icon: 'ticket', label: 'You give up your seats and waitlist spots.' },
   {
     icon: 'trash',
-    label: 'Your photo, follows and notes are erased, and gone from our backups within 30 days.',
+    label:
+      'Your photo, follows, messages and notes are erased, and gone from our backups within 30 days.',
   },
 ];
 const HOST_EFFECT: IconLabel = {
