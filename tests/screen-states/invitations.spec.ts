@@ -109,6 +109,9 @@ test('sharing an invitation in the app', async ({ server, openApp, captureScreen
   await pressButton(page, 'Publish');
   await captureState('Publish this event?', 'publish-dialog');
   await pressButton(page, 'Publish now');
+  const toast = page.getByText('We’re telling people nearby');
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
   await captureState('Now fill the room', 'share-offer');
   await pressButton(page, 'Later');
   await captureState('Hosted by Dana', 'host-actions');
