@@ -11,11 +11,11 @@ export function applyPrivacyChanges<Settings extends PrivacyInput>(
 
 /** "On the map · 3 fields limited" */
 export function summarizePrivacy({ showOnMap, isPaused, fieldVisibility }: Privacy): string {
-  const mapStatus = showOnMap ? 'On the map' : 'Off the map';
+  const mapStatus = showOnMap && !isPaused ? 'On the map' : 'Off the map';
   const limitedCount = Object.values(fieldVisibility).filter(
     (level) => level !== 'everyone',
   ).length;
   const fieldStatus =
     limitedCount === 0 ? 'All fields visible' : `${formatCount(limitedCount, 'field')} limited`;
-  return `${isPaused ? 'Paused' : mapStatus} · ${fieldStatus}`;
+  return `${mapStatus} · ${fieldStatus}`;
 }
