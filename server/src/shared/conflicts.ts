@@ -45,7 +45,8 @@ function isRentAboveBudget(holder: Profile, seeker: Profile): boolean {
 }
 
 function exceedsMoveInGap(lastDate?: string, firstDate?: string | null): boolean {
-  if (!lastDate || !firstDate) return false;
+  // Comparing the strings first spares most pairs the parsing.
+  if (!lastDate || !firstDate || firstDate <= lastDate) return false;
   return parseDate(firstDate) - parseDate(lastDate) > MAX_MOVE_IN_GAP_DAYS * DAY_MS;
 }
 
@@ -88,7 +89,7 @@ export const CONFLICTS = [
 export type Conflict = (typeof CONFLICTS)[number];
 
 // Discover tests every nearby profile, and a table of functions is slower than this switch.
-function hasConflict(conflict: Conflict, first: Profile, second: Profile): boolean {
+export function hasConflict(conflict: Conflict, first: Profile, second: Profile): boolean {
   switch (conflict) {
     case 'dealbreaker':
       return (findRejectedField(first, second) ?? findRejectedField(second, first)) !== undefined;
@@ -112,10 +113,6 @@ export function findConflicts(first: Profile, second: Profile): Conflict[] {
   return CONFLICTS.filter((conflict) => hasConflict(conflict, first, second));
 }
 
-export function findFirstConflict(first: Profile, second: Profile): Conflict | undefined {
-  return CONFLICTS.find((conflict) => hasConflict(conflict, first, second));
-}
-
 export function isViable(first: Profile, second: Profile): boolean {
-  return findFirstConflict(first, second) === undefined;
+  return !CONFLICTS.some((conflict) => hasConflict(conflict, first, second));
 }

@@ -1,8 +1,8 @@
-import type { DealbreakerProfile } from '../../shared/dealbreakers';
 import type { RoomFields, VisibleProfileFields } from '../../shared/profile-fields';
 import { createSearchableText } from '../../shared/search';
-import { getOwnFields, type ProfileRecord } from '../profiles/profile-records';
+import type { ProfileRecord } from '../profiles/profile-records';
 import { getMapArea } from '../profiles/profile-view';
+import { internDealbreakerProfile, type InternedDealbreakerProfile } from './dealbreaker-profiles';
 
 type DisplayField =
   | 'firstName'
@@ -15,8 +15,8 @@ type DisplayField =
 export type Candidate = Omit<VisibleProfileFields, DisplayField> & {
   userId: string;
   radiusKm: number;
-  /** Unredacted, and for passesDealbreakers only. */
-  dealbreakerProfile: DealbreakerProfile;
+  /** Unredacted, and for createDealbreakerFilter only. */
+  dealbreakerProfile: InternedDealbreakerProfile;
   /** Undefined for a user who is not on the map. */
   geohash5: string | undefined;
   geohash6: string;
@@ -26,19 +26,6 @@ export type Candidate = Omit<VisibleProfileFields, DisplayField> & {
 /** V8 keeps one copy of each property key, and compares two such strings by address. */
 function internString<Text extends string | undefined>(text: Text): Text {
   return text === undefined ? text : (Object.keys({ [text]: true })[0] as Text);
-}
-
-const dealbreakerProfilesByJson = new Map<string, DealbreakerProfile>();
-
-/** Only a few hundred combinations exist, so the candidates share one object for each. */
-export function internDealbreakerProfile(record: ProfileRecord): DealbreakerProfile {
-  const { gender, smoking, acceptedGenders, requiresNonSmoker, restrictedFields } =
-    getOwnFields(record);
-  const profile = { gender, smoking, acceptedGenders, requiresNonSmoker, restrictedFields };
-  const json = JSON.stringify(profile);
-  const sharedProfile = dealbreakerProfilesByJson.get(json) ?? profile;
-  dealbreakerProfilesByJson.set(json, sharedProfile);
-  return sharedProfile;
 }
 
 /** One literal gives every candidate the same compact layout, which a spread would not. */
@@ -67,7 +54,7 @@ export function createCandidate(record: ProfileRecord, fields: VisibleProfileFie
     roomRent: fields.roomRent,
     roomAvailable: internString(fields.roomAvailable ?? undefined),
     gender: internString(fields.gender ?? undefined),
-    acceptedGenders: fields.acceptedGenders && dealbreakerProfile.acceptedGenders,
+    acceptedGenders: fields.acceptedGenders && dealbreakerProfile.profile.acceptedGenders,
     requiresNonSmoker: fields.requiresNonSmoker,
     restrictedFields: fields.restrictedFields,
     geohash6: internString(record.searchArea.geohash6),

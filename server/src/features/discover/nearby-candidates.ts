@@ -1,12 +1,12 @@
 import { getCellCenter } from '../../lib/geohash';
-import { passesDealbreakers } from '../../shared/dealbreakers';
 import { calculateDistanceKm, type Coordinates } from '../../shared/distance';
 import { NUMBER_RANGES } from '../../shared/limits';
 import type { AppContext } from '../app-context';
 import { findProfileRecord } from '../profiles/profile-records';
 import { getVisibleFields } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
-import { type Candidate, createCandidate, internDealbreakerProfile } from './candidate';
+import { type Candidate, createCandidate } from './candidate';
+import { createDealbreakerFilter } from './dealbreaker-profiles';
 
 /** Visits each profile that the viewer may discover from origin, redacted for that viewer. */
 export function visitNearbyCandidates(
@@ -20,10 +20,10 @@ export function visitNearbyCandidates(
     return calculateDistanceKm(origin, cellCenter) - viewer.searchArea.radiusKm;
   }
 
-  const viewerDealbreakers = internDealbreakerProfile(viewer);
+  const passesDealbreakers = createDealbreakerFilter(viewer);
   function visitIfDiscoverable(candidate: Candidate, requiredRadiusKm: number): void {
     if (candidate.radiusKm < requiredRadiusKm) return;
-    if (passesDealbreakers(viewerDealbreakers, candidate.dealbreakerProfile))
+    if (passesDealbreakers(candidate.dealbreakerProfile))
       visitCandidate(candidate);
   }
 

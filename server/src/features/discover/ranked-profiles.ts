@@ -5,9 +5,6 @@ import {
   hasBudgetOverlap,
 } from '../../shared/compatibility-score';
 import {
-  type Conflict,
-  CONFLICTS,
-  findFirstConflict,
   hasPetConflict,
 } from '../../shared/conflicts';
 import type { Coordinates } from '../../shared/distance';
@@ -19,6 +16,7 @@ import { getProfileView, type ProfileView } from '../profiles/profile-view';
 import type { Viewer } from '../profiles/viewer';
 import { type Candidate, createCandidate } from './candidate';
 import { visitNearbyCandidates } from './nearby-candidates';
+import { type HiddenProfiles, ViabilityFilter } from './viability-filter';
 
 type ProfileFilters = {
   role?: ProfileRole;
@@ -29,22 +27,10 @@ type ProfileFilters = {
   geohash5?: string;
 };
 
-/** The profiles that isViable alone removed, and the first conflict of each, most frequent first. */
-type HiddenProfiles = { count: number; conflicts: Conflict[] };
-
-function summarizeConflicts(counts: Map<Conflict, number>): HiddenProfiles {
-  const getCount = (conflict: Conflict) => counts.get(conflict) ?? 0;
-  // The order of counts follows the index, which changes with edits that the viewer cannot see.
-  const conflicts = CONFLICTS.filter(getCount).sort(
-    (first, second) => getCount(second) - getCount(first),
-  );
-  return { count: conflicts.reduce((sum, conflict) => sum + getCount(conflict), 0), conflicts };
-}
-
 /** A hidden value never passes a filter on its field. */
 function createCandidateFilter(viewer: Candidate, filters: ProfileFilters) {
   const { role, geohash5, hasBudgetOverlap: isOverlapRequired, isPetCompatible } = filters;
-  const matchesSearch = createSearchMatcher(filters.searchText ?? '');
+  const matchesSearch = filters.searchText ? createSearchMatcher(filters.searchText) : undefined;
   return (candidate: Candidate): boolean => {
     if (role && candidate.role !== role) return false;
     if (geohash5 && candidate.geohash5 !== geohash5) return false;
@@ -52,7 +38,7 @@ function createCandidateFilter(viewer: Candidate, filters: ProfileFilters) {
     if (isPetCompatible && (candidate.hasPet === undefined || hasPetConflict(viewer, candidate))) {
       return false;
     }
-    return matchesSearch(candidate.searchText);
+    return !matchesSearch || matchesSearch(candidate.searchText);
   };
 }
 
@@ -65,21 +51,17 @@ export function listRankedProfiles(
   const viewerCandidate = createCandidate(viewer, getOwnFields(viewer));
   const matchesFilters = createCandidateFilter(viewerCandidate, query);
   const collector = new PageCollector<string>(query);
-  const conflictCounts = new Map<Conflict, number>();
+  const viabilityFilter = query.isViable ? new ViabilityFilter(viewerCandidate) : undefined;
 
   visitNearbyCandidates(context, viewer, origin, (candidate) => {
     if (!matchesFilters(candidate)) return;
-    const conflict = query.isViable && findFirstConflict(viewerCandidate, candidate);
-    if (conflict) {
-      conflictCounts.set(conflict, (conflictCounts.get(conflict) ?? 0) + 1);
-      return;
-    }
+    if (viabilityFilter && !viabilityFilter.acceptCandidate(candidate)) return;
     if (-calculateScoreUpperBound(viewerCandidate, candidate) > collector.getMaxSortValue()) return;
     const score = calculateCompatibilityScore(viewerCandidate, candidate);
     collector.addItem(candidate.userId, -score, candidate.userId);
   });
   return {
     ...mapPage(collector.getPage(), (userId) => getProfileView(context, viewer, userId, origin)),
-    hiddenProfiles: query.isViable ? summarizeConflicts(conflictCounts) : undefined,
+    hiddenProfiles: viabilityFilter?.getHiddenProfiles(),
   };
 }
