@@ -23,8 +23,9 @@ export function visitNearbyCandidates(
   const passesDealbreakers = createDealbreakerFilter(viewer);
   function visitIfDiscoverable(candidate: Candidate, requiredRadiusKm: number): void {
     if (candidate.radiusKm < requiredRadiusKm) return;
-    if (passesDealbreakers(candidate.dealbreakerProfile))
+    if (passesDealbreakers(candidate.dealbreakerProfile)) {
       visitCandidate(candidate);
+    }
   }
 
   const excludedIds = [viewer.userId, ...viewer.blockedIds, ...viewer.mutualIds];

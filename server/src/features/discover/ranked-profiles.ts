@@ -4,9 +4,7 @@ import {
   calculateScoreUpperBound,
   hasBudgetOverlap,
 } from '../../shared/compatibility-score';
-import {
-  hasPetConflict,
-} from '../../shared/conflicts';
+import { hasPetConflict } from '../../shared/conflicts';
 import type { Coordinates } from '../../shared/distance';
 import type { ProfileRole } from '../../shared/profile-fields';
 import { createSearchMatcher } from '../../shared/search';
