@@ -30,7 +30,15 @@ test('preselects no role or lifestyle answer', () => {
   const { errors } = parseValues(createEmptyProfileValues('USD'));
 
   expect(Object.keys(errors)).toEqual(
-    expect.arrayContaining(['role', ...SECTION_FIELD_NAMES.lifestyle]),
+    expect.arrayContaining([
+      'role',
+      'sleep',
+      'cleanliness',
+      'social',
+      'guests',
+      'noise',
+      'smoking',
+    ]),
   );
 });
 
