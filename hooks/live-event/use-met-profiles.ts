@@ -1,25 +1,27 @@
-import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { type InfiniteData, infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
-import {
-  flattenPages,
-  mapPageItems,
-  PAGED_QUERY_OPTIONS,
-  type PagedData,
-} from '@/hooks/app/query-options';
+import { flattenPages, mapPageItems, PAGED_QUERY_OPTIONS } from '@/hooks/app/query-options';
 import { useApi } from '@/hooks/app/use-session';
 import { NUMBER_RANGES } from '@/server/src/shared/limits';
 import type { ApiClient } from '@/services/api/ApiTypes';
 import { applyProfileChange, type QueryRecords } from '@/services/api/RecordCache';
-import type { MetProfile } from '@/types/api.generated';
+import type { MetProfilePage } from '@/types/api.generated';
 
 export const MET_PROFILES_KEY = [...queryKeyPrefixes.profiles, 'met'];
 
-export const metProfileRecords: QueryRecords<PagedData<MetProfile>> = {
+export const metProfileRecords: QueryRecords<InfiniteData<MetProfilePage>> = {
   queryKey: MET_PROFILES_KEY,
   listProfiles: flattenPages,
-  updateProfile: (data, change) =>
-    mapPageItems(data, (profile) => applyProfileChange(profile, change)),
+  updateProfile(data, change) {
+    const pages = data.pages.map((page) => ({
+      ...page,
+      guests: page.guests.filter(
+        ({ userId }) => change.fields !== null || userId !== change.userId,
+      ),
+    }));
+    return mapPageItems({ ...data, pages }, (profile) => applyProfileChange(profile, change));
+  },
   findNote(data, userId) {
     const profile = flattenPages(data).find((item) => item.userId === userId);
     return profile && { text: profile.note };

@@ -33,8 +33,9 @@ function createCache() {
     [NOTIFICATIONS_KEY, createPages([{ id: 'notification', profile: MUTUAL_SUMMARY }])],
     [rankedProfileRecords.queryKey, createPages([PROFILE])],
     [getConnectionsKey('mutual'), createPages([PROFILE], { counts })],
-    [MET_PROFILES_KEY, createPages([{ ...PROFILE, roundNumber: 5 }])],
-    [getRoundKey('event'), { partner: PROFILE }],
+    [MET_PROFILES_KEY, createPages([{ ...PROFILE, roundNumber: 5 }], { guests: [SUMMARY] })],
+    [getRoundKey('event'), { partner: PROFILE, startedTables: [{ partner: SUMMARY }] }],
+    [getRoundKey('other'), { guestPartner: SUMMARY, nextTables: [{ partner: SUMMARY }] }],
     [getEventKey('event'), { mutualAttendees: [SUMMARY] }],
     [ATTENDEES_KEY, createPages([{ ...SUMMARY, state: 'confirmed' }])],
   ];

@@ -18,23 +18,35 @@ async function expectRsvpState({ event, user }, expectedState) {
   expect((await user.api.get(event.path)).rsvp.state).toBe(expectedState);
 }
 
-export const WRITE_CONTROLS = [
-  {
-    name: 'Talk again',
-    request: 'PUT /events/{id}/picks/{userId}',
+function createPickRow(name, isPicked) {
+  const expectSwitch = (scenario) =>
+    expect(getPickSwitch(scenario)).toBeChecked({ checked: isPicked });
+  return {
+    name,
+    request: `${isPicked ? 'PUT' : 'DELETE'} /events/{id}/picks/{userId}`,
     async arrange({ server, openApp }) {
       const { event, attendees } = await createOpenEvent(server, ['Maya', 'Priya']);
+      const [user, partner] = attendees;
       await setAttendance(event, attendees, 'checkedIn');
       await startRound(event, 1);
-      return { page: await openApp(attendees[0], `${event.path}/live`), event, attendees };
+      if (!isPicked) await user.api.put(`${event.path}/picks/${partner.userId}`, {});
+      const page = await openApp(user, `${event.path}/live`);
+      await expect(getPickSwitch({ page })).toBeChecked({ checked: !isPicked });
+      return { page, event, user, partner };
     },
     getControl: getPickSwitch,
-    async expectServer({ event, attendees: [maya, priya] }) {
-      expect((await maya.api.get(`${event.path}/picks`)).pendingUserIds).toEqual([priya.userId]);
+    async expectServer({ event, user, partner }) {
+      const { pendingUserIds } = await user.api.get(`${event.path}/picks`);
+      expect(pendingUserIds).toEqual(isPicked ? [partner.userId] : []);
     },
-    expectUnconfirmed: (scenario) => expect(getPickSwitch(scenario)).toBeChecked(),
-    expectScreen: (scenario) => expect(getPickSwitch(scenario)).toBeChecked(),
-  },
+    expectUnconfirmed: expectSwitch,
+    expectScreen: expectSwitch,
+  };
+}
+
+export const WRITE_CONTROLS = [
+  createPickRow('Talk again on', true),
+  createPickRow('Talk again off', false),
   {
     name: 'Ask to join',
     request: 'POST /events/{id}/rsvp',
