@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { invalidateChangedQueries } from '@/hooks/app/query-cache';
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
@@ -20,6 +20,7 @@ import {
   CONVERSATIONS_KEY,
   useConversationList,
 } from '@/hooks/messages/use-conversations';
+import { isResourceUnavailable } from '@/services/api/ApiErrors';
 import type { ConversationList } from '@/types/api.generated';
 import { findLastContiguousMessage } from '@/utils/messages/message-sequence';
 
@@ -49,12 +50,52 @@ function useConversationPrefetch(): void {
   }, [api, queryClient, isOffline, conversations]);
 }
 
-/** Applies the stream to the cached conversations. Mount it once. */
-export function useMessageSynchronization(): void {
-  const { draftStore } = useSession();
+function selectUserIds({ conversations }: ConversationList): string[] {
+  return conversations.map(({ userId }) => userId);
+}
+
+/** Removes an ended conversation's messages and draft from the phone. */
+function useEndedConversationCleanup(): void {
+  const { api, draftStore } = useSession();
   const queryClient = useQueryClient();
   const writeQueue = useWriteQueue();
+  const userIds = useConversationList(selectUserIds);
+  const previousUserIdsRef = useRef<string[]>([]);
+
+  function removeUnsentText(userId: string) {
+    draftStore.removeDraft(getMessageDraftName(userId));
+    // A write that is still to be sent stays, so that its refusal is shown.
+    writeQueue.removeWrites(
+      messageWrite,
+      ({ payload, refusal }) => payload.userId === userId && refusal !== undefined,
+    );
+  }
+
+  useStreamMessage('conversationEnded', ({ userId }) => {
+    removeUnsentText(userId);
+    void queryClient.resetQueries({ queryKey: getMessagesKey(userId) });
+    void invalidateChangedQueries(queryClient, CONVERSATIONS_KEY);
+  });
+
+  // One that ended while the stream was closed only leaves the list. Its 404 evicts the messages.
+  const refetchConversation = useEffectEvent((userId: string) => {
+    queryClient
+      .fetchQuery({ ...createMessagesQueryOptions(api, userId), staleTime: 0 })
+      .catch((error: unknown) => isResourceUnavailable(error) && removeUnsentText(userId));
+  });
+  useEffect(() => {
+    if (!userIds) return;
+    for (const userId of previousUserIdsRef.current)
+      if (!userIds.includes(userId)) refetchConversation(userId);
+    previousUserIdsRef.current = userIds;
+  }, [userIds]);
+}
+
+/** Applies the stream to the cached conversations. Mount it once. */
+export function useMessageSynchronization(): void {
+  const queryClient = useQueryClient();
   useConversationPrefetch();
+  useEndedConversationCleanup();
 
   useStreamMessage(
     'ready',
@@ -69,14 +110,4 @@ export function useMessageSynchronization(): void {
     'profileUpdated',
     () => void invalidateChangedQueries(queryClient, CONVERSATIONS_KEY),
   );
-  useStreamMessage('conversationEnded', ({ userId }) => {
-    draftStore.removeDraft(getMessageDraftName(userId));
-    // A write that is still to be sent stays, so that its refusal is shown.
-    writeQueue.removeWrites(
-      messageWrite,
-      ({ payload, refusal }) => payload.userId === userId && refusal !== undefined,
-    );
-    void queryClient.resetQueries({ queryKey: getMessagesKey(userId) });
-    void invalidateChangedQueries(queryClient, CONVERSATIONS_KEY);
-  });
 }

@@ -158,6 +158,21 @@ test('removes the messages and the draft from the phone when the conversation en
   expect(await readStoredText()).not.toMatch(/Message 1|Unfinished/);
 });
 
+test('removes the messages and the draft of a conversation that ended while the app was closed', async () => {
+  const { api, enterText, unmount } = await renderConversation();
+  await enterText('Message', 'Unfinished');
+  expect(await readStoredText()).toContain('Message 1');
+  unmount();
+  Object.assign(api.state, { profiles: [], conversations: [] });
+
+  const { adapters } = await renderApp({ api });
+  await screen.findByRole('tab', { name: /^Connections/ });
+  await act(async () => adapters.stream.emitMessage({ type: 'ready' }));
+  await advanceTime(1000);
+
+  expect(await readStoredText()).not.toMatch(/Message 1|Unfinished/);
+});
+
 test('blocks from the menu, and leaves the conversation', async () => {
   const { api, pressButton, getPathname } = await renderConversation();
 

@@ -8,7 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import nodeAxios from 'axios/dist/node/axios.cjs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createApiClient } from '@/services/api/ApiClient';
 import { createProfileBody } from '@/tests/support/browser/profile-body';
