@@ -107,6 +107,25 @@ describe('tap on an alert', () => {
     expect(notification.read).toBe(true);
   });
 
+  test.each([
+    ['viewingCancelled', '/connections'],
+    ['stillLooking', '/me'],
+  ])('of type %s opens the tab at %s', async (type, expectedPath) => {
+    const { pushGateway, getPathname } = await renderWithGateway('/events/event-1');
+
+    await act(async () => pushGateway.emitAlertTap({ type, refId: 'subject-1' }));
+
+    await waitFor(() => expect(getPathname()).toBe(expectedPath));
+  });
+
+  test('opens a tab from a cold start', async () => {
+    const launchTarget = { type: 'stillLooking', refId: 'subject-1' };
+
+    const { getPathname } = await renderWithGateway('/', { launchTarget });
+
+    await waitFor(() => expect(getPathname()).toBe('/me'));
+  });
+
   test('keeps the open event beneath the event of the alert', async () => {
     const { api, user, pushGateway, getPathname } = await renderWithGateway('/events/event-1');
     api.state.events.push(createEvent({ id: 'event-2', title: 'Spare Room Social' }));
