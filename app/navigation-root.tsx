@@ -6,7 +6,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { type PropsWithChildren, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { LINKING_CONFIG, type LinkState, parseLink } from '@/app/linking';
@@ -55,10 +55,14 @@ export function NavigationRoot({ children }: PropsWithChildren) {
   }
 
   const handleUrl = useEffectEvent((url: string) => {
+    clearInitialURL();
     pendingLinkRef.current = parseLink(url);
     openPendingLink();
   });
   useEffect(() => {
+    // expo-linking keeps the latest URL for the life of the process, so a new Android activity or
+    // iOS scene would open it again.
+    clearInitialURL();
     const subscription = addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   }, []);

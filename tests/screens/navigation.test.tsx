@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { clearInitialURL } from 'expo-linking';
 
 import { STACK_ROUTES } from '@/app/stack-routes';
 import { UserStorage } from '@/services/storage/UserStorage';
@@ -73,6 +74,16 @@ test('opens Discover after a sign-in that follows a sign-out on a linked screen'
   await signIn(app);
 
   expect(await screen.findByRole('heading', { name: 'Discover' })).toBeVisible();
+});
+
+test('clears each received URL, so that a new activity does not open it again', async () => {
+  jest.mocked(clearInitialURL).mockClear();
+  const app = await renderApp({ path: '/events/event-1', api: createEventApi() });
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
+
+  await app.openLink('/events/event-2');
+
+  expect(clearInitialURL).toHaveBeenCalledTimes(2);
 });
 
 test('opens Discover for a link that only a host may open', async () => {

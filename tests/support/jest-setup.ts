@@ -25,6 +25,7 @@ jest.mock('@react-navigation/native', () => {
 jest.mock('expo-linking', () => ({
   openURL: jest.fn(),
   getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
