@@ -50,7 +50,11 @@ export function ConfirmDialog({
   return (
     <ModalLayer label={title} justify="center" onClose={cancelUnlessPending}>
       <Animated.View style={[styles.dialog, { backgroundColor: colors.surface }, FADE_ANIMATION]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           <Column gap="md" align="center">
             <IconTile
               icon={icon}

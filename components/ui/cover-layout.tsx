@@ -52,6 +52,8 @@ export function CoverLayout({
       {isScrollable ? (
         <ScrollView
           tabIndex={0}
+          // By default it consumes the first tap in a child's sheet, to close the keyboard.
+          keyboardShouldPersistTaps="handled"
           style={styles.corners}
           contentContainerStyle={styles.scrollContent}
         >

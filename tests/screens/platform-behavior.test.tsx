@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, ScrollView } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Toast from 'react-native-root-toast';
 
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import {
+  createEvent,
   createPrivacy,
   createProfile,
   SAMPLE_SIGN_IN_CODE,
@@ -63,6 +64,20 @@ test('hides a modal while another screen covers its own', async () => {
 
   expect(screen.UNSAFE_getByProps({ transparent: true }).props.visible).toBe(false);
 });
+
+test.each(['Report this event', 'Cancel RSVP'])(
+  'no ScrollView consumes a tap to close the keyboard after %s',
+  async (buttonName) => {
+    const events = [createEvent({ rsvp: { state: 'confirmed', waitlistPos: null } })];
+    const app = await renderApp({ path: '/events/event-1', api: createInMemoryApi({ events }) });
+
+    await app.pressButton(buttonName);
+
+    expect(
+      screen.UNSAFE_getAllByType(ScrollView).map(({ props }) => props.keyboardShouldPersistTaps),
+    ).toEqual(['handled', 'handled']);
+  },
+);
 
 test('shows a toast at the top while the keyboard is open', async () => {
   const showToast = jest.spyOn(Toast, 'show');
