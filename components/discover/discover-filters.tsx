@@ -74,6 +74,7 @@ export function ToggleFilters({ filters, onChange, children }: PropsWithChildren
               label={label}
               icon={isOn ? 'checkmark' : undefined}
               isSelected={isOn}
+              isRepeatable
               // An undefined filter has the same query key as the unfiltered list.
               onPress={() => onChange({ ...filters, [name]: isOn ? undefined : true })}
             />

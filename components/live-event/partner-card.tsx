@@ -80,6 +80,7 @@ export function PromptButton({ partner }: Pick<PartnerCardProps, 'partner'>) {
     <Touchable
       accessibilityHint="Shows another question"
       haptic="selection"
+      isRepeatable
       onPress={() => setPressCount(pressCount + 1)}
       style={styles.row}
     >

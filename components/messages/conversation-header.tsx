@@ -52,7 +52,7 @@ export function ConversationHeader({ profile, onOpenMenu }: ConversationHeaderPr
   const closeScreen = useCloseScreen();
   return (
     <Row style={styles.header}>
-      <IconButton icon="chevron-back" label="Back" onPress={closeScreen} />
+      <IconButton icon="chevron-back" label="Back" isRepeatable onPress={closeScreen} />
       {profile && <ProfileLink profile={profile} />}
       {profile && (
         <IconButton icon="ellipsis-horizontal" label="More options" onPress={onOpenMenu} />

@@ -48,7 +48,13 @@ export function OnboardingHeader({
       {stepNumber === 1 ? (
         <SignOutButton />
       ) : (
-        <IconButton icon="chevron-back" label="Back" isDisabled={isSaving} onPress={onBack} />
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          isRepeatable
+          isDisabled={isSaving}
+          onPress={onBack}
+        />
       )}
       <Column fills>
         <StepProgress

@@ -35,6 +35,7 @@ function AcceptedGendersField({ control }: { control: ProfileControl }) {
           title={getGenderGroupLabel(gender)}
           titleVariant="input"
           haptic="selection"
+          isRepeatable
           trailing={
             <Icon
               name={isChecked ? 'checkbox' : 'square-outline'}

@@ -13,5 +13,5 @@ export function SwitchField({ control, name, ...rowProps }: SwitchFieldProps) {
   const {
     field: { value, onChange },
   } = useController({ control, name });
-  return <SwitchRow isOn={value} onChange={onChange} {...rowProps} />;
+  return <SwitchRow isRepeatable isOn={value} onChange={onChange} {...rowProps} />;
 }

@@ -10,7 +10,7 @@ import { useCloseScreen } from '@/hooks/app/use-close-screen';
 const BADGE_WIDTH = 72;
 
 const CLOSE_BUTTONS = {
-  back: { icon: 'chevron-back', label: 'Back' },
+  back: { icon: 'chevron-back', label: 'Back', isRepeatable: true },
   close: { icon: 'close', label: 'Close' },
   minimize: { icon: 'chevron-down', label: 'Close' },
 } as const;

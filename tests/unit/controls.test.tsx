@@ -19,11 +19,16 @@ function renderControls(controls) {
 }
 
 /** Returns the array that receives the label of each accepted press. */
-function renderButtons() {
+function renderButtons({ repeatableLabels = [] } = {}) {
   const pressedLabels = [];
   renderControls(
     ['Done', 'Publish'].map((label) => (
-      <Button key={label} label={label} onPress={() => pressedLabels.push(label)} />
+      <Button
+        key={label}
+        label={label}
+        isRepeatable={repeatableLabels.includes(label)}
+        onPress={() => pressedLabels.push(label)}
+      />
     )),
   );
   return pressedLabels;
@@ -83,6 +88,22 @@ describe('a second tap', () => {
 
     expect(pressedLabels).toEqual(['Done', 'Done']);
   });
+
+  test.each([
+    { repeatableLabels: ['Done', 'Publish'], expectedLabels: ['Done', 'Publish'] },
+    { repeatableLabels: ['Done'], expectedLabels: ['Done'] },
+    { repeatableLabels: ['Publish'], expectedLabels: ['Done'] },
+  ])(
+    'at the same position presses $expectedLabels when $repeatableLabels are repeatable',
+    ({ repeatableLabels, expectedLabels }) => {
+      const pressedLabels = renderButtons({ repeatableLabels });
+      tapButton('Done');
+
+      tapButton('Publish', { intervalMs: 500 });
+
+      expect(pressedLabels).toEqual(expectedLabels);
+    },
+  );
 
   test('is accepted on a stepper', () => {
     const onChange = jest.fn();
