@@ -7,16 +7,17 @@ import {
   listPurgeableUsers,
   purgeUser,
 } from '../user-data/account-removal';
+import { runRowTransaction } from './row-transaction';
 
 export function enforceBans(context: AppContext): void {
   for (const user of listNewlyBannedUsers(context)) {
-    context.transactions.run(() => enforceBan(context, user.id));
+    runRowTransaction(context, () => enforceBan(context, user.id));
   }
 }
 
 export function purgeAccounts(context: AppContext): void {
   for (const user of listPurgeableUsers(context)) {
-    context.transactions.run(() => purgeUser(context, user));
+    runRowTransaction(context, () => purgeUser(context, user));
   }
   try {
     context.transactions.run(() => deleteClosedReportsOfPurgedUsers(context));

@@ -4,15 +4,16 @@ import {
   enforceTakedown,
   listEventsAwaitingTakedown,
 } from '../features/event-editor/event-takedown';
+import { runRowTransaction } from './row-transaction';
 
 export function enforceTakedowns(context: AppContext): void {
   for (const event of listEventsAwaitingTakedown(context)) {
-    context.transactions.run(() => enforceTakedown(context, event));
+    runRowTransaction(context, () => enforceTakedown(context, event));
   }
 }
 
 export function cancelEventsOfRevokedHosts(context: AppContext): void {
   for (const event of listEventsOfRevokedHosts(context)) {
-    context.transactions.run(() => cancelEvent(context, event));
+    runRowTransaction(context, () => cancelEvent(context, event));
   }
 }

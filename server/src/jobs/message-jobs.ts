@@ -8,6 +8,7 @@ import {
   listViewingsDueReminder,
   sendViewingReminders,
 } from '../features/viewings/viewing-reminders';
+import { runRowTransaction } from './row-transaction';
 
 /** processRow must remove its row from the next result of listBatch. */
 async function processBatches<Row>(
@@ -17,9 +18,10 @@ async function processBatches<Row>(
   signal?: AbortSignal,
 ): Promise<void> {
   while (!signal?.aborted) {
-    const rows = listBatch(context);
-    if (rows.length === 0) return;
-    context.transactions.run(() => rows.forEach((row) => processRow(context, row)));
+    const processedRows = listBatch(context).filter((row) =>
+      runRowTransaction(context, () => processRow(context, row)),
+    );
+    if (processedRows.length === 0) return;
     await yieldToEventLoop();
   }
 }

@@ -113,14 +113,19 @@ function enqueueCauseMail(context: AppContext, cause: ScheduledFollowUp): void {
   }
 }
 
+export function postponeFollowUp(
+  { database }: AppContext,
+  cause: ScheduledFollowUp,
+  dueAt: number,
+): void {
+  database.update(scheduledFollowUps).set({ dueAt }).where(matchCause(cause)).run();
+}
+
 /** Postpones cause, or removes it and queues its mail if there is still something to say. */
 export function processFollowUp(context: AppContext, cause: ScheduledFollowUp): void {
   const { database, clock } = context;
   const dueAt = getEarliestQueueTime(context, cause);
-  if (dueAt > clock.now()) {
-    database.update(scheduledFollowUps).set({ dueAt }).where(matchCause(cause)).run();
-    return;
-  }
+  if (dueAt > clock.now()) return postponeFollowUp(context, cause, dueAt);
   database.delete(scheduledFollowUps).where(matchCause(cause)).run();
   if (cause.expiresAt > clock.now()) enqueueCauseMail(context, cause);
 }

@@ -4,6 +4,7 @@ import {
   isUnknownRecipientError,
   type MailErrorDescription,
 } from '../../lib/mail-errors';
+import { isDatabaseLockedError } from '../../lib/storage-errors';
 import type { AppContext } from '../app-context';
 import { createFollowUpContent } from '../follow-ups/follow-up-content';
 import { recordMailFailure, recordSmtpSuccess } from '../mail/mail-failures';
@@ -26,9 +27,14 @@ function dropMail(
   context.logger.error({ mailId: mail.id, reason, ...description }, 'mail dropped');
 }
 
+function isExpired({ clock }: AppContext, mail: QueuedMail): boolean {
+  return clock.now() >= mail.expiresAt;
+}
+
 function handleDeliveryError(context: AppContext, mail: QueuedMail, error: unknown): void {
   const description = describeMailError(error);
   if (isUnknownRecipientError(error)) return dropMail(context, mail, 'rejected', description);
+  if (isExpired(context, mail)) return dropMail(context, mail, 'expired', description);
 
   recordMailFailure(context, 'deferred', description);
   const attemptCount = mail.attemptCount + 1;
@@ -50,19 +56,19 @@ function renderMessage(context: AppContext, mail: QueuedMail) {
 
 /** Removes mail from the outbox, unless its delivery fails and a retry could succeed. */
 export async function deliverMail(context: AppContext, mail: QueuedMail): Promise<void> {
-  const { database, clock, mailer, transactions } = context;
+  const { database, mailer, transactions } = context;
   const to = findRecipientAddress(context, mail);
-  const message = to && renderMessage(context, mail);
-  if (!message) return deleteQueuedMail(context, mail);
-  if (clock.now() >= mail.expiresAt) {
-    return transactions.run(() => dropMail(context, mail, 'expired'));
-  }
+  if (!to) return deleteQueuedMail(context, mail);
 
-  // The retry is scheduled before sending, so a locked database cannot cause a resend loop.
+  // The retry is scheduled first, so neither a lock nor a rendering error keeps the mail due.
   scheduleMailRetry(context, mail);
   try {
+    const message = renderMessage(context, mail);
+    if (!message) return deleteQueuedMail(context, mail);
+    if (isExpired(context, mail)) return transactions.run(() => dropMail(context, mail, 'expired'));
     await mailer.sendMail({ to, ...message });
   } catch (error) {
+    if (isDatabaseLockedError(error)) throw error;
     return transactions.run(() => handleDeliveryError(context, mail, error));
   }
   await retryWhileLocked(database, () => {
