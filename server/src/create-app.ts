@@ -13,6 +13,7 @@ import type { Clock } from './lib/clock';
 import type { Mailer } from './lib/mailer';
 import { SocketRegistry } from './lib/socket-registry';
 import { handleError, handleUnknownRoute } from './middleware/errors';
+import { createRateLimiters } from './middleware/rate-limit';
 import { createRequestLogger } from './middleware/request-logger';
 import { createServerTimeMiddleware } from './middleware/server-time';
 import { createAssociationRouter } from './pages/association-files';
@@ -51,14 +52,15 @@ export function createApp({ config, database, mailer, clock, logger }: AppDepend
     photoDirectory: getPhotoDirectory(config.dataDirectory),
   };
 
+  const rateLimiters = createRateLimiters(config.rateLimits);
   const expressApp = express();
   expressApp.set('trust proxy', config.trustedProxyCount);
   // Every API response and page has Cache-Control: no-store, so no client would send an ETag back.
   expressApp.set('etag', false);
   expressApp.use(createRequestLogger(logger), helmet(), createServerTimeMiddleware(clock));
   expressApp.use(compression({ chunkSize: COMPRESSION_CHUNK_BYTES }));
-  expressApp.use(createRouter(API_ROUTES, context, config.rateLimits));
-  expressApp.use(createPageRouter(PAGE_ROUTES, context, config.rateLimits));
+  expressApp.use(createRouter(API_ROUTES, context, rateLimiters));
+  expressApp.use(createPageRouter(PAGE_ROUTES, context, rateLimiters));
   expressApp.use('/.well-known', createAssociationRouter(config.appIdentity));
   expressApp.use(handleUnknownRoute, createBrowserErrorHandler(context), handleError);
   return { expressApp, context };

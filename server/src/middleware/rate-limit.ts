@@ -31,7 +31,7 @@ export function getClientAddress(request: Request): string {
   return ipKeyGenerator(request.ip ?? '');
 }
 
-export function createRateLimiter({ limit, windowMs }: RateLimit): RequestHandler {
+function createRateLimiter({ limit, windowMs }: RateLimit): RequestHandler {
   return rateLimit({
     limit,
     windowMs,
@@ -44,4 +44,15 @@ export function createRateLimiter({ limit, windowMs }: RateLimit): RequestHandle
         new ApiError(429, 'RATE_LIMITED', 'That’s a lot of tries. Wait a little and try again.'),
       ),
   });
+}
+
+export type RateLimiters = Record<RateLimitName, RequestHandler>;
+
+/** All routes and pages that name one limit share its count. */
+export function createRateLimiters(rateLimits: RateLimits): RateLimiters {
+  const entries = Object.entries(rateLimits).map(([name, limit]) => [
+    name,
+    createRateLimiter(limit),
+  ]);
+  return Object.fromEntries(entries) as RateLimiters;
 }

@@ -4,7 +4,7 @@ import { retryWhileLocked } from '../database/write-lock';
 import type { AppContext } from '../features/app-context';
 import { parseFormBody } from '../middleware/body-parsers';
 import { createErrorHandler } from '../middleware/errors';
-import { createRateLimiter, getClientAddress, type RateLimits } from '../middleware/rate-limit';
+import { getClientAddress, type RateLimiters } from '../middleware/rate-limit';
 import { toExpressPath } from '../routes/create-router';
 import { createAssetRouter } from './assets';
 import { ErrorPage } from './error-page';
@@ -47,16 +47,15 @@ function createPageErrorHandler(context: AppContext, route?: PageRoute): ErrorRe
 export function createPageRouter(
   routes: PageRoute[],
   context: AppContext,
-  rateLimits: RateLimits,
+  rateLimiters: RateLimiters,
 ): Router {
   const router = Router().use('/assets', createAssetRouter());
-  const limitRequests = createRateLimiter(rateLimits.request);
 
   for (const route of routes) {
-    const middleware = [limitRequests];
+    const middleware = [rateLimiters.request];
     // The form is read first, so that a response to the route's own limit keeps what was typed.
     if (route.method === 'post') middleware.push(parseFormBody);
-    if (route.rateLimit) middleware.push(createRateLimiter(rateLimits[route.rateLimit]));
+    if (route.rateLimit) middleware.push(rateLimiters[route.rateLimit]);
     router[route.method](
       toExpressPath(route.path),
       ...middleware,

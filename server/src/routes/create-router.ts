@@ -8,7 +8,7 @@ import { loadViewer } from '../features/profiles/viewer';
 import { createValidationError } from '../lib/api-error';
 import { parseJsonBody } from '../middleware/body-parsers';
 import { createIdempotentWriter, IDEMPOTENCY_HEADER } from '../middleware/idempotency';
-import { createRateLimiter, getClientAddress, type RateLimits } from '../middleware/rate-limit';
+import { getClientAddress, type RateLimiters } from '../middleware/rate-limit';
 import { createSessionGuard, requireHostRole } from '../middleware/session';
 import { createUploadLimiter } from '../middleware/upload-limit';
 import type { FieldErrors } from '../shared/field-errors';
@@ -66,19 +66,23 @@ export function toExpressPath(openApiPath: string): string {
   return openApiPath.replace(/\{(\w+)\}/g, ':$1');
 }
 
-export function createRouter(routes: Route[], context: AppContext, rateLimits: RateLimits): Router {
+export function createRouter(
+  routes: Route[],
+  context: AppContext,
+  rateLimiters: RateLimiters,
+): Router {
   const router = Router();
   const requireSession = createSessionGuard(context);
-  const limitRequests = createRateLimiter(rateLimits.request);
-  // A list loads up to two photos a row, which must not use up the limit on other requests.
-  const limitDownloads = createRateLimiter(rateLimits.photoDownload);
   const limitUploads = createUploadLimiter();
 
   for (const route of routes) {
     const middleware: RequestHandler[] = [];
     if (route.access !== 'public') middleware.push(requireSession);
-    middleware.push(route.responseType === 'image/jpeg' ? limitDownloads : limitRequests);
-    if (route.rateLimit) middleware.push(createRateLimiter(rateLimits[route.rateLimit]));
+    // A list loads up to two photos a row, which must not use up the limit on other requests.
+    middleware.push(
+      rateLimiters[route.responseType === 'image/jpeg' ? 'photoDownload' : 'request'],
+    );
+    if (route.rateLimit) middleware.push(rateLimiters[route.rateLimit]);
     if (route.access === 'host') middleware.push(requireHostRole);
     if (route.body && !route.bodyType) middleware.push(parseJsonBody);
     const handleRoute = createRouteHandler(route, context);

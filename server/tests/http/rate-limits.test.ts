@@ -39,3 +39,15 @@ test.each([
   expect(expectedStatus).not.toBe(429);
   expect((await secondUser.api[method](path)).status).toBe(expectedStatus);
 });
+
+test.each([
+  ['codeRequest', '/auth/code', '/delete-account'],
+  ['report', '/reports', '/events/unknown/reports'],
+])('shares the %s limit between %s and %s', async (limitName, firstPath, secondPath) => {
+  const rateLimits = { ...DEFAULT_RATE_LIMITS, [limitName]: { limit: 1, windowMs: HOUR_MS } };
+  const [user] = createTestUsers(await startTestServer({ configOverrides: { rateLimits } }), 1);
+
+  await user.api.post(firstPath);
+
+  expect((await user.api.post(secondPath)).status).toBe(429);
+});
