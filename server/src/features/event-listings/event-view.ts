@@ -9,8 +9,15 @@ import { listHostMessages } from '../events/host-message-records';
 import { areRoundsFinished } from '../live-events/round-records';
 import { findFirstName } from '../profiles/first-name';
 import type { Viewer } from '../profiles/viewer';
+import { hasBlocked } from '../relationships/relationships';
 import { findRsvpView, getAdmissions } from '../rsvps/rsvp-records';
 import { summarizeAttendees } from './attendee-summary';
+
+/** A block by the host hides nothing: a ban or deletion would also have cancelled the event. */
+function findHostFirstName(context: AppContext, viewer: Viewer, { hostId }: EventRecord) {
+  const isHidden = viewer.blockedIds.has(hostId) && hasBlocked(context, viewer.userId, hostId);
+  return isHidden ? undefined : findFirstName(context, hostId);
+}
 
 export function createEventView(context: AppContext, viewer: Viewer, event: EventRecord) {
   const { admittedIds, waitlistCount } = getAdmissions(context, event.id);
@@ -24,9 +31,7 @@ export function createEventView(context: AppContext, viewer: Viewer, event: Even
     ...createEventSummary(context, event),
     ...summarizeAttendees(context, viewer, admittedIds),
     publicUrl: getInvitationUrl(context, event),
-    hostFirstName: viewer.blockedIds.has(event.hostId)
-      ? null
-      : (findFirstName(context, event.hostId) ?? null),
+    hostFirstName: findHostFirstName(context, viewer, event) ?? null,
     endsAt: formatTimestamp(event.endsAt),
     createdAt: formatTimestamp(event.createdAt),
     status,

@@ -77,6 +77,11 @@ export function loadBlockedIds({ database }: AppContext, userId: string): Set<st
   );
 }
 
+export function hasBlocked({ database }: AppContext, blockerId: string, targetId: string): boolean {
+  const blockRows = selectBlocks(database).all({ userId: blockerId });
+  return blockRows.some((block) => block.blockerId === blockerId && block.targetId === targetId);
+}
+
 export function loadRelationships(context: AppContext, userId: string): Relationships {
   const following = indexByUserId(selectFollowing(context.database).all({ userId }));
   const followers = indexByUserId(selectFollowers(context.database).all({ userId }));

@@ -88,7 +88,10 @@ export const eventSchema = z
   .object({
     ...eventSummarySchema.shape,
     hostId: z.string(),
-    hostFirstName: z.string().nullable().describe('Null after a block, ban or deletion.'),
+    hostFirstName: z
+      .string()
+      .nullable()
+      .describe('Null if the host is banned, deleted or blocked by the viewer.'),
     publicUrl: z
       .string()
       .describe('The invitation page, which is 404 until the event is published.'),
