@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { getMailStatus } from '../../src/features/mail/mail-status';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/shared/durations';
 import {
   addAbsentAttendee,
@@ -193,4 +194,17 @@ test('refuses the planId of another event', async () => {
     .expect(409);
 
   expect(body.code).toBe('ROUND_NOT_PLANNED');
+});
+
+test('reports no dropped mail for a removal that arrives after endsAt', async () => {
+  const { server, event, attendee, getTimestamp } = await setUpOfflineHost();
+  server.clock.setTime(event.endsAt, HOUR_MS);
+
+  await event.host.api
+    .delete(`${event.path}/attendees/${attendee.userId}`)
+    .query({ occurredAt: getTimestamp(1) })
+    .expect(204);
+  await server.runJobs();
+
+  expect(getMailStatus(server.context).droppedCount).toBe(0);
 });

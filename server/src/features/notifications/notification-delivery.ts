@@ -121,6 +121,8 @@ export function createMailedNotifications(
       { userId, type, refId: event.id, actorId: null },
       { changedFields },
     );
+    // A host's queued removal can arrive after endsAt, when its mail would expire at once.
+    if (context.clock.now() >= event.endsAt) continue;
     const mail = renderEventMail(context, userId, type, event, changedFields);
     const attachments = createEventAttachments(context, userId, event, isCancelled);
     enqueueMail(context, { userId, ...mail, attachments, expiresAt: event.endsAt });
