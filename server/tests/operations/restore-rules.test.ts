@@ -8,6 +8,7 @@ import { createReciprocalPicks, deletePick } from '../support/pick-requests';
 import { blockUser, reportUser, updatePrivacy } from '../support/profile-requests';
 import { signIn } from '../support/sign-in';
 import {
+  backUpAndRestore,
   createUserSession,
   startRestoredServer,
   startServerWithBackups,
@@ -20,12 +21,6 @@ import {
   fetchJson,
   fetchNotificationTypes,
 } from '../support/test-users';
-
-/** Follows the documented procedure: one more backup, then the restore. */
-async function backUpAndRestore(server, backupPath) {
-  await server.createLaterBackup();
-  return startRestoredServer(server, backupPath);
-}
 
 function selectRows(server, query) {
   return openDatabaseConsole(server).prepare(query).all();

@@ -32,6 +32,12 @@ export async function startRestoredServer(server, backupPath) {
   return { ...(await startTestServer({ dataDirectory, clock: server.clock })), result };
 }
 
+/** Follows the documented procedure: one more backup, then the restore. */
+export async function backUpAndRestore(server, backupPath) {
+  await server.createLaterBackup();
+  return startRestoredServer(server, backupPath);
+}
+
 /** Signs an existing user in again. */
 export function createUserSession(server, { email }) {
   return createTestUser(server, { email, hasProfile: false });

@@ -143,21 +143,21 @@ export function hasUnfollowedSince(
 
 /** Returns false when there was no such follow. */
 export function deleteFollow(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   followerId: string,
   followeeId: string,
 ): boolean {
+  database
+    .update(followHistory)
+    .set({ unfollowedAt: clock.now() })
+    .where(matchFollow(followHistory, followerId, followeeId))
+    .run();
   const isFollow = matchFollow(follows, followerId, followeeId);
   return database.delete(follows).where(isFollow).run().changes > 0;
 }
 
 export function unfollowUser(context: AppContext, followerId: string, followeeId: string): void {
   deletePendingPick(context, { pickerId: followerId, targetId: followeeId });
-  context.database
-    .update(followHistory)
-    .set({ unfollowedAt: context.clock.now() })
-    .where(matchFollow(followHistory, followerId, followeeId))
-    .run();
   // The follow of a banned user still has a row, and an update for it would reveal the ban.
   if (deleteFollow(context, followerId, followeeId) && findProfileRecord(context, followeeId)) {
     cancelPairViewings(context, followerId, followeeId);

@@ -1,11 +1,12 @@
 import { and, isNull } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
-import { blocks, orphanedBlocks, picks } from '../../database/schema/connections';
+import { blocks, follows, orphanedBlocks, picks } from '../../database/schema/connections';
 import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { isMutualFollow } from '../relationships/relationships';
 import { blockUser } from './blocks';
+import { hasUnfollowedSince, unfollowUser } from './follows';
 import { deletePendingPick, matchPick } from './pick-records';
 
 type Block = typeof blocks.$inferSelect;
@@ -18,6 +19,10 @@ function getBlockKey({ blockerId, targetId }: Block): string {
   return `${blockerId} ${targetId}`;
 }
 
+function getFollowKey({ followerId, followeeId }: typeof follows.$inferSelect): string {
+  return `${followerId} ${followeeId}`;
+}
+
 function mergeBlocks(context: AppContext, laterDatabase: Database): number {
   const restoredKeys = new Set(listBlocks(context.database).map(getBlockKey));
   const newBlocks = listBlocks(laterDatabase).filter(
@@ -25,6 +30,24 @@ function mergeBlocks(context: AppContext, laterDatabase: Database): number {
   );
   for (const { blockerId, targetId } of newBlocks) blockUser(context, blockerId, targetId);
   return newBlocks.length;
+}
+
+/** Requires unfollowedAt as well as a missing row, which a damaged backup can also have. */
+function mergeUnfollows(context: AppContext, laterDatabase: Database): number {
+  const laterContext = { ...context, database: laterDatabase };
+  const laterKeys = new Set(laterDatabase.select().from(follows).all().map(getFollowKey));
+  const endedFollows = context.database
+    .select()
+    .from(follows)
+    .all()
+    .filter((follow) => !laterKeys.has(getFollowKey(follow)))
+    .filter(({ followerId, followeeId, createdAt }) =>
+      hasUnfollowedSince(laterContext, followerId, followeeId, createdAt - 1),
+    );
+  for (const { followerId, followeeId } of endedFollows) {
+    unfollowUser(context, followerId, followeeId);
+  }
+  return endedFollows.length;
 }
 
 /** A restored pick would share contact details after an undo, or after its match had ended. */
@@ -48,4 +71,8 @@ function deleteRevokedPicks(context: AppContext, laterDatabase: Database): numbe
   return revokedPicks.length;
 }
 
-export const restoreRules = { blockCount: mergeBlocks, revokedPickCount: deleteRevokedPicks };
+export const restoreRules = {
+  blockCount: mergeBlocks,
+  unfollowCount: mergeUnfollows,
+  revokedPickCount: deleteRevokedPicks,
+};

@@ -2,24 +2,27 @@ import { eq } from 'drizzle-orm';
 
 import { users } from '../../database/schema/accounts';
 import { deletePhotoFile, writePhotoFile } from '../../lib/photo-files';
-import { findUser } from '../accounts/users';
+import { createPhotoTombstone } from '../accounts/deletion-tombstones';
+import { findUser, type User } from '../accounts/users';
 import type { AppContext } from '../app-context';
 import { publishProfileChange } from '../profiles/profile-updates';
 import { createProfileNotFoundError } from '../profiles/profile-view';
 import { readVisiblePhoto } from './photo-access';
 
 /** Deletes the previous photo's file after the commit. The user's other files stay. */
+export function setPhotoId(context: AppContext, user: User, photoId: string | null): void {
+  context.database.update(users).set({ photoId }).where(eq(users.id, user.id)).run();
+  const previousPhotoId = user.photoId;
+  if (!previousPhotoId) return;
+  createPhotoTombstone(context, previousPhotoId);
+  context.transactions.runAfterCommit(() => deletePhotoFile(context, user.id, previousPhotoId));
+}
+
 function replacePhotoId(context: AppContext, userId: string, photoId: string | null): void {
   const user = findUser(context, userId);
   // The account can be deleted or banned while its upload is being encoded.
   if (!user || user.deleted || user.isBanned) throw createProfileNotFoundError();
-  publishProfileChange(context, userId, () =>
-    context.database.update(users).set({ photoId }).where(eq(users.id, userId)).run(),
-  );
-  const previousPhotoId = user.photoId;
-  if (previousPhotoId) {
-    context.transactions.runAfterCommit(() => deletePhotoFile(context, userId, previousPhotoId));
-  }
+  publishProfileChange(context, userId, () => setPhotoId(context, user, photoId));
 }
 
 export function savePhoto(

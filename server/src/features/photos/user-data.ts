@@ -4,6 +4,7 @@ import { users } from '../../database/schema/accounts';
 import { findPhotoFile } from '../../lib/photo-files';
 import { getUser } from '../accounts/users';
 import type { UserDataDeclaration } from '../user-data-declaration';
+import { restoreRules } from './restore-rules';
 
 export const photoUserData: UserDataDeclaration = {
   tables: [],
@@ -12,6 +13,7 @@ export const photoUserData: UserDataDeclaration = {
     const jpeg = photoId ? await findPhotoFile(context, userId, photoId) : undefined;
     return { photoJpegBase64: jpeg?.toString('base64') ?? null };
   },
+  restoreRules,
   photos: {
     table: users,
     listReferences: (database) =>

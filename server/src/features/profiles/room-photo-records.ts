@@ -3,6 +3,7 @@ import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { roomPhotos } from '../../database/schema/profiles';
 import { deletePhotoFile } from '../../lib/photo-files';
 import { PHOTO_SIZES, type PhotoSize } from '../../shared/room-photos';
+import { createPhotoTombstone } from '../accounts/deletion-tombstones';
 import type { AppContext } from '../app-context';
 
 export const SMALL_FILE_SUFFIX = '-small';
@@ -36,6 +37,7 @@ export function deleteRoomPhotoRecord(
   { id, userId }: typeof roomPhotos.$inferSelect,
 ): void {
   context.database.delete(roomPhotos).where(eq(roomPhotos.id, id)).run();
+  createPhotoTombstone(context, id);
   context.transactions.runAfterCommit(() => {
     for (const size of PHOTO_SIZES) deletePhotoFile(context, userId, getFileId(id, size));
   });

@@ -20,7 +20,7 @@ export const profileUserData: UserDataDeclaration = {
       account: formatExportRow({ ...getAccountView(context, userId), createdAt }),
       profile: record ? formatExportRow(record.fields) : null,
       searchArea: record?.searchArea ?? null,
-      privacy: record?.privacy ?? null,
+      privacy: record ? formatExportRow(record.privacy) : null,
     };
   },
   restoreRules,

@@ -1,9 +1,10 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, isNotNull } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { events, rsvps } from '../../database/schema/events';
+import { findUser } from '../accounts/users';
 import type { AppContext } from '../app-context';
-import { isEventActive } from '../events/event-records';
+import { findEvent, isEventActive } from '../events/event-records';
 import { promoteWaitlistedRsvps } from './rsvp-changes';
 import { findRsvp, setRsvpState } from './rsvp-records';
 
@@ -34,6 +35,23 @@ function mergeRsvpCancellations(context: AppContext, laterDatabase: Database): n
   return cancellationCount;
 }
 
+/** Bars the removed attendees whose RSVP the restored backup lacks. */
+function mergeRemovals(context: AppContext, laterDatabase: Database): number {
+  const removedRsvps = laterDatabase
+    .select()
+    .from(rsvps)
+    .where(isNotNull(rsvps.removedAt))
+    .all()
+    .filter(
+      ({ eventId, userId }) =>
+        findEvent(context, eventId) &&
+        findUser(context, userId) &&
+        !findRsvp(context, eventId, userId),
+    );
+  for (const rsvp of removedRsvps) context.database.insert(rsvps).values(rsvp).run();
+  return removedRsvps.length;
+}
+
 /** Fills the capacity that the restore freed. */
 export function promoteAllWaitlists(context: AppContext): void {
   for (const event of context.database.select().from(events).all()) {
@@ -41,4 +59,7 @@ export function promoteAllWaitlists(context: AppContext): void {
   }
 }
 
-export const restoreRules = { cancelledRsvpCount: mergeRsvpCancellations };
+export const restoreRules = {
+  cancelledRsvpCount: mergeRsvpCancellations,
+  removedAttendeeCount: mergeRemovals,
+};
