@@ -1,8 +1,8 @@
 import { FirstRoundButton } from '@/components/hosting/first-round-button';
+import { FooterHint } from '@/components/hosting/footer-hint';
 import type { HostContentProps } from '@/components/hosting/host-screen';
 import { Button } from '@/components/ui/button';
 import { ScreenFooter } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useConnectionStatus } from '@/hooks/hosting/use-host-state';
 import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
@@ -32,18 +32,15 @@ function CheckInAction({ hostedEvent }: HostContentProps) {
 }
 
 export function CheckInFooter({ hostedEvent }: HostContentProps) {
+  const { event, roundPhase } = hostedEvent;
   const isRunningCachedPlan =
-    useConnectionStatus(hostedEvent.event.id) !== 'online' &&
-    hostedEvent.roundPhase !== 'finished' &&
-    findNextRound(hostedEvent) !== undefined;
+    useConnectionStatus(event.id) !== 'online' &&
+    roundPhase !== 'finished' &&
+    (roundPhase !== 'notStarted' || findNextRound(hostedEvent) !== undefined);
   const arrivalText = describeUnplannedArrivals(hostedEvent);
   return (
     <ScreenFooter>
-      {isRunningCachedPlan && arrivalText ? (
-        <Text variant="footnote" color="textSecondary" align="center">
-          {arrivalText}
-        </Text>
-      ) : null}
+      {isRunningCachedPlan && arrivalText ? <FooterHint text={arrivalText} /> : null}
       <CheckInAction hostedEvent={hostedEvent} />
     </ScreenFooter>
   );

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { FooterHint, PLAN_REQUIRED_HINT } from '@/components/hosting/footer-hint';
 import type { HostContentProps } from '@/components/hosting/host-screen';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -28,40 +29,43 @@ export function RoundButtons({ hostedEvent, onFinish }: RoundButtonsProps) {
   const sharedProps = { isDisabled, style: styles.button };
 
   return (
-    <Row gap="md" align="stretch">
-      {isFinished ? (
-        <Button
-          {...sharedProps}
-          {...EVENT_ACTION_LABELS.openSummary}
-          onPress={() => navigation.navigate('HostSummary', { eventId: event.id })}
-        />
-      ) : (
-        <Button
-          {...sharedProps}
-          label={isPaused ? 'Resume' : 'Pause'}
-          icon={isPaused ? 'play' : 'pause'}
-          variant="outlined"
-          isDisabled={isDisabled || roundPhase === 'expired'}
-          onPress={() =>
-            queueAction({ type: isPaused ? 'resumeRound' : 'pauseRound', roundNumber })
-          }
-        />
-      )}
-      {hasNextRound && (
-        <Button
-          {...sharedProps}
-          label="Next round"
-          icon="play-skip-forward"
-          variant={isFinished ? 'outlined' : 'filled'}
-          isDisabled={isDebouncing || !canStart}
-          isLoading={isStarting}
-          onPress={startRound}
-        />
-      )}
-      {!hasNextRound && !isFinished && (
-        <Button {...sharedProps} label="Finish" icon="flag" onPress={onFinish} />
-      )}
-    </Row>
+    <>
+      {hasNextRound && !canStart && <FooterHint text={PLAN_REQUIRED_HINT} />}
+      <Row gap="md" align="stretch">
+        {isFinished ? (
+          <Button
+            {...sharedProps}
+            {...EVENT_ACTION_LABELS.openSummary}
+            onPress={() => navigation.navigate('HostSummary', { eventId: event.id })}
+          />
+        ) : (
+          <Button
+            {...sharedProps}
+            label={isPaused ? 'Resume' : 'Pause'}
+            icon={isPaused ? 'play' : 'pause'}
+            variant="outlined"
+            isDisabled={isDisabled || roundPhase === 'expired'}
+            onPress={() =>
+              queueAction({ type: isPaused ? 'resumeRound' : 'pauseRound', roundNumber })
+            }
+          />
+        )}
+        {hasNextRound && (
+          <Button
+            {...sharedProps}
+            label="Next round"
+            icon="play-skip-forward"
+            variant={isFinished ? 'outlined' : 'filled'}
+            isDisabled={isDebouncing || !canStart}
+            isLoading={isStarting}
+            onPress={startRound}
+          />
+        )}
+        {!hasNextRound && !isFinished && (
+          <Button {...sharedProps} label="Finish" icon="flag" onPress={onFinish} />
+        )}
+      </Row>
+    </>
   );
 }
 

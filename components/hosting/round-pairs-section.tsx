@@ -92,6 +92,7 @@ export function RoundPairsSection({ hostedEvent }: HostContentProps) {
             role="checkbox"
             label="Show next"
             icon="eye"
+            isRepeatable
             aria-checked={isPreview}
             isSelected={isPreview}
             onPress={() => setPreviewRoundNumber(isPreview ? undefined : nextRound.roundNumber)}

@@ -17,8 +17,9 @@ export function RoundSettingsSheet({
   onClose,
 }: RoundSettingsSheetProps) {
   const eventUpdate = useUpdateEvent(event.id);
-  const [roundCount, setRoundCount] = useState(event.roundCount);
-  const [roundMinutes, setRoundMinutes] = useState(event.roundMinutes);
+  // Only changed fields are sent, so that Save reverts nothing that another phone has saved.
+  const [changes, setChanges] = useState<{ roundCount?: number; roundMinutes?: number }>({});
+  const { roundCount = event.roundCount, roundMinutes = event.roundMinutes } = changes;
   const minRoundCount = Math.max(NUMBER_RANGES.roundCount.min, round.roundNumber);
   const totalMinutes = (roundCount - round.roundNumber) * roundMinutes;
 
@@ -32,7 +33,7 @@ export function RoundSettingsSheet({
           label="Save"
           offlineAction="change the rounds"
           isLoading={eventUpdate.isPending}
-          onPress={() => eventUpdate.mutate({ roundCount, roundMinutes }, { onSuccess: onClose })}
+          onPress={() => eventUpdate.mutate(changes, { onSuccess: onClose })}
         />
       }
     >
@@ -41,14 +42,14 @@ export function RoundSettingsSheet({
           label="Rounds"
           value={roundCount}
           range={{ ...NUMBER_RANGES.roundCount, min: minRoundCount }}
-          onChange={setRoundCount}
+          onChange={(value) => setChanges({ ...changes, roundCount: value })}
         />
         <Stepper
           label="Round length"
           unit="min"
           value={roundMinutes}
           range={NUMBER_RANGES.roundMinutes}
-          onChange={setRoundMinutes}
+          onChange={(value) => setChanges({ ...changes, roundMinutes: value })}
         />
       </FieldPair>
       <Text variant="footnote" color="textSecondary">

@@ -139,6 +139,17 @@ test('disables round 1 when everyone was checked in offline', async () => {
   expect(screen.getByRole('button', { name: /^Start round 1/ })).toBeDisabled();
 });
 
+test('explains a disabled Next round when departures leave it no table', async () => {
+  const app = await openOffline('check-in');
+  await toggleAttendee(app, 'Ana');
+  await toggleAttendee(app, 'Di');
+
+  await app.pressButton('Go to round 1');
+
+  expect(await screen.findByText('Find a moment of signal to plan the tables.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Next round' })).toBeDisabled();
+});
+
 describe('Next round just after a check-in', () => {
   async function startAfterCheckIn(setUpApi) {
     const app = await openScreen('check-in');

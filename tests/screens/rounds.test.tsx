@@ -118,6 +118,16 @@ test('saves roundCount and roundMinutes', async () => {
   expect(await screen.findByRole('heading', { name: 'Round 1 of 11' })).toBeVisible();
 });
 
+test('sends only the setting that changed', async () => {
+  const { api, user } = await openRounds();
+
+  await user.press(getButton('Change the rounds'));
+  await user.press(getButton('Increase rounds'));
+  await user.press(getButton('Save'));
+
+  expect(api.listRequests('patch', EVENT_PATH)[0].body).toEqual({ roundCount: 11 });
+});
+
 test('offers Finish instead of Next round when no new pair remains', async () => {
   await openRounds({ hasNextRound: false, hasRemainingPairs: false });
 

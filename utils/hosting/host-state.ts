@@ -75,7 +75,7 @@ export function describeUnplannedArrivals(state: NamedHostState): string | undef
     state.attendees,
     comparePlanToAttendance(state).unplannedUserIds,
   );
-  if (arrivals.length === 0) return undefined;
+  if (arrivals.length === 0 || state.round.roundNumber >= state.round.roundCount) return undefined;
   return `${formatNamesWithVerb(arrivals, 'gets', 'get')} a table after the next moment of signal`;
 }
 

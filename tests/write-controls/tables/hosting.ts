@@ -106,6 +106,18 @@ const QUEUED_CONTROLS = [
     expectScreen: createRoleAssertion('button', 'Resume'),
   },
   {
+    name: 'Resume',
+    request: 'PATCH /events/{id}/rounds/current',
+    arrange: createArrangement('rounds', {
+      hasRound: true,
+      prepare: ({ event }) =>
+        event.host.api.patch(`${event.path}/rounds/current`, { isPaused: true }),
+    }),
+    getControl: ({ page }) => getButton(page, 'Resume'),
+    expectServer: createRoundAssertion({ roundNumber: 1, isPaused: false }),
+    expectScreen: createRoleAssertion('button', 'Pause'),
+  },
+  {
     name: 'Add a walk-in',
     request: 'POST /events/{id}/walk-ins',
     arrange: createArrangement('check-in', {
