@@ -9,13 +9,17 @@ const TRANSPILED_PACKAGES = [
   'kdbush',
 ];
 
-function createProject(platform, testDirectories) {
+// The tests of code that branches on Platform.OS. Every other test runs under the iOS preset only.
+const ANDROID_TEST_PATTERNS = [
+  'unit/device/*',
+  'screens/{map,navigation,notification-delivery,platform-behavior}',
+];
+
+function createProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: testDirectories.map(
-      (directory) => `<rootDir>/tests/${directory}/**/*.test.{ts,tsx}`,
-    ),
+    testMatch: testPatterns.map((pattern) => `<rootDir>/tests/${pattern}.test.{ts,tsx}`),
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest-setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/server/(node_modules|dist)'],
@@ -25,8 +29,9 @@ function createProject(platform, testDirectories) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
-    createProject('ios', ['unit', 'screens']),
-    createProject('android', ['unit/device', 'screens']),
+    createProject('ios', ['unit/**/*', 'screens/*']),
+    createProject('android', ANDROID_TEST_PATTERNS),
   ],
 };

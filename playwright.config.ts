@@ -6,6 +6,7 @@ export default defineConfig<{ hasSampleData: boolean; shouldSaveScreenshots: boo
   globalSetup: './tests/support/browser/global-setup.ts',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   retries: 0,
   timeout: 180_000,

@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it uses less CPU than the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromiumPath(): string {
   const searchDirectories: string[] = (process.env.PATH ?? '').split(path.delimiter);

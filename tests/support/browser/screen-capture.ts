@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { source as axeSource } from 'axe-core';
 
 import { SCREENSHOT_DIRECTORY } from './project-paths';
 
@@ -11,6 +11,8 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 const FAILING_IMPACTS = ['serious', 'critical'];
+// The dark scheme changes only colors, so it repeats only the rules that read them.
+const AXE_OPTIONS = { light: {}, dark: { runOnly: ['color-contrast', 'link-in-text-block'] } };
 // A resize takes several frames: the resize event, a render, onLayout, and another render.
 const RENDER_FRAME_COUNT = 6;
 
@@ -52,10 +54,18 @@ export async function saveScreenshots(page, name) {
   await page.setViewportSize(initialViewport);
 }
 
+/** Injects axe once for each document. Only the violations are serialized out of the page. */
+async function findViolations(page, axeOptions) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
+  return page.evaluate(async (options) => (await window.axe.run(options)).violations, {
+    ...axeOptions,
+    resultTypes: ['violations'],
+  });
+}
+
 export async function assertAccessibility(page, name) {
   await runInEachColorScheme(page, async (colorScheme) => {
-    // Legacy mode skips the extra page that axe opens to merge the results of iframes.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const violations = await findViolations(page, AXE_OPTIONS[colorScheme]);
     const findings = violations
       .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
       .flatMap(({ id, nodes }) =>
