@@ -14,6 +14,11 @@ import { SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
 export const SERVER_ERROR = new ApiError(500, { message: 'Something went wrong on our side.' });
 /** Longer than the interval at which the query cache is written to storage. */
 export const PERSISTENCE_DELAY_MS = 3000;
+const TEST_START_TIME = Date.parse('2027-01-11T15:00:00Z');
+
+// Records that a test creates before renderApp, or at module level, also get the fixed time.
+jest.useFakeTimers({ now: TEST_START_TIME });
+beforeEach(() => void jest.useFakeTimers({ now: TEST_START_TIME }));
 
 /** Advances jest's fake timers and renders the updates that follow. */
 export function advanceTime(durationMs) {
