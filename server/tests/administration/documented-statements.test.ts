@@ -80,6 +80,10 @@ const CHECKS_BY_HEADING = {
 
     expect(runStatement(heading, event.id)).toEqual([{ title: event.title }]);
 
+    const invitationPage = await fixture.server.api
+      .get(new URL(event.publicUrl).pathname)
+      .expect(200);
+    expect(invitationPage.text).not.toContain('Hosted by');
     await otherHost.api.post(`${event.path}/cancel`).expect(200);
   },
 

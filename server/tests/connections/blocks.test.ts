@@ -58,6 +58,7 @@ test('shows the blocker to a blocked host only in attendee lists and round pairs
   expect(await listPathsShowingSubject(host, scenario)).toEqual([
     `${liveEvent.path}/attendees`,
     `${upcomingEvent.path}/attendees`,
+    `${liveEvent.path}/plan`,
     `${liveEvent.path}/rounds/current`,
   ]);
 });

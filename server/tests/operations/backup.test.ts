@@ -30,6 +30,7 @@ test('copies the schema and every row of a running server except sessions and qu
     ...dumpTables(server.context.database.$client),
     sessions: [],
     mail_outbox: [],
+    scheduled_follow_ups: [],
   });
 });
 

@@ -246,6 +246,7 @@ test.each([
 test.each([
   ['is_host', 'revokedHostCount'],
   ['notify_by_email', 'unsubscribeCount'],
+  ['notify_new_message', 'unsubscribeCount'],
 ])('keeps users.%s off', async (column, countName) => {
   const server = await startServerWithBackups();
   createTestUser(server, { isHost: true });

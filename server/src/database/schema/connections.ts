@@ -25,7 +25,7 @@ export const followHistory = sqliteTable(
     followeeId: createUserIdColumn(),
     /** True on both rows of a pair from its first mutual follow on. */
     hasBeenMutual: integer({ mode: 'boolean' }).notNull().default(false),
-    /** A queued pick that predates this time is discarded. */
+    /** Also set by a block. A queued pick or a restored follow that predates it is discarded. */
     unfollowedAt: integer(),
   },
   (table) => [

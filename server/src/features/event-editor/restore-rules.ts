@@ -64,7 +64,11 @@ function mergeTransfers(context: AppContext, laterDatabase: Database): number {
     });
 
   for (const { id, hostId } of transfers) {
-    context.database.update(events).set({ hostId }).where(eq(events.id, id)).run();
+    context.database
+      .update(events)
+      .set({ hostId, isHostNamePublic: false })
+      .where(eq(events.id, id))
+      .run();
   }
   return transfers.length;
 }
