@@ -5,6 +5,7 @@ import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useKeyboardOverlap } from '@/components/messages/message-composer';
 import { MessageRow } from '@/components/messages/message-row';
 import { CARD_GAP, SCREEN_INSET, SPACING } from '@/constants/theme';
+import { useIsKeyboardAnimatingRef } from '@/hooks/app/use-keyboard-animation';
 import type { Profile } from '@/types/api.generated';
 import type { TimelineItem } from '@/utils/messages/timeline';
 
@@ -57,6 +58,13 @@ export function MessageList({
   onLoadOlder,
   onScroll,
 }: MessageListProps) {
+  const isKeyboardAnimatingRef = useIsKeyboardAnimatingRef();
+
+  // On Android the keyboard's animation moves the offset away from the end, and then back.
+  function handleScroll(event: NativeScrollEvent) {
+    if (isAtEnd(event) || !isKeyboardAnimatingRef.current) onScroll(isAtEnd(event));
+  }
+
   return (
     <FlatList
       ref={ref}
@@ -75,7 +83,7 @@ export function MessageList({
       keyboardShouldPersistTaps="handled"
       onEndReached={onLoadOlder}
       onEndReachedThreshold={1}
-      onScroll={({ nativeEvent }) => onScroll(isAtEnd(nativeEvent))}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       ListFooterComponent={header}
       ListFooterComponentStyle={styles.header}
       contentContainerStyle={styles.content}
