@@ -13,6 +13,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { DARK_COLORS, SCREEN_INSET } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
 
 type PhotoViewerProps = {
@@ -29,6 +30,8 @@ export function PhotoViewer({ title, photoUrls, initialIndex, onClose }: PhotoVi
   const listRef = useRef<FlatList<string>>(null);
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
   const index = Math.min(scrolledIndex, photoUrls.length - 1);
+  const counterText = `${index + 1} of ${photoUrls.length}`;
+  useAnnouncement(counterText);
 
   function renderStepButton(label: string, icon: IconName, nextIndex: number) {
     const isDisabled = photoUrls[nextIndex] === undefined;
@@ -70,7 +73,7 @@ export function PhotoViewer({ title, photoUrls, initialIndex, onClose }: PhotoVi
         </View>
         <Row gap="xxl" justify="center" style={{ paddingTop: SCREEN_INSET, paddingBottom }}>
           {renderStepButton('Previous photo', 'chevron-back', index - 1)}
-          <Text variant="headline" aria-live="polite">{`${index + 1} of ${photoUrls.length}`}</Text>
+          <Text variant="headline">{counterText}</Text>
           {renderStepButton('Next photo', 'chevron-forward', index + 1)}
         </Row>
       </ModalLayer>

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
-import { AppState, ScrollView } from 'react-native';
+import { AccessibilityInfo, AppState, ScrollView } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Toast from 'react-native-root-toast';
 
+import { PhotoPager } from '@/components/profile-detail/photo-pager';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import {
   createEvent,
@@ -98,6 +99,19 @@ test('exposes an offline control and its text as one accessibility element', asy
   expect(screen.getByRole('button', { name: 'Following Priya', disabled: true })).toContainElement(
     screen.getByText('Following'),
   );
+});
+
+test('announces the index of a full-screen photo, since iOS ignores aria-live', async () => {
+  const roomPhotoUrls = ['/room-photos/1', '/room-photos/2'];
+  const api = createInMemoryApi({ profiles: [createProfile({ role: 'holder', roomPhotoUrls })] });
+  const { pressButton } = await renderApp({ path: '/profiles/user-priya', api });
+  await screen.findByRole('heading', { name: 'Priya' });
+  const [pagerView] = screen.UNSAFE_getByType(PhotoPager).children;
+  fireEvent(pagerView, 'layout', { nativeEvent: { layout: { width: 390, height: 260 } } });
+
+  await pressButton('Room photo 1 of 2');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 of 2');
 });
 
 test('keeps one network listener across a sign-in', async () => {
