@@ -8,13 +8,16 @@ import {
   sendMessage,
   suggestViewing,
 } from '../../support/browser/messages';
+import { suspendFirstRequest } from '../write-controls';
+
+const SEND_REQUEST = 'POST /conversations/{userId}/messages';
 
 /** Opens Maya's conversation with Priya, and then calls prepareScreen. */
 function arrangeConversation(prepareScreen) {
   return async ({ server, openApp }) => {
     const { maya, priya } = await createMutualPair(server);
     const page = await openApp(maya, getConversationPath(priya));
-    await prepareScreen({ page, maya, priya });
+    await prepareScreen({ server, page, maya, priya });
     return { page, maya, priya };
   };
 }
@@ -22,6 +25,20 @@ function arrangeConversation(prepareScreen) {
 /** Waits for the read mark too, which is a write of its own. */
 async function receiveSuggestion({ page, maya, priya }) {
   await Promise.all([page.waitForResponse(/\/read$/), suggestViewing(priya, maya)]);
+}
+
+/** Priya unfollows while the request is in flight, and follows again after its refusal. */
+async function sendRefusedMessage({ server, page, maya, priya }) {
+  await getComposer(page).fill('Hello!');
+  const { routePromise } = await suspendFirstRequest(page, server, SEND_REQUEST);
+  await pressButton(page, 'Send');
+  const route = await routePromise;
+  await priya.api.delete(`/follows/${maya.userId}`);
+  await route.fallback();
+  await getButton(page, /Tap to retry/).waitFor();
+  await getComposer(page).waitFor({ state: 'hidden' });
+  await priya.api.post('/follows', { followeeId: maya.userId });
+  await getComposer(page).waitFor();
 }
 
 function expectMessages(expectedMessages) {
@@ -47,12 +64,21 @@ function createStateChangeRow(name, viewingAction, expectedText, prepareScreen) 
 export const WRITE_CONTROLS = [
   {
     name: 'Send',
-    request: 'POST /conversations/{userId}/messages',
+    request: SEND_REQUEST,
     arrange: arrangeConversation(({ page }) => getComposer(page).fill('Hello!')),
     getControl: ({ page }) => getButton(page, 'Send'),
     expectUnconfirmed: expectText('Hello!'),
     expectServer: expectMessages([{ text: 'Hello!' }]),
     expectScreen: expectText('Hello!'),
+  },
+  {
+    name: 'Tap to retry',
+    request: SEND_REQUEST,
+    arrange: arrangeConversation(sendRefusedMessage),
+    getControl: ({ page }) => getButton(page, /Tap to retry/),
+    expectUnconfirmed: expectText('Hello!'),
+    expectServer: expectMessages([{ text: 'Hello!' }]),
+    expectScreen: ({ page }) => expect(getButton(page, /Tap to retry/)).toBeHidden(),
   },
   {
     name: 'Send suggestion',

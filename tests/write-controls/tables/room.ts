@@ -5,6 +5,7 @@ import {
   fetchRoomPhotoUrls,
   uploadRoomPhoto,
 } from '../../support/browser/rooms';
+import { suspendFirstRequest } from '../write-controls';
 
 async function openRoom({ server, openApp }, photoCount = 0) {
   const user = await server.createUser({ role: 'holder' });
@@ -22,6 +23,19 @@ async function openSecondPhoto(fixtures) {
   return scenario;
 }
 
+const ADD_PHOTO_ROW = {
+  name: 'Add a photo',
+  request: 'POST /me/room-photos',
+  async arrange(fixtures) {
+    const [scenario, file] = await Promise.all([openRoom(fixtures), createRoomPhotoFile(0)]);
+    scenario.page.on('filechooser', (fileChooser) => fileChooser.setFiles(file));
+    return scenario;
+  },
+  getControl: ({ page }) => getButton(page, 'Add a photo'),
+  expectServer: async ({ user }) => expect(await fetchRoomPhotoUrls(user)).toHaveLength(1),
+  expectScreen: ({ page }) => expect(getButton(page, 'Cover photo')).toBeVisible(),
+};
+
 export const WRITE_CONTROLS = [
   {
     name: 'Save room',
@@ -36,17 +50,35 @@ export const WRITE_CONTROLS = [
       expect((await user.api.get('/me/profile')).roomDeposit).toBe(900),
     expectScreen: ({ page }) => expect(page).toHaveURL('/me'),
   },
+  ADD_PHOTO_ROW,
   {
-    name: 'Add a photo',
-    request: 'POST /me/room-photos',
+    ...ADD_PHOTO_ROW,
+    name: 'Retry failed photo',
     async arrange(fixtures) {
-      const [scenario, file] = await Promise.all([openRoom(fixtures), createRoomPhotoFile(0)]);
-      scenario.page.on('filechooser', (fileChooser) => fileChooser.setFiles(file));
+      const scenario = await ADD_PHOTO_ROW.arrange(fixtures);
+      const { page } = scenario;
+      const suspension = await suspendFirstRequest(page, fixtures.server, ADD_PHOTO_ROW.request);
+      await pressButton(page, 'Add a photo');
+      await (await suspension.routePromise).fulfill({ status: 500, json: {} });
       return scenario;
     },
-    getControl: ({ page }) => getButton(page, 'Add a photo'),
-    expectServer: async ({ user }) => expect(await fetchRoomPhotoUrls(user)).toHaveLength(1),
-    expectScreen: ({ page }) => expect(getButton(page, 'Cover photo')).toBeVisible(),
+    getControl: ({ page }) => getButton(page, 'Retry failed photo'),
+  },
+  {
+    name: 'Delete room and save',
+    request: 'PATCH /me/profile',
+    async arrange({ server, openApp }) {
+      const user = await server.createUser({ role: 'holder' });
+      const page = await openApp(user, '/me');
+      await pressButton(page, 'Edit profile');
+      await page.getByRole('radio', { name: 'I need a room' }).click();
+      await pressButton(page, 'Save');
+      return { page, user };
+    },
+    getControl: ({ page }) => getButton(page, 'Delete room and save'),
+    expectServer: async ({ user }) =>
+      expect((await user.api.get('/me/profile')).role).toBe('seeker'),
+    expectScreen: ({ page }) => expect(page).toHaveURL('/me'),
   },
   {
     name: 'Make cover',
