@@ -1,11 +1,11 @@
-import { type PropsWithChildren, useId } from 'react';
+import { type PropsWithChildren, useId, useState } from 'react';
 import { type FlexStyle, Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { RootSiblingParent } from 'react-native-root-siblings';
 
 import { FieldLockContext } from '@/components/ui/field-lock';
 import { layoutStyles } from '@/components/ui/layout';
-import { ModalQueueProvider, useIsModalVisible } from '@/components/ui/modal-queue';
+import { ModalQueueContext, useIsModalVisible } from '@/components/ui/modal-queue';
 import { acceptTap } from '@/components/ui/repeated-tap';
 import { useTopInset } from '@/components/ui/screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
@@ -22,7 +22,9 @@ export function ModalLayer({ label, justify, onClose, children }: ModalLayerProp
   const { colors } = useTheme();
   const paddingTop = useTopInset();
   const isOffline = useIsOffline();
-  const isVisible = useIsModalVisible();
+  const [nestedModalIds, setNestedModalIds] = useState<string[]>([]);
+  // On iOS, dismissing a modal that presents another dismisses only the other, so this one hides last.
+  const isVisible = useIsModalVisible() || nestedModalIds.length > 0;
   const controlId = useId();
 
   return (
@@ -49,9 +51,9 @@ export function ModalLayer({ label, justify, onClose, children }: ModalLayerProp
           style={StyleSheet.absoluteFill}
         />
         {/* iOS presents a nested modal from this one, so it must not wait for this one to close. */}
-        <ModalQueueProvider>
+        <ModalQueueContext value={[nestedModalIds, setNestedModalIds]}>
           <FieldLockContext value={false}>{children}</FieldLockContext>
-        </ModalQueueProvider>
+        </ModalQueueContext>
       </KeyboardAvoidingView>
       {/* A native modal covers the app's toasts, so the offline toast gets a host inside it. */}
       {isOffline && <RootSiblingParent>{null}</RootSiblingParent>}

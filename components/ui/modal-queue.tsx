@@ -13,9 +13,9 @@ import {
 // iOS dismisses a modal asynchronously, even without an animation.
 const DISMISSAL_DELAY_MS = 100;
 
-const ModalQueueContext = createContext<[string[], Dispatch<SetStateAction<string[]>>] | null>(
-  null,
-);
+export const ModalQueueContext = createContext<
+  [string[], Dispatch<SetStateAction<string[]>>] | null
+>(null);
 
 /** Shows modals one at a time, because iOS refuses to present one while another is open. */
 export function ModalQueueProvider({ children }: PropsWithChildren) {

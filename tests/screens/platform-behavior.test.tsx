@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
-import { AccessibilityInfo, AppState, ScrollView } from 'react-native';
+import { AccessibilityInfo, AppState, Modal, ScrollView } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Toast from 'react-native-root-toast';
 
@@ -64,6 +64,22 @@ test('hides a modal while another screen covers its own', async () => {
   await advanceTime(0);
 
   expect(screen.UNSAFE_getByProps({ transparent: true }).props.visible).toBe(false);
+});
+
+test('hides a nested modal before the one that presents it', async () => {
+  const profiles = [createProfile({ isFollowing: true, isFollower: true, isMutual: true })];
+  const api = createInMemoryApi({ profiles });
+  const { pressButton, openLink } = await renderApp({ path: '/conversations/user-priya', api });
+  const countVisibleModals = () =>
+    screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible).length;
+  for (const name of [/^Suggest a/, /^Date,/]) await pressButton(name);
+  const modalCounts = [countVisibleModals()];
+
+  await openLink('/settings/blocked');
+  modalCounts.push(countVisibleModals());
+  await advanceTime(1000);
+
+  expect([...modalCounts, countVisibleModals()]).toEqual([2, 1, 0]);
 });
 
 test.each(['Report this event', 'Cancel RSVP'])(
