@@ -80,7 +80,10 @@ export function DeleteAccountScreen() {
             subtitle="Pause your profile and lose nothing."
             icon="pause"
             tone="accent"
-            onPress={() => navigation.replace('Privacy')}
+            // Pause is at the top of Me, and the mounted Me is scrolled to its end.
+            onPress={() =>
+              navigation.reset({ routes: [{ name: 'Tabs', params: { screen: 'Me' } }] })
+            }
           />
         </RowGroup>
       </FormBody>

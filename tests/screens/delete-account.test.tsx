@@ -87,3 +87,12 @@ test('tells a host that hosted events are cancelled', async () => {
 
   expect(await screen.findByText(/Events you host are cancelled/)).toBeVisible();
 });
+
+test('leads from "Just need a break?" to Pause', async () => {
+  const { pressButton } = await renderApp({ path: '/me' });
+  await pressButton('Delete account');
+
+  await pressButton(/^Just need a break/);
+
+  expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
+});
