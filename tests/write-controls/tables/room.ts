@@ -59,7 +59,7 @@ export const WRITE_CONTROLS = [
       const { page } = scenario;
       const suspension = await suspendFirstRequest(page, fixtures.server, ADD_PHOTO_ROW.request);
       await pressButton(page, 'Add a photo');
-      await (await suspension.routePromise).fulfill({ status: 500, json: {} });
+      await (await suspension.routePromise).fulfill({ status: 429, json: {} });
       return scenario;
     },
     getControl: ({ page }) => getButton(page, 'Retry failed photo'),
