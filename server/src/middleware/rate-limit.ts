@@ -21,6 +21,8 @@ export const DEFAULT_RATE_LIMITS = {
   report: { limit: 20, windowMs: HOUR_MS },
   message: { limit: 60, windowMs: MINUTE_MS },
   viewing: { limit: 30, windowMs: HOUR_MS },
+  // An edit of the time or venue mails every attendee.
+  eventUpdate: { limit: 60, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

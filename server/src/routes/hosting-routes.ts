@@ -35,6 +35,7 @@ export const hostingRoutes = [
     operationId: 'updateEvent',
     summary: 'Edit my event',
     access: 'host',
+    rateLimit: 'eventUpdate',
     params: idParams,
     body: eventChangesSchema,
     response: eventSchema,

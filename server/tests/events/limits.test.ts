@@ -120,3 +120,11 @@ describe('a user with 10 future RSVPs', () => {
     expect(body.state).toBe('confirmed');
   });
 });
+
+test('refuses a 61st edit in an hour, since each can mail every attendee', async () => {
+  const { host, path } = await createPublishedEvent(await startTestServer());
+  const renameVenue = (index) => host.api.patch(path).send({ venueName: `Venue ${index}` });
+  for (let index = 0; index < 60; index++) await renameVenue(index).expect(200);
+
+  expect((await renameVenue(60)).status).toBe(429);
+});
