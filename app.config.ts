@@ -5,7 +5,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.housewarm';
 /** Each upload to a store needs a higher number. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const BACKGROUND_COLOR = '#1A0F24';
 
 function readApiUrl(): string | undefined {
