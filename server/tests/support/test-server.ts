@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -8,7 +8,7 @@ import { onTestFinished } from 'vitest';
 
 import { loadConfig } from '../../src/config';
 import { createApp } from '../../src/create-app';
-import { openDatabase } from '../../src/database/connection';
+import { DATABASE_FILE_NAME, openDatabase } from '../../src/database/connection';
 import { runJobsOnce } from '../../src/jobs/job-runner';
 import { startServer } from '../../src/start-server';
 import { FakeClock } from './fake-clock';
@@ -28,13 +28,29 @@ export function createTemporaryDirectory() {
   return directory;
 }
 
+function readMigratedDatabase() {
+  const directory = createTemporaryDirectory();
+  openDatabase(directory).$client.close();
+  return readFileSync(path.join(directory, DATABASE_FILE_NAME));
+}
+
+let migratedDatabaseBytes;
+
+/** Copies an empty database, because the migrations take longer than most tests. */
+function createDataDirectory() {
+  migratedDatabaseBytes ??= readMigratedDatabase();
+  const directory = createTemporaryDirectory();
+  writeFileSync(path.join(directory, DATABASE_FILE_NAME), migratedDatabaseBytes);
+  return directory;
+}
+
 /**
  * Starts the real app on a loopback port with a real database, and stops it when the test
  * finishes. Jobs run only through runJobs().
  */
 export async function startTestServer(options = {}) {
   const {
-    dataDirectory = createTemporaryDirectory(),
+    dataDirectory = createDataDirectory(),
     clock = new FakeClock(),
     mailer = new FakeMailer(),
     logger = pino({ level: 'silent' }),
