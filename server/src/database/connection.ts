@@ -12,6 +12,7 @@ export const DATABASE_FILE_NAME = 'housewarm.db';
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 // The operating system caches the file too, so the driver's default of 16 MB only adds to RSS.
 const PAGE_CACHE_KIBIBYTES = 4096;
+const MAX_MAPPED_BYTES = 1_000_000_000;
 const MIN_FREE_BYTES = 1_000_000;
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
@@ -57,4 +58,17 @@ export function openDatabase(dataDirectory: string): Database {
   // The driver is synchronous, so its wait for a lock would block every request. See retryWhileLocked.
   client.pragma('busy_timeout = 0');
   return database;
+}
+
+/**
+ * Runs readRows in one transaction with the file mapped into memory, which saves a system call for
+ * each lock and page. The mapping is then removed, because it counts toward RSS.
+ */
+export function runBulkRead({ $client: client }: Database, readRows: () => void): void {
+  client.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
+  try {
+    client.transaction(readRows)();
+  } finally {
+    client.pragma('mmap_size = 0');
+  }
 }

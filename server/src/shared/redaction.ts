@@ -1,5 +1,6 @@
 import {
   DEALBREAKER_FIELDS,
+  type DealbreakerField,
   type OwnProfileFields,
   type ProfileFields,
   type VisibleProfileFields,
@@ -29,14 +30,17 @@ export type VisibilityKey = (typeof VISIBILITY_KEYS)[number];
 export type FieldVisibility = Partial<Record<VisibilityKey, VisibilityLevel>>;
 export type Audience = 'everyone' | 'mutual';
 
+export function listRestrictedFields(fieldVisibility: FieldVisibility): DealbreakerField[] {
+  return DEALBREAKER_FIELDS.filter(
+    (field) => (fieldVisibility[field] ?? 'everyone') !== 'everyone',
+  );
+}
+
 export function markRestrictedFields(
   profile: ProfileFields,
   fieldVisibility: FieldVisibility,
 ): OwnProfileFields {
-  const restrictedFields = DEALBREAKER_FIELDS.filter(
-    (field) => (fieldVisibility[field] ?? 'everyone') !== 'everyone',
-  );
-  return { ...profile, restrictedFields };
+  return { ...profile, restrictedFields: listRestrictedFields(fieldVisibility) };
 }
 
 export function redactProfile(

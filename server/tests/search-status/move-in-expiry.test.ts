@@ -8,7 +8,12 @@ import {
   updatePrivacy,
 } from '../support/profile-requests';
 import { startTestServer } from '../support/test-server';
-import { createTestUser, fetchJson, fetchNotificationTypes } from '../support/test-users';
+import {
+  createTestUser,
+  createTestUsers,
+  fetchJson,
+  fetchNotificationTypes,
+} from '../support/test-users';
 
 // The end of 2027-01-10 at UTC−12.
 const EXPIRY_TIME = '2027-01-11T12:00:00.000Z';
@@ -117,4 +122,17 @@ test('resuming without new dates gives seven more days and no second notificatio
   await runJobsAt(14 * DAY_MS);
   await expectOwnProfile({ isAutoPaused: true });
   expect(await fetchNotificationTypes(user)).toEqual(['stillLooking']);
+});
+
+test('one run notifies every profile of several batches once', async () => {
+  const { server, user, runJobsAt } = await createScenario();
+  const otherUsers = ['2027-01-09', '2027-01-10'].flatMap((moveInTo) =>
+    createTestUsers(server, 30, { moveInFrom: '2027-01-09', moveInTo }),
+  );
+
+  await runJobsAt(0);
+
+  for (const { email } of [user, ...otherUsers]) {
+    expect(server.mailer.listMessagesTo(email)).toHaveLength(1);
+  }
 });

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { createUserIdColumn, users } from './accounts';
@@ -118,5 +119,8 @@ export const reports = sqliteTable(
   (table) => [
     index('reports_reporter').on(table.reporterId),
     index('reports_target').on(table.targetId),
+    index('reports_with_messages')
+      .on(table.closedAt)
+      .where(sql`messages IS NOT NULL`),
   ],
 );

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { foreignKey, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PROFILE_ROLES } from '../../shared/profile-fields';
@@ -80,5 +81,10 @@ export const guests = sqliteTable(
     /** The event whose host added this guest. Null for a guest who has an email address. */
     walkInEventId: text().references(() => events.id, { onDelete: 'cascade' }),
   },
-  (table) => [index('guests_walk_in_event').on(table.walkInEventId)],
+  (table) => [
+    index('guests_walk_in_event').on(table.walkInEventId),
+    index('guests_named_walk_in')
+      .on(table.walkInEventId)
+      .where(sql`first_name IS NOT NULL AND walk_in_event_id IS NOT NULL`),
+  ],
 );

@@ -1,6 +1,6 @@
 import { gt, lte, max, sql } from 'drizzle-orm';
 
-import type { Database } from '../../database/connection';
+import { type Database, runBulkRead } from '../../database/connection';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { profileChanges, searchAreas } from '../../database/schema/profiles';
 import { getCellCenter } from '../../lib/geohash';
@@ -39,7 +39,9 @@ export class CandidateIndex {
       .from(searchAreas)
       .orderBy(searchAreas.geohash6, searchAreas.userId)
       .all();
-    for (const { userId } of rows) this.addUser(userId);
+    runBulkRead(database, () => {
+      for (const { userId } of rows) this.addUser(userId);
+    });
   }
 
   listCells(excludedIds: string[]): CandidateCell[] {

@@ -1,8 +1,12 @@
+import { LRUCache } from 'lru-cache';
+
 import type { RoomFields, VisibleProfileFields } from '../../shared/profile-fields';
 import { createSearchableText } from '../../shared/search';
 import type { ProfileRecord } from '../profiles/profile-records';
 import { getMapArea } from '../profiles/profile-view';
 import { internDealbreakerProfile, type InternedDealbreakerProfile } from './dealbreaker-profiles';
+
+const MAX_CACHED_STRING_COUNT = 10_000;
 
 type DisplayField =
   | 'firstName'
@@ -24,14 +28,26 @@ export type Candidate = Omit<VisibleProfileFields, DisplayField> & {
 };
 
 /** V8 keeps one copy of each property key, and compares two such strings by address. */
+const propertyKeys = new LRUCache<string, string>({
+  max: MAX_CACHED_STRING_COUNT,
+  memoMethod: (text) => Object.keys({ [text]: true })[0] ?? text,
+});
+
+/** Profiles share most of their words, and normalizing each one again would slow the startup. */
+const searchableWords = new LRUCache<string, string>({
+  max: MAX_CACHED_STRING_COUNT,
+  memoMethod: createSearchableText,
+});
+
 function internString<Text extends string | undefined>(text: Text): Text {
-  return text === undefined ? text : (Object.keys({ [text]: true })[0] as Text);
+  return text === undefined ? text : (propertyKeys.memo(text) as Text);
 }
 
 /** One literal gives every candidate the same compact layout, which a spread would not. */
 export function createCandidate(record: ProfileRecord, fields: VisibleProfileFields): Candidate {
   const mapArea = getMapArea(record);
   const dealbreakerProfile = internDealbreakerProfile(record);
+  const words = [fields.firstName, fields.bio, mapArea?.neighborhoodLabel].join(' ').split(' ');
   return {
     userId: record.userId,
     radiusKm: record.searchArea.radiusKm,
@@ -58,8 +74,6 @@ export function createCandidate(record: ProfileRecord, fields: VisibleProfileFie
     requiresNonSmoker: fields.requiresNonSmoker,
     restrictedFields: fields.restrictedFields,
     geohash6: internString(record.searchArea.geohash6),
-    searchText: createSearchableText(
-      [fields.firstName, fields.bio, mapArea?.neighborhoodLabel].join(' '),
-    ),
+    searchText: words.map((word) => searchableWords.memo(word)).join(''),
   } satisfies Record<keyof Candidate, unknown>;
 }

@@ -1,5 +1,6 @@
 import { type DealbreakerProfile, passesDealbreakers } from '../../shared/dealbreakers';
-import { getOwnFields, type ProfileRecord } from '../profiles/profile-records';
+import { listRestrictedFields } from '../../shared/redaction';
+import type { ProfileRecord } from '../profiles/profile-records';
 
 /** Unredacted. index counts the distinct profiles from 0. */
 export type InternedDealbreakerProfile = { index: number; profile: DealbreakerProfile };
@@ -8,8 +9,8 @@ const profilesByJson = new Map<string, InternedDealbreakerProfile>();
 
 /** Only a few hundred combinations exist, so the candidates share one object for each. */
 export function internDealbreakerProfile(record: ProfileRecord): InternedDealbreakerProfile {
-  const { gender, smoking, acceptedGenders, requiresNonSmoker, restrictedFields } =
-    getOwnFields(record);
+  const { gender, smoking, acceptedGenders, requiresNonSmoker } = record.fields;
+  const restrictedFields = listRestrictedFields(record.privacy.fieldVisibility);
   const profile = { gender, smoking, acceptedGenders, requiresNonSmoker, restrictedFields };
   const json = JSON.stringify(profile);
   const internedProfile = profilesByJson.get(json) ?? { index: profilesByJson.size, profile };

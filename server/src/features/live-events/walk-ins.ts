@@ -60,7 +60,7 @@ export function anonymizeWalkIns(context: AppContext): void {
   const { changes } = database
     .update(guests)
     .set({ firstName: null })
-    .where(and(isNotNull(guests.firstName), exists(expiredEvent)))
+    .where(and(isNotNull(guests.firstName), isNotNull(guests.walkInEventId), exists(expiredEvent)))
     .run();
   if (changes > 0) scheduleVacuum(context);
 }

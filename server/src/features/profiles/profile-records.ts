@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
+import { selectJsonRow } from '../../database/json-row';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { users } from '../../database/schema/accounts';
 import {
@@ -42,7 +43,7 @@ const selectRecord = definePreparedQuery((database) =>
     .select({
       userId: users.id,
       photoId: users.photoId,
-      profile: profiles,
+      profile: selectJsonRow(profiles),
       searchArea: searchAreas,
       cellLabel: neighborhoodLabels,
       roomPhotoIds: selectRoomPhotoIds(users.id),

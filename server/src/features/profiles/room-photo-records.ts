@@ -15,9 +15,12 @@ export function getFileId(photoId: string, size: PhotoSize): string {
 
 /** A subquery for the ids of one user's room photos, with the cover first. */
 export function selectRoomPhotoIds(userId: SQLWrapper) {
+  // An ORDER BY inside the aggregate would create a temporary B-tree for every profile read.
   return sql`(
-    SELECT json_group_array(${roomPhotos.id} ORDER BY ${roomPhotos.sortOrder})
-    FROM ${roomPhotos} WHERE ${roomPhotos.userId} = ${userId}
+    SELECT json_group_array(id) FROM (
+      SELECT ${roomPhotos.id} FROM ${roomPhotos}
+      WHERE ${roomPhotos.userId} = ${userId} ORDER BY ${roomPhotos.sortOrder}
+    )
   )`.mapWith((json: string) => JSON.parse(json) as string[]);
 }
 

@@ -1,5 +1,6 @@
-import { and, eq, isNull, lt, lte, or } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 
+import { definePreparedQuery } from '../../database/prepared-query';
 import { users } from '../../database/schema/accounts';
 import { privacySettings, profiles } from '../../database/schema/profiles';
 import { AUTO_PAUSE_DELAY_DAYS } from '../../shared/search-status';
@@ -15,24 +16,31 @@ import { AUTO_PAUSE_DELAY_MS, updatePauseState } from '../profiles/search-status
 // One batch blocks the event loop, so its size bounds the delay of other requests.
 const BATCH_SIZE = 50;
 
-function listDueProfiles(context: AppContext) {
-  const { userId, isPaused, autoPauseAt } = privacySettings;
-  return context.database
-    .select({ userId, autoPauseAt, firstName: profiles.firstName })
+export type ProfileCursor = { moveInTo: string; userId: string };
+
+// It includes paused profiles, which accumulate, so that the limit bounds the rows that it reads.
+const selectExpiredBatch = definePreparedQuery((database) =>
+  database
+    .select({
+      userId: profiles.userId,
+      moveInTo: profiles.moveInTo,
+      firstName: profiles.firstName,
+      isPaused: privacySettings.isPaused,
+      autoPauseAt: privacySettings.autoPauseAt,
+    })
     .from(profiles)
-    .innerJoin(privacySettings, eq(userId, profiles.userId))
+    .innerJoin(privacySettings, eq(privacySettings.userId, profiles.userId))
     .innerJoin(users, eq(users.id, profiles.userId))
     .where(
       and(
-        lt(profiles.moveInTo, getEarliestToday(context)),
-        eq(isPaused, false),
-        or(isNull(autoPauseAt), lte(autoPauseAt, context.clock.now())),
+        sql`(${profiles.moveInTo}, ${profiles.userId}) > (${sql.placeholder('moveInTo')}, ${sql.placeholder('userId')})`,
+        lt(profiles.moveInTo, sql.placeholder('today')),
         IS_ACTIVE_USER,
       ),
     )
-    .limit(BATCH_SIZE)
-    .all();
-}
+    .orderBy(profiles.moveInTo, profiles.userId)
+    .limit(BATCH_SIZE),
+);
 
 function renderStillLookingMail(context: AppContext, firstName: string) {
   return renderMail(context, {
@@ -58,12 +66,22 @@ function scheduleAutoPause(context: AppContext, userId: string, firstName: strin
   });
 }
 
-/** Notifies or pauses active profiles whose moveInTo has passed. Returns their number. */
-export function processExpiredProfileBatch(context: AppContext): number {
-  const dueProfiles = listDueProfiles(context);
-  for (const { userId, firstName, autoPauseAt } of dueProfiles) {
-    if (autoPauseAt === null) scheduleAutoPause(context, userId, firstName);
-    else updatePauseState(context, userId, { isPaused: true, pauseReason: 'moveInExpired' });
+/**
+ * Notifies or pauses the active profiles after cursor whose moveInTo has passed. Returns the next
+ * cursor, or undefined after the final batch.
+ */
+export function processExpiredProfileBatch(
+  context: AppContext,
+  cursor: ProfileCursor = { moveInTo: '', userId: '' },
+): ProfileCursor | undefined {
+  const today = getEarliestToday(context);
+  const rows = selectExpiredBatch(context.database).all({ today, ...cursor });
+  for (const { userId, firstName, autoPauseAt } of rows.filter(({ isPaused }) => !isPaused)) {
+    if (autoPauseAt === null) {
+      scheduleAutoPause(context, userId, firstName);
+    } else if (autoPauseAt <= context.clock.now()) {
+      updatePauseState(context, userId, { isPaused: true, pauseReason: 'moveInExpired' });
+    }
   }
-  return dueProfiles.length;
+  return rows[BATCH_SIZE - 1];
 }
