@@ -5,16 +5,16 @@ import { useIsHost } from '@/hooks/account/use-account';
 
 const EFFECTS: IconLabel[] = [
   { icon: 'eye-off', label: 'Your profile disappears for everyone right away.' },
-  { icon: 'ticket', label: 'You give up your seats and waitlist spots.' },
+  { icon: 'ticket', label: 'You give up your seats and waitlist places.' },
   {
     icon: 'trash',
     label:
-      'Your photo, follows, messages and notes are erased, and gone from our backups within 30 days.',
+      'Your photos, follows, messages and notes are erased, and gone from our backups within 30 days.',
   },
 ];
 const HOST_EFFECT: IconLabel = {
   icon: 'calendar',
-  label: 'Events you host are cancelled, and we tell their attendees.',
+  label: 'Events you host are cancelled, and we tell their guests.',
 };
 
 export function DeletionEffects() {

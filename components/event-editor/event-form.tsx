@@ -72,7 +72,7 @@ export function EventForm(options: EventFormOptions) {
             tone="accent"
             icon="megaphone"
             title="Changing the time or venue?"
-            message="Attendees keep their RSVPs, and we tell them."
+            message="Guests keep their RSVPs, and we tell them."
           />
         )}
         <View ref={getSectionRef('title')} style={styles.titleRow}>

@@ -5,11 +5,8 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ScreenFooter } from '@/components/ui/screen';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import type { EventActions } from '@/hooks/events/use-event-actions';
-import {
-  EVENT_ACTION_LABELS,
-  type EventAction,
-  type ParticipationLabel,
-} from '@/utils/events/event-labels';
+import { EVENT_ACTION_LABELS, type EventAction } from '@/utils/events/event-labels';
+import type { ParticipationLabel } from '@/utils/events/participation-labels';
 
 type EventControlsProps = { participation: ParticipationLabel; actions: EventActions };
 

@@ -28,7 +28,7 @@ const CANCELLATION_TEXTS = {
   withdrawRequest: {
     icon: 'hand-left',
     title: 'Withdraw your request?',
-    message: 'The host won’t see you at the door any more. You can ask again while it’s on.',
+    message: 'The host won’t see you at the door anymore. You can ask again while it’s on.',
     confirmLabel: 'Withdraw my request',
     cancelLabel: 'Keep waiting',
   },

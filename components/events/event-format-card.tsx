@@ -13,7 +13,7 @@ export function EventFormatCard({ roundMinutes }: { roundMinutes: number }) {
     },
     {
       icon: 'heart',
-      label: 'Follow the people you liked. If it’s mutual, swap contact details.',
+      label: 'Switch on Talk again for anyone you like. If it’s mutual, you can message.',
     },
   ];
 

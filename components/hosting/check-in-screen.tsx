@@ -92,7 +92,7 @@ function CheckInContent({ hostedEvent }: HostContentProps) {
       </Column>
       <Row gap="md">
         <Column fills>
-          <SearchField placeholder="Search attendees" onSearch={setSearchText} />
+          <SearchField placeholder="Search guests" onSearch={setSearchText} />
         </Column>
         {(isOpen || hasEnded) && !isSearching && (
           <AttendeeFilter groups={groups} hasEnded={hasEnded} value={filter} onChange={setFilter} />

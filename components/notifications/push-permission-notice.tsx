@@ -17,7 +17,7 @@ export function PushPermissionNotice() {
         tone="accent"
         icon="notifications"
         title="Get alerts on this phone"
-        message="Know as soon as a seat opens up."
+        message="Know when a message arrives or a seat opens up."
         action={{ label: 'Turn on', onPress: requestPermission }}
       />
     );

@@ -13,7 +13,7 @@ import type { Privacy } from '@/types/api.generated';
 
 const PREVIEW_RADIUS_KM = 1.2;
 
-/** Shows the user's pin as a stranger sees it, at the center of the geohash5 cell. */
+/** Shows the user's pin as another user sees it, at the center of the geohash5 cell. */
 export function OwnPinPreview({ privacy }: { privacy: Privacy }) {
   const { colors } = useTheme();
   const { MapSurface } = useAdapters();

@@ -25,7 +25,7 @@ import {
   RESTRICTED_FIELD_NOTICES,
 } from '@/utils/profiles/dealbreaker-labels';
 
-/** Shows the unsaved dealbreakers as a stranger would see them. */
+/** Shows the unsaved dealbreakers as a non-mutual viewer would see them. */
 function DealbreakerPreview({ control }: { control: ProfileControl }) {
   const { colors } = useTheme();
   const profile = useOwnProfile();

@@ -17,7 +17,7 @@ import type { NamedHostState } from '@/utils/hosting/host-state';
 
 export const SLOW_CONNECTION_THRESHOLD_MS = 3 * SECOND_MS;
 
-export type ConnectionStatus = 'online' | 'slow' | 'offline';
+type ConnectionStatus = 'online' | 'slow' | 'offline';
 
 export function useHostWrites(eventId: string): HostWrite[] {
   return selectEventWrites(useQueuedWrites(hostWrite), eventId);

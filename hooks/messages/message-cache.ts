@@ -7,7 +7,7 @@ import type { QueryRecords } from '@/services/api/RecordCache';
 import type { EventSummary, Message } from '@/types/api.generated';
 import { findLastContiguousMessage, mergeMessages } from '@/utils/messages/message-sequence';
 
-export const MESSAGE_PAGE_SIZE = 50;
+const MESSAGE_PAGE_SIZE = 50;
 // After a longer gap the cached messages are dropped, and load again as older pages.
 const MAX_BACKFILL_COUNT = 4 * MESSAGE_PAGE_SIZE;
 

@@ -19,7 +19,7 @@ export type ProfileChange = {
 };
 
 /** Returning undefined removes the event. */
-export type EventTransform = (event: Event) => Event | undefined;
+type EventTransform = (event: Event) => Event | undefined;
 
 /** Tells where the data of one query holds profiles, events and notes. */
 export type QueryRecords<Data> = {

@@ -17,7 +17,7 @@ export const queuedWriteSchema = z.object({
 
 export type QueuedWrite<Payload> = z.infer<typeof queuedWriteSchema> & { payload: Payload };
 
-export type WriteContext<Payload> = {
+type WriteContext<Payload> = {
   /** Sends the write's id as the Idempotency-Key. */
   api: ApiClient;
   recordCache: RecordCache;

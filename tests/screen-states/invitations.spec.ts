@@ -99,7 +99,7 @@ test('full, live, ended, cancelled and unknown invitations', async ({
 
   await server.setClock(event.endsAt);
   await page.goto(event.publicUrl);
-  await captureState('This evening has ended', 'ended');
+  await captureState('This event has ended', 'ended');
 });
 
 test('sharing an invitation in the app', async ({ server, openApp, captureScreen }) => {

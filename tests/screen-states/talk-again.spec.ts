@@ -48,7 +48,11 @@ test('Talk again, from a pick to the matches', async ({ server, openApp, capture
   await captureScreen(page, 'talk-again-further-round');
 });
 
-test('the door, a walk-in partner and no signal', async ({ server, openApp, captureScreen }) => {
+test('the door, a walk-in partner and the offline tables', async ({
+  server,
+  openApp,
+  captureScreen,
+}) => {
   const { event, attendees } = await createOpenEvent(server, ['Noah', 'Cy'], { capacity: 6 });
   await server.advanceClock(15 * MINUTE_MS);
   const maya = await server.createUser({ firstName: 'Maya' });

@@ -2,17 +2,17 @@ import { type EventStatus, isCheckInOpen } from '@/server/src/shared/event-statu
 import { isPastPromotionCutoff } from '@/server/src/shared/rsvp-transitions';
 import type { Event } from '@/types/api.generated';
 import {
-  type Participation,
-  PARTICIPATION_LABELS,
-  type ParticipationLabel,
-} from '@/utils/events/event-labels';
-import {
   getRemainingCapacity,
   getSchedule,
   hasAttended,
   isAdmitted,
   isWaitlisted,
 } from '@/utils/events/event-state';
+import {
+  type Participation,
+  PARTICIPATION_LABELS,
+  type ParticipationLabel,
+} from '@/utils/events/participation-labels';
 
 function getHostParticipation(event: Event, now: number): Participation {
   const canCheckIn = isCheckInOpen(getSchedule(event), now);

@@ -76,7 +76,7 @@ export const ATTENDEE_STATUS_LABELS = {
     icon: 'sparkles',
     title: 'That’s a wrap',
     message:
-      'Thanks for coming. Follow the people you liked, and you can talk if they follow back.',
+      'Thanks for coming. Follow the people you liked, and you can message if they follow back.',
   },
   missed: {
     icon: 'moon',

@@ -22,7 +22,7 @@ const valuesSchema = z.object({
   videoUrl: z.string(),
 });
 
-export type ViewingFormValues = z.input<typeof valuesSchema>;
+type ViewingFormValues = z.input<typeof valuesSchema>;
 
 /** Takes the link out of a pasted invitation, and adds the scheme to one typed without it. */
 function normalizeVideoUrl(text: string): string {

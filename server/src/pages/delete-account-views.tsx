@@ -29,7 +29,7 @@ const EFFECTS: IconListItem[] = [
   {
     icon: 'trash',
     title: 'Your data is erased',
-    detail: 'Photos, follows and notes too. They leave our backups within 30 days.',
+    detail: 'Photos, follows, messages and notes too. They leave our backups within 30 days.',
   },
 ];
 

@@ -29,9 +29,13 @@ function LegalPage({ document, icon, supportEmail }: LegalPageProps) {
       <section id="contact" class="card prose">
         <h2>Contact and deletion</h2>
         <p>
+          To ask us anything, or to become a host, write to{' '}
+          <SupportLink supportEmail={supportEmail} />.
+        </p>
+        <p>
           To delete your account and data, open Me in the app and choose Delete account, or{' '}
-          <a href="/delete-account">delete it on the web</a>. You can also request deletion, or ask
-          us anything, at <SupportLink supportEmail={supportEmail} />.
+          <a href="/delete-account">delete it on the web</a>. You can also request deletion by
+          email.
         </p>
       </section>
     </Layout>

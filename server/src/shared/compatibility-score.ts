@@ -1,7 +1,7 @@
 import { hasPetConflict } from './conflicts';
 import type { ProfileFields } from './profile-fields';
 
-export const SCORE_WEIGHTS = {
+const SCORE_WEIGHTS = {
   sleep: 15,
   cleanliness: 20,
   social: 10,

@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from './durations';
 export const PUBLICATION_STATES = ['draft', 'published', 'cancelled'] as const;
 export const EVENT_STATUSES = ['draft', 'published', 'live', 'ended', 'cancelled'] as const;
 
-export type PublicationState = (typeof PUBLICATION_STATES)[number];
+type PublicationState = (typeof PUBLICATION_STATES)[number];
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
 /** Times are milliseconds since the Unix epoch. */

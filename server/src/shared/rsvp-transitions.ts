@@ -17,7 +17,7 @@ export type EventOccupancy = {
   waitlistCount: number;
 };
 
-export const PROMOTION_CUTOFF_MS = 2 * HOUR_MS;
+const PROMOTION_CUTOFF_MS = 2 * HOUR_MS;
 
 export function isPastPromotionCutoff(startsAt: number, now: number): boolean {
   return now >= startsAt - PROMOTION_CUTOFF_MS;

@@ -71,7 +71,7 @@ test.each([
   expect(messages).toEqual([update]);
 });
 
-test.each(REMOVALS)('sends a stranger nothing for %s', async (_description, applyChange) => {
+test.each(REMOVALS)('sends an unrelated user nothing for %s', async (_description, applyChange) => {
   expect((await recordMessages(() => {}, applyChange)).messages).toEqual([]);
 });
 

@@ -53,10 +53,12 @@ test('hiddenProfiles omits whom a block, a pause, a dealbreaker or another filte
 
 test('dates that are limited to mutual follows conflict only for them', async () => {
   const server = await startTestServer();
-  const [stranger, mutualUser] = createTestUsers(server, 2);
+  const [unrelatedUser, mutualUser] = createTestUsers(server, 2);
   const subject = createTestUser(server, LATE_DATES);
   await updatePrivacy(subject, { fieldVisibility: { moveIn: 'mutual' } });
   await createMutualFollow(subject, mutualUser);
 
-  expect([await fetchHiddenCount(stranger), await fetchHiddenCount(mutualUser)]).toEqual([0, 1]);
+  expect([await fetchHiddenCount(unrelatedUser), await fetchHiddenCount(mutualUser)]).toEqual([
+    0, 1,
+  ]);
 });

@@ -27,7 +27,7 @@ async function runEventCycle(interruptCycle = async (_scenario) => {}) {
   const scenario = await setUpUpcomingEvent();
   const { event, host, attendees } = scenario;
   const [ana, ben, cho, dev] = attendees;
-  const stranger = createTestUser(scenario.server, { firstName: 'Eve' });
+  const unrelatedUser = createTestUser(scenario.server, { firstName: 'Eve' });
   await ben.api.put('/me/privacy').send({ contactText: '555-0100' }).expect(200);
   async function runJobsAcrossRestart(timestamp, offsetMs = 0) {
     await runJobsAt(scenario.server, timestamp, offsetMs);
@@ -44,7 +44,7 @@ async function runEventCycle(interruptCycle = async (_scenario) => {}) {
   await interruptCycle(scenario);
   await runJobsAcrossRestart(event.endsAt);
   await runJobsAcrossRestart(RECAP_TIME);
-  await stranger.api.post('/follows').send({ followeeId: ana.userId });
+  await unrelatedUser.api.post('/follows').send({ followeeId: ana.userId });
   await runJobsAcrossRestart(RECAP_TIME, DAY_MS);
   await createPublishedEvent(scenario.server, { host, title: 'Second Night' });
   await runJobsAcrossRestart(RECAP_TIME, DAY_MS + HOUR_MS);

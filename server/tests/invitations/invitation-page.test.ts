@@ -92,7 +92,7 @@ test('offers the waitlist when full, the door when live, and no RSVP after the e
   expect(await fetchPageText(server, event)).toMatch(/Happening now.*I’m at the door/);
 
   server.clock.setTime(event.endsAt);
-  expect(await fetchPageText(server, event)).toContain('This evening has ended');
+  expect(await fetchPageText(server, event)).toContain('This event has ended');
   expect(await fetchPageText(server, event)).not.toContain('/rsvp/');
 });
 

@@ -88,7 +88,7 @@ test('lets both read and neither send after an unfollow', async () => {
   }
 });
 
-test('refuses a message to a stranger and to oneself', async () => {
+test('refuses a message to an unrelated user and to oneself', async () => {
   const { server, maya } = await createMutualPair();
 
   expect((await sendMessage(maya, createTestUser(server))).status).toBe(403);

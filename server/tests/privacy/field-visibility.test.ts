@@ -91,12 +91,12 @@ test('keeps the settings that a partial update omits', async () => {
 });
 
 test('lists a restricted field only to those who see its value', async () => {
-  const [user, mutualUser, stranger] = createTestUsers(await startTestServer(), 3);
+  const [user, mutualUser, unrelatedUser] = createTestUsers(await startTestServer(), 3);
   await createMutualFollow(mutualUser, user);
 
   await updatePrivacy(user, { fieldVisibility: { gender: 'mutual', smoking: 'hidden' } });
 
   expect((await fetchJson(user, '/me/profile')).restrictedFields).toEqual(['gender', 'smoking']);
   expect((await fetchProfile(mutualUser, user)).restrictedFields).toEqual(['gender']);
-  expect((await fetchProfile(stranger, user)).restrictedFields).toBeUndefined();
+  expect((await fetchProfile(unrelatedUser, user)).restrictedFields).toBeUndefined();
 });

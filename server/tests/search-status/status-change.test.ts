@@ -64,14 +64,14 @@ test.each([
 });
 
 test('found refuses a new follower, and keeps an existing one', async () => {
-  const [user, follower, stranger] = createTestUsers(await startTestServer(), 3);
+  const [user, follower, unrelatedUser] = createTestUsers(await startTestServer(), 3);
   await followUser(follower, user);
   await sendSearchStatus(user, 'found').expect(200);
 
-  const response = await stranger.api.post('/follows').send({ followeeId: user.userId });
+  const response = await unrelatedUser.api.post('/follows').send({ followeeId: user.userId });
 
   expect([response.status, response.body.code]).toEqual([409, 'SEARCH_FINISHED']);
-  expect((await fetchProfile(stranger, user)).isFollowing).toBe(false);
+  expect((await fetchProfile(unrelatedUser, user)).isFollowing).toBe(false);
   expect((await followUser(follower, user)).body.isFollowing).toBe(true);
 });
 

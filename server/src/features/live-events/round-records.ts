@@ -8,7 +8,7 @@ import { getRoundPhase } from '../../shared/round-timer';
 import type { AppContext } from '../app-context';
 import type { EventRecord } from '../events/event-records';
 
-export type RoundRecord = typeof rounds.$inferSelect;
+type RoundRecord = typeof rounds.$inferSelect;
 
 /** One table in one round. A null tableNumber groups the round's unpaired attendees. */
 type RoundTable = { roundNumber: number; tableNumber: number | null; userIds: string[] };

@@ -8,7 +8,7 @@ import { MAIL_FAILURE_RETENTION_MS } from './mail-failures';
 // Longer than the usual greylisting delay.
 const MAX_HEALTHY_QUEUE_AGE_MS = 20 * MINUTE_MS;
 
-export type MailStatus = {
+type MailStatus = {
   queuedCount: number;
   /** The queued mails that have been attempted. */
   retryingCount: number;

@@ -33,7 +33,7 @@ const STATUS_NOTICES: Partial<Record<Invitation['status'], NoticeProps>> = {
   ended: {
     tone: 'event',
     icon: 'time',
-    text: 'This evening has ended. The people you met and the next events are in the app.',
+    text: 'This event has ended. The people you met and the next events are in the app.',
   },
   cancelled: {
     tone: 'danger',

@@ -29,7 +29,7 @@ function describeAppLink({ event, rsvp, now, hasProfile }: OwnRsvpProps) {
     return { heading, label: 'People I met', path: `${path}/people` };
   }
   if (!ACTIVE_STAGES.includes(stage)) {
-    const heading = 'The app has the other evenings near you';
+    const heading = 'The app has the other events near you';
     return { heading, label: 'Find another event', path: 'events' };
   }
   if (hasProfile) {

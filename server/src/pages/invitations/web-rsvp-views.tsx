@@ -62,7 +62,7 @@ export function FormStep({ invitation, now, values, error }: StepProps & { value
           />
           <SegmentedField
             name="role"
-            label="What brings you?"
+            label="What brings you here?"
             options={ROLE_OPTIONS}
             value={values.role}
             error={error}
