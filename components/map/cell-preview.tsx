@@ -17,8 +17,7 @@ import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useCellProfiles } from '@/hooks/map/use-cell-profiles';
 import type { MapCell, Profile } from '@/types/api.generated';
 import { describeCells } from '@/utils/map/format-map';
-import { formatHousingTerms } from '@/utils/profiles/format-housing';
-import { formatDistanceBand, formatRent } from '@/utils/profiles/format-profile';
+import { formatDistanceBand } from '@/utils/profiles/format-profile';
 
 const SKELETON_ROW_HEIGHT = 84;
 const MAX_SKELETON_ROW_COUNT = 4;
@@ -49,19 +48,17 @@ export function CellPreview({ cell }: { cell: MapCell }) {
   const openProfile = ({ userId }: Profile) => navigation.navigate('Profile', { userId });
 
   if (firstProfile && profiles.length === 1) {
+    const neighborhoodLabel = firstProfile.neighborhoodLabel ?? cell.neighborhoodLabel;
+    const distance = formatDistanceBand(firstProfile.distanceBand);
     return (
       <>
         <QueryBanner query={query} />
         <ScreenScrollView alwaysBounceVertical={false}>
-          <ProfilePreview
-            profile={firstProfile}
-            details={[
-              formatRent(firstProfile),
-              `Near ${firstProfile.neighborhoodLabel ?? cell.neighborhoodLabel}`,
-              formatDistanceBand(firstProfile.distanceBand),
-            ]}
-          />
-          <PinPrivacyNote />
+          <ProfilePreview profile={firstProfile} />
+          <Column gap="xxs">
+            <IconFact icon="location-outline" label={`Near ${neighborhoodLabel} · ${distance}`} />
+            <PinPrivacyNote />
+          </Column>
           <Button isCompact label="View profile" onPress={() => openProfile(firstProfile)} />
         </ScreenScrollView>
       </>
@@ -86,11 +83,7 @@ export function CellPreview({ cell }: { cell: MapCell }) {
           getKey={(profile) => profile.userId}
           renderItem={({ item }) => (
             <Touchable onPress={() => openProfile(item)}>
-              <ProfilePreview
-                isInList
-                profile={item}
-                details={[formatHousingTerms(item, 'month')]}
-              />
+              <ProfilePreview isInList profile={item} />
             </Touchable>
           )}
           skeleton={<CellSkeleton profileCount={cell.profileCount} />}

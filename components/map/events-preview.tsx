@@ -24,7 +24,7 @@ export function EventsPreview({ events }: { events: Event[] }) {
       renderItem={({ item }) => <EventRow event={item} />}
       ListHeaderComponent={
         onlyEvent ? null : (
-          <Text role="heading" variant="title2">
+          <Text role="heading" variant="title2" maxFontSizeMultiplier={1.3}>
             {describeEvents(events)}
           </Text>
         )

@@ -7,27 +7,26 @@ import { Text } from '@/components/ui/text';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import type { Profile } from '@/types/api.generated';
+import { formatHousingTerms } from '@/utils/profiles/format-housing';
 
 export const PREVIEW_AVATAR_WIDTH = 56;
 
-type ProfilePreviewProps = {
-  profile: Profile;
-  /** An undefined detail is hidden by its owner, and is left out. */
-  details: (string | undefined)[];
-  isInList?: boolean;
-};
+type ProfilePreviewProps = { profile: Profile; isInList?: boolean };
 
-export function ProfilePreview({ profile, details, isInList }: ProfilePreviewProps) {
+export function ProfilePreview({ profile, isInList }: ProfilePreviewProps) {
   const viewer = useOwnProfile();
+  const housingTerms = formatHousingTerms(profile, 'month');
   return (
     <Row gap="lg">
       <Avatar profile={profile} width={isInList ? 48 : PREVIEW_AVATAR_WIDTH} />
       <Column fills>
         <ProfileName firstName={profile.firstName} isSmall={isInList} />
         <RoleLabel profile={profile} />
-        <Text variant="footnote" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+        {housingTerms ? (
+          <Text variant="footnote" color="textSecondary">
+            {housingTerms}
+          </Text>
+        ) : null}
       </Column>
       <ScoreRing score={calculateCompatibilityScore(viewer, profile)} />
     </Row>

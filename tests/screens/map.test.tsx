@@ -48,6 +48,12 @@ test('shows the counts and the radius', async () => {
   expect(screen.getByLabelText('Your radius, 5 km')).toBeVisible();
 });
 
+test('previews the budget and move-in month of the only profile in a cell', async () => {
+  await openProfilePreview();
+
+  expect(screen.getByText('$800–1,200 · from Feb 2099')).toBeVisible();
+});
+
 test('leads from the pin of one profile to Profile Detail', async () => {
   const { user, getPathname } = await openProfilePreview();
 
