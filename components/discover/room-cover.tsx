@@ -30,7 +30,7 @@ export function RoomCover({ profile }: { profile: Profile }) {
           {photoCount}
         </Text>
       </Row>
-      <Row gap="xs" align="baseline" wraps style={[pillStyle, styles.rent]}>
+      <Row gap="sm" align="baseline" wraps style={[pillStyle, styles.rent]}>
         <Text variant="title2">{rent}</Text>
         <Text variant="footnote" color="textSecondary">
           a month

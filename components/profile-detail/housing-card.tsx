@@ -16,7 +16,11 @@ export function HousingCard({ profile }: { profile: VisibleProfileFields }) {
   const factWidth = useIsCompactLayout() ? '50%' : '33.33%';
   const facts = listRoomFacts(profile);
   const hasFacts = facts.length > 0;
-  if (!hasFacts && !profile.roomDescription) return <HousingSummary profile={profile} />;
+  if (facts.length <= 1 && !profile.roomDescription) {
+    const [fact] = facts;
+    const extraDetail = fact && `${fact.label}: ${fact.value}`;
+    return <HousingSummary profile={profile} extraDetail={extraDetail} />;
+  }
 
   return (
     <Card style={styles.card}>

@@ -92,8 +92,8 @@ function ProfilePreview({ privacy, audience }: { privacy: Privacy; audience: Aud
         />
       )}
       <ProfileIntro profile={profile} />
-      {isMutual && <ContactTextRow profile={profile} />}
       <HousingCard profile={profile} />
+      {isMutual && <ContactTextRow profile={profile} />}
       <HabitsCard profile={profile} />
       <Button
         label="Change who sees what"

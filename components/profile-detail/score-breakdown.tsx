@@ -34,7 +34,7 @@ export function ScoreBreakdown({ viewer, profile }: ScoreBreakdownProps) {
 
   return (
     <Card style={styles.card}>
-      <Row gap="xs" justify="space-between" wraps>
+      <Row justify="space-between" wraps style={styles.header}>
         <Text role="heading" variant="title3">
           How you match
         </Text>
@@ -72,6 +72,7 @@ export function ScoreBreakdown({ viewer, profile }: ScoreBreakdownProps) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.lg },
+  header: { columnGap: SPACING.lg, rowGap: SPACING.xs },
   points: { minWidth: 54 },
   total: { paddingTop: SPACING.xs },
 });

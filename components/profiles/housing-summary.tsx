@@ -13,7 +13,12 @@ import { formatRent, formatRoomDate } from '@/utils/profiles/format-profile';
 import { getRoleLabel, type RoleFields } from '@/utils/profiles/profile-labels';
 
 type HousingProfile = VisibleProfileFields & RoleFields;
-type HousingSummaryProps = { profile: HousingProfile; isCardHeader?: boolean };
+type HousingSummaryProps = {
+  profile: HousingProfile;
+  /** Follows the room's area under the title. */
+  extraDetail?: string;
+  isCardHeader?: boolean;
+};
 
 function describeHousing(profile: HousingProfile) {
   const roomDate = formatRoomDate(profile);
@@ -28,11 +33,12 @@ function describeHousing(profile: HousingProfile) {
 }
 
 /** A holder's room, or what a seeker is looking for. */
-export function HousingSummary({ profile, isCardHeader }: HousingSummaryProps) {
+export function HousingSummary({ profile, extraDetail, isCardHeader }: HousingSummaryProps) {
   const { colors } = useTheme();
   const rent = formatRent(profile);
   const hasIcon = !useIsCompactLayout() || !rent;
   const { title, detail } = describeHousing(profile);
+  const subtitle = [detail, extraDetail].filter(Boolean).join(' · ');
 
   return (
     <LinearGradient
@@ -52,9 +58,9 @@ export function HousingSummary({ profile, isCardHeader }: HousingSummaryProps) {
         )}
         <Column fills style={styles.description}>
           <Text variant="headline">{title}</Text>
-          {detail ? (
+          {subtitle ? (
             <Text variant="footnote" color="textSecondary">
-              {detail}
+              {subtitle}
             </Text>
           ) : null}
         </Column>

@@ -29,7 +29,7 @@ describe('Profile Detail', () => {
     expect(await screen.findByText('Born 1998')).toBeVisible();
     expect(screen.getByText('Near Williamsburg · <2 km')).toBeVisible();
     expect(screen.getByText('Room from Feb 1, 2099')).toBeVisible();
-    expect(screen.getByText('Allowed')).toBeVisible();
+    expect(screen.getByText('Pets: Allowed')).toBeVisible();
     expect(screen.getByText('$1,100')).toBeVisible();
   });
 
