@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
-import { SPACING } from '@/constants/theme';
+import { SCREEN_INSET, SPACING } from '@/constants/theme';
 
 type NeighborhoodChoicesProps = {
   nearbyLabels: string[];
@@ -33,7 +33,8 @@ export function NeighborhoodChoices({ nearbyLabels, value, onChange }: Neighborh
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
-  // The padding holds the chips' hitSlop.
-  choices: { paddingVertical: SPACING.xs },
+  // The chips scroll to the edge of the enclosing card or sheet.
+  scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_INSET },
+  // paddingVertical holds the chips' hitSlop.
+  choices: { paddingHorizontal: SCREEN_INSET, paddingVertical: SPACING.xs },
 });

@@ -51,7 +51,7 @@ export function OnboardingScreen() {
           </>
         }
       >
-        <Text role="heading" variant="title1">
+        <Text role="heading" variant="title1" maxFontSizeMultiplier={1.3}>
           {titles[section]}
         </Text>
         {section === 'basics' && <WebRsvpNotice />}

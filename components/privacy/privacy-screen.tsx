@@ -9,6 +9,7 @@ import { Screen, ScreenFooter } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { usePrivacyQuery, useUnsavedPrivacyChanges } from '@/hooks/privacy/use-privacy';
 
@@ -29,6 +30,7 @@ function PrivacySkeleton() {
 
 export function PrivacyScreen() {
   const navigation = useStackNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const privacyQuery = usePrivacyQuery({ refetchOnMount: 'always' });
   const isSaving = useUnsavedPrivacyChanges() !== undefined;
   return (
@@ -45,7 +47,7 @@ export function PrivacyScreen() {
               {isSaving && <UnsavedPrivacyNotice />}
               <Button
                 label="See my profile as others do"
-                icon="eye-outline"
+                icon={isCompactLayout ? undefined : 'eye-outline'}
                 variant="outlined"
                 onPress={() => navigation.navigate('ProfilePreview')}
               />

@@ -17,7 +17,7 @@ function BioField({ control }: { control: ProfileControl }) {
     <FormTextField
       control={control}
       name="bio"
-      label="About you"
+      label="Your bio"
       hint={`Optional · ${formatTextLength(bio, TEXT_LENGTHS.bio.max)}`}
       placeholder="What are you like to live with?"
       isInvalid={measureText(bio) > TEXT_LENGTHS.bio.max}

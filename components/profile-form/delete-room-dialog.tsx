@@ -11,7 +11,7 @@ export function DeleteRoomDialog({
     <ConfirmDialog
       icon="bed"
       title="Delete your room?"
-      message="Looking for a room removes your listing, with its photos and details. This can’t be undone."
+      message="Switching to “I need a room” removes your listing, with its photos and details. This can’t be undone."
       confirmButton={{
         label: 'Delete room and save',
         variant: 'danger',

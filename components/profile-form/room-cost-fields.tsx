@@ -2,6 +2,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 
 import { AmountField } from '@/components/profile-form/amount-field';
 import { FieldPair } from '@/components/ui/field';
+import { useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
 import { hasLongSymbol } from '@/utils/profile-form/currencies';
 
@@ -10,6 +11,7 @@ export function RoomCostFields({ profileForm }: { profileForm: ProfileForm }) {
   const { control } = form;
   const { errors } = useFormState({ control });
   const currency = useWatch({ control, name: 'currency' });
+  const isNarrowLayout = useIsNarrowLayout();
 
   function renderAmount(name: 'roomBills' | 'roomDeposit', label: string, hint?: string) {
     return (
@@ -26,7 +28,7 @@ export function RoomCostFields({ profileForm }: { profileForm: ProfileForm }) {
   }
 
   return (
-    <FieldPair isStacked={hasLongSymbol(currency)}>
+    <FieldPair isStacked={isNarrowLayout || hasLongSymbol(currency)}>
       {renderAmount('roomBills', 'Bills', 'a month, 0 if included')}
       {renderAmount('roomDeposit', 'Deposit')}
     </FieldPair>

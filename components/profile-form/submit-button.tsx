@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
 
 /** The form's main button, under the reason why it is disabled. */
@@ -11,6 +12,7 @@ export function SubmitButton({
 }: ButtonProps & { profileForm: ProfileForm }) {
   const { form, section } = profileForm;
   const { errors } = useFormState({ control: form.control });
+  const isOffline = useIsOffline();
   // A holder's budget follows the rent, so correcting the rent can also correct it.
   const hasBudgetError =
     section === 'housing' && !errors.roomRent && Boolean(errors.budgetMin ?? errors.budgetMax);
@@ -22,6 +24,11 @@ export function SubmitButton({
           Fix your budget to continue
         </Text>
       )}
+      {isOffline && buttonProps.offlineAction ? (
+        <Text variant="smallLabel" color="textSecondary" align="center">
+          Offline – reconnect to {buttonProps.offlineAction}
+        </Text>
+      ) : null}
       <Button isDisabled={hasBudgetError} {...buttonProps} />
     </>
   );

@@ -18,6 +18,7 @@ import { RoomPhotoGrid } from '@/components/room-editor/room-photo-grid';
 import { FieldPair } from '@/components/ui/field';
 import { Redirect } from '@/components/ui/redirect';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
 import { useProfileEditor } from '@/hooks/profile-form/use-profile-editor';
 import type { ProfileForm } from '@/hooks/profile-form/use-profile-form';
 import { hasLongSymbol } from '@/utils/profile-form/currencies';
@@ -27,6 +28,7 @@ function RoomFields({ profileForm }: { profileForm: ProfileForm }) {
   const { form, getSectionRef } = profileForm;
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <>
@@ -41,7 +43,7 @@ function RoomFields({ profileForm }: { profileForm: ProfileForm }) {
       <View ref={getSectionRef('roomBills', 'roomDeposit')}>
         <RoomCostFields profileForm={profileForm} />
       </View>
-      <FieldPair>
+      <FieldPair isStacked={isNarrowLayout}>
         <CountField
           control={control}
           name="roomMinStayMonths"

@@ -20,7 +20,7 @@ export function FieldError({ message }: { message: string | undefined }) {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row role="alert" gap="sm" align="flex-start">
+    <Row role="alert" gap="sm">
       <Icon name="alert-circle" size={17} color="danger" />
       <Text variant="smallLabel" color="danger" style={layoutStyles.fill}>
         {message}

@@ -47,10 +47,10 @@ test('a refused word', async ({ server, openApp, captureScreen }) => {
   const event = await server.createEvent();
   const page = await openApp(event.host, '/settings/profile');
 
-  await page.getByLabel('About you').fill('Tidy, quiet, no bullshit.');
+  await page.getByLabel('Your bio').fill('Tidy, quiet, no bullshit.');
   await pressButton(page, /^Save/);
   await expect(page.getByText('Please take “bullshit” out of your bio.')).toBeVisible();
-  await expect(page.getByLabel('About you')).toHaveValue('Tidy, quiet, no bullshit.');
+  await expect(page.getByLabel('Your bio')).toHaveValue('Tidy, quiet, no bullshit.');
   await captureScreen(page, 'edit-profile-refused-word');
 
   const editorPage = await openApp(event.host, `${event.path}/edit`);

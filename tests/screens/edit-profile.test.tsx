@@ -66,7 +66,7 @@ describe('Edit profile', () => {
   test('counts the bio in code points', async () => {
     const app = await openScreen('/settings/profile');
 
-    await app.enterText('About you', 'Hi 🏠');
+    await app.enterText('Your bio', 'Hi 🏠');
 
     expect(screen.getByText('Optional · 4/300')).toBeVisible();
   });

@@ -263,6 +263,7 @@ describe('saving', () => {
     await app.pressButton('Continue');
 
     expect(await screen.findByRole('button', { name: SAVE_LABEL })).toBeDisabled();
+    expect(screen.getByText('Offline – reconnect to save your profile')).toBeVisible();
   });
 });
 
