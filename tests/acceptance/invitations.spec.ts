@@ -1,7 +1,7 @@
 import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { completeOnboarding } from '../support/browser/onboarding';
-import { submitEmail } from '../support/browser/sign-in';
+import { signInWithEmail } from '../support/browser/sign-in';
 import { followLink, submitRsvpCode, submitRsvpForm } from '../support/browser/web-rsvp';
 
 const EMAIL = 'maya@example.com';
@@ -31,11 +31,7 @@ test('a guest RSVPs, cancels and RSVPs again without JavaScript, then finds the 
   await createRsvp();
 
   const app = await openApp(undefined, new URL(event.publicUrl).pathname);
-  await pressButton(app, 'Sign in with email');
-  await submitEmail(app, EMAIL);
-  const codeField = app.getByRole('textbox', { name: 'Sign-in code' });
-  await codeField.waitFor();
-  await codeField.fill(await server.readSignInCode(EMAIL));
+  await signInWithEmail(app, server, EMAIL);
   await expect(app.getByText('Your seat is saved')).toBeVisible();
   await expect(app.getByRole('textbox', { name: 'First name' })).toHaveValue('Maya');
   await expect(app.getByRole('radio', { name: 'I need a room' })).toBeChecked();

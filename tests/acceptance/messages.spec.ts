@@ -2,22 +2,14 @@ import { getButton, pickDateTime, pressButton } from '../support/browser/control
 import { expect, test } from '../support/browser/fixtures';
 import {
   createMutualPair,
-  getComposer,
   getConversationPath,
+  getMessageList,
   sendMessage,
+  submitMessage,
 } from '../support/browser/messages';
 
 const LONG_HISTORY_LENGTH = 2000;
 const MAX_MOUNTED_ROW_COUNT = 200;
-
-function getMessageList(page) {
-  return page.getByRole('group', { name: 'Messages' });
-}
-
-async function submitMessage(page, text) {
-  await getComposer(page).fill(text);
-  await pressButton(page, 'Send');
-}
 
 test('two users go from a mutual follow to an accepted viewing', async ({ server, openApp }) => {
   const { maya, priya } = await createMutualPair(server);

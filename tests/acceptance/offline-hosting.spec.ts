@@ -1,26 +1,12 @@
-import { createRequire } from 'node:module';
-import path from 'node:path';
-
 import { MINUTE_MS } from '../../server/src/shared/durations';
 import { getButton, pressButton, selectOption } from '../support/browser/controls';
+import { runStatement } from '../support/browser/database';
 import { expect, test } from '../support/browser/fixtures';
 import { createOpenEvent } from '../support/browser/live-events';
-import { SERVER_DIRECTORY } from '../support/browser/project-paths';
-
-const Database = createRequire(path.join(SERVER_DIRECTORY, 'package.json'))('better-sqlite3');
 
 const FIRST_NAMES = ['Ana', 'Ben', 'Cy', 'Di'];
 const NAME_JOIN = `JOIN (SELECT user_id, first_name FROM profiles
   UNION SELECT user_id, first_name FROM guests) USING (user_id)`;
-
-function selectRows(server, query) {
-  const database = new Database(path.join(server.dataDirectory, 'housewarm.db'), {
-    readonly: true,
-  });
-  const rows = database.prepare(query).raw().all();
-  database.close();
-  return rows;
-}
 
 /** Reads By name as rows of [roundNumber, firstName, tableNumber or null]. */
 async function readAssignments(hostPage, roundNumber) {
@@ -104,7 +90,7 @@ test('records an event with late arrivals and three offline rounds', async ({
     await pressButton(hostPage, /^Finish early/);
     await pressButton(hostPage, 'Finish now');
     await expect(hostPage.getByText(/No signal.*5 changes to send/)).toBeVisible();
-    expect(selectRows(server, 'SELECT max(round_number) FROM rounds')).toEqual([[2]]);
+    expect(runStatement(server, 'SELECT max(round_number) FROM rounds')).toEqual([[2]]);
   });
 
   await server.advanceClock(10 * MINUTE_MS);
@@ -125,13 +111,13 @@ test('records an event with late arrivals and three offline rounds', async ({
   await test.step('compare the database with the host’s screens', () => {
     expect(shownAssignments.map((rows) => rows.length)).toEqual([4, 6, 6, 5, 5]);
     expect(
-      selectRows(
+      runStatement(
         server,
         `SELECT round_number, first_name, table_number FROM table_assignments ${NAME_JOIN} ORDER BY 1, 2`,
       ),
     ).toEqual(shownAssignments.flat());
     expect(
-      Object.fromEntries(selectRows(server, `SELECT first_name, state FROM rsvps ${NAME_JOIN}`)),
+      Object.fromEntries(runStatement(server, `SELECT first_name, state FROM rsvps ${NAME_JOIN}`)),
     ).toEqual({
       Ana: 'checkedIn',
       Ben: 'checkedIn',
@@ -140,7 +126,7 @@ test('records an event with late arrivals and three offline rounds', async ({
       Kofi: 'checkedIn',
       Sofia: 'departed',
     });
-    const [[finishedRoundNumber, finishedAt]] = selectRows(
+    const [[finishedRoundNumber, finishedAt]] = runStatement(
       server,
       'SELECT round_number, ends_at FROM rounds WHERE is_finished',
     );

@@ -9,23 +9,16 @@ import {
   pickPhoto,
   SAMPLE_PHOTO_PATH,
 } from '../support/browser/onboarding';
+import { signInWithEmail } from '../support/browser/sign-in';
 
 const NEW_EMAIL = 'zoe@example.com';
-
-async function signInWithEmail(page, server) {
-  await pressButton(page, 'Sign in with email');
-  await page.getByRole('textbox', { name: 'Email' }).fill(NEW_EMAIL);
-  await pressButton(page, 'Send code');
-  await page.getByLabel('Sign-in code').waitFor();
-  await page.getByLabel('Sign-in code').fill(await server.readSignInCode(NEW_EMAIL));
-}
 
 test('check 1: onboarding opens Discover, and Me shows the saved values', async ({
   server,
   openApp,
 }) => {
   const page = await openApp();
-  await signInWithEmail(page, server);
+  await signInWithEmail(page, server, NEW_EMAIL);
 
   await completeOnboarding(page);
 
@@ -58,7 +51,7 @@ test('a new address gets from Welcome to a confirmed RSVP, with a photo', async 
   const event = await server.createEvent();
   const page = await openApp();
 
-  await signInWithEmail(page, server);
+  await signInWithEmail(page, server, NEW_EMAIL);
   await pickPhoto(page, SAMPLE_PHOTO_PATH);
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
   await completeOnboarding(page);

@@ -1,6 +1,6 @@
 import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { openHousingStep, pickDate } from '../support/browser/onboarding';
+import { completeHolderOnboarding } from '../support/browser/onboarding';
 import {
   createRoomPhotoFile,
   fetchRoomPhotoUrls,
@@ -10,16 +10,6 @@ import {
 } from '../support/browser/rooms';
 
 const DESCRIPTION = 'Sunny back room, five minutes to the train.';
-
-async function completeHolderOnboarding(page) {
-  await openHousingStep(page, 'I have a room');
-  await page.getByRole('textbox', { name: 'Monthly rent' }).fill('1100');
-  await pickDate(page, 'Available from', 30);
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Use my location');
-  await page.getByRole('heading', { name: /^Near / }).waitFor();
-  await pressButton(page, 'Save and see my matches');
-}
 
 test('a holder lists a room, a seeker with dealbreakers views it, and it is taken', async ({
   server,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, HOUR_MS } from '../../../server/src/shared/durations';
+import { pressButton } from './controls';
 import { createMutualFollow } from './follows';
 
 /** Creates Maya, a seeker, and Priya, who has a room. They follow each other. */
@@ -40,4 +41,13 @@ export function suggestViewing(suggester, invitee, location = { address: '218 St
 
 export function getComposer(page) {
   return page.getByRole('textbox', { name: 'Message' });
+}
+
+export function getMessageList(page) {
+  return page.getByRole('group', { name: 'Messages' });
+}
+
+export async function submitMessage(page, text) {
+  await getComposer(page).fill(text);
+  await pressButton(page, 'Send');
 }

@@ -15,8 +15,8 @@ export async function pickPhoto(page, file) {
   await (await fileChooser).setFiles(file);
 }
 
-export async function fillBasics(page, roleLabel = 'I need a room') {
-  await page.getByRole('textbox', { name: 'First name' }).fill('Zoë');
+export async function fillBasics(page, roleLabel = 'I need a room', firstName = 'Zoë') {
+  await page.getByRole('textbox', { name: 'First name' }).fill(firstName);
   await page.getByRole('textbox', { name: 'Birth year' }).fill('1998');
   await page.getByRole('radio', { name: roleLabel }).click();
   await page.getByRole('checkbox', { name: 'I’m 18 or older' }).click();
@@ -45,18 +45,30 @@ export async function fillHousing(page, minText = '800', maxText = '1200') {
   await page.getByRole('switch', { name: /happy to live with pets|Pets are allowed/ }).click();
 }
 
-export async function openHousingStep(page, roleLabel?) {
-  await fillBasics(page, roleLabel);
+export async function openHousingStep(page, roleLabel?, firstName?) {
+  await fillBasics(page, roleLabel, firstName);
   await pressButton(page, 'Continue');
   await fillLifestyle(page);
   await pressButton(page, 'Continue');
 }
 
-export async function completeOnboarding(page) {
-  await openHousingStep(page);
-  await fillHousing(page);
-  await pressButton(page, 'Continue');
+async function submitLocationStep(page) {
   await pressButton(page, 'Use my location');
   await page.getByRole('heading', { name: /^Near / }).waitFor();
   await pressButton(page, 'Save and see my matches');
+}
+
+export async function completeOnboarding(page, firstName?) {
+  await openHousingStep(page, 'I need a room', firstName);
+  await fillHousing(page);
+  await pressButton(page, 'Continue');
+  await submitLocationStep(page);
+}
+
+export async function completeHolderOnboarding(page, firstName?) {
+  await openHousingStep(page, 'I have a room', firstName);
+  await page.getByRole('textbox', { name: 'Monthly rent' }).fill('1100');
+  await pickDate(page, 'Available from', 30);
+  await pressButton(page, 'Continue');
+  await submitLocationStep(page);
 }

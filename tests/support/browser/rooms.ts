@@ -12,7 +12,7 @@ export const UNREADABLE_PHOTO = {
   buffer: Buffer.from('text'),
 };
 
-/** index selects one of the sample city's six drawn rooms. */
+/** index selects one of the seed data's six room photos. */
 export async function createRoomPhotoFile(index) {
   const artworkPath = path.join(SERVER_DIRECTORY, `dev/seed/room-photos/room-photo-${index}.svg`);
   return {

@@ -19,3 +19,12 @@ export async function submitEmail(page, email) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await pressButton(page, 'Send code');
 }
+
+/** Starts at Welcome. */
+export async function signInWithEmail(page, server, email) {
+  await pressButton(page, 'Sign in with email');
+  await submitEmail(page, email);
+  const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
+  await codeField.waitFor();
+  await codeField.fill(await server.readSignInCode(email));
+}
