@@ -9,7 +9,7 @@ type ContactTextInvitationProps = {
   subjectName?: string;
 };
 
-/** Opens a sheet once, when the user has a mutual follow and no contactText. */
+/** Opens a sheet once, when the user has a mutual follow, no contactText and no conversation. */
 export function ContactTextInvitation({ subjectName }: ContactTextInvitationProps) {
   const isFocused = useIsFocused();
   const { mutualFollow, dismissInvitation } = useContactTextInvitation();

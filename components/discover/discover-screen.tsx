@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RoleFilter, ToggleFilters } from '@/components/discover/discover-filters';
 import { MatchList } from '@/components/discover/match-list';
+import { UnlistedNotice } from '@/components/discover/unlisted-notice';
 import { SearchAreaButton } from '@/components/location/search-area-button';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Column, Row } from '@/components/ui/layout';
@@ -47,6 +48,7 @@ export function DiscoverScreen() {
       <ToggleFilters filters={filters} onChange={saveFilters}>
         {isCompactLayout && <RoleFilter filters={filters} onChange={saveFilters} />}
       </ToggleFilters>
+      <UnlistedNotice />
       <MatchList
         filters={{ ...filters, searchText: searchText || undefined }}
         onClearFilters={clearFilters}

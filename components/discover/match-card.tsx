@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { RoomCover } from '@/components/discover/room-cover';
+import { PriceFact } from '@/components/profiles/price-fact';
 import { ProfileFact } from '@/components/profiles/profile-fact';
 import { ProfileName } from '@/components/profiles/profile-name';
 import { ProfileTint } from '@/components/profiles/profile-tint';
@@ -19,8 +20,8 @@ import { useTheme } from '@/hooks/app/use-theme';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import { findConflicts } from '@/server/src/shared/conflicts';
 import type { EventSummary, OwnProfile, Profile } from '@/types/api.generated';
-import { formatRentWithBills, formatStartDate } from '@/utils/profiles/format-housing';
-import { formatBudget, formatDistanceBand } from '@/utils/profiles/format-profile';
+import { formatStartDate } from '@/utils/profiles/format-housing';
+import { formatDistanceBand } from '@/utils/profiles/format-profile';
 import { listMatchReasons } from '@/utils/profiles/match-reasons';
 import { CONFLICT_LABELS } from '@/utils/profiles/profile-labels';
 import { formatDate } from '@/utils/time/format-time';
@@ -53,11 +54,7 @@ export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Pr
 
   const facts = (
     <Row gap="md" justify="space-between" wraps>
-      {profile.role === 'holder' ? (
-        <ProfileFact label="Rent" value={formatRentWithBills(profile)} />
-      ) : (
-        <ProfileFact label="Budget" value={formatBudget(profile)} />
-      )}
+      <PriceFact profile={profile} />
       <ProfileFact label="Move-in" value={formatStartDate(profile, 'month')} />
       <ProfileFact label="Distance" value={formatDistanceBand(profile.distanceBand)} />
     </Row>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { EventList } from '@/components/events/event-list';
+import { HostEventButton } from '@/components/events/host-event-button';
 import { WidenRadiusButton } from '@/components/location/empty-state-buttons';
 import { SearchAreaButton } from '@/components/location/search-area-button';
 import { NotificationBell } from '@/components/notifications/notification-bell';
@@ -11,9 +12,10 @@ import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SCREEN_INSET, SPACING } from '@/constants/theme';
-import { useAccount, useIsHost } from '@/hooks/account/use-account';
+import { useAccount, useAccountQuery, useIsHost } from '@/hooks/account/use-account';
 import { flattenPages } from '@/hooks/app/query-options';
 import { useServerTime } from '@/hooks/app/use-current-time';
+import { useRefetchOnFocus } from '@/hooks/app/use-refetch-on-focus';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useNearbyEventsQuery } from '@/hooks/events/use-nearby-events';
 import { useOwnEventsQuery } from '@/hooks/events/use-own-events';
@@ -40,6 +42,7 @@ function NearbyEventList() {
           message="New ones show up here as hosts publish them. A wider radius may find one now."
         >
           <WidenRadiusButton />
+          <HostEventButton />
         </EmptyState>
       }
     />
@@ -79,6 +82,8 @@ type EventsScreenProps = {
 export function EventsScreen({ listName, onListChange }: EventsScreenProps) {
   const navigation = useStackNavigation();
   const isHost = useIsHost();
+  // An admin grants the host role in the database, which sends no stream message.
+  useRefetchOnFocus(useAccountQuery());
 
   return (
     <Screen>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { PriceFact } from '@/components/profiles/price-fact';
 import { ProfileFact } from '@/components/profiles/profile-fact';
 import { ProfileName } from '@/components/profiles/profile-name';
 import { RoleLabel } from '@/components/profiles/role-label';
@@ -14,7 +15,7 @@ import { DARK_COLORS, RADII, SPACING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import type { OwnProfile } from '@/types/api.generated';
-import { formatBudget, formatMoveInWindow, formatRoomDate } from '@/utils/profiles/format-profile';
+import { formatMoveInWindow, formatRoomDate } from '@/utils/profiles/format-profile';
 import { SMOKING_LABELS } from '@/utils/profiles/profile-labels';
 import { listProfileTraits } from '@/utils/profiles/profile-traits';
 
@@ -49,7 +50,7 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
         {[`Born ${profile.birthYear}`, profile.bio].filter(Boolean).join(' · ')}
       </Text>
       <Row gap="md" justify="space-between" wraps>
-        <ProfileFact label="Budget" value={formatBudget(profile)} />
+        <PriceFact profile={profile} />
         <ProfileFact label="Move-in" value={formatMoveInWindow(profile)} />
         <ProfileFact label="Smoking" value={SMOKING_LABELS[profile.smoking]} />
       </Row>

@@ -5,6 +5,7 @@ import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useSession } from '@/hooks/app/use-session';
 import { useConnectionsQuery } from '@/hooks/connections/use-connections';
 import { useHasPendingFollows } from '@/hooks/connections/use-follow';
+import { useConversationList } from '@/hooks/messages/use-conversations';
 import { usePrivacyQuery } from '@/hooks/privacy/use-privacy';
 
 const DISMISSAL_KEY = 'contact-text-invitation-dismissed';
@@ -16,6 +17,7 @@ export function useContactTextInvitation() {
   const isOffline = useIsOffline();
   const hasPendingFollows = useHasPendingFollows();
   const isContactTextEmpty = usePrivacyQuery().data?.contactText === '';
+  const conversationCount = useConversationList(({ conversations }) => conversations.length);
   const { data, isFetching } = useConnectionsQuery('mutual');
   // Until a refetch ends, the first item can be an earlier or an ended follow.
   const [latestMutualFollow] = isFetching ? [] : flattenPages(data);
@@ -30,6 +32,11 @@ export function useContactTextInvitation() {
     void storage.setJson(DISMISSAL_KEY, true);
   }
 
-  const isDue = isContactTextEmpty && !isDismissed && !hasPendingFollows && !isOffline;
+  const isDue =
+    isContactTextEmpty &&
+    conversationCount === 0 &&
+    !isDismissed &&
+    !hasPendingFollows &&
+    !isOffline;
   return { mutualFollow: isDue ? latestMutualFollow : undefined, dismissInvitation };
 }

@@ -17,7 +17,7 @@ export function usePushPermission(): PushPermission | undefined {
   }).data;
 }
 
-/** Shows the system prompt unless the user has decided. Call it after an RSVP or a follow. */
+/** Shows the system prompt unless the user has decided. Call it after an RSVP, follow or message. */
 export function useRequestPushPermission(): () => void {
   const { pushGateway } = useAdapters();
   const queryClient = useQueryClient();

@@ -50,7 +50,7 @@ test.describe('with sample data', () => {
 
     await captureEventDetails(page, captureScreen, [
       ['Tompkins Ave Table Swap', 'Happening now', 'host-live'],
-      ['Bed-Stuy Roommate Night', 'Attendee list', 'host-published'],
+      ['Bed-Stuy Roommate Night', 'Guest list', 'host-published'],
       ['Grad Student Roommate Night', 'Delete draft', 'host-draft'],
       ['Brownstone Roommate Night', 'Thanks for hosting', 'host-ended'],
     ]);
@@ -67,6 +67,11 @@ test('Events while loading, failed and empty', async ({
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('No events nearby yet')).toBeVisible();
   await captureScreen(page, 'events-empty');
+
+  await page.getByRole('button', { name: 'Host an event' }).click();
+  await expect(page.getByRole('heading', { name: 'Become a host' })).toBeVisible();
+  await captureScreen(page, 'events-become-host');
+  await page.getByRole('button', { name: 'Not now' }).click();
 
   await page.getByRole('radio', { name: 'My events' }).click();
   await expect(page.getByText('Nothing planned yet')).toBeVisible();
@@ -129,7 +134,7 @@ test('the event format, and cancelling an RSVP', async ({ server, openApp, captu
   const [attendee] = await server.createAttendees(event, ['Maya']);
   const page = await openApp(attendee, event.path);
   await expect(page.getByText('every 7 minutes')).toBeVisible();
-  await page.getByText('Follow the people you liked.').scrollIntoViewIfNeeded();
+  await page.getByText('Switch on Talk again').scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-detail-format');
 
   await page.getByRole('button', { name: 'Cancel RSVP' }).click();

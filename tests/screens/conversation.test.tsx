@@ -37,6 +37,16 @@ async function submitMessage({ enterText, pressButton }, text) {
   await pressButton('Send');
 }
 
+test('opens no contactText invitation once the user has a conversation', async () => {
+  const api = createApi();
+  api.state.privacy = createPrivacy({ contactText: '' });
+  await renderApp({ path: '/connections', api });
+  await advanceTime(PERSISTENCE_DELAY_MS);
+
+  expect(await screen.findByText('Share your contact details')).toBeVisible();
+  expect(screen.queryByText('You have a mutual follow')).toBeNull();
+});
+
 test('shows a message before the server responds', async () => {
   const app = await renderConversation();
   app.api.setHandler('post', '/conversations/{userId}/messages', () => new Promise(() => {}));
@@ -45,6 +55,15 @@ test('shows a message before the server responds', async () => {
 
   expect(screen.getByText('Hello')).toBeVisible();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('requests the push permission after a message is sent', async () => {
+  const app = await renderConversation();
+  expect(app.adapters.pushGateway.hasRequestedPermission).toBe(false);
+
+  await submitMessage(app, 'Hello');
+
+  expect(app.adapters.pushGateway.hasRequestedPermission).toBe(true);
 });
 
 test('refuses a message that is too long, and keeps its text', async () => {

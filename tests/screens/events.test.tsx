@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@/server/src/shared/durations';
 import { ApiError } from '@/services/api/ApiErrors';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { createEvent, createProfile, SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
-import { renderApp } from '@/tests/support/render-app';
+import { advanceTime, renderApp } from '@/tests/support/render-app';
 
 function createEvents(...overridesList) {
   return overridesList.map((overrides, index) =>
@@ -108,6 +109,36 @@ test.each([true, false])('offers New event only to hosts (isHost: %s)', async (i
   await screen.findByText('No events nearby yet');
 
   expect(screen.queryAllByRole('button', { name: 'New event' })).toHaveLength(Number(isHost));
+});
+
+test('Host an event opens the editor for a host', async () => {
+  const app = await renderEvents({ isHost: true });
+
+  await app.pressButton('Host an event');
+
+  expect(app.getPathname()).toBe('/events/new');
+});
+
+test.each([
+  ['/events', 'Host an event'],
+  ['/me', 'Become a host'],
+])('%s explains how to request the host role', async (path, label) => {
+  const app = await renderApp({ path });
+
+  await app.pressButton(label);
+
+  expect(await screen.findByText(/Write to us from \S+@/)).toBeOnTheScreen();
+});
+
+test('offers New event on the next visit after the host role is granted', async () => {
+  const app = await renderEvents({ isHost: false });
+  await app.openTab('Discover');
+  await advanceTime(MINUTE_MS);
+  app.api.state.isHost = true;
+
+  await app.openTab('Events');
+
+  expect(await screen.findByRole('button', { name: 'New event' })).toBeVisible();
 });
 
 test('lists events offline although the tab was never opened online', async () => {

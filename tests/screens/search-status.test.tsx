@@ -30,6 +30,19 @@ function createJoinedEvent(id, startsAt, status = 'published') {
   return { ...event, status };
 }
 
+test.each([
+  ['paused', 'Your search is paused.'],
+  ['found', 'You finished your search.'],
+])('Discover links to Me while searchStatus is %s', async (searchStatus, expectedText) => {
+  const app = await renderMe({ searchStatus });
+  await app.openTab('Discover');
+  expect(await screen.findByText(expectedText)).toBeVisible();
+
+  await app.pressButton('Change');
+
+  expect(app.getPathname()).toBe('/me');
+});
+
 test('does not mention the map to a user who is off it', async () => {
   await renderMe({}, { privacy: createPrivacy({ showOnMap: false }) });
 
