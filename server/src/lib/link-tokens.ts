@@ -6,7 +6,7 @@ import { SECOND_MS } from '../shared/durations';
 import type { Clock } from './clock';
 import { calculateHmac } from './hashing';
 
-type TokenContext = { hmacSecret: string; clock: Clock };
+export type TokenContext = { hmacSecret: string; clock: Clock };
 
 type LinkToken<Claims> = {
   createToken(context: TokenContext, claims: Claims, lifetimeMs: number): string;

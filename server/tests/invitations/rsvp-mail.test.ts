@@ -60,6 +60,24 @@ test('links to a calendar file with the id and publicUrl of the event', async ()
   expect(text).toContain(`DESCRIPTION:${event.publicUrl}`);
 });
 
+test('the token of a calendar link neither opens nor cancels the RSVP', async () => {
+  const { server, mail } = await setUpCancellationLink();
+  const calendarUrl = findLink(mail, '/my-rsvp/invite.ics');
+
+  await openLink(server, calendarUrl.replace('/invite.ics', '')).expect(400);
+  await submitCancellation(server, calendarUrl).expect(400);
+});
+
+test('the calendar link of a cancelled RSVP redirects to the public page', async () => {
+  const { server, event, mail, url } = await setUpCancellationLink();
+  await submitCancellation(server, url);
+  const { pathname, search } = new URL(findLink(mail, '/my-rsvp/invite.ics'));
+
+  const { headers } = await server.api.get(pathname + search);
+
+  expect(headers.location).toBe(new URL(event.publicUrl).pathname);
+});
+
 test('opening the cancellation link cancels nothing', async () => {
   const { server, event, user, url } = await setUpCancellationLink();
 

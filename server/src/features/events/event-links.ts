@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { defineLinkToken } from '../../lib/link-tokens';
+import { defineLinkToken, type TokenContext } from '../../lib/link-tokens';
 import { DAY_MS } from '../../shared/durations';
 import { MAX_EVENT_LEAD_YEARS } from '../../shared/event-limits';
 import { INVITATION_PATH_PREFIX } from '../../shared/invitation-paths';
@@ -23,8 +23,15 @@ export const OPEN_APP_PATH = '/open';
 
 export type RsvpKey = { eventId: string; userId: string };
 
-/** Lets its holder read and cancel one RSVP. */
-const rsvpToken = defineLinkToken<RsvpKey>('rsvp');
+export type OwnRsvpPage = keyof typeof OWN_RSVP_PATHS;
+
+const rsvpManagementToken = defineLinkToken<RsvpKey>('rsvp');
+// The status and cancellation pages link to each other, so they have one purpose.
+const RSVP_TOKENS = {
+  status: rsvpManagementToken,
+  cancellation: rsvpManagementToken,
+  calendarFile: defineLinkToken<RsvpKey>('rsvpCalendar'),
+};
 
 export function createPublicCode(): string {
   return Array.from({ length: PUBLIC_CODE_LENGTH }, () =>
@@ -40,24 +47,25 @@ export function getInvitationUrl({ publicUrl }: AppContext, event: EventRecord):
   return publicUrl + getInvitationPath(event);
 }
 
-export function createRsvpToken(context: AppContext, { eventId, userId }: RsvpKey): string {
-  return rsvpToken.createToken(context, { eventId, userId }, RSVP_TOKEN_LIFETIME_MS);
+export function readRsvpToken(
+  context: TokenContext,
+  page: OwnRsvpPage,
+  token?: string,
+): RsvpKey | undefined {
+  return RSVP_TOKENS[page].readToken(context, token);
 }
 
-export function readRsvpToken(context: AppContext, token?: string): RsvpKey | undefined {
-  return rsvpToken.readToken(context, token);
-}
-
-export function getOwnRsvpPath(page: keyof typeof OWN_RSVP_PATHS, token: string): string {
+export function createOwnRsvpPath(
+  context: TokenContext,
+  page: OwnRsvpPage,
+  { eventId, userId }: RsvpKey,
+): string {
+  const token = RSVP_TOKENS[page].createToken(context, { eventId, userId }, RSVP_TOKEN_LIFETIME_MS);
   return `${OWN_RSVP_PATHS[page]}?token=${token}`;
 }
 
-export function createOwnRsvpUrl(
-  context: AppContext,
-  page: keyof typeof OWN_RSVP_PATHS,
-  rsvpKey: RsvpKey,
-): string {
-  return context.publicUrl + getOwnRsvpPath(page, createRsvpToken(context, rsvpKey));
+export function createOwnRsvpUrl(context: AppContext, page: OwnRsvpPage, rsvpKey: RsvpKey): string {
+  return context.publicUrl + createOwnRsvpPath(context, page, rsvpKey);
 }
 
 /** The footerLink of a mail to a confirmed or waitlisted user. */

@@ -4,7 +4,7 @@ import type { ProfileFields } from '../../shared/profile-fields';
 import type { AppContext } from '../app-context';
 import { type CodeRequest, runWithCode } from '../auth/email-verification';
 import { resolveVerifiedUser } from '../auth/sign-in';
-import { readRsvpToken, type RsvpKey } from '../events/event-links';
+import { type OwnRsvpPage, readRsvpToken, type RsvpKey } from '../events/event-links';
 import {
   type EventRecord,
   findEvent,
@@ -43,8 +43,12 @@ export function createWebRsvp(
 }
 
 /** Returns undefined for an invalid token, and once its user is deleted or banned. */
-export function findOwnRsvp(context: AppContext, token: string): OwnRsvp | undefined {
-  const rsvpKey = readRsvpToken(context, token);
+export function findOwnRsvp(
+  context: AppContext,
+  page: OwnRsvpPage,
+  token?: string,
+): OwnRsvp | undefined {
+  const rsvpKey = readRsvpToken(context, page, token);
   if (!rsvpKey) return undefined;
   const event = findEvent(context, rsvpKey.eventId);
   const rsvp = findRsvp(context, rsvpKey.eventId, rsvpKey.userId);

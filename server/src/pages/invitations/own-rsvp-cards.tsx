@@ -1,4 +1,4 @@
-import { OPEN_APP_PATH } from '../../features/events/event-links';
+import { OPEN_APP_PATH, type OwnRsvpPage } from '../../features/events/event-links';
 import type { HostMessageView } from '../../features/events/host-message-records';
 import type { CurrentAssignment } from '../../features/invitations/current-assignment';
 import { getRsvpStage, type OwnRsvp, type RsvpStage } from '../../features/invitations/rsvp-stage';
@@ -12,7 +12,7 @@ export const CANCELLABLE_STAGES: RsvpStage[] = ['confirmed', 'waitlisted', 'door
 export const ACTIVE_STAGES: RsvpStage[] = [...CANCELLABLE_STAGES, 'checkedIn'];
 
 export type OwnRsvpProps = OwnRsvp & {
-  token: string;
+  createPath: (page: OwnRsvpPage) => string;
   now: number;
   hasProfile: boolean;
   hostMessages: HostMessageView[];

@@ -1,8 +1,13 @@
-import { getOwnRsvpPath, OWN_RSVP_PATHS } from '../../features/events/event-links';
+import {
+  createOwnRsvpPath,
+  getInvitationPath,
+  OWN_RSVP_PATHS,
+  type OwnRsvpPage,
+} from '../../features/events/event-links';
 import { listHostMessages } from '../../features/events/host-message-records';
 import { findCurrentAssignment } from '../../features/invitations/current-assignment';
 import { createInvitation } from '../../features/invitations/invitation-view';
-import { getRsvpStage } from '../../features/invitations/rsvp-stage';
+import { getRsvpStage, type OwnRsvp } from '../../features/invitations/rsvp-stage';
 import { findOwnRsvp } from '../../features/invitations/web-rsvp';
 import { createCalendarDownload } from '../../features/mail/calendar-file';
 import { createEventCalendarEntry } from '../../features/notifications/event-mail';
@@ -13,16 +18,22 @@ import type { PageInput, PageResponse, PageRoute } from '../page-route';
 import { CANCELLABLE_STAGES, type OwnRsvpProps } from './own-rsvp-cards';
 import { CancellationPage, StatusPage } from './own-rsvp-views';
 
-function loadProps({ context, query: { token = '' } }: PageInput): OwnRsvpProps {
-  const ownRsvp = findOwnRsvp(context, token);
+function getOwnRsvp({ context, query }: PageInput, page: OwnRsvpPage): OwnRsvp {
+  const ownRsvp = findOwnRsvp(context, page, query.token);
   if (!ownRsvp) {
     const message = 'This link no longer works. Use the one in your latest email about the event.';
     throw new ApiError(400, 'INVALID_LINK', message);
   }
+  return ownRsvp;
+}
+
+function loadProps(input: PageInput): OwnRsvpProps {
+  const { context } = input;
+  const ownRsvp = getOwnRsvp(input, 'status');
   const { status, isFull } = createInvitation(context, ownRsvp.event);
   return {
     ...ownRsvp,
-    token,
+    createPath: (page) => createOwnRsvpPath(context, page, ownRsvp.rsvp),
     now: context.clock.now(),
     hasProfile: hasProfile(context, ownRsvp.rsvp.userId),
     assignment: findCurrentAssignment(context, ownRsvp.event, ownRsvp.rsvp.userId),
@@ -35,8 +46,8 @@ function isCancellable({ event, rsvp, now }: OwnRsvpProps): boolean {
   return CANCELLABLE_STAGES.includes(getRsvpStage(event, rsvp, now));
 }
 
-function redirectToStatus({ token }: OwnRsvpProps): PageResponse {
-  return { redirectTo: getOwnRsvpPath('status', token) };
+function redirectToStatus({ createPath }: OwnRsvpProps): PageResponse {
+  return { redirectTo: createPath('status') };
 }
 
 export const ownRsvpPages: PageRoute[] = [
@@ -49,11 +60,11 @@ export const ownRsvpPages: PageRoute[] = [
     method: 'get',
     path: OWN_RSVP_PATHS.calendarFile,
     handle(input) {
-      const props = loadProps(input);
-      const { event, rsvp, now } = props;
-      if (getRsvpStage(event, rsvp, now) !== 'confirmed') return redirectToStatus(props);
-      const entry = createEventCalendarEntry(input.context, event);
-      return createCalendarDownload(input.context, entry);
+      const { context } = input;
+      const { event, rsvp } = getOwnRsvp(input, 'calendarFile');
+      return getRsvpStage(event, rsvp, context.clock.now()) === 'confirmed'
+        ? createCalendarDownload(context, createEventCalendarEntry(context, event))
+        : { redirectTo: getInvitationPath(event) };
     },
   },
   {

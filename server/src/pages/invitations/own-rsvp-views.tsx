@@ -1,4 +1,4 @@
-import { getInvitationPath, getOwnRsvpPath } from '../../features/events/event-links';
+import { getInvitationPath } from '../../features/events/event-links';
 import { describeRsvp, getRsvpStage } from '../../features/invitations/rsvp-stage';
 import { getCoverIndex } from '../../shared/event-cover';
 import { Button } from '../components/button';
@@ -16,10 +16,10 @@ import {
 } from './own-rsvp-cards';
 import { getRsvpFormPath } from './paths';
 
-function StageButton({ event, rsvp, token, now, isSeatAvailable }: OwnRsvpProps) {
+function StageButton({ event, rsvp, createPath, now, isSeatAvailable }: OwnRsvpProps) {
   switch (getRsvpStage(event, rsvp, now)) {
     case 'confirmed': {
-      const href = getOwnRsvpPath('calendarFile', token);
+      const href = createPath('calendarFile');
       return <Button label="Add to calendar" icon="calendar" variant="outlined" href={href} />;
     }
     case 'waitlisted':
@@ -29,7 +29,7 @@ function StageButton({ event, rsvp, token, now, isSeatAvailable }: OwnRsvpProps)
       );
     case 'doorRequested':
     case 'checkedIn':
-      return <Button label="Check for my table" href={getOwnRsvpPath('status', token)} />;
+      return <Button label="Check for my table" href={createPath('status')} />;
     case 'cancelled':
       return <Button label="See the event" variant="outlined" href={getInvitationPath(event)} />;
     default:
@@ -38,7 +38,7 @@ function StageButton({ event, rsvp, token, now, isSeatAvailable }: OwnRsvpProps)
 }
 
 export function StatusPage(props: OwnRsvpProps) {
-  const { event, rsvp, token, now } = props;
+  const { event, rsvp, createPath, now } = props;
   const stage = getRsvpStage(event, rsvp, now);
   const { heading, message } = describeRsvp(props, now);
   return (
@@ -52,7 +52,7 @@ export function StatusPage(props: OwnRsvpProps) {
       <StageButton {...props} />
       <AppCard {...props} />
       {CANCELLABLE_STAGES.includes(stage) && (
-        <a class="text-link" href={getOwnRsvpPath('cancellation', token)}>
+        <a class="text-link" href={createPath('cancellation')}>
           Can’t make it?
         </a>
       )}
@@ -61,8 +61,8 @@ export function StatusPage(props: OwnRsvpProps) {
 }
 
 export function CancellationPage(props: OwnRsvpProps) {
-  const { event, rsvp, token, now } = props;
-  const statusPath = getOwnRsvpPath('status', token);
+  const { event, rsvp, createPath, now } = props;
+  const statusPath = createPath('status');
   const isConfirmed = rsvp.state === 'confirmed';
   if (isConfirmed && now >= event.startsAt) {
     return (

@@ -1,11 +1,7 @@
 import { z } from 'zod';
 
 import { sendSignInCode } from '../../features/auth/sign-in-codes';
-import {
-  createRsvpToken,
-  getInvitationPath,
-  getOwnRsvpPath,
-} from '../../features/events/event-links';
+import { createOwnRsvpPath, getInvitationPath } from '../../features/events/event-links';
 import {
   acceptsRsvps,
   calculateDetailsHash,
@@ -86,7 +82,7 @@ export const webRsvpPages: PageRoute[] = [
       }
       const request = { ...answers, ...parseInput(codeFormSchema, form), clientAddress };
       const rsvpKey = createWebRsvp(context, getEventByPublicCode(context, params.code), request);
-      return { redirectTo: getOwnRsvpPath('status', createRsvpToken(context, rsvpKey)) };
+      return { redirectTo: createOwnRsvpPath(context, 'status', rsvpKey) };
     }),
     renderError(input, error) {
       if (error.status === 404) return undefined;
