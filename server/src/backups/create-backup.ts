@@ -2,13 +2,36 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getPhotoDirectory } from '../config';
-import { DATABASE_FILE_NAME } from '../database/connection';
+import { type Database, DATABASE_FILE_NAME } from '../database/connection';
 import type { PhotoReference } from '../features/user-data-declaration';
 import { deleteExpiredBackups, getBackupPath, PARTIAL_SUFFIX } from './backup-catalog';
 import { copyPhotos, deleteTransientRows, listPhotos } from './backup-contents';
 import { accessDatabaseFile, assertIntegrity } from './database-file';
 
+const SCRATCH_DIRECTORY_NAME = 'backup-scratch';
+
 type BackupOptions = { dataDirectory: string; backupDirectory: string; now: number };
+
+/** VACUUM INTO reads one snapshot, blocks no writer, and copies no byte of a deleted row. */
+function copyDatabase({ $client }: Database, outputDirectory: string): void {
+  $client.prepare('VACUUM INTO ?').run(path.join(outputDirectory, DATABASE_FILE_NAME));
+}
+
+/** The unfiltered copy stays in dataDirectory, so a killed run leaves no transient row outside it. */
+async function copyFilteredDatabase(dataDirectory: string, outputDirectory: string): Promise<void> {
+  const scratchDirectory = path.join(dataDirectory, SCRATCH_DIRECTORY_NAME);
+  await rm(scratchDirectory, { recursive: true, force: true });
+  await mkdir(scratchDirectory, { mode: 0o700 });
+  try {
+    accessDatabaseFile(dataDirectory, (database) => copyDatabase(database, scratchDirectory));
+    accessDatabaseFile(scratchDirectory, (snapshot) => {
+      deleteTransientRows(snapshot);
+      copyDatabase(snapshot, outputDirectory);
+    });
+  } finally {
+    await rm(scratchDirectory, { recursive: true, force: true });
+  }
+}
 
 /**
  * Returns the photos that had no file. The copy is not migrated, so the release that wrote the data
@@ -18,16 +41,10 @@ async function writeSnapshot(
   dataDirectory: string,
   outputDirectory: string,
 ): Promise<PhotoReference[]> {
-  // VACUUM INTO reads one snapshot and blocks no writer.
-  accessDatabaseFile(dataDirectory, ({ $client }) =>
-    $client.prepare('VACUUM INTO ?').run(path.join(outputDirectory, DATABASE_FILE_NAME)),
-  );
+  await copyFilteredDatabase(dataDirectory, outputDirectory);
   const missingPhotos = await copyPhotos(dataDirectory, outputDirectory);
   accessDatabaseFile(outputDirectory, (snapshot) => {
     for (const photo of missingPhotos) photo.deleteReference(snapshot);
-    deleteTransientRows(snapshot);
-    // Removes the bytes of the deleted rows.
-    snapshot.$client.exec('VACUUM');
     assertIntegrity(snapshot);
   });
   return missingPhotos;

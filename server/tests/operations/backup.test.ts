@@ -65,6 +65,30 @@ test('clears the reference to a photo that its user removed after the snapshot',
   expect(selectColumn(backupPath, 'SELECT photo_id FROM users')).toEqual([null]);
 });
 
+test('has no transient row in the partial backup while it copies photos', async () => {
+  const server = await startServerWithBackups();
+  await uploadPhoto(createTestUser(server));
+  const [tokenHash] = selectColumn(server.dataDirectory, 'SELECT token_hash FROM sessions');
+  let partialBytes;
+  vi.spyOn(photoFiles, 'findPhotoFile').mockImplementationOnce((...parameters) => {
+    partialBytes = readDataFiles({ dataDirectory: server.backupDirectory });
+    return photoFiles.findPhotoFile(...parameters);
+  });
+
+  await server.createBackup();
+
+  expect(partialBytes.includes(tokenHash)).toBe(false);
+});
+
+test('removes the unfiltered snapshot that a killed run left in dataDirectory', async () => {
+  const server = await startServerWithBackups();
+  mkdirSync(path.join(server.dataDirectory, 'backup-scratch'));
+
+  await server.createBackup();
+
+  expect(readdirSync(server.dataDirectory)).not.toContain('backup-scratch');
+});
+
 test('fails and completes no backup when photos/ is missing', async () => {
   const server = await startServerWithBackups();
   await uploadPhoto(createTestUser(server));
