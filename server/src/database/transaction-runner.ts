@@ -1,6 +1,7 @@
 import type { Transaction } from 'better-sqlite3';
 import type { Logger } from 'pino';
 
+import { isDatabaseUnavailableError, isDiskFullError } from '../lib/storage-errors';
 import type { Database } from './connection';
 
 /**
@@ -33,6 +34,23 @@ export class TransactionRunner {
     }
     for (const commitCallback of commitCallbacks) this.runCommitCallback(commitCallback);
     return result;
+  }
+
+  /**
+   * Runs one row of a batch in a savepoint of the open transaction. An error rolls back only that
+   * row, and is logged. A storage error affects every row, and is thrown.
+   */
+  runIsolated(processRow: () => void): void {
+    const { commitCallbacks } = this;
+    if (!commitCallbacks) throw new Error('runIsolated requires an open transaction');
+    const callbackCount = commitCallbacks.length;
+    try {
+      this.transaction(processRow);
+    } catch (error) {
+      if (isDiskFullError(error) || isDatabaseUnavailableError(error)) throw error;
+      commitCallbacks.splice(callbackCount);
+      this.logger.error({ err: error }, 'job failed');
+    }
   }
 
   /** Defers a side effect until the open transaction commits. A rollback discards it. */

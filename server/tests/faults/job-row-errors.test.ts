@@ -89,3 +89,47 @@ test('purges an account while the purge of another fails', async () => {
 
   expect(databaseConsole.prepare('SELECT id FROM users').all()).toEqual([{ id: firstId }]);
 });
+
+function injectNotificationError(server, { userId }) {
+  openDatabaseConsole(server).exec(`
+    CREATE TRIGGER fail_notification BEFORE INSERT ON notifications WHEN NEW.user_id = '${userId}'
+    BEGIN SELECT RAISE(ABORT, 'injected error'); END`);
+}
+
+function listNotifiedUserIds(server, type) {
+  const query = 'SELECT user_id FROM notifications WHERE type = ?';
+  return openDatabaseConsole(server).prepare(query).pluck().all(type);
+}
+
+test('announces an event while another notification in the batch fails', async () => {
+  const server = await startTestServer();
+  const [firstUser, secondUser] = createTestUsers(server, 2);
+  injectNotificationError(server, firstUser);
+
+  await createPublishedEvent(server);
+
+  expect(listNotifiedUserIds(server, 'newEvent')).toEqual([secondUser.userId]);
+});
+
+test('creates an event reminder while another in the batch fails', async () => {
+  const server = await startTestServer();
+  const event = await createPublishedEvent(server);
+  const [firstAttendee, secondAttendee] = await createAttendees(server, event, 2);
+  injectNotificationError(server, firstAttendee);
+
+  server.clock.setTime(event.startsAt, -DAY_MS);
+  await server.runJobs();
+
+  expect(listNotifiedUserIds(server, 'eventReminder')).toEqual([secondAttendee.userId]);
+});
+
+test('asks "Still looking?" while another notice in the batch fails', async () => {
+  const server = await startTestServer();
+  const [firstUser, secondUser] = createTestUsers(server, 2);
+  injectNotificationError(server, firstUser);
+
+  server.clock.advanceBy(730 * DAY_MS);
+  await server.runJobs();
+
+  expect(listNotifiedUserIds(server, 'stillLooking')).toEqual([secondUser.userId]);
+});

@@ -54,7 +54,9 @@ function notifySubscriberBatch(
       calculateDistanceKm(subscriber, event) <= subscriber.radiusKm &&
       !excludedIds.has(subscriber.userId)
     ) {
-      createEventNotification(context, subscriber.userId, 'newEvent', event.id);
+      context.transactions.runIsolated(() =>
+        createEventNotification(context, subscriber.userId, 'newEvent', event.id),
+      );
     }
   }
   return subscribers[BATCH_SIZE - 1]?.userId;

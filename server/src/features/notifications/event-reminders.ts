@@ -41,14 +41,16 @@ function listDueReminders({ database, clock }: AppContext): Reminder[] {
     .all();
 }
 
-/** Returns the number of reminders sent. */
+/** Returns the number of due reminders. One that fails is recorded too, so it fills no later batch. */
 export function sendReminderBatch(context: AppContext): number {
   const reminders = listDueReminders(context);
   for (const reminder of reminders) {
     const { userId, eventId } = reminder;
     context.database.insert(sentReminders).values(reminder).run();
-    createEventNotification(context, userId, 'eventReminder', eventId);
-    scheduleFollowUp(context, { userId, type: 'reminder', refId: eventId });
+    context.transactions.runIsolated(() => {
+      createEventNotification(context, userId, 'eventReminder', eventId);
+      scheduleFollowUp(context, { userId, type: 'reminder', refId: eventId });
+    });
   }
   return reminders.length;
 }

@@ -77,11 +77,13 @@ export function processExpiredProfileBatch(
   const today = getEarliestToday(context);
   const rows = selectExpiredBatch(context.database).all({ today, ...cursor });
   for (const { userId, firstName, autoPauseAt } of rows.filter(({ isPaused }) => !isPaused)) {
-    if (autoPauseAt === null) {
-      scheduleAutoPause(context, userId, firstName);
-    } else if (autoPauseAt <= context.clock.now()) {
-      updatePauseState(context, userId, { isPaused: true, pauseReason: 'moveInExpired' });
-    }
+    context.transactions.runIsolated(() => {
+      if (autoPauseAt === null) {
+        scheduleAutoPause(context, userId, firstName);
+      } else if (autoPauseAt <= context.clock.now()) {
+        updatePauseState(context, userId, { isPaused: true, pauseReason: 'moveInExpired' });
+      }
+    });
   }
   return rows[BATCH_SIZE - 1];
 }
