@@ -192,6 +192,13 @@ describe('revocation', () => {
   test.each([
     ['report', reportUser],
     ['unfollow', unfollowUser],
+    [
+      'reverted unfollow',
+      async (first, second) => {
+        await unfollowUser(first, second);
+        await first.api.post('/follows').send({ followeeId: second.userId }).expect(200);
+      },
+    ],
   ])('discards a queued pick that predates a %s, and keeps a later one', async (_name, revoke) => {
     const { server, event, first, second } = await setUpRunningRound();
     await first.api.post('/follows').send({ followeeId: second.userId }).expect(200);
