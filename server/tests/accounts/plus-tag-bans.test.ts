@@ -38,14 +38,34 @@ describe.each([
   });
 });
 
-test('ends the sessions of the other accounts of a banned mailbox', async () => {
+test.each([
+  ['a@example.com', 'a+1@example.com', 404],
+  ['a+1@example.com', 'a@example.com', 404],
+  ['a+1@example.com', 'a+z+3@example.com', 404],
+  ['a@example.com', 'a.b@example.com', 200],
+  ['a@example.com', 'a1+1@example.com', 200],
+  ['a@example.com', 'a+1@example.co', 200],
+  ['+1@example.com', '+2@example.com', 200],
+])('a ban of %s gives the profile of %s status %i', async (bannedEmail, email, expectedStatus) => {
+  const server = await startTestServer();
+  const { userId } = createTestUser(server, { email });
+
+  banUser(server, createTestUser(server, { email: bannedEmail }));
+
+  await createTestUser(server).api.get(`/profiles/${userId}`).expect(expectedStatus);
+});
+
+test('lifting a ban restores the other accounts of its mailbox', async () => {
   const server = await startTestServer();
   const taggedUser = createTestUser(server, { email: 'a+1@example.com' });
-
   banUser(server, createTestUser(server, { email: 'a@example.com' }));
   await server.runJobs();
+  await taggedUser.api.get('/me').expect(401);
 
-  expect((await taggedUser.api.get('/me')).status).toBe(401);
+  openDatabaseConsole(server).exec("UPDATE users SET is_banned = 0 WHERE email = 'a@example.com'");
+
+  await taggedUser.api.get('/me').expect(200);
+  await createTestUser(server).api.get(`/profiles/${taggedUser.userId}`).expect(200);
 });
 
 test('keeps the other accounts of a mailbox when one is deleted', async () => {

@@ -1,25 +1,26 @@
-import { and, inArray, like, type SQL } from 'drizzle-orm';
+import { and, inArray, like } from 'drizzle-orm';
 
 import { bannedEmails, users } from '../../database/schema/accounts';
 import { removePlusTag } from '../../lib/email-address';
 import { calculateHmac } from '../../lib/hashing';
 import type { AppContext } from '../app-context';
-import { IS_BANNED_USER, type User } from './users';
+import { IS_BANNED_USER } from './users';
 
-// A mailbox is an address without its plus tag. A ban covers every address of the mailbox.
+// A mailbox is an address without its plus tag. A ban covers every address of the mailbox,
+// and a trigger copies each change of is_banned to the mailbox's other accounts.
 
 export function calculateMailboxHmac({ hmacSecret }: AppContext, email: string): string {
   return calculateHmac(hmacSecret, removePlusTag(email));
 }
 
-export function listMailboxUsers({ database }: AppContext, email: string, condition: SQL): User[] {
+function hasBannedAccount({ database }: AppContext, email: string): boolean {
   const mailbox = removePlusTag(email);
   return database
     .select()
     .from(users)
-    .where(and(condition, like(users.email, mailbox.replace('@', '%@'))))
+    .where(and(IS_BANNED_USER, like(users.email, mailbox.replace('@', '%@'))))
     .all()
-    .filter((user) => user.email && removePlusTag(user.email) === mailbox);
+    .some((user) => user.email && removePlusTag(user.email) === mailbox);
 }
 
 /** Stores a ban that outlasts the account, and so cannot be lifted. */
@@ -42,7 +43,5 @@ export function hasPermanentBan(context: AppContext, email: string): boolean {
 }
 
 export function isEmailBanned(context: AppContext, email: string): boolean {
-  return (
-    hasPermanentBan(context, email) || listMailboxUsers(context, email, IS_BANNED_USER).length > 0
-  );
+  return hasPermanentBan(context, email) || hasBannedAccount(context, email);
 }

@@ -7,8 +7,7 @@ import {
   signInLinks,
   verifiedRequests,
 } from '../../database/schema/accounts';
-import { banMailbox, listMailboxUsers } from '../accounts/email-bans';
-import { findUser, IS_ACTIVE_USER } from '../accounts/users';
+import { banMailbox } from '../accounts/email-bans';
 import { formatExportRows, type UserDataDeclaration } from '../user-data-declaration';
 
 export const authUserData: UserDataDeclaration = {
@@ -25,13 +24,6 @@ export const authUserData: UserDataDeclaration = {
           .where(eq(sessions.userId, userId)),
       ),
     };
-  },
-  withdrawUser(context, userId) {
-    const user = findUser(context, userId);
-    if (!user?.isBanned || !user.email) return;
-    for (const { id } of listMailboxUsers(context, user.email, IS_ACTIVE_USER)) {
-      context.database.delete(sessions).where(eq(sessions.userId, id)).run();
-    }
   },
   purgeData(context, { isBanned, email }) {
     if (isBanned && email) banMailbox(context, email);
