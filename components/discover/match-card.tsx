@@ -28,7 +28,7 @@ import { formatDate } from '@/utils/time/format-time';
 
 export const MATCH_AVATAR_WIDTH = 84;
 export const MATCH_CARD_PADDING = 14;
-const REASON_COUNT = 2;
+const MAX_REASON_COUNT = 2;
 
 function SharedEventStrip({ event }: { event: EventSummary }) {
   const { colors } = useTheme();
@@ -50,7 +50,9 @@ export function MatchCard({ viewer, profile }: { viewer: OwnProfile; profile: Pr
   const isCompactLayout = useIsCompactLayout();
   const avatarWidth = useIsNarrowLayout() ? 68 : MATCH_AVATAR_WIDTH;
   const conflicts = findConflicts(viewer, profile);
-  const reasons = listMatchReasons(viewer, profile).slice(0, REASON_COUNT);
+  // Each conflict replaces a reason, so most cards keep a single row of them.
+  const reasonCount = Math.max(MAX_REASON_COUNT - conflicts.length, 0);
+  const reasons = listMatchReasons(viewer, profile).slice(0, reasonCount);
 
   const facts = (
     <Row gap="md" justify="space-between" wraps>

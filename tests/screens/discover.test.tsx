@@ -33,6 +33,15 @@ test('names a conflict on a card', async () => {
   expect(await screen.findByText('Smoking conflict')).toBeVisible();
 });
 
+test.each([
+  [2, 'no conflict', 'no'],
+  [1, 'one conflict', 'yes'],
+])('shows %i of the reasons on a card with %s', async (expectedCount, _description, smoking) => {
+  await renderDiscover(() => createPage([createProfile({ smoking })]));
+
+  expect(await screen.findAllByText(/^Both /)).toHaveLength(expectedCount);
+});
+
 test('sends one request with the trimmed text after typing pauses', async () => {
   const { api, user } = await renderDiscover(({ searchText }) =>
     createPage([searchText ? NOAH : PRIYA]),
