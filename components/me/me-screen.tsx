@@ -24,7 +24,7 @@ function SettingsLinks() {
   const navigation = useStackNavigation();
   const profile = useOwnProfile();
   const { neighborhoodLabel, radiusKm } = profile.searchArea;
-  const isHolder = useOwnProfile().role === 'holder';
+  const isHolder = profile.role === 'holder';
   const privacy = usePrivacyQuery().data;
   const privacySummary = privacy ? summarizePrivacy(privacy) : 'Choose who sees what';
   const unsavedChanges = useUnsavedPrivacyChanges();

@@ -7,6 +7,7 @@ import { RoleLabel } from '@/components/profiles/role-label';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { IconFact } from '@/components/ui/icon-fact';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { SummaryCard } from '@/components/ui/summary-card';
@@ -24,16 +25,13 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
   const isCompactLayout = useIsCompactLayout();
   const roomDate = formatRoomDate(profile);
 
-  const editButton = (
-    <Button
-      isCompact
-      label="Edit"
-      aria-label="Edit profile"
-      icon="pencil"
-      offlineAction="edit your profile"
-      onPress={() => navigation.navigate('EditProfile')}
-    />
-  );
+  const editButtonProps = {
+    icon: 'pencil',
+    label: 'Edit',
+    'aria-label': 'Edit profile',
+    offlineAction: 'edit your profile',
+    onPress: () => navigation.navigate('EditProfile'),
+  } as const;
 
   return (
     <SummaryCard>
@@ -44,9 +42,13 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
           <RoleLabel profile={profile} />
           {roomDate && <IconFact icon="calendar" label={`From ${roomDate}`} />}
         </Column>
-        {!isCompactLayout && editButton}
+        {isCompactLayout ? (
+          <IconButton {...editButtonProps} />
+        ) : (
+          <Button isCompact {...editButtonProps} />
+        )}
       </Row>
-      <Text variant="footnote" color="textSecondary">
+      <Text variant="footnote" color="textSecondary" numberOfLines={3}>
         {[`Born ${profile.birthYear}`, profile.bio].filter(Boolean).join(' · ')}
       </Text>
       <Row gap="md" justify="space-between" wraps>
@@ -64,7 +66,6 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
           </Row>
         ))}
       </Row>
-      {isCompactLayout && editButton}
     </SummaryCard>
   );
 }

@@ -57,7 +57,8 @@ export function OwnPinPreview({ privacy }: { privacy: Privacy }) {
 
 const styles = StyleSheet.create({
   preview: {
-    height: 92,
+    minHeight: 92,
+    padding: SPACING.lg,
     marginHorizontal: -SPACING.xl,
     overflow: 'hidden',
     borderTopLeftRadius: RADII.card - 1,

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { DealbreakerFields } from '@/components/profile-form/dealbreaker-fields';
 import { GenderField } from '@/components/profile-form/gender-field';
+import { SubmitButton } from '@/components/profile-form/submit-button';
 import { DealbreakerTags } from '@/components/profiles/dealbreaker-tags';
 import { DiscoverabilityNotice } from '@/components/profiles/discoverability-notice';
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { FormBody } from '@/components/ui/form-body';
 import { Column } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
@@ -76,7 +76,8 @@ export function DealbreakersScreen() {
         footer={
           <>
             <ErrorNotice error={requestError} />
-            <Button
+            <SubmitButton
+              profileForm={profileForm}
               label="Save dealbreakers"
               offlineAction="save your dealbreakers"
               isLoading={isSaving}

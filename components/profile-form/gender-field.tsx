@@ -8,6 +8,7 @@ import { layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/app/use-compact-layout';
 import { useTheme } from '@/hooks/app/use-theme';
 import type { ProfileControl } from '@/hooks/profile-form/use-profile-form';
 import { type Gender, GENDERS } from '@/server/src/shared/profile-fields';
@@ -28,6 +29,7 @@ export function GenderField({
   isRestricted?: boolean;
 }) {
   const { colors } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const {
     field: { value, onChange },
   } = useController({ control, name: 'gender' });
@@ -48,7 +50,7 @@ export function GenderField({
           { backgroundColor: isSelected ? colors.primary : colors.surfaceMuted },
         ]}
       >
-        {isSelected && <Icon name="checkmark" size={15} color="onPrimary" />}
+        {isSelected && !isNarrowLayout && <Icon name="checkmark" size={15} color="onPrimary" />}
         <Text
           variant="label"
           color={isSelected ? 'onPrimary' : 'textPrimary'}

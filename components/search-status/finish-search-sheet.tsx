@@ -49,7 +49,7 @@ export function FinishSearchSheet({ isSaving, error, onConfirm, onClose }: Finis
   const eventsQuery = useOwnEventsQuery();
   const [shouldCancelRsvps, setShouldCancelRsvps] = useState(true);
   const events = flattenPages(eventsQuery.data).filter(hasFutureRsvp);
-  const artworkHeight = height / fontScale < MIN_HEIGHT_FOR_FULL_ARTWORK ? 88 : 200;
+  const artworkHeight = height / fontScale < MIN_HEIGHT_FOR_FULL_ARTWORK ? 112 : 200;
 
   // The switch is in the footer, so that it is never scrolled out of view when the user confirms.
   const footer = (

@@ -97,7 +97,7 @@ export function BottomSheet({
                 role="heading"
                 variant={isCompactLayout ? 'title2' : 'title1'}
                 align="center"
-                maxFontSizeMultiplier={1.1}
+                maxFontSizeMultiplier={1.3}
                 style={styles.centeredTitle}
               >
                 {title}
