@@ -85,13 +85,13 @@ function EventDetail({ query, fetchedEvent, isNewEvent }: EventDetailProps) {
         <EventFacts event={event} />
         {!isEventEndedOrCancelled(event) && <CapacityCard event={event} />}
         <EventActionList participation={participation} actions={actions} />
-        <Card style={styles.map}>
-          <DeferredContent>
+        <DeferredContent>
+          <Card style={styles.map}>
             <VenueMap center={event} />
-          </DeferredContent>
-        </Card>
-        {isEventActive(event) && !isHost && <EventFormatCard roundMinutes={event.roundMinutes} />}
-        {event.hostId !== account.id && <ReportEventRow event={event} />}
+          </Card>
+          {isEventActive(event) && !isHost && <EventFormatCard roundMinutes={event.roundMinutes} />}
+          {event.hostId !== account.id && <ReportEventRow event={event} />}
+        </DeferredContent>
       </Column>
       <EventChangedDialog event={event} rsvpCreation={actions.rsvpCreation} />
       <ShareOffer event={event} isNewEvent={isNewEvent} actions={actions} />

@@ -6,7 +6,7 @@ import { FollowButton } from '@/components/connections/follow-button';
 import { MessageButton } from '@/components/messages/message-button';
 import { NoteCard } from '@/components/notes/note-card';
 import { HousingCard } from '@/components/profile-detail/housing-card';
-import { ProfileIntro } from '@/components/profile-detail/profile-intro';
+import { hasGallery, ProfileIntro } from '@/components/profile-detail/profile-intro';
 import { ScoreBreakdown } from '@/components/profile-detail/score-breakdown';
 import { DeferredContent } from '@/components/ui/deferred-content';
 import { Row } from '@/components/ui/layout';
@@ -33,6 +33,7 @@ export function ProfileDetails({
 }: ProfileDetailsProps) {
   const viewer = useOwnProfile();
   const topInset = useTopInset();
+  const breakdown = <ScoreBreakdown viewer={viewer} profile={profile} />;
   return (
     <>
       <ScreenScrollView
@@ -56,7 +57,8 @@ export function ProfileDetails({
             message={explainConflict(conflict, viewer, profile)}
           />
         ))}
-        <ScoreBreakdown viewer={viewer} profile={profile} />
+        {/* A gallery pushes the breakdown below the fold. */}
+        {hasGallery(profile) ? <DeferredContent>{breakdown}</DeferredContent> : breakdown}
         <DeferredContent>
           <NoteCard profile={profile} />
         </DeferredContent>

@@ -13,6 +13,8 @@ import { formatNameList } from '@/utils/live-event/format-live-event';
 import { type CheckInPhase, hasEventEnded } from '@/utils/live-event/round-timing';
 
 const MAX_LISTED_NAME_COUNT = 4;
+// localeCompare would construct a collator for each comparison on Hermes.
+const NAME_COLLATOR = new Intl.Collator();
 
 export const SHORT_ROLE_LABELS: Record<ProfileRole, string> = {
   seeker: 'Needs a room',
@@ -70,7 +72,7 @@ export function selectAttendees<Item extends Attendee>(
 }
 
 export function compareNames(first: Attendee, second: Attendee): number {
-  return first.firstName.localeCompare(second.firstName);
+  return NAME_COLLATOR.compare(first.firstName, second.firstName);
 }
 
 /** "Ana sits", "Ana and Ben sit", "5 people sit" */
