@@ -1,26 +1,20 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
-import type { StackParams, TabParams } from '@/app/route-params';
+import type { StackParams } from '@/app/route-params';
 import { STACK_ROUTES } from '@/app/stack-routes';
-
-const TAB_PATHS: Record<keyof TabParams, string> = {
-  Discover: '',
-  Map: 'map',
-  Events: 'events',
-  Connections: 'connections',
-  Me: 'me',
-};
+import { TAB_ROUTES } from '@/app/tab-routes';
 
 // In housewarm://events/1 the path starts where a web address has its host.
 const PREFIX_PATTERN = /^(https?:\/\/[^/?]*|[\w+.-]+:)\/*/;
 // A development build is launched with this path, which names no screen.
 const DEVELOPMENT_CLIENT_PATH = '/expo-development-client';
 
+function getRoutePaths(routes: Record<string, { path: string }>): Record<string, string> {
+  return Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
+}
+
 export const LINKING_CONFIG: LinkingOptions<StackParams>['config'] = {
-  screens: {
-    ...Object.fromEntries(Object.entries(STACK_ROUTES).map(([name, { path }]) => [name, path])),
-    Tabs: { screens: TAB_PATHS },
-  },
+  screens: { ...getRoutePaths(STACK_ROUTES), Tabs: { screens: getRoutePaths(TAB_ROUTES) } },
 };
 
 export type LinkState = NonNullable<ReturnType<typeof getStateFromPath>>;

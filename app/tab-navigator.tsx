@@ -1,25 +1,35 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import type { TabParams } from '@/app/route-params';
-import { ConnectionsScreen } from '@/components/connections/connections-screen';
-import { DiscoverScreen } from '@/components/discover/discover-screen';
-import { EventsScreen } from '@/components/events/events-screen';
+import { TAB_ROUTES } from '@/app/tab-routes';
+import { usePreloadedTabs } from '@/app/use-preloaded-tabs';
 import { HostStatePrefetch } from '@/components/hosting/host-state-prefetch';
-import { MapScreen } from '@/components/map/map-screen';
-import { MeScreen } from '@/components/me/me-screen';
 import { RoomPhotoInvitation } from '@/components/room-editor/room-photo-invitation';
 import { OwnEventBanner } from '@/components/shell/own-event-banner';
 import { TabBar } from '@/components/shell/tab-bar';
 import { useNearbyEventsQuery } from '@/hooks/events/use-nearby-events';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+const TAB_NAMES = Object.keys(TAB_ROUTES) as (keyof TabParams)[];
+
+function renderTab<Name extends keyof TabParams>(name: Name) {
+  return (
+    <Tabs.Screen key={name} name={name}>
+      {TAB_ROUTES[name].renderScreen}
+    </Tabs.Screen>
+  );
+}
 
 export function TabNavigator() {
-  // Tabs mount on first use. Fetching here gives Events a cache even if that happens offline.
+  const preloadedTabs = usePreloadedTabs();
+  // Fetching at the start gives Events a cache even if the app is offline when that tab mounts.
   useNearbyEventsQuery();
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !preloadedTabs.includes(route.name),
+      })}
       tabBar={(tabBarProps) => (
         <>
           <RoomPhotoInvitation />
@@ -29,18 +39,7 @@ export function TabNavigator() {
         </>
       )}
     >
-      <Tabs.Screen name="Discover" component={DiscoverScreen} />
-      <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="Events">
-        {({ route, navigation }) => (
-          <EventsScreen
-            listName={route.params?.list === 'own' ? 'own' : 'nearby'}
-            onListChange={(list) => navigation.setParams({ list })}
-          />
-        )}
-      </Tabs.Screen>
-      <Tabs.Screen name="Connections" component={ConnectionsScreen} />
-      <Tabs.Screen name="Me" component={MeScreen} />
+      {TAB_NAMES.map(renderTab)}
     </Tabs.Navigator>
   );
 }

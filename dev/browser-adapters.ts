@@ -10,6 +10,7 @@ import type {
   StoredSession,
   TokenStore,
 } from '@/services/device/Adapters';
+import { scheduleIdleTask } from '@/services/device/IdleTasks';
 import { createServerStream } from '@/services/stream/ServerStream';
 
 // Browser tests set these localStorage entries.
@@ -17,6 +18,8 @@ export const API_URL_KEY = 'housewarm.dev.apiUrl';
 export const SESSION_KEY = 'housewarm.dev.session';
 /** A comma-separated list of "location", "photos" and "notifications". */
 const DENIED_PERMISSIONS_KEY = 'housewarm.dev.deniedPermissions';
+/** The benchmark sets it. Idle tasks are otherwise off, because Safari has no requestIdleCallback. */
+const IDLE_TASKS_KEY = 'housewarm.dev.idleTasks';
 
 function isPermissionDenied(permission: 'location' | 'photos' | 'notifications'): boolean {
   return localStorage.getItem(DENIED_PERMISSIONS_KEY)?.includes(permission) ?? false;
@@ -81,5 +84,6 @@ export function createBrowserAdapters(): Adapters {
       downloadFile('calendar-entry.json', JSON.stringify(entry, null, 2)),
     shareText: (text) => downloadFile('shared-text.txt', text),
     shareJsonFile: downloadFile,
+    ...(localStorage.getItem(IDLE_TASKS_KEY) && { scheduleIdleTask }),
   };
 }

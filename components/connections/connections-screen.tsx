@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ConnectionList } from '@/components/connections/connection-list';
@@ -18,10 +19,12 @@ import { formatNumber } from '@/utils/text/format-number';
 export function ConnectionsScreen() {
   const counts = useConnectionCounts();
   const [selectedType, setSelectedType] = useState<RelationshipType>();
-  // Chosen once, so that a later change of counts does not switch the segment.
-  if (!selectedType && counts) setSelectedType(selectInitialRelationshipType(counts));
+  const isFocused = useIsFocused();
+  const initialType = counts && selectInitialRelationshipType(counts);
+  // Fixed at the first visit, so that a later change of counts does not switch the segment.
+  if (!selectedType && initialType && isFocused) setSelectedType(initialType);
 
-  const relationshipType = selectedType ?? 'mutual';
+  const relationshipType = selectedType ?? initialType ?? 'mutual';
   const options = RELATIONSHIP_TYPES.map((value) => {
     const { label } = CONNECTION_LABELS[value];
     return { value, label: counts ? `${label} ${formatNumber(counts[value])}` : label };

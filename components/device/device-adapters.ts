@@ -11,6 +11,7 @@ import { keepScreenAwake } from '@/services/device/DeviceKeepAwake';
 import { getCurrentLocation } from '@/services/device/DeviceLocation';
 import { deletePickedPhotos, pickPhoto, pickRoomPhotos } from '@/services/device/DevicePhotoPicker';
 import { deleteSharedFiles, shareJsonFile, shareText } from '@/services/device/DeviceSharing';
+import { scheduleIdleTask } from '@/services/device/IdleTasks';
 import { secureTokenStore } from '@/services/device/SecureTokenStore';
 import { DevicePushGateway } from '@/services/notifications/DevicePushGateway';
 import { createServerStream } from '@/services/stream/ServerStream';
@@ -34,6 +35,7 @@ export function createDeviceAdapters(): Adapters {
     shareJsonFile,
     deleteSharedFiles,
     keepScreenAwake,
+    scheduleIdleTask,
     MapSurface: NativeMap,
     DatePicker: NativeDatePicker,
     SwitchIndicator: NativeSwitch,

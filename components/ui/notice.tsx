@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone, TONES } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useFocusedAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
 import { getErrorMessage } from '@/services/api/ApiErrors';
 
@@ -27,7 +27,7 @@ export function Notice({ tone, icon, title, message, isInline, action, trailing 
   const { colors } = useTheme();
   const { container, content } = TONES[tone];
   const isAlert = tone === 'danger' || tone === 'offline';
-  useAnnouncement(isAlert ? title : undefined);
+  useFocusedAnnouncement(isAlert ? title : undefined);
 
   return (
     <Row

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ScreenScrollView, ScreenSubheader } from '@/components/ui/screen';
-import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useFocusedAnnouncement } from '@/hooks/app/use-announcement';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useIsOffline } from '@/hooks/app/use-connectivity';
@@ -72,7 +72,7 @@ export function QueryFailure({ query, children }: { query: QueryState; children?
   const closeScreen = useCloseScreen();
   const failure = describeFailure(query.error, useIsOffline());
   const isUnavailable = isResourceUnavailable(query.error);
-  useAnnouncement(`${failure.title}. ${failure.message}`);
+  useFocusedAnnouncement(`${failure.title}. ${failure.message}`);
   return (
     <ScreenScrollView>
       <EmptyState {...failure}>

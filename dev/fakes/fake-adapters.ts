@@ -40,6 +40,7 @@ export function createFakeAdapters(): Adapters {
     deletePickedPhotos: async () => {},
     deleteSharedFiles: async () => {},
     keepScreenAwake: () => () => {},
+    scheduleIdleTask: () => () => {},
     MapSurface: FakeMap,
     DatePicker: FakeDatePicker,
     SwitchIndicator: FakeSwitch,

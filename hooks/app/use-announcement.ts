@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -6,4 +7,9 @@ export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+}
+
+/** Announces message only while its screen is focused, so that a preloaded tab is silent. */
+export function useFocusedAnnouncement(message: string | undefined): void {
+  useAnnouncement(useIsFocused() ? message : undefined);
 }

@@ -78,6 +78,8 @@ export type Adapters = {
   deleteSharedFiles(): Promise<void>;
   /** Returns the function that lets the screen sleep again. */
   keepScreenAwake(): () => void;
+  /** Runs task when the JavaScript thread is idle, and returns the function that cancels it. */
+  scheduleIdleTask(task: () => void): () => void;
   MapSurface: ComponentType<MapSurfaceProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** Draws the state of a switch. The row around it handles presses. */
