@@ -17,7 +17,13 @@ async function seedSampleData(dataDirectory) {
   return dataDirectory;
 }
 
-/** Exports the dev entry, serves it on an ephemeral loopback port, and returns its URL. */
+/** Serves a web export on an ephemeral loopback port, and returns its URL. */
+export async function serveDirectory(directory) {
+  const webServer = createServer(sirv(directory, { single: true, dotfiles: true }));
+  await once(webServer.listen(0, '127.0.0.1').unref(), 'listening');
+  return `http://127.0.0.1:${webServer.address().port}`;
+}
+
 async function serveWebExport(outputDirectory) {
   await promisify(execFile)(
     process.execPath,
@@ -31,9 +37,7 @@ async function serveWebExport(outputDirectory) {
     ],
     { cwd: DEV_ENTRY_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' } },
   );
-  const webServer = createServer(sirv(outputDirectory, { single: true, dotfiles: true }));
-  await once(webServer.listen(0, '127.0.0.1').unref(), 'listening');
-  return `http://127.0.0.1:${webServer.address().port}`;
+  return serveDirectory(outputDirectory);
 }
 
 /** Workers inherit the environment variables that this function sets. */
