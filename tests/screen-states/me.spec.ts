@@ -6,7 +6,7 @@ test.describe('with sample data', () => {
 
   test('Me, online and offline', async ({ server, openApp, captureScreen }) => {
     const page = await openApp(await server.signInAs(TEST_EMAILS.seeker), '/me');
-    await expect(page.getByText('On the map')).toBeVisible();
+    await expect(page.getByText(/^On the map · /)).toBeVisible();
     await captureScreen(page, 'me');
 
     await page.context().setOffline(true);
