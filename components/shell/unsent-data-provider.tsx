@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useRecordCache } from '@/hooks/app/use-record-cache';
@@ -16,6 +17,7 @@ async function loadUnsentData({ storage, draftStore }: SessionScope, writeQueue:
 export function UnsentDataProvider({ children }: PropsWithChildren) {
   const scope = useSession();
   const recordCache = useRecordCache();
+  const isRestoringCache = useIsRestoring();
   const [isLoaded, setIsLoaded] = useState(false);
   const [writeQueue] = useState(
     () =>
@@ -33,8 +35,9 @@ export function UnsentDataProvider({ children }: PropsWithChildren) {
   }, [scope, writeQueue]);
 
   useEffect(() => {
-    if (isLoaded) return writeQueue.startSending();
-  }, [writeQueue, isLoaded]);
+    // An accepted write updates the cache and stores it, so the cache must be restored first.
+    if (isLoaded && !isRestoringCache) return writeQueue.startSending();
+  }, [writeQueue, isLoaded, isRestoringCache]);
 
   return isLoaded && <WriteQueueContext value={writeQueue}>{children}</WriteQueueContext>;
 }

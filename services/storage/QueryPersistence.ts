@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
+  type Persister,
   type PersistQueryClientOptions,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
@@ -67,12 +68,6 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-async function serializeAfterDelay(client: PersistedClient): Promise<string> {
-  // The persister calls this as soon as a new screen starts a fetch, ahead of its first frame.
-  await new Promise((resolve) => setTimeout(resolve, SERIALIZATION_DELAY_MS));
-  return serializeCache(client);
-}
-
 /** The persister's maxAge cannot expire a query, because every save renews its timestamp. */
 async function restoreCache(storage: UserStorage): Promise<PersistedClient | undefined> {
   const client = await storage.getJson<PersistedClient>(CACHE_KEY);
@@ -84,6 +79,28 @@ async function restoreCache(storage: UserStorage): Promise<PersistedClient | und
   return { ...client, clientState: { queries, mutations: [] } };
 }
 
+function createPersister(storage: UserStorage): Persister {
+  let latestClient: PersistedClient;
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: CACHE_KEY,
+    async serialize() {
+      // The persister calls this as soon as a new screen starts a fetch, ahead of its first frame.
+      await new Promise((resolve) => setTimeout(resolve, SERIALIZATION_DELAY_MS));
+      // The snapshot from before the delay would overwrite a newer one from storeQueriesNow.
+      return serializeCache(latestClient);
+    },
+  });
+  return {
+    ...persister,
+    persistClient(client) {
+      latestClient = client;
+      return persister.persistClient(client);
+    },
+    restoreClient: () => restoreCache(storage),
+  };
+}
+
 /** Keeps drafts, which the server cannot send again. */
 export function clearStoredQueries(): Promise<void> {
   return clearUserEntries(CACHE_KEY);
@@ -93,10 +110,7 @@ export function createPersistOptions(
   storage: UserStorage,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
-    persister: {
-      ...createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize: serializeAfterDelay }),
-      restoreClient: () => restoreCache(storage),
-    },
+    persister: createPersister(storage),
     maxAge: CACHE_LIFETIME_MS,
     // Another app version may expect other response shapes.
     buster: Constants.expoConfig?.version,

@@ -7,6 +7,7 @@ import { ApiError, getErrorMessage, isTemporaryFailure } from '@/services/api/Ap
 import type { ApiClient } from '@/services/api/ApiTypes';
 import type { RecordCache } from '@/services/api/RecordCache';
 import { HandlerSet, type Unsubscribe } from '@/services/HandlerSet';
+import { storeQueriesNow } from '@/services/storage/QueryPersistence';
 import { type UserStorage, WRITE_QUEUE_KEY } from '@/services/storage/UserStorage';
 import {
   type QueuedWrite,
@@ -174,11 +175,14 @@ export class WriteQueue {
   }
 
   private async sendWrite(write: AnyWrite): Promise<void> {
+    const { createApi, recordCache, storage } = this.options;
     await this.getKind(write.kindName).send(write, {
-      api: this.options.createApi(write.id),
-      recordCache: this.options.recordCache,
+      api: createApi(write.id),
+      recordCache,
       replacePayload: (payload) => this.updateWrite(write.id, { id: randomUUID(), payload }),
     });
+    // After a crash, storage holds either the write or its result. A full disk is not a refusal.
+    await storeQueriesNow(recordCache.queryClient, storage).catch(() => undefined);
     this.removeWrite(write.id);
   }
 

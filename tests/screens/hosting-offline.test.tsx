@@ -107,6 +107,21 @@ test('keeps an accepted round when the app is killed just after leaving the fore
   expect(screen.getByRole('heading', { name: 'Round 2 of 10' })).toBeVisible();
 });
 
+test('keeps an accepted round when the app crashes before the next periodic save', async () => {
+  const { api, pressButton, unmount } = await openScreen('rounds');
+  await advanceTime(PERSISTENCE_DELAY_MS);
+  await pressButton('Next round');
+  await screen.findByRole('heading', { name: 'Round 2 of 10' });
+
+  unmount();
+  jest.clearAllTimers();
+  api.isReachable = false;
+  await openOffline('rounds', api);
+
+  expect(await screen.findByText(/^No signal\..*All changes sent$/)).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Round 2 of 10' })).toBeVisible();
+});
+
 test('leaves the partner of a departed attendee unpaired', async () => {
   const app = await openOffline('check-in');
   await app.pressButton('More for Cy');

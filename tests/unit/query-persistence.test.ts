@@ -1,6 +1,7 @@
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
+  persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
 import { DAY_MS } from '@/server/src/shared/durations';
@@ -62,6 +63,19 @@ test('stores the newest required response when only one fits', async () => {
 
   const { clientState } = await storage.getJson('query-cache');
   expect(clientState.queries.map(({ queryKey }) => queryKey)).toEqual([['plan', 'new']]);
+});
+
+test('does not overwrite storeQueriesNow with an older delayed save', async () => {
+  const queryClient = createQueryClient();
+  persistQueryClientSubscribe({ queryClient, ...createPersistOptions(storage) });
+  queryClient.setQueryData(['round'], 'round 1');
+  queryClient.setQueryData(['round'], 'round 2');
+
+  await storeQueriesNow(queryClient, storage);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await storage.getItem('query-cache')).toContain('round 2');
+  jest.clearAllTimers();
 });
 
 test.each(['{"clientState":', 'null', '{"clientState":{"queries":[null]}}'])(
