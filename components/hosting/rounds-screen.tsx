@@ -9,11 +9,11 @@ import { type HostContentProps, HostScreen } from '@/components/hosting/host-scr
 import { PlanNotices } from '@/components/hosting/plan-notices';
 import { RoundButtons } from '@/components/hosting/round-buttons';
 import { RoundCard } from '@/components/hosting/round-card';
-import { RoundPairsSection } from '@/components/hosting/round-pairs-section';
+import { RoundPairList } from '@/components/hosting/round-pair-list';
 import { RoundSettingsSheet } from '@/components/hosting/round-settings-sheet';
 import { DeferredContent } from '@/components/ui/deferred-content';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
+import { ScreenFooter } from '@/components/ui/screen';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useWakeLock } from '@/hooks/live-event/use-live-event';
 import { useRoundHaptics } from '@/hooks/live-event/use-round-haptics';
@@ -68,27 +68,31 @@ function RoundsContent({ hostedEvent }: HostContentProps) {
     </RowGroup>
   );
 
+  const header = (
+    <>
+      <ConnectionBanner hostedEvent={hostedEvent} />
+      <RoundCard
+        liveEvent={hostedEvent}
+        onOpenCheckIn={openCheckIn}
+        onOpenSettings={openSettings}
+      />
+      <CheckInNotice liveEvent={hostedEvent} />
+      {roundPhase !== 'finished' && (
+        <>
+          <EventEndNotice liveEvent={hostedEvent} />
+          <PlanNotices hostedEvent={hostedEvent} />
+        </>
+      )}
+    </>
+  );
+
   return (
     <>
-      <ScreenScrollView>
-        <ConnectionBanner hostedEvent={hostedEvent} />
-        <RoundCard
-          liveEvent={hostedEvent}
-          onOpenCheckIn={openCheckIn}
-          onOpenSettings={openSettings}
-        />
-        <CheckInNotice liveEvent={hostedEvent} />
-        <DeferredContent>
-          {roundPhase !== 'finished' && (
-            <>
-              <EventEndNotice liveEvent={hostedEvent} />
-              <PlanNotices hostedEvent={hostedEvent} />
-              <RoundPairsSection hostedEvent={hostedEvent} />
-            </>
-          )}
-          {actionList}
-        </DeferredContent>
-      </ScreenScrollView>
+      <RoundPairList
+        hostedEvent={hostedEvent}
+        header={header}
+        footer={<DeferredContent>{actionList}</DeferredContent>}
+      />
       <ScreenFooter>
         {roundPhase === 'notStarted' ? (
           <FirstRoundButton hostedEvent={hostedEvent} />

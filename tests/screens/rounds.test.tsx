@@ -44,6 +44,19 @@ test('lists each attendee by name with a partner', async () => {
   expect(subtitles).toEqual(['with Ben', 'with Ana', 'Sits this one out', 'Sits this one out']);
 });
 
+test('mounts only the first rows of 60 attendees', async () => {
+  const attendees = Array.from({ length: 60 }, (_, index) =>
+    createAttendee(`Guest${index}`, { state: 'checkedIn' }),
+  );
+  const api = createLiveEventApi({ isHost: true, attendees });
+  const { selectOption } = await renderApp({ path: `${EVENT_PATH}/rounds`, api });
+  await screen.findByText('At the tables');
+
+  await selectOption('By name');
+
+  expect(screen.getAllByText(/^Guest\d+$/).length).toBeLessThan(20);
+});
+
 test('shows the next round without starting it', async () => {
   const { user } = await openRounds();
 
