@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AttendeeFilter, type AttendeeFilterValue } from '@/components/hosting/attendee-filter';
 import { AttendeeMenu, type AttendeeMenuStep } from '@/components/hosting/attendee-menu';
@@ -21,7 +22,7 @@ import { useScrollProps } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionTitle } from '@/components/ui/section-title';
 import { useWakeLock } from '@/hooks/live-event/use-live-event';
-import { groupAttendees, searchAttendees } from '@/utils/hosting/attendee-list';
+import { groupAttendees, type NamedAttendee, searchAttendees } from '@/utils/hosting/attendee-list';
 import { hasEventEnded } from '@/utils/live-event/round-timing';
 
 const EMPTY_STATES = {
@@ -51,7 +52,10 @@ const EMPTY_STATES = {
 function CheckInContent({ hostedEvent }: HostContentProps) {
   const { event, attendees, checkInPhase } = hostedEvent;
   const scrollProps = useScrollProps(styles.list);
+  const listRef = useRef<SectionList<NamedAttendee>>(null);
   const [searchText, setSearchText] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [filter, setFilter] = useState<AttendeeFilterValue>('admitted');
   const [menu, setMenu] = useState<{ userId: string; step?: AttendeeMenuStep }>();
   const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
@@ -64,8 +68,9 @@ function CheckInContent({ hostedEvent }: HostContentProps) {
   const openMenu = (userId: string) => setMenu({ userId, step: 'options' });
   const openWalkInSheet = () => setIsAddingWalkIn(true);
 
-  // A search covers everyone, and hides the cards above it to keep its results above the keyboard.
   const isSearching = searchText !== '';
+  // Hiding the cards keeps the search field and its results above the keyboard.
+  const areCardsHidden = isSearching || (isSearchFocused && isKeyboardVisible);
   const hasDoorSection = isOpen && !isSearching;
   const visibleFilter = isSearching ? 'admitted' : filter;
   const waitlist = groups.waitlisted.filter(
@@ -76,9 +81,13 @@ function CheckInContent({ hostedEvent }: HostContentProps) {
     { key: 'waitlisted', data: searchAttendees(waitlist, searchText) },
   ].filter(({ data }) => data.length > 0);
 
+  useEffect(() => {
+    if (areCardsHidden) listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [areCardsHidden]);
+
   const header = (
     <Column gap="lg">
-      <Column gap="lg" style={isSearching && styles.hidden}>
+      <Column gap="lg" style={areCardsHidden && styles.hidden}>
         <ConnectionBanner hostedEvent={hostedEvent} />
         <CheckInCounts hostedEvent={hostedEvent} />
         <CheckInNotice liveEvent={hostedEvent} />
@@ -92,7 +101,11 @@ function CheckInContent({ hostedEvent }: HostContentProps) {
       </Column>
       <Row gap="md">
         <Column fills>
-          <SearchField placeholder="Search guests" onSearch={setSearchText} />
+          <SearchField
+            placeholder="Search guests"
+            onSearch={setSearchText}
+            onFocusChange={setIsSearchFocused}
+          />
         </Column>
         {(isOpen || hasEnded) && !isSearching && (
           <AttendeeFilter groups={groups} hasEnded={hasEnded} value={filter} onChange={setFilter} />
@@ -124,6 +137,7 @@ function CheckInContent({ hostedEvent }: HostContentProps) {
   return (
     <>
       <SectionList
+        ref={listRef}
         sections={sections}
         keyExtractor={(attendee) => attendee.userId}
         stickySectionHeadersEnabled={false}

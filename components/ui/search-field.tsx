@@ -10,10 +10,14 @@ import { TEXT_LENGTHS } from '@/server/src/shared/limits';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-type SearchFieldProps = { placeholder: string; onSearch: (searchText: string) => void };
+type SearchFieldProps = {
+  placeholder: string;
+  onSearch: (searchText: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
+};
 
 /** Holds its own text and reports it after a pause, so that a keystroke re-renders no list. */
-export function SearchField({ placeholder, onSearch }: SearchFieldProps) {
+export function SearchField({ placeholder, onSearch, onFocusChange }: SearchFieldProps) {
   const { colors } = useTheme();
   const [text, setText] = useState('');
   const reportSearch = useEffectEvent(onSearch);
@@ -30,6 +34,8 @@ export function SearchField({ placeholder, onSearch }: SearchFieldProps) {
       placeholder={placeholder}
       value={text}
       onChangeText={setText}
+      onFocus={() => onFocusChange?.(true)}
+      onBlur={() => onFocusChange?.(false)}
       maxLength={TEXT_LENGTHS.searchText.max}
       autoCapitalize="none"
       autoCorrect={false}

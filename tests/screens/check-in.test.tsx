@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/server/src/shared/durations';
 import { ApiError } from '@/services/api/ApiErrors';
@@ -89,6 +90,19 @@ test('searches outside the selected filter, ignoring case and accents', async ()
   await advanceTime(SECOND_MS);
 
   expect(screen.getByRole('switch')).toHaveAccessibleName('Zoë, Not here yet');
+});
+
+test('hides the cards above the search field while its keyboard is open', async () => {
+  await openCheckIn();
+
+  jest.mocked(useKeyboardState).withImplementation(
+    (selector) => selector({ isVisible: true }),
+    () => void fireEvent(screen.getByRole('searchbox'), 'focus'),
+  );
+  expect(screen.queryByText('At the door')).toBeNull();
+
+  fireEvent(screen.getByRole('searchbox'), 'blur');
+  expect(screen.getByText('At the door')).toBeVisible();
 });
 
 test('admits a waitlisted attendee when capacity remains', async () => {
