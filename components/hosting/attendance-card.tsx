@@ -65,6 +65,6 @@ export function AttendanceCard({
 }
 
 const styles = StyleSheet.create({
-  counts: { marginVertical: -SPACING.xs },
+  counts: { columnGap: SPACING.xl, marginVertical: -SPACING.xs },
   secondaryCount: { fontSize: 21, lineHeight: 26 },
 });

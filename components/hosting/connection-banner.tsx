@@ -44,17 +44,19 @@ export function ConnectionBanner({ hostedEvent }: HostContentProps) {
     return isPlanning ? 'Getting a new plan' : 'All changes sent';
   }
 
-  const time = formatUpdateTime(Date.parse(plan.serverTime), now, clock);
-  const isRunningPlan = plan.rounds.length > 0 && roundPhase !== 'finished';
-  const source = isRunningPlan
-    ? `Running from the plan of ${time}`
-    : `Using the guest list of ${time}`;
+  function describeSource(): string {
+    const time = formatUpdateTime(Date.parse(plan.serverTime), now, clock);
+    if (status === 'online') return `Guest list last updated ${time}`;
+    const isRunningPlan = plan.rounds.length > 0 && roundPhase !== 'finished';
+    return isRunningPlan ? `Running from the plan of ${time}` : `Using the guest list of ${time}`;
+  }
+
   return (
     <Card accessible role="status" style={styles.card}>
       <IconTile icon={icon} tone={tone} size={40} />
       <Text style={[layoutStyles.fill, styles.text]}>
         <Text variant="label">{title}</Text>
-        {` ${source}${UNBROKEN_SEPARATOR}${describeProgress()}`}
+        {` ${describeSource()}${UNBROKEN_SEPARATOR}${describeProgress()}`}
       </Text>
     </Card>
   );

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useSetAttendance } from '@/hooks/hosting/use-host-actions';
 import { listDoorRequests, SHORT_ROLE_LABELS } from '@/utils/hosting/attendee-list';
 import { formatTime } from '@/utils/time/format-time';
@@ -24,6 +25,7 @@ function DoorRow({ hostedEvent, attendee, onOpenMenu }: DoorRowProps) {
   const { event } = hostedEvent;
   const clock = useClockSettings();
   const setAttendance = useSetAttendance(event.id);
+  const separator = useIsCompactLayout() ? '\n' : ' · ';
   const isWaiting = attendee.state === 'waitlisted';
   const status = isWaiting
     ? formatTime(attendee.doorRequestedAt, clock, event.timeZone)
@@ -32,7 +34,7 @@ function DoorRow({ hostedEvent, attendee, onOpenMenu }: DoorRowProps) {
   return (
     <StaticAttendeeRow
       attendee={attendee}
-      subtitle={`${status} · ${SHORT_ROLE_LABELS[attendee.role]}`}
+      subtitle={`${status}${separator}${SHORT_ROLE_LABELS[attendee.role]}`}
       subtitleColor={isWaiting ? 'textSecondary' : 'success'}
     >
       {isWaiting ? (

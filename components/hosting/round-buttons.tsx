@@ -2,15 +2,24 @@ import { StyleSheet } from 'react-native';
 
 import { FooterHint, PLAN_REQUIRED_HINT } from '@/components/hosting/footer-hint';
 import type { HostContentProps } from '@/components/hosting/host-screen';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { SPACING } from '@/constants/theme';
 import { useClockValue } from '@/hooks/app/use-clock-value';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useQueueHostAction, useStartRound } from '@/hooks/hosting/use-host-actions';
 import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
 import { requiresNewPlan } from '@/utils/hosting/host-state';
 import { isWithinRoundStartDebounce } from '@/utils/live-event/round-timing';
+
+/** Half of a compact layout's footer has no space for an icon. */
+function RoundButton({ icon, ...buttonProps }: ButtonProps) {
+  const isCompactLayout = useIsCompactLayout();
+  return (
+    <Button icon={isCompactLayout ? undefined : icon} style={styles.button} {...buttonProps} />
+  );
+}
 
 type RoundButtonsProps = HostContentProps & { onFinish: () => void };
 
@@ -26,21 +35,19 @@ export function RoundButtons({ hostedEvent, onFinish }: RoundButtonsProps) {
   const isFinished = roundPhase === 'finished';
   const hasNextRound = checkInPhase === 'open' && (canStart || requiresNewPlan(hostedEvent));
   const isDisabled = isStarting || isDebouncing;
-  const sharedProps = { isDisabled, style: styles.button };
 
   return (
     <>
       {hasNextRound && !canStart && <FooterHint text={PLAN_REQUIRED_HINT} />}
       <Row gap="md" align="stretch">
         {isFinished ? (
-          <Button
-            {...sharedProps}
+          <RoundButton
             {...EVENT_ACTION_LABELS.openSummary}
+            isDisabled={isDisabled}
             onPress={() => navigation.navigate('HostSummary', { eventId: event.id })}
           />
         ) : (
-          <Button
-            {...sharedProps}
+          <RoundButton
             label={isPaused ? 'Resume' : 'Pause'}
             icon={isPaused ? 'play' : 'pause'}
             variant="outlined"
@@ -51,8 +58,7 @@ export function RoundButtons({ hostedEvent, onFinish }: RoundButtonsProps) {
           />
         )}
         {hasNextRound && (
-          <Button
-            {...sharedProps}
+          <RoundButton
             label="Next round"
             icon="play-skip-forward"
             variant={isFinished ? 'outlined' : 'filled'}
@@ -62,7 +68,7 @@ export function RoundButtons({ hostedEvent, onFinish }: RoundButtonsProps) {
           />
         )}
         {!hasNextRound && !isFinished && (
-          <Button {...sharedProps} label="Finish" icon="flag" onPress={onFinish} />
+          <RoundButton label="Finish" icon="flag" isDisabled={isDisabled} onPress={onFinish} />
         )}
       </Row>
     </>

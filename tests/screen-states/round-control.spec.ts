@@ -38,10 +38,7 @@ test.describe('with sample data', () => {
     await expect(page.getByRole('switch').first()).toBeVisible();
     await captureScreen(page, 'check-in');
 
-    await page
-      .getByRole('button', { name: /More for/ })
-      .first()
-      .click();
+    await page.getByRole('button', { name: 'More for Amara' }).click();
     await captureScreen(page, 'check-in-attendance-sheet');
 
     await page.goto(`${await findOwnEventPath(host, 'Brownstone Roommate Night')}/summary`);
