@@ -8,6 +8,7 @@ import { useCanPick } from '@/hooks/live-event/use-can-pick';
 import { PICK_WINDOW_MS } from '@/server/src/shared/picks';
 import type { Event, OwnPicks } from '@/types/api.generated';
 import { ATTENDEE_STATUS_LABELS } from '@/utils/live-event/live-event-labels';
+import { restrictLineBreaks } from '@/utils/text/line-breaks';
 import { formatDate } from '@/utils/time/format-time';
 
 type FinishViewProps = { event: Event; picksQuery: UseQueryResult<OwnPicks> };
@@ -17,7 +18,9 @@ export function FinishView({ event, picksQuery: { data, error, refetch } }: Fini
   const isOffline = useIsOffline();
   const canPick = useCanPick(event);
   const label = ATTENDEE_STATUS_LABELS.finished;
-  const lastDay = formatDate(Date.parse(event.endsAt) + PICK_WINDOW_MS, event.timeZone, 'day');
+  const lastDay = restrictLineBreaks(
+    formatDate(Date.parse(event.endsAt) + PICK_WINDOW_MS, event.timeZone, 'day'),
+  );
 
   function getMessage(): string {
     if (canPick && isOffline)
@@ -25,7 +28,7 @@ export function FinishView({ event, picksQuery: { data, error, refetch } }: Fini
     if (!canPick || error) return label.message;
     if (!data?.areRoundsFinished) return 'Checking for matches…';
     return data.pendingUserIds.length > 0
-      ? `No matches yet, and there’s time: everyone can keep picking until ${lastDay}. We’ll tell you if one turns mutual.`
+      ? `No matches yet, and there’s time: everyone can keep picking until ${lastDay}. We’ll tell you if a pick turns mutual.`
       : `Thanks for coming. Is there anyone you’d like to talk to again? You can pick them until ${lastDay}.`;
   }
 

@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/text';
 import type { Guest, Profile } from '@/types/api.generated';
 import { formatHousingTerms } from '@/utils/profiles/format-housing';
 import { getRoleLabel } from '@/utils/profiles/profile-labels';
+import { restrictLineBreaks } from '@/utils/text/line-breaks';
 
 type HousingLineProps = ComponentProps<typeof Text> & {
   attendee: Profile | Guest;
@@ -12,13 +13,13 @@ type HousingLineProps = ComponentProps<typeof Text> & {
 
 /** "Has a room · $1,350 · from Feb 1". A line breaks only between the parts. */
 export function HousingLine({ attendee, roleColor, ...textProps }: HousingLineProps) {
-  const terms = formatHousingTerms(attendee)?.split(' · ') ?? [];
+  const terms = formatHousingTerms(attendee);
   return (
     <Text {...textProps}>
       <Text variant={textProps.variant} color={roleColor ?? textProps.color}>
         {getRoleLabel(attendee)}
       </Text>
-      {terms.map((term) => ` · ${term.replace(/ /g, '\u00a0')}`).join('')}
+      {terms ? ` · ${restrictLineBreaks(terms)}` : null}
     </Text>
   );
 }

@@ -64,6 +64,11 @@ export function MatchView({ eventId, match, otherMatches }: MatchViewProps) {
   const isCompact = useIsCompactLayout();
   const titleVariant = isCompact ? 'title2' : 'title1';
   const messageLabel = `Message ${match.firstName}`;
+  // On a short phone, a footer of two buttons would cover otherMatches.
+  const isFooterReduced = useIsShortLayout() && otherMatches.length > 0;
+  const metProfilesButton = (
+    <MetProfilesButton eventId={eventId} variant="outlined" isCompact={isCompact} />
+  );
   useAnnouncement(`It’s mutual with ${match.firstName}`);
 
   return (
@@ -87,6 +92,7 @@ export function MatchView({ eventId, match, otherMatches }: MatchViewProps) {
           {otherMatches.map((profile) => (
             <MatchCard key={profile.userId} profile={profile} />
           ))}
+          {isFooterReduced && metProfilesButton}
         </Column>
       </ScrollView>
       <ScreenFooter style={styles.footer}>
@@ -97,7 +103,7 @@ export function MatchView({ eventId, match, otherMatches }: MatchViewProps) {
           icon="chatbubble"
           isCompact={isCompact}
         />
-        <MetProfilesButton eventId={eventId} variant="outlined" isCompact={isCompact} />
+        {!isFooterReduced && metProfilesButton}
       </ScreenFooter>
     </>
   );

@@ -30,7 +30,7 @@ function UnfinishedRoundsState({ eventId }: { eventId: string }) {
         icon="radio"
         tone="success"
         title="The rounds aren’t over yet"
-        message="This list opens after the last one. Your notes and picks are safe."
+        message="You’ll see who you met after the last one. Your notes and picks are safe."
       >
         <Button
           {...EVENT_ACTION_LABELS.openLiveRound}

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { HousingLine } from '@/components/live-event/housing-line';
@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { useOwnProfile } from '@/hooks/account/use-own-profile';
+import { useIsCompactLayout, useIsShortLayout } from '@/hooks/app/use-compact-layout';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useTheme } from '@/hooks/app/use-theme';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
@@ -70,7 +71,7 @@ function PartnerSummary({ eventId, partner, hasLeft, onOpenGuestOptions }: Partn
   );
 }
 
-export function PromptButton({ partner }: Pick<PartnerCardProps, 'partner'>) {
+function PromptButton({ partner }: Pick<PartnerCardProps, 'partner'>) {
   const prompts = listConversationPrompts(useOwnProfile(), partner);
   const [pressCount, setPressCount] = useState(0);
   const prompt = prompts[pressCount % prompts.length];
@@ -96,28 +97,46 @@ export function PromptButton({ partner }: Pick<PartnerCardProps, 'partner'>) {
   );
 }
 
-export function PartnerCard({ children, ...props }: PropsWithChildren<PartnerCardProps>) {
-  const { partner } = props;
+function HousingRow({ partner }: Pick<PartnerCardProps, 'partner'>) {
   const { colors } = useTheme();
+  return (
+    <Row accessible gap="lg" style={[styles.housing, { backgroundColor: colors.surfaceMuted }]}>
+      {partner.role === 'holder' ? (
+        <RoomThumbnail profile={isGuest(partner) ? {} : partner} width={56} height={44} />
+      ) : (
+        <IconTile icon="search" tone="person" size={44} />
+      )}
+      <HousingLine
+        attendee={partner}
+        variant="label"
+        roleColor="personAccent"
+        style={layoutStyles.fill}
+      />
+    </Row>
+  );
+}
+
+/** Shows pickCard under the partner's details, or under the name where space is short. */
+export function PartnerCard({ pickCard, ...props }: PartnerCardProps & { pickCard: ReactNode }) {
+  const { partner, hasLeft } = props;
+  const isShortLayout = useIsShortLayout();
+  const isPickCardFirst = useIsCompactLayout() || isShortLayout;
+  const details = (
+    <>
+      <HousingRow partner={partner} />
+      {!hasLeft && <PromptButton partner={partner} />}
+    </>
+  );
 
   return (
-    <Card style={styles.card}>
-      <PartnerSummary {...props} />
-      <Row accessible gap="lg" style={[styles.housing, { backgroundColor: colors.surfaceMuted }]}>
-        {partner.role === 'holder' ? (
-          <RoomThumbnail profile={isGuest(partner) ? {} : partner} width={56} height={44} />
-        ) : (
-          <IconTile icon="search" tone="person" size={44} />
-        )}
-        <HousingLine
-          attendee={partner}
-          variant="label"
-          roleColor="personAccent"
-          style={layoutStyles.fill}
-        />
-      </Row>
-      {children}
-    </Card>
+    <>
+      <Card style={styles.card}>
+        <PartnerSummary {...props} />
+        {!isPickCardFirst && details}
+      </Card>
+      {pickCard}
+      {isPickCardFirst && <Card style={styles.card}>{details}</Card>}
+    </>
   );
 }
 

@@ -1,12 +1,11 @@
 import { LiveRoundLayout } from '@/components/live-event/live-round-layout';
 import { NextTableButton } from '@/components/live-event/next-table-button';
-import { PartnerCard, PromptButton } from '@/components/live-event/partner-card';
+import { PartnerCard } from '@/components/live-event/partner-card';
 import { TableArtwork } from '@/components/live-event/table-artwork';
 import { NoteButton } from '@/components/notes/note-button';
-import { Card } from '@/components/ui/card';
 import { RowGroup, SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import { useIsShortLayout } from '@/hooks/app/use-compact-layout';
+import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import type { LiveEvent } from '@/hooks/live-event/use-live-event';
 import { usePickSwitch } from '@/hooks/live-event/use-pick-switch';
 import type { Event, Guest, Profile, ProfileSummary } from '@/types/api.generated';
@@ -15,7 +14,9 @@ import { PICK_DISCLOSURE } from '@/utils/live-event/live-event-labels';
 
 function PickCard({ event, partner }: { event: Event; partner: Profile | Guest }) {
   const { firstName } = partner;
+  const isCompactLayout = useIsCompactLayout();
   const switchProps = usePickSwitch(event, partner);
+  const separator = isCompactLayout ? ' ' : '\n';
 
   if (switchProps) {
     return (
@@ -23,8 +24,8 @@ function PickCard({ event, partner }: { event: Event; partner: Profile | Guest }
         <SwitchRow
           title="Talk again"
           titleVariant="title3"
-          subtitle={`${firstName} only finds out if it’s mutual.\n${PICK_DISCLOSURE}.`}
-          icon="chatbubble-ellipses"
+          subtitle={`${firstName} only finds out if it’s mutual.${separator}${PICK_DISCLOSURE}.`}
+          icon={isCompactLayout ? undefined : 'chatbubble-ellipses'}
           tone="person"
           {...switchProps}
         />
@@ -60,8 +61,6 @@ export function TableView(props: TableViewProps) {
   const { liveEvent, tableNumber, partner, onEditNote, onOpenGuestOptions } = props;
   const { event, round } = liveEvent;
   const hasLeft = round.hasPartnerLeft ?? false;
-  const isShortLayout = useIsShortLayout();
-  const prompt = !hasLeft && <PromptButton partner={partner} />;
   // A new key closes the list of tables, which would hide the change.
   const footerKey = `${round.roundNumber} ${hasLeft}`;
 
@@ -84,11 +83,8 @@ export function TableView(props: TableViewProps) {
         partner={partner}
         hasLeft={hasLeft}
         onOpenGuestOptions={onOpenGuestOptions}
-      >
-        {!isShortLayout && prompt}
-      </PartnerCard>
-      <PickCard event={event} partner={partner} />
-      {isShortLayout && prompt && <Card>{prompt}</Card>}
+        pickCard={<PickCard event={event} partner={partner} />}
+      />
       {!isGuest(partner) && (
         <NoteButton
           profile={partner}
