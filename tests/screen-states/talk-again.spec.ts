@@ -2,6 +2,10 @@ import { MINUTE_MS } from '../../server/src/shared/durations';
 import { getButton, pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createOpenEvent, setAttendance, startRound } from '../support/browser/live-events';
+import { followLink, submitRsvpCode, submitRsvpForm } from '../support/browser/web-rsvp';
+
+const GUEST_EMAIL = 'maya@example.com';
+const WALK_IN = { firstName: 'Kofi', role: 'seeker', isAdult: true };
 
 test('Talk again, from a pick to the matches', async ({ server, openApp, captureScreen }) => {
   const { event, attendees } = await createOpenEvent(server, ['Maya', 'Noah', 'Cy']);
@@ -67,8 +71,7 @@ test('the door, a walk-in partner and the offline tables', async ({
   await expect(page.getByRole('heading', { name: 'At the door' })).toBeVisible();
   await captureScreen(page, 'door-attendee-code');
 
-  const walkIn = { firstName: 'Kofi', role: 'seeker', isAdult: true };
-  await event.host.api.post(`${event.path}/walk-ins`, walkIn);
+  await event.host.api.post(`${event.path}/walk-ins`, WALK_IN);
   await setAttendance(event, [maya], 'checkedIn');
   await expect(getButton(page, 'Next: table 1 with Kofi')).toBeVisible();
   await captureScreen(page, 'door-admitted');
@@ -83,6 +86,27 @@ test('the door, a walk-in partner and the offline tables', async ({
   await page.clock.setSystemTime(server.getTime() + 6 * MINUTE_MS);
   await expect(page.getByRole('heading', { name: 'Your planned tables' })).toBeVisible();
   await captureScreen(page, 'live-round-planned-tables');
+});
+
+test('a partner who RSVPed on the web', async ({ server, openApp, captureScreen }) => {
+  const { event, attendees } = await createOpenEvent(server, ['Noah']);
+  const guestPage = await openApp(undefined, event.publicUrl);
+  await followLink(guestPage, 'Save my seat');
+  await submitRsvpForm(guestPage, GUEST_EMAIL);
+  await submitRsvpCode(guestPage, server, GUEST_EMAIL);
+  await guestPage.getByRole('link', { name: 'Finish my profile' }).waitFor();
+  const { items } = await event.host.api.get(`${event.path}/attendees`);
+  await setAttendance(event, items, 'checkedIn');
+  await startRound(event, 1);
+  await event.host.api.post(`${event.path}/walk-ins`, WALK_IN);
+  const page = await openApp(attendees[0], `${event.path}/live`);
+  await page.getByRole('switch', { name: 'Talk again with Maya' }).click();
+  await captureScreen(page, 'live-round-web-guest');
+
+  await event.host.api.post(`${event.path}/rounds/finish`);
+  await pressButton(page, 'People I met');
+  await expect(page.getByText('No profile yet')).toBeVisible();
+  await captureScreen(page, 'met-profiles-guests');
 });
 
 test('a removed RSVP', async ({ server, openApp, captureScreen }) => {

@@ -5,13 +5,21 @@ import { createProfile } from '@/tests/in-memory-api/sample-records';
 import { createLiveEventApi, EVENT_ID, EVENT_PATH } from '@/tests/support/live-event-api';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
-async function openMetProfiles() {
+const WEB_GUEST = {
+  userId: 'user-sam',
+  firstName: 'Sam',
+  role: 'holder',
+  isWalkIn: false,
+  roundNumber: 2,
+};
+
+async function openMetProfiles(guests = []) {
   const api = createLiveEventApi();
   const { state } = api;
   state.profiles = [createProfile(), createProfile({ userId: 'user-theo', firstName: 'Theo' })];
   state.notesByUserId = { 'user-priya': 'Sunny room' };
   api.setHandler('get', '/events/{id}/met-profiles', () => ({
-    guests: [],
+    guests,
     ...createPage(
       state.profiles.map((profile, index) => ({
         ...profile,
@@ -38,6 +46,24 @@ test('counts partners only, and lists the other attendees separately', async () 
   expect(screen.getByText('You met 1 person. Only you see your notes and picks.')).toBeVisible();
   expect(screen.getByText(/^100% match\W+Round 5$/)).toBeVisible();
   expect(screen.getByRole('heading', { name: 'Also there' })).toBeVisible();
+});
+
+test('shows a guest without a profile, with no Follow button', async () => {
+  await openMetProfiles([WEB_GUEST]);
+
+  expect(screen.getByText(/^You met 2 people/)).toBeVisible();
+  expect(screen.getByText('No profile yet · Round 2')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Report or block Sam' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Follow Sam' })).toBeNull();
+});
+
+test('saves a pick of a guest without a profile', async () => {
+  const { api, user } = await openMetProfiles([WEB_GUEST]);
+
+  await user.press(await screen.findByRole('switch', { name: 'Talk again with Sam' }));
+  await advanceTime(0);
+
+  expect(api.picks.pendingUserIds).toEqual([WEB_GUEST.userId]);
 });
 
 test('sends sourceEventId with a follow', async () => {
