@@ -4,7 +4,7 @@ import type { IconLabel } from '@/constants/icons';
 const BLOCK_EFFECTS: IconLabel[] = [
   { icon: 'eye-off', label: 'You won’t see each other in the app, or share a table at an event.' },
   { icon: 'person-remove', label: 'Any follows, messages and viewings between you are removed.' },
-  { icon: 'notifications-off', label: 'We won’t tell them. You can undo this later.' },
+  { icon: 'notifications-off', label: 'We won’t tell them. You can unblock later.' },
 ];
 
 export function BlockEffects() {

@@ -64,8 +64,8 @@ export function BlockedProfilesScreen() {
         ListHeaderComponent={
           profiles.length > 0 ? (
             <Text variant="footnote" color="textSecondary" style={styles.hint}>
-              Unblocking lets you see each other again. It doesn’t bring back any follows, and we
-              won’t tell them.
+              Unblocking lets you see each other again. It doesn’t bring back follows or messages,
+              and we won’t tell them.
             </Text>
           ) : null
         }
