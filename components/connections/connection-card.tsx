@@ -20,6 +20,7 @@ import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { calculateCompatibilityScore } from '@/server/src/shared/compatibility-score';
 import type { Connection, OwnProfile } from '@/types/api.generated';
 import { formatHousingTerms } from '@/utils/profiles/format-housing';
+import { restrictLineBreaks } from '@/utils/text/line-breaks';
 import { formatDate } from '@/utils/time/format-time';
 
 const AVATAR_WIDTH = 56;
@@ -74,7 +75,7 @@ export function ConnectionCard({ viewer, connection, isInMutualList }: Connectio
           <RoleLabel profile={connection} />
           {housingTerms ? (
             <Text variant="footnote" color="textSecondary">
-              {housingTerms}
+              {restrictLineBreaks(housingTerms)}
             </Text>
           ) : null}
           <ConnectionSource connection={connection} />

@@ -41,11 +41,15 @@ function MissingContactTextNotice() {
   );
 }
 
-function SegmentHeader({ relationshipType }: SegmentProps) {
+/** DeferredRowsButton floats over the hint, which keeps its height while isHintHidden. */
+function SegmentHeader({
+  relationshipType,
+  isHintHidden,
+}: SegmentProps & { isHintHidden: boolean }) {
   const isContactTextEmpty = usePrivacyQuery().data?.contactText === '';
   return (
     <Column gap="lg">
-      <View style={styles.hint}>
+      <View style={[styles.hint, isHintHidden && styles.invisible]}>
         <IconFact {...CONNECTION_LABELS[relationshipType].hint} />
       </View>
       {relationshipType === 'mutual' && isContactTextEmpty && <MissingContactTextNotice />}
@@ -76,11 +80,12 @@ export function ConnectionList({ relationshipType }: SegmentProps) {
     getKey: (connection) => connection.userId,
     isFetching: query.isFetching,
   });
+  const hasDeferredItems = deferredItems.length > 0;
   const isMutualList = relationshipType === 'mutual';
 
   return (
     <Column fills>
-      {deferredItems.length > 0 && (
+      {hasDeferredItems && (
         <DeferredRowsButton
           label={formatCount(deferredItems.length, 'new connection')}
           onPress={resetOrder}
@@ -103,7 +108,7 @@ export function ConnectionList({ relationshipType }: SegmentProps) {
         )}
         ListHeaderComponent={
           rows.length > 0 ? (
-            <SegmentHeader relationshipType={relationshipType} />
+            <SegmentHeader relationshipType={relationshipType} isHintHidden={hasDeferredItems} />
           ) : (
             <EndedConversations />
           )
@@ -120,4 +125,5 @@ export function ConnectionList({ relationshipType }: SegmentProps) {
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xxs },
+  invisible: { opacity: 0 },
 });

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { CARD_GAP, MIN_TOUCH_SIZE, SCREEN_INSET } from '@/constants/theme';
+import { CARD_GAP, MIN_TOUCH_SIZE, SCREEN_INSET, SPACING } from '@/constants/theme';
 import { useCloseScreen } from '@/hooks/app/use-close-screen';
 import { useIsCompactLayout } from '@/hooks/app/use-compact-layout';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
@@ -21,7 +21,7 @@ function formatSubtitle(profile: Profile, isCompactLayout: boolean): string {
 
 function ProfileLink({ profile }: { profile: Profile }) {
   const navigation = useStackNavigation();
-  const subtitle = formatSubtitle(profile, useIsCompactLayout());
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Touchable
       accessibilityHint="Opens their profile"
@@ -34,12 +34,12 @@ function ProfileLink({ profile }: { profile: Profile }) {
           {profile.firstName}
         </Text>
         <Text
-          variant="footnote"
+          variant={isCompactLayout ? 'caption' : 'footnote'}
           color="textSecondary"
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
         >
-          {subtitle}
+          {formatSubtitle(profile, isCompactLayout)}
         </Text>
       </Column>
     </Touchable>
@@ -62,6 +62,6 @@ export function ConversationHeader({ profile, onOpenMenu }: ConversationHeaderPr
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 10, marginBottom: CARD_GAP, paddingHorizontal: SCREEN_INSET },
+  header: { gap: SPACING.md, marginBottom: CARD_GAP, paddingHorizontal: SCREEN_INSET },
   link: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

@@ -111,7 +111,7 @@ export function MessageBubble({ message, senderName, isOwn }: MessageBubbleProps
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: 280,
+    maxWidth: '82%',
     paddingHorizontal: 14,
     paddingVertical: 9,
     borderRadius: RADII.block,

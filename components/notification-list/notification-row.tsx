@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FollowButton } from '@/components/connections/follow-button';
-import { MessageButton } from '@/components/messages/message-button';
+import { MessageButton, MessageIconButton } from '@/components/messages/message-button';
 import {
   ARTWORK_WIDTH,
   NotificationArtwork,
@@ -38,9 +38,14 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
   const followButton = hasFollowButton && profile && (
     <FollowButton profile={profile} isCompact hasShortLabel />
   );
-  const messageButton = type === 'mutual' && profile?.isMutual && (
-    <MessageButton profile={profile} icon={undefined} isCompact />
-  );
+  const messageButton =
+    type === 'mutual' &&
+    profile?.isMutual &&
+    (isCompactLayout ? (
+      <MessageButton profile={profile} isCompact />
+    ) : (
+      <MessageIconButton profile={profile} />
+    ));
   const button = followButton || messageButton;
 
   return (

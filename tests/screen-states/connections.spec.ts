@@ -7,7 +7,7 @@ test.describe('with sample data', () => {
 
   test('the three Connections segments', async ({ server, openApp, captureScreen }) => {
     const page = await openApp(await server.signInAs(TEST_EMAILS.seeker), '/connections');
-    await expect(page.getByText('Sofia suggested a meet-up')).toBeVisible();
+    await expect(page.getByText('Suggested a meet-up')).toBeVisible();
     await captureScreen(page, 'connections-mutual');
 
     await page.getByRole('radio', { name: /Following/ }).click();

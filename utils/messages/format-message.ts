@@ -19,13 +19,14 @@ export function formatPreviewTime(createdAt: string, now: number, clock: ClockSe
   return isToday ? formatTime(createdAt, clock) : formatMessageDay(createdAt, now, clock.timeZone);
 }
 
-/** Returns one line, such as "You: See you then" or "Sofia suggested a viewing". */
+/** Returns one line, such as "You: See you then" or "Suggested a viewing". */
 export function formatMessagePreview(
   { senderId, text, viewing, viewingAction }: Omit<Message, 'sequence'>,
-  { userId, firstName }: Pick<Conversation, 'userId' | 'firstName'>,
+  { userId }: Pick<Conversation, 'userId'>,
 ): string {
   const isOwn = senderId !== userId;
   if (!viewing) return (isOwn ? 'You: ' : '') + text.replace(/\s+/g, ' ');
   const article = viewingAction === 'suggested' ? 'a' : 'the';
-  return `${isOwn ? 'You' : firstName} ${viewingAction} ${article} ${getViewingNoun(viewing)}`;
+  const action = `${viewingAction} ${article} ${getViewingNoun(viewing)}`;
+  return isOwn ? `You ${action}` : action.charAt(0).toUpperCase() + action.slice(1);
 }
