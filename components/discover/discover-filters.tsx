@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useState } from 'react';
+import type { PropsWithChildren } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
@@ -24,32 +24,33 @@ const TOGGLE_FILTERS = [
 
 type FilterProps = { filters: DiscoverFilters; onChange: (filters: DiscoverFilters) => void };
 
-export function RoleFilter({
-  filters,
-  onChange,
-  style,
-}: FilterProps & { style?: StyleProp<ViewStyle> }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+type RoleChipProps = Pick<DiscoverFilters, 'role'> & {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function RoleChip({ role, onPress, style }: RoleChipProps) {
   return (
-    <>
-      <Chip
-        label={filters.role ? SHORT_ROLE_LABELS[filters.role] : ANY_ROLE_LABEL}
-        aria-label={filters.role ? ROLE_LABELS[filters.role] : ANY_ROLE_LABEL}
-        trailingIcon="chevron-down"
-        isSelected={filters.role !== undefined}
-        onPress={() => setIsSheetOpen(true)}
-        style={style}
-      />
-      {isSheetOpen && (
-        <OptionSheet
-          title="Who do you want to see?"
-          options={ROLE_OPTIONS}
-          value={filters.role}
-          onChange={(role) => onChange({ ...filters, role })}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <Chip
+      label={role ? SHORT_ROLE_LABELS[role] : ANY_ROLE_LABEL}
+      aria-label={role ? ROLE_LABELS[role] : ANY_ROLE_LABEL}
+      trailingIcon="chevron-down"
+      isSelected={role !== undefined}
+      onPress={onPress}
+      style={style}
+    />
+  );
+}
+
+export function RoleSheet({ filters, onChange, onClose }: FilterProps & { onClose: () => void }) {
+  return (
+    <OptionSheet
+      title="Who do you want to see?"
+      options={ROLE_OPTIONS}
+      value={filters.role}
+      onChange={(role) => onChange({ ...filters, role })}
+      onClose={onClose}
+    />
   );
 }
 

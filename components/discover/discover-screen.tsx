@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RoleFilter, ToggleFilters } from '@/components/discover/discover-filters';
+import { RoleChip, RoleSheet, ToggleFilters } from '@/components/discover/discover-filters';
 import { MatchList } from '@/components/discover/match-list';
 import { UnlistedNotice } from '@/components/discover/unlisted-notice';
 import { SearchAreaButton } from '@/components/location/search-area-button';
@@ -20,6 +20,8 @@ export function DiscoverScreen() {
   const [searchText, setSearchText] = useState('');
   // SearchField holds its own text, so a new key is what empties it.
   const [searchFieldKey, setSearchFieldKey] = useState(0);
+  const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
+  const openRoleSheet = () => setIsRoleSheetOpen(true);
 
   function clearFilters() {
     saveFilters({});
@@ -42,11 +44,11 @@ export function DiscoverScreen() {
           />
         </Column>
         {!isCompactLayout && (
-          <RoleFilter filters={filters} onChange={saveFilters} style={styles.roleFilter} />
+          <RoleChip role={filters.role} onPress={openRoleSheet} style={styles.roleFilter} />
         )}
       </Row>
       <ToggleFilters filters={filters} onChange={saveFilters}>
-        {isCompactLayout && <RoleFilter filters={filters} onChange={saveFilters} />}
+        {isCompactLayout && <RoleChip role={filters.role} onPress={openRoleSheet} />}
       </ToggleFilters>
       <UnlistedNotice />
       <MatchList
@@ -54,6 +56,13 @@ export function DiscoverScreen() {
         onClearFilters={clearFilters}
         onShowHiddenProfiles={() => saveFilters({ ...filters, isViable: undefined })}
       />
+      {isRoleSheetOpen && (
+        <RoleSheet
+          filters={filters}
+          onChange={saveFilters}
+          onClose={() => setIsRoleSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
