@@ -15,7 +15,7 @@ test('returns to Welcome and deletes the token after a 401', async ({ server, op
     },
     { times: 1 },
   );
-  await page.getByPlaceholder(/^Search/).fill('Noah');
+  await page.getByRole('searchbox', { name: 'Name or neighborhood' }).fill('Noah');
 
   await expect(page.getByRole('button', { name: 'Sign in with email' })).toBeVisible();
   await expect

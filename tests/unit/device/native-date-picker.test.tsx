@@ -12,7 +12,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('@/components/ui/modal-queue', () => ({ useIsModalVisible: () => true }));
+jest.mock('@/components/ui/modal-queue', () => ({
+  ...jest.requireActual('@/components/ui/modal-queue'),
+  useIsModalVisible: () => true,
+}));
 jest.useFakeTimers();
 
 const nativePicker = jest.mocked(
