@@ -78,6 +78,9 @@ export function ViewingCard({ viewing, profile }: ViewingCardProps) {
           onPress={() => void openURL(videoUrl).catch(showErrorToast)}
         />
       )}
+      {state === 'cancelled' && !hasStarted && (
+        <IconFact icon="calendar-outline" label="If it’s in your calendar, remove it." />
+      )}
       {isOpen && !hasStarted && <ViewingActions viewing={viewing} profile={profile} />}
     </Card>
   );

@@ -24,6 +24,7 @@ export class FakePushGateway implements PushGateway {
   reminderEvents: EventSummary[] = [];
   badgeCount = 0;
   readonly silencedUserIds = new Set<string>();
+  readonly dismissedUserIds: string[] = [];
   private readonly recordHandlers = new HandlerSet<NotificationRecord>();
   private readonly openHandlers = new HandlerSet<AlertTarget>();
 
@@ -64,6 +65,10 @@ export class FakePushGateway implements PushGateway {
   silenceConversation(userId: string) {
     this.silencedUserIds.add(userId);
     return () => void this.silencedUserIds.delete(userId);
+  }
+
+  async dismissUserAlerts(userId: string) {
+    this.dismissedUserIds.push(userId);
   }
 
   async setBadgeCount(count: number) {

@@ -7,6 +7,7 @@ import {
 
 import { queryKeyPrefixes } from '@/hooks/app/query-keys';
 import { PAGED_QUERY_OPTIONS } from '@/hooks/app/query-options';
+import { useAdapters } from '@/hooks/app/use-adapters';
 import { useRecordCache } from '@/hooks/app/use-record-cache';
 import { useApi } from '@/hooks/app/use-session';
 import { useWriteQueue } from '@/hooks/app/use-write-queue';
@@ -31,11 +32,13 @@ export function useBlockUser(targetId: string, onBlocked: () => void) {
   const queryClient = useQueryClient();
   const recordCache = useRecordCache();
   const writeQueue = useWriteQueue();
+  const { pushGateway } = useAdapters();
   return useMutation({
     mutationFn: () => api.post('/blocks', { body: { targetId } }),
     onSuccess() {
       onBlocked();
       discardQueuedPicks(writeQueue, targetId);
+      void pushGateway.dismissUserAlerts(targetId);
       removeCachedProfile(recordCache, targetId);
       invalidateRelationships(queryClient);
       void queryClient.invalidateQueries({ queryKey: BLOCKED_PROFILES_KEY });

@@ -105,6 +105,10 @@ export class DevicePushGateway implements PushGateway {
     return () => void this.silencedUserIds.delete(userId);
   }
 
+  dismissUserAlerts(userId: string): Promise<void> {
+    return this.enqueueOperation(() => LocalNotifications.dismissUserAlerts(userId));
+  }
+
   clearUserState(): Promise<void> {
     return this.enqueueOperation(removeDeviceState);
   }

@@ -106,6 +106,14 @@ export function dismissMessageAlert(userId: string): Promise<void> {
   return Notifications.dismissNotificationAsync(getMessageAlertKey(userId));
 }
 
+export async function dismissUserAlerts(userId: string): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    const target = alertTargetSchema.safeParse(request.content.data).data;
+    if (target?.refId === userId || target?.profile?.userId === userId)
+      await Notifications.dismissNotificationAsync(request.identifier);
+  }
+}
+
 /** Replaces a pending alert that has the same key. */
 export async function scheduleAlert(key: string, alert: Alert, alertTime: number): Promise<void> {
   await Notifications.scheduleNotificationAsync({

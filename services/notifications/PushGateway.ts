@@ -29,6 +29,8 @@ export type PushGateway = {
   scheduleReminders(session: StoredSession, events: EventSummary[]): Promise<void>;
   /** Dismisses the alert for messages from userId, and shows none until the result is called. */
   silenceConversation(userId: string): Unsubscribe;
+  /** Removes the delivered alerts that are from or about userId. */
+  dismissUserAlerts(userId: string): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
   /** Removes the alerts, reminders, badge and background task of the user who signed out. */
   clearUserState(): Promise<void>;

@@ -107,3 +107,7 @@ export async function dismissNotificationAsync(identifier) {
     (request) => request.identifier !== identifier,
   );
 }
+
+export async function getPresentedNotificationsAsync() {
+  return notificationCenter.visibleRequests.map((request) => ({ request }));
+}

@@ -48,7 +48,11 @@ function describeViewing(
   const { startsAt, timeZone } = viewing;
   const emphasis = `${formatDate(startsAt, timeZone, 'short')} at ${formatTime(startsAt, clock, timeZone)}`;
   return type === 'viewingCancelled'
-    ? { prefix: 'Your viewing or meet-up on ', emphasis, suffix: ' is cancelled.' }
+    ? {
+        prefix: 'Your viewing or meet-up on ',
+        emphasis,
+        suffix: ' is cancelled. If it’s in your calendar, remove it.',
+      }
     : { prefix: `You and ${profile?.firstName} agreed to meet on `, emphasis, suffix: '.' };
 }
 

@@ -1,5 +1,6 @@
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { createConversation, createMessage } from '@/tests/in-memory-api/message-handlers';
+import { createNotification } from '@/tests/in-memory-api/sample-records';
 import {
   createConnectedGateway,
   listShownTitles,
@@ -73,4 +74,18 @@ test.each([
   await applyChange(device);
 
   expect(notificationCenter.visibleRequests).toEqual([]);
+});
+
+test('dismissUserAlerts removes only the delivered alerts about userId', async () => {
+  const device = await createConnectedGateway();
+  await sendConversation(device, createUnreadConversation());
+  for (const type of ['mutual', 'newEvent'])
+    await device.emitMessage({ type: 'notification', notification: createNotification({ type }) });
+  expect(notificationCenter.visibleRequests).toHaveLength(3);
+
+  await device.gateway.dismissUserAlerts('user-priya');
+
+  expect(notificationCenter.visibleRequests).toMatchObject([
+    { content: { data: { type: 'newEvent' } } },
+  ]);
 });
