@@ -1,5 +1,6 @@
 import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useLegalPages } from '@/hooks/app/use-legal-pages';
 import { useSession } from '@/hooks/app/use-session';
 
 const NOTICES = {
@@ -11,11 +12,23 @@ const NOTICES = {
     message: 'Your session ended. Sign in again to pick up where you left off.',
   },
   deleted: { tone: 'success', icon: 'checkmark-circle', title: 'Your account has been deleted.' },
+  deletionUnconfirmed: {
+    tone: 'accent',
+    icon: 'alert-circle',
+    title: 'We couldn’t confirm the deletion',
+    message: 'To be sure, delete your account on our website.',
+  },
 } as const;
 
 /** Says why the user is back on Welcome, unless they signed out themselves. */
 export function SessionEndNotice() {
-  const notice = NOTICES[useSession().endReason ?? 'signedOut'];
+  const { endReason } = useSession();
+  const { openAccountDeletion } = useLegalPages();
+  const notice = NOTICES[endReason ?? 'signedOut'];
   useAnnouncement(notice?.title);
-  return notice && <Notice {...notice} />;
+  const action =
+    endReason === 'deletionUnconfirmed'
+      ? { label: 'Open', onPress: openAccountDeletion }
+      : undefined;
+  return notice && <Notice {...notice} action={action} />;
 }

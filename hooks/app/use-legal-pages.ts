@@ -7,6 +7,7 @@ export function useLegalPages() {
   return {
     openPrivacyPolicy: () => void openBrowserAsync(`${apiUrl}/privacy`),
     openTerms: () => void openBrowserAsync(`${apiUrl}/terms`),
+    openAccountDeletion: () => void openBrowserAsync(`${apiUrl}/delete-account`),
     openContactDetails: () => void openBrowserAsync(`${apiUrl}/terms#contact`),
   };
 }

@@ -8,7 +8,7 @@ import type { DraftStore } from '@/services/storage/DraftStore';
 import type { UserStorage } from '@/services/storage/UserStorage';
 
 /** 'expired' means that the server refused the token. */
-export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted' | 'deletionUnconfirmed';
 
 export type SessionState = {
   session: StoredSession | null;

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { TRANSIENT_QUERY_OPTIONS } from '@/hooks/app/query-options';
+import { setWriteUnfinished } from '@/hooks/app/unfinished-writes';
 import { useAdapters } from '@/hooks/app/use-adapters';
-import { useApi } from '@/hooks/app/use-session';
+import { useSession } from '@/hooks/app/use-session';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { cacheRoomPhotos } from '@/hooks/room-editor/use-room-photos';
 import type { PickedRoomPhoto } from '@/services/device/Adapters';
@@ -19,7 +20,7 @@ export type RoomUpload = {
 
 /** Picks photos and uploads them in order. The uploads continue when the screen closes. */
 export function useRoomUploads() {
-  const api = useApi();
+  const { api, draftStore } = useSession();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
   const showToast = useShowToast();
@@ -32,7 +33,9 @@ export function useRoomUploads() {
   });
 
   function updateUploads(update: (current: RoomUpload[]) => RoomUpload[]) {
-    queryClient.setQueryData<RoomUpload[]>(UPLOADS_KEY, (current = []) => update(current));
+    const nextUploads = update(queryClient.getQueryData<RoomUpload[]>(UPLOADS_KEY) ?? []);
+    queryClient.setQueryData(UPLOADS_KEY, nextUploads);
+    setWriteUnfinished(draftStore, 'roomUpload', nextUploads.length > 0);
   }
 
   function changeUpload(photo: PickedRoomPhoto, changes: Partial<RoomUpload>) {

@@ -1,13 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { isDeletionRequested } from '@/hooks/account/use-account-deletion';
+import { setWriteUnfinished } from '@/hooks/app/unfinished-writes';
 import type { SessionEndReason, SessionScope, SessionState } from '@/hooks/app/use-session';
+import { SECOND_MS } from '@/server/src/shared/durations';
 import { type ApiClientOptions, createApiClient } from '@/services/api/ApiClient';
 import { ServerClock } from '@/services/api/ServerClock';
 import { UnconfirmedWrites } from '@/services/api/UnconfirmedWrites';
 import type { Adapters, StoredSession } from '@/services/device/Adapters';
 import { DraftStore } from '@/services/storage/DraftStore';
 import { clearUserData, UserStorage } from '@/services/storage/UserStorage';
+
+const DELETION_RESPONSE_TIMEOUT_MS = 2 * SECOND_MS;
 
 export function createSessionScope(
   { apiUrl, httpAdapter, tokenStore }: Adapters,
@@ -19,6 +23,10 @@ export function createSessionScope(
   const serverClock = new ServerClock(storage);
   void serverClock.restoreOffset();
   const unconfirmedWrites = new UnconfirmedWrites();
+  const draftStore = new DraftStore(storage);
+  unconfirmedWrites.subscribe(() =>
+    setWriteUnfinished(draftStore, 'unconfirmedWrite', unconfirmedWrites.hasWrites()),
+  );
   let isCurrentScope = true;
 
   /** Returns false if the scope was closed before, as for a 401 that follows a sign-out. */
@@ -42,11 +50,16 @@ export function createSessionScope(
     onStateChange({ session: nextSession });
   }
 
+  async function resolveEndReason(reason: SessionEndReason): Promise<SessionEndReason> {
+    if (reason !== 'expired' || !(await isDeletionRequested(storage))) return reason;
+    // A deletion revokes the session, so a 401 can arrive before the response that confirms it.
+    await new Promise((resolve) => setTimeout(resolve, DELETION_RESPONSE_TIMEOUT_MS));
+    return 'deletionUnconfirmed';
+  }
+
   async function endSession(reason: SessionEndReason): Promise<void> {
+    const endReason = await resolveEndReason(reason);
     if (!(await closeScope(null))) return;
-    // A deletion revokes the session, so a 401 is the only answer after its response was lost.
-    const isDeleted = reason === 'expired' && (await isDeletionRequested(storage));
-    const endReason = isDeleted ? 'deleted' : reason;
     await clearUserData(endReason === 'expired' ? { keepUnsentDataOf: session?.userId } : {});
     onStateChange({ session: null, endReason });
   }
@@ -66,7 +79,7 @@ export function createSessionScope(
     createBackgroundApi: (idempotencyKey) => createApiClient({ ...apiOptions, idempotencyKey }),
     unconfirmedWrites,
     storage,
-    draftStore: new DraftStore(storage),
+    draftStore,
     serverClock,
     startSession,
     endSession,

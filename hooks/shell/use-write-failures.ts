@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { clearUnfinishedWrites, listUnfinishedWriteNotices } from '@/hooks/app/unfinished-writes';
 import { useSession } from '@/hooks/app/use-session';
 import { useShowToast } from '@/hooks/app/use-show-toast';
 import { useWriteQueue } from '@/hooks/app/use-write-queue';
@@ -17,10 +18,12 @@ export function useResendFailureToast(): void {
   useEffect(() => unconfirmedWrites.onFailure((error) => showFailure(error)), [unconfirmedWrites]);
 }
 
-/** Collects the distinct messages of refused queued writes, oldest first. */
+/** Collects the distinct messages of abandoned writes and refused queued writes, oldest first. */
 export function useWriteRefusals() {
   const writeQueue = useWriteQueue();
-  const [messages, setMessages] = useState<string[]>([]);
+  const { draftStore } = useSession();
+  const [messages, setMessages] = useState(() => listUnfinishedWriteNotices(draftStore));
+  useEffect(() => clearUnfinishedWrites(draftStore), [draftStore]);
   useEffect(
     () =>
       writeQueue.onRefusal((message) =>

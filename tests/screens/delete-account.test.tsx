@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
+import { createFakeAdapters } from '@/dev/fakes/fake-adapters';
 import { ApiError } from '@/services/api/ApiErrors';
 import { createInMemoryApi } from '@/tests/in-memory-api/in-memory-api';
 import { SAMPLE_SESSION } from '@/tests/in-memory-api/sample-records';
@@ -53,10 +54,11 @@ describe('after a lost response', () => {
     return renderApp({ api });
   }
 
-  test('Welcome reports the deletion when the next launch gets a 401', async () => {
+  test('Welcome reports an unknown outcome when the next launch gets a 401', async () => {
     await restartAfterLostResponse(UNAUTHORIZED_ERROR);
+    await advanceTime(3000);
 
-    expect(await screen.findByText('Your account has been deleted.')).toBeVisible();
+    expect(await screen.findByText('We couldn’t confirm the deletion')).toBeVisible();
   });
 
   test('a 401 is not reported as a deletion once the account has loaded again', async () => {
@@ -69,6 +71,23 @@ describe('after a lost response', () => {
 
     expect(await screen.findByText('You’ve been signed out')).toBeVisible();
   });
+});
+
+test('reports the deletion when the stream reports the revoked session first', async () => {
+  const stream = createFakeAdapters().stream;
+  const connect = jest.spyOn(stream, 'connect');
+  const app = await renderApp({ path: PATH, adapters: { stream } });
+  app.api.setHandler('delete', '/me', () => {
+    const [, onUnauthorized] = connect.mock.lastCall;
+    onUnauthorized();
+    return new Promise((resolve) => setTimeout(resolve, 500));
+  });
+  await app.enterText('Type DELETE to confirm', 'DELETE');
+
+  await app.pressButton('Delete my account');
+  await advanceTime(3000);
+
+  expect(await screen.findByText('Your account has been deleted.')).toBeVisible();
 });
 
 test('does not report a deletion when the session had already expired', async () => {

@@ -22,10 +22,10 @@ export const WRITE_CONTROLS = [
       expect(viewer.api.get(`/profiles/${user.userId}`)).rejects.toThrow('returned 404'),
     // An open stream reports the end of the session before the request is resent.
     expectUnconfirmed: ({ page }) =>
-      expect(page.getByText(/^Not confirmed yet|^Your account has been deleted/)).toBeVisible(),
+      expect(page.getByText(/^Not confirmed yet|^We couldn’t confirm the deletion/)).toBeVisible(),
     async expectScreen({ page }) {
       await expectWelcome({ page });
-      await expect(page.getByText('Your account has been deleted')).toBeVisible();
+      await expect(page.getByText('We couldn’t confirm the deletion')).toBeVisible();
     },
   },
   {
