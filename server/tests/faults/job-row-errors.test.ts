@@ -128,7 +128,7 @@ test('asks "Still looking?" while another notice in the batch fails', async () =
   const [firstUser, secondUser] = createTestUsers(server, 2);
   injectNotificationError(server, firstUser);
 
-  server.clock.advanceBy(730 * DAY_MS);
+  openDatabaseConsole(server).exec("UPDATE profiles SET move_in_to = '2020-01-01'");
   await server.runJobs();
 
   expect(listNotifiedUserIds(server, 'stillLooking')).toEqual([secondUser.userId]);
