@@ -35,7 +35,7 @@ export function addDisplayNames<Item extends Attendee>(
     const { firstName, userId } = attendee;
     const name = normalizeSearchText(firstName);
     const isUnique = names.indexOf(name) === names.lastIndexOf(name);
-    const displayName = isUnique ? firstName : `${firstName} ${getAttendeeCode(userId)}`;
+    const displayName = isUnique ? firstName : `${firstName}\u00a0${getAttendeeCode(userId)}`;
     return { ...attendee, displayName };
   });
 }
