@@ -6,7 +6,7 @@ import { HandlerSet } from '@/services/HandlerSet';
 
 /** The delay before each repeated attempt. An attempt also waits until the API is reachable. */
 export const RESEND_DELAYS_MS = [0, 2 * SECOND_MS, 8 * SECOND_MS];
-/** Shorter than the 24 hours for which the server remembers an Idempotency-Key. */
+/** Shorter than the 3 days for which the server remembers an Idempotency-Key. */
 export const RESEND_WINDOW_MS = 23 * HOUR_MS;
 
 function waitUntilOnline(): Promise<void> {

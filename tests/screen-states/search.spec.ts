@@ -30,6 +30,11 @@ test.describe('with sample data', () => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await captureScreen(page, 'search-found');
 
+    await page.getByRole('tab', { name: 'Discover' }).click();
+    await expect(page.getByText('You finished your search.')).toBeVisible();
+    await captureScreen(page, 'discover-unlisted');
+
+    await pressButton(page, 'Change');
     await pressButton(page, /^Dealbreakers/);
     await page.getByRole('checkbox', { name: 'Women' }).click();
     await captureScreen(page, 'dealbreakers');
