@@ -30,6 +30,8 @@ function createProject(platform, testPatterns) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // Jest kills a worker that takes over 500 ms to exit, and Node needs longer to free a 1 GB heap.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     createProject('ios', ['unit/**/*', 'screens/*']),
     createProject('android', ANDROID_TEST_PATTERNS),
