@@ -46,7 +46,7 @@ export function ConnectionBanner({ hostedEvent }: HostContentProps) {
 
   function describeSource(): string {
     const time = formatUpdateTime(Date.parse(plan.serverTime), now, clock);
-    if (status === 'online') return `Guest list last updated ${time}`;
+    if (status === 'online') return `Guest list updated ${time}`;
     const isRunningPlan = plan.rounds.length > 0 && roundPhase !== 'finished';
     return isRunningPlan ? `Running from the plan of ${time}` : `Using the guest list of ${time}`;
   }
