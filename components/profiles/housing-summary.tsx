@@ -45,7 +45,7 @@ export function HousingSummary({ profile, extraDetail, isCardHeader }: HousingSu
       colors={[colors.gradientStart, colors.gradientEnd]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 0 }}
-      style={isCardHeader ? styles.cardHeader : styles.block}
+      style={isCardHeader ? styles.cardHeader : [styles.block, hasIcon && styles.blockWithIcon]}
     >
       <Row accessible wraps style={styles.content}>
         {hasIcon && (
@@ -78,7 +78,8 @@ export function HousingSummary({ profile, extraDetail, isCardHeader }: HousingSu
 }
 
 const styles = StyleSheet.create({
-  block: { padding: SPACING.md, paddingRight: SPACING.xl, borderRadius: RADII.block },
+  block: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md, borderRadius: RADII.block },
+  blockWithIcon: { paddingLeft: SPACING.md },
   cardHeader: {
     paddingHorizontal: 14,
     paddingVertical: SPACING.lg,

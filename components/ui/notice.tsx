@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
@@ -10,6 +10,9 @@ import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone, TONES } from '@/constants/th
 import { useFocusedAnnouncement } from '@/hooks/app/use-announcement';
 import { useTheme } from '@/hooks/app/use-theme';
 import { getErrorMessage } from '@/services/api/ApiErrors';
+
+// Above this fontScale, an action beside a title and a message leaves them too little width.
+const MAX_SIDE_ACTION_FONT_SCALE = 1.3;
 
 type NoticeProps = {
   tone: Tone;
@@ -28,6 +31,8 @@ export function Notice({ tone, icon, title, message, isInline, action, trailing 
   const { container, content } = TONES[tone];
   const isAlert = tone === 'danger' || tone === 'offline';
   useFocusedAnnouncement(isAlert ? title : undefined);
+  const { fontScale } = useWindowDimensions();
+  const isActionBelow = Boolean(message) && !isInline && fontScale > MAX_SIDE_ACTION_FONT_SCALE;
 
   return (
     <Row
@@ -45,8 +50,11 @@ export function Notice({ tone, icon, title, message, isInline, action, trailing 
             {message}
           </Text>
         ) : null}
+        {action && isActionBelow && (
+          <TextButton color={content} style={styles.actionBelow} {...action} />
+        )}
       </Column>
-      {action && <TextButton color={content} {...action} />}
+      {action && !isActionBelow && <TextButton color={content} {...action} />}
       {trailing}
     </Row>
   );
@@ -68,6 +76,7 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () =
 const styles = StyleSheet.create({
   notice: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14, borderRadius: RADII.input },
   texts: { paddingVertical: 10 },
+  actionBelow: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -SPACING.sm },
   inlineTexts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,8 +3,8 @@ import type { ProfileRole } from '@/server/src/shared/profile-fields';
 
 export const ROLE_CHOICES: Record<ProfileRole, { title: string; detail: string; icon: IconName }> =
   {
-    seeker: { title: 'I need a room', detail: 'Or someone to search with', icon: 'search' },
-    holder: { title: 'I have a room', detail: 'And want the right person', icon: 'home' },
+    seeker: { title: 'I need a room', detail: 'Or someone to search\u00A0with', icon: 'search' },
+    holder: { title: 'I have a room', detail: 'And want the right\u00A0person', icon: 'home' },
   };
 
 export const SCALE_QUESTIONS = [
