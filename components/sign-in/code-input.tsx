@@ -76,8 +76,8 @@ export function CodeInput({ code, isInvalid, onChangeText }: CodeInputProps) {
 
 const styles = StyleSheet.create({
   cell: {
-    flex: 1,
-    maxWidth: 50,
+    width: 50,
+    flexShrink: 1,
     minHeight: 68,
     alignItems: 'center',
     justifyContent: 'center',

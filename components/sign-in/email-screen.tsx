@@ -53,8 +53,8 @@ export function EmailScreen() {
       >
         <Column gap="xxl">
           <SignInIntro icon="mail" title="What’s your email?">
-            We’ll send you a code, so there’s no password to remember. No one else sees your
-            address.
+            We’ll send you a code, so there’s no password to remember. Other members never see your
+            email.
           </SignInIntro>
           <FormTextField
             control={form.control}

@@ -5,6 +5,7 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { isSignInError, useVerifySignInLink } from '@/hooks/sign-in/use-sign-in';
 
@@ -12,6 +13,7 @@ import { isSignInError, useVerifySignInLink } from '@/hooks/sign-in/use-sign-in'
 export function LinkScreen({ email, token }: { email: string; token: string }) {
   const navigation = useStackNavigation();
   const verification = useVerifySignInLink();
+  const openEmailScreen = () => navigation.replace('SignInEmail');
 
   return (
     <Screen>
@@ -19,7 +21,7 @@ export function LinkScreen({ email, token }: { email: string; token: string }) {
       <FormBody
         footer={
           isSignInError(verification.error, 'linkExpired') ? (
-            <Button label="Start again" onPress={() => navigation.replace('SignInEmail')} />
+            <Button label="Start again" onPress={openEmailScreen} />
           ) : (
             <Button
               label="Sign in"
@@ -35,6 +37,11 @@ export function LinkScreen({ email, token }: { email: string; token: string }) {
           <Text variant="headline">{email}</Text>
         </SignInIntro>
         <ErrorNotice error={verification.error} />
+        <TextButton
+          label="Use a different email"
+          isDisabled={verification.isPending}
+          onPress={openEmailScreen}
+        />
       </FormBody>
     </Screen>
   );

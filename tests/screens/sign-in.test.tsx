@@ -114,6 +114,14 @@ test('signs in with a link that arrives while the app is open, after a tap', asy
   ]);
 });
 
+test('leads from another user’s link to the email screen', async () => {
+  const { pressButton } = await renderApp({ path: LINK_PATH, session: null });
+
+  await pressButton('Use a different email');
+
+  expect(await screen.findByLabelText('Email')).toBeVisible();
+});
+
 test('leads from an expired link to the email screen', async () => {
   const api = createRefusingApi('/auth/link/verify', 422, 'LINK_EXPIRED');
   const { pressButton } = await renderApp({ api, path: LINK_PATH, session: null });
