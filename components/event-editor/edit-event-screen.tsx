@@ -26,12 +26,14 @@ function SavedEventForm({ event }: { event: Event }) {
     return (
       <EventForm event={event} initialValues={toEventFormValues(event)} onFinished={closeScreen} />
     );
+
+  const statusMessage = event.status === 'cancelled' ? 'It was cancelled.' : 'It has ended.';
   return (
     <ScreenScrollView>
       <EmptyState
         icon="lock-closed"
         title="You can’t edit this event"
-        message={isHost ? 'It has ended or was cancelled.' : 'Only its host can change it.'}
+        message={isHost ? statusMessage : 'Only its host can change it.'}
       >
         <Button label="Go back" onPress={closeScreen} />
       </EmptyState>

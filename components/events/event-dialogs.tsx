@@ -74,7 +74,7 @@ export function EventChangedDialog({
     <ConfirmDialog
       icon="swap-horizontal"
       title="This event has changed"
-      message={formatEventChange(unseenChanges, event, clock)}
+      message={`${formatEventChange(unseenChanges, event, clock)} Still want to go?`}
       confirmButton={{ label: 'Yes, RSVP', offlineAction: 'RSVP', onPress: createRsvp }}
       cancelLabel="Not now"
       onCancel={clearError}

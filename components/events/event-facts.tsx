@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
+import { useIsEventHost } from '@/hooks/events/use-event';
 import type { Event } from '@/types/api.generated';
 import { formatEventTimes } from '@/utils/events/format-event';
 import { formatDistanceBand } from '@/utils/profiles/format-profile';
@@ -26,9 +27,10 @@ function EventFact({ icon, title, detail }: { icon: IconName; title: string; det
   );
 }
 
-/** When and where the event is, and who hosts it. */
+/** When and where the event is, and for a guest, who hosts it. */
 export function EventFacts({ event }: { event: Event }) {
   const clock = useClockSettings();
+  const isHost = useIsEventHost(event);
 
   return (
     <RowGroup>
@@ -42,7 +44,7 @@ export function EventFacts({ event }: { event: Event }) {
         title={event.venueName}
         detail={`${event.venueAddress} · ${formatDistanceBand(event.distanceBand)}`}
       />
-      {event.hostFirstName && (
+      {!isHost && event.hostFirstName && (
         <EventFact
           icon="person"
           title={`Hosted by ${event.hostFirstName}`}

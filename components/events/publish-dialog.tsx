@@ -1,11 +1,16 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { IconList } from '@/components/ui/icon-list';
+import type { IconLabel } from '@/constants/icons';
 import { useClockSettings } from '@/hooks/app/use-clock-settings';
 import type { Event } from '@/types/api.generated';
 import { EVENT_ACTION_LABELS } from '@/utils/events/event-labels';
 import { formatEventStart } from '@/utils/events/format-event';
 
-const CONSEQUENCE =
-  'We’ll tell people nearby. Anyone with its link can see the title, description, time, venue name and your first name. The address shows in the app and with an RSVP. You can cancel it later, but not unpublish it.';
+const EFFECTS: IconLabel[] = [
+  { icon: 'notifications', label: 'We’ll tell people nearby. You can cancel, but not unpublish.' },
+  { icon: 'link', label: 'Anyone with its link sees it and your first name.' },
+  { icon: 'location', label: 'The address shows in the app, and with an RSVP.' },
+];
 
 type PublishDialogProps = {
   event: Pick<Event, 'startsAt' | 'timeZone' | 'venueName'>;
@@ -23,7 +28,7 @@ export function PublishDialog({ event, isPending, error, onConfirm, onClose }: P
     <ConfirmDialog
       icon={icon}
       title="Publish this event?"
-      message={`${formatEventStart(event, clock)} at ${event.venueName}. ${CONSEQUENCE}`}
+      message={`${formatEventStart(event, clock)} at ${event.venueName}`}
       confirmButton={{
         label: 'Publish now',
         offlineAction,
@@ -33,6 +38,8 @@ export function PublishDialog({ event, isPending, error, onConfirm, onClose }: P
       cancelLabel="Not yet"
       error={error}
       onCancel={onClose}
-    />
+    >
+      <IconList items={EFFECTS} tone="event" />
+    </ConfirmDialog>
   );
 }

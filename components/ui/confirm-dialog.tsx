@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -26,7 +27,7 @@ type ConfirmDialogProps = {
   onCancel: () => void;
 };
 
-/** The app's one dialog. It is open while it is mounted. */
+/** The app's one dialog. It is open while it is mounted, and shows children below message. */
 export function ConfirmDialog({
   icon,
   title,
@@ -35,7 +36,8 @@ export function ConfirmDialog({
   cancelLabel,
   error,
   onCancel,
-}: ConfirmDialogProps) {
+  children,
+}: PropsWithChildren<ConfirmDialogProps>) {
   const { colors } = useTheme();
   const isUnconfirmed = useHasUnconfirmedWrites() && confirmButton.isLoading === true;
   // A request that has been sent cannot be withdrawn, so the dialog stays open for its response.
@@ -68,6 +70,7 @@ export function ConfirmDialog({
               {message}
             </Text>
           </Column>
+          {children}
           {isUnconfirmed && <UnconfirmedWriteNotice />}
           <ErrorNotice error={error} />
           <Column gap="md">

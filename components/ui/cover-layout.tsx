@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EventCover } from '@/components/ui/event-cover';
+import { ExpandableText } from '@/components/ui/expandable-text';
 import { Column, layoutStyles } from '@/components/ui/layout';
 import { FocusedStatusBar, useTopInset } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -79,7 +80,7 @@ export function CoverHeading({ overline, title, description }: CoverHeadingProps
       <Text role="heading" variant="title1">
         {title}
       </Text>
-      {description ? <Text color="textSecondary">{description}</Text> : null}
+      {description ? <ExpandableText text={description} /> : null}
     </Column>
   );
 }

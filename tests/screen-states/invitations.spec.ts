@@ -114,7 +114,7 @@ test('sharing an invitation in the app', async ({ server, openApp, captureScreen
   await expect(toast).toBeHidden();
   await captureState('Now fill the room', 'share-offer');
   await pressButton(page, 'Later');
-  await captureState('Hosted by Dana', 'host-actions');
+  await captureState('Print a poster', 'host-actions');
   await pressButton(page, 'Door QR code');
   await captureState('Guests scan this', 'door-code');
 

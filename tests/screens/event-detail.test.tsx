@@ -31,6 +31,16 @@ test('shows a confirmed RSVP', async () => {
   expect(screen.getByText('1 of 24 going')).toBeVisible();
 });
 
+test('collapses a long description until "Read more" is pressed', async () => {
+  const description = 'Swap tables. '.repeat(40).trim();
+  const { pressButton } = await renderDetail({ description });
+  expect(screen.getByText(description)).toHaveProp('numberOfLines', 4);
+
+  await pressButton('Read more');
+
+  expect(screen.getByText(description)).not.toHaveProp('numberOfLines');
+});
+
 test('an RSVP plays the success haptic', async () => {
   const playHaptic = jest.fn();
   const { pressButton } = await renderDetail({}, { playHaptic });
@@ -63,7 +73,7 @@ async function sendOutdatedRsvp() {
 test('shows the change for which an RSVP was refused', async () => {
   await sendOutdatedRsvp();
 
-  expect(await screen.findByText('The venue is now The Attic.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^The venue is now The Attic\./)).toBeOnTheScreen();
 });
 
 test('confirms the RSVP once the change is accepted', async () => {

@@ -296,7 +296,8 @@ test('cancelling the event closes the editor despite unsaved changes', async () 
 
 test.each([
   ['Only its host can change it.', { hostId: 'user-other' }],
-  ['It has ended or was cancelled.', { status: 'ended' }],
+  ['It has ended.', { status: 'ended' }],
+  ['It was cancelled.', { status: 'cancelled' }],
 ])('shows "%s" in place of the form', async (expectedText, eventFields) => {
   await renderEditor(EDIT_PATH, { eventFields });
 
