@@ -10,11 +10,7 @@ section:not([class]) > h2 {
 img.arch {
   padding: 0;
   object-fit: cover;
-}
-.text-link {
-  align-self: center;
-  padding: 11px;
-  font-size: 1rem;
+  object-position: 75%;
 }
 
 /* Cover */
@@ -84,19 +80,24 @@ body.has-cover {
   font-size: 0.875rem;
   font-weight: 700;
 }
+.availability.full {
+  color: var(--on-accent-container);
+}
 .capacity-bar {
   width: 100%;
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(7px, 1fr));
+  grid: 17px / auto-flow minmax(0, 25px);
   gap: 3px;
 }
-.capacity-bar:not(:has(:nth-child(17))) {
-  grid-template-columns: repeat(16, 1fr);
+.capacity-bar:not(:has(:nth-child(18))) {
+  grid-template-rows: 27px;
+}
+.capacity-bar:has(:nth-child(31)) {
+  grid-template-rows: 17px 17px;
 }
 .capacity-bar span {
-  height: 17px;
   border: 1px solid var(--border-strong);
-  border-radius: 9px 9px 2px 2px;
+  border-radius: 13px 13px 2px 2px;
 }
 .capacity-bar .filled {
   border-color: var(--event-accent);
@@ -194,7 +195,9 @@ body:has(.action-bar) {
 }
 
 @media (max-width: 359px) {
-  .action-bar .icon {
+  .action-bar .icon,
+  .segments .icon,
+  .app-card img {
     display: none;
   }
 }

@@ -34,6 +34,7 @@
   --on-primary: #fff6ee;
   --accent: #ffc45e;
   --on-accent: #2a1633;
+  --on-accent-container: #7a4a00;
   --event-accent: #5b3fc9;
   --event-container: #efe9ff;
   --success: #176b4b;
@@ -56,6 +57,7 @@
     --text-secondary: #c6b3cb;
     --primary: #ffc45e;
     --on-primary: #2a1633;
+    --on-accent-container: #ffd68c;
     --event-accent: #bda9ff;
     --event-container: #362860;
     --success: #7bdcae;
@@ -102,6 +104,11 @@ a {
 }
 .secondary {
   color: var(--text-secondary);
+}
+.text-link {
+  align-self: center;
+  padding: 11px;
+  font-size: 1rem;
 }
 .footnote {
   color: var(--text-secondary);
@@ -167,6 +174,7 @@ form,
 }
 .arch {
   flex: none;
+  align-self: flex-start;
   width: 56px;
   height: 66px;
   display: grid;

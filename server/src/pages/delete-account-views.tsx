@@ -69,6 +69,9 @@ export function CodeStep({ email, error }: { email: string; error?: ApiError }) 
         values={{ email }}
         error={error}
       />
+      <a class="text-link" href={DELETION_PATHS.email}>
+        Use a different email
+      </a>
     </Layout>
   );
 }

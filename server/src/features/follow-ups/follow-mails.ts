@@ -50,7 +50,6 @@ export function createMutualContent(
   return {
     subject: `It’s mutual with ${names}`,
     heading: 'It’s mutual',
-    badge: { label: isSingle ? 'New match' : `${mutualIds.length} matches`, tone: 'success' },
     paragraphs: [
       isSingle
         ? `You and ${names} follow each other.`

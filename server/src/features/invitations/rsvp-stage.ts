@@ -51,7 +51,7 @@ export function describeRsvp({ event, rsvp, firstName }: OwnRsvp, now: number) {
     checkedIn: { heading: 'You’re checked in', message: `Enjoy ${title}, ${firstName}.` },
     cancelled: {
       heading: 'RSVP cancelled',
-      message: `You’ve given up your place at ${title}. Thanks for letting us know.`,
+      message: `You’re off the list for ${title}. Thanks for letting us know.`,
     },
     removed: {
       heading: 'RSVP removed',

@@ -43,7 +43,9 @@ export function sendAcceptanceMail(context: AppContext, viewing: Viewing): void 
       paragraphs: [`Your ${name} is confirmed. The attached file adds it to your calendar.`],
       facts,
       button: { label: 'Open the conversation', url },
-      note: 'Tell a friend where you’re going, and always see the room before you pay anything.',
+      note: viewing.address
+        ? 'Tell a friend where you’re going, and always see the room before you pay anything.'
+        : 'Always see the room in person before you pay anything.',
     });
     const entry = { ...getSchedule(viewing), title: `Housewarm ${name}`, location };
     const attachments = [createCalendarAttachment(context, userId, entry)];
@@ -58,10 +60,11 @@ export function sendReminderMail(context: AppContext, viewing: Viewing, userId: 
     requiredSetting: 'eventReminder',
     content: {
       subject: `Reminder: your ${name}`,
-      heading: 'Coming up',
+      heading: 'A quick reminder',
       paragraphs: [`Your ${name} is coming up.`],
       facts,
-      button: { label: 'Can’t make it?', url },
+      button: { label: 'Open the conversation', url },
+      note: 'Can’t make it? You can cancel in the conversation.',
     },
   });
 }
@@ -74,7 +77,7 @@ export function sendCancellationMail(context: AppContext, viewing: Viewing): voi
     subject: `Cancelled: your viewing or meet-up on ${timeFact.title}`,
     heading: 'It’s called off',
     badge: { label: 'Cancelled', tone: 'danger' },
-    paragraphs: ['Your viewing or meet-up at this time is cancelled. Please don’t go.'],
+    paragraphs: ['Your viewing or meet-up at this time is no longer happening.'],
     facts: [timeFact],
   });
   const entry = { ...schedule, title: 'Cancelled', location: '', isCancelled: true };

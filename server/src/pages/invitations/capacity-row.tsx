@@ -7,13 +7,15 @@ function formatAvailability({ isFull, capacity, confirmedCount, waitlistCount }:
 }
 
 export function CapacityRow({ invitation }: { invitation: Invitation }) {
-  const { capacity, confirmedCount } = invitation;
+  const { capacity, confirmedCount, isFull } = invitation;
   return (
     <li class="capacity">
       <strong>
         {confirmedCount} of {capacity} going
       </strong>
-      <span class="availability">{formatAvailability(invitation)}</span>
+      <span class={isFull ? 'availability full' : 'availability'}>
+        {formatAvailability(invitation)}
+      </span>
       <span class="capacity-bar">
         {Array.from({ length: capacity }, (_, index) => (
           <span class={index < confirmedCount ? 'filled' : undefined} />

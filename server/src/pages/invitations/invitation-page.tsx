@@ -147,7 +147,7 @@ export function InvitationPage(
       {isOpen && <FormatSteps invitation={invitation} />}
       {isOpen && invitation.description && (
         <section>
-          <h2>From the host</h2>
+          <h2>About this event</h2>
           <p class="description" dir="auto">
             {invitation.description}
           </p>
