@@ -98,8 +98,19 @@ test('a takedown tells the host once, and cancels no event that has ended', asyn
     title: 'Roommate event',
   });
   expect(server.mailer.listMessagesTo(event.host.email)).toMatchObject([
-    { subject: 'We removed your event' },
+    { subject: 'We removed your event', text: expect.not.stringContaining('cancelled') },
   ]);
+});
+
+test('a takedown of an upcoming event tells the host that it is cancelled', async () => {
+  const { server, event } = await setUpConfirmedRsvp();
+
+  insertTakedown(server, event);
+  await server.runJobs();
+
+  expect(server.mailer.listMessagesTo(event.host.email).at(-1).text).toContain(
+    'we cancelled it and told its guests',
+  );
 });
 
 test('a restore keeps a takedown from a later backup', async () => {

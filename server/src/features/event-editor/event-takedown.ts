@@ -53,10 +53,13 @@ export function enforceTakedown(context: AppContext, event: EventRecord): void {
   if (!findUser(context, event.hostId)) return;
 
   const now = context.clock.now();
+  const outcome = isEventActive(context, event)
+    ? 'cancelled it and told its guests'
+    : 'took it down';
   const mail = renderMail(context, {
     subject: 'We removed your event',
     heading: 'We removed your event',
-    paragraphs: [`${event.title} broke our terms of use, so we took it down.`],
+    paragraphs: [`${event.title} broke our terms of use, so we ${outcome}.`],
     facts: [createTimeFact(event, now)],
     button: { label: 'Read the terms', url: `${context.publicUrl}/terms` },
     note: `If you think we got this wrong, write to ${context.supportEmail}.`,

@@ -75,7 +75,7 @@ export function createCancellationLink(
 ): MailContent['footerLink'] {
   return {
     label: 'Can’t make it?',
-    detail: 'Cancel and your place goes to someone else.',
+    detail: 'Cancel to make room for someone else.',
     url: createOwnRsvpUrl(context, 'cancellation', rsvpKey),
   };
 }

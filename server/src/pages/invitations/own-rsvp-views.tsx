@@ -27,9 +27,6 @@ function StageButton({ event, rsvp, createPath, now, isSeatAvailable }: OwnRsvpP
       return (
         <Button label="Take a free seat" icon="ticket" href={getRsvpFormPath(event.publicCode)} />
       );
-    case 'doorRequested':
-    case 'checkedIn':
-      return <Button label="Check for my table" href={createPath('status')} />;
     case 'cancelled':
       return <Button label="See the event" variant="outlined" href={getInvitationPath(event)} />;
     default:
@@ -47,6 +44,9 @@ export function StatusPage(props: OwnRsvpProps) {
         {message}
       </EventHeading>
       <AssignmentCard {...props} />
+      {(stage === 'doorRequested' || stage === 'checkedIn') && (
+        <Button label="Check for my table" href={createPath('status')} />
+      )}
       <HostMessagesCard {...props} />
       {ACTIVE_STAGES.includes(stage) && <EventFacts {...props} />}
       <StageButton {...props} />
