@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/app/use-connectivity';
 import { useTheme } from '@/hooks/app/use-theme';
 
 type IconButtonProps = Omit<TouchableProps, 'children'> & {
@@ -15,6 +16,7 @@ type IconButtonProps = Omit<TouchableProps, 'children'> & {
 
 export function IconButton({ icon, label, style, children, ...touchableProps }: IconButtonProps) {
   const { colors } = useTheme();
+  const isUnavailable = useIsOffline() && touchableProps.offlineAction !== undefined;
   return (
     <Touchable
       aria-label={label}
@@ -25,7 +27,7 @@ export function IconButton({ icon, label, style, children, ...touchableProps }: 
       ]}
       {...touchableProps}
     >
-      <Icon name={icon} size={21} />
+      <Icon name={icon} size={21} color={isUnavailable ? 'borderStrong' : 'textPrimary'} />
       {children}
     </Touchable>
   );
