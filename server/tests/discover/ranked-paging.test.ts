@@ -87,9 +87,14 @@ function rankByBruteForce(scenario, candidates, matchesFilter) {
     .map(({ userId }) => userId);
 }
 
+/** roomAreaLabel must name a neighborhood near searchArea, and does not affect the ranking. */
+function createLocatedUser(server, { profile, searchArea }) {
+  return createTestUser(server, { ...profile, searchArea, roomAreaLabel: null });
+}
+
 async function createCandidate(server, viewer, candidate) {
-  const { profile, searchArea, fieldVisibility, isPaused, relationship } = candidate;
-  const user = createTestUser(server, { ...profile, searchArea });
+  const { fieldVisibility, isPaused, relationship } = candidate;
+  const user = createLocatedUser(server, candidate);
   await updatePrivacy(user, { fieldVisibility, isPaused });
   if (relationship) await RELATIONSHIP_SETUPS[relationship](viewer, user);
   return { ...candidate, userId: user.userId };
@@ -105,7 +110,7 @@ async function fetchRemainingUserIds(viewer, query, cursor) {
 test('pages return each match once, in the order of a brute-force ranking', async () => {
   const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
     const server = await startTestServer();
-    const viewer = createTestUser(server, { ...scenario.profile, searchArea: scenario.searchArea });
+    const viewer = createLocatedUser(server, scenario);
     const candidates = await Promise.all(
       scenario.candidates.map((candidate) => createCandidate(server, viewer, candidate)),
     );

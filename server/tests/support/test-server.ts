@@ -13,6 +13,7 @@ import { runJobsOnce } from '../../src/jobs/job-runner';
 import { startServer } from '../../src/start-server';
 import { FakeClock } from './fake-clock';
 import { FakeMailer } from './fake-mailer';
+import { closeIdleConnections } from './keep-alive';
 
 export const TEST_ENVIRONMENT = {
   HOUSEWARM_PUBLIC_URL: 'https://housewarm.example',
@@ -65,7 +66,10 @@ export async function startTestServer(options = {}) {
 
   let stopPromise;
   function stop() {
-    stopPromise ??= runningServer.stop().then(() => void database.$client.close());
+    stopPromise ??= runningServer.stop().then(() => {
+      closeIdleConnections();
+      database.$client.close();
+    });
     return stopPromise;
   }
   onTestFinished(stop);

@@ -5,6 +5,7 @@ import supertest from 'supertest';
 import { findOrCreateUser } from '../../src/features/accounts/users';
 import { createSession } from '../../src/features/auth/sessions';
 import { saveProfile } from '../../src/features/profiles/own-profile';
+import { reuseConnection } from './keep-alive';
 import { createProfileInput } from './test-inputs';
 
 /** Creates a signed-in user. Options other than email, isHost and hasProfile are profile fields. */
@@ -22,7 +23,8 @@ export function createTestUser({ context, url }, options = {}) {
       context.database.$client.prepare('UPDATE users SET is_host = 1 WHERE id = ?').run(userId);
     }
     const token = createSession(context, userId);
-    return { userId, email, token, api: supertest.agent(url).auth(token, { type: 'bearer' }) };
+    const api = supertest.agent(url).auth(token, { type: 'bearer' }).use(reuseConnection);
+    return { userId, email, token, api };
   });
 }
 
