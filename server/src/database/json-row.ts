@@ -17,7 +17,7 @@ function selectJsonValue(column: SQLiteColumn): SQL {
  * column in the driver and the ORM. table must have no real column, because JSON rounds its digits.
  */
 export function selectJsonRow<Table extends SQLiteTable>(table: Table) {
-  const entries = Object.entries(getTableColumns(table)).map(
+  const entries = Object.entries<SQLiteColumn>(getTableColumns(table)).map(
     ([key, column]) => sql`${sql.raw(`'${key}'`)}, ${selectJsonValue(column)}`,
   );
   return sql`json_object(${sql.join(entries, sql`, `)})`.mapWith(
