@@ -4,18 +4,21 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { DEFAULT_RATE_LIMITS } from '../../src/middleware/rate-limit';
+import { suggestViewing } from '../support/conversations';
 import {
   createOperationRequest,
   findSchemaViolation,
   OPERATIONS,
 } from '../support/openapi-operations';
+import { patchProfile, ROOM_FIELDS } from '../support/profile-requests';
 import { createSampleData } from '../support/sample-data';
 import { createValidArbitrary, listMalformedArbitraries } from '../support/schema-arbitraries';
 import { requestCode, requestLink } from '../support/sign-in';
 import { createEventInput } from '../support/test-inputs';
-import { createImage } from '../support/test-photos';
+import { createImage, uploadRoomPhoto } from '../support/test-photos';
 import { startTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-users';
+import { getPublicCode } from '../support/web-rsvp';
 
 const SEED = 20270108;
 const VALID_INPUT_COUNT = 30;
@@ -42,10 +45,30 @@ const rateLimits = Object.fromEntries(
   ]),
 );
 
+/** Creates the records that only operationPath needs, and returns their known values. */
+async function createPathValues(server, { attendees: [attendee, partner], events }, operationPath) {
+  if (operationPath.includes('{code}')) return { code: [getPublicCode(events[1])] };
+  if (!/room-photos|viewings/.test(operationPath)) return {};
+
+  await patchProfile(attendee, ROOM_FIELDS).expect(200);
+  if (operationPath.includes('room-photos')) {
+    return { id: [path.basename(await uploadRoomPhoto(attendee))] };
+  }
+  const { body } = await suggestViewing({ server, maya: partner, priya: attendee }).expect(200);
+  return {
+    id: [body.id],
+    userId: [partner.userId],
+    startsAt: [body.startsAt],
+    timeZone: ['America/New_York'],
+    address: ['218 Sterling Pl'],
+  };
+}
+
 /** knownValues lets generated input pass the checks that a schema cannot express. */
-async function createFixture() {
+async function createFixture(operationPath = '') {
   const server = await startTestServer({ configOverrides: { rateLimits } });
-  const { host, attendees, blockedUser, events, photoUrl } = await createSampleData(server);
+  const sampleData = await createSampleData(server);
+  const { host, attendees, blockedUser, events, photoUrl } = sampleData;
   const newUser = createTestUser(server, { hasProfile: false });
   const userIds = [host, ...attendees, blockedUser, newUser].map((user) => user.userId);
   const eventIds = events.map((event) => event.id);
@@ -72,6 +95,7 @@ async function createFixture() {
     startsAt: [startsAt],
     endsAt: [endsAt],
     roundNumber: [1, 2],
+    ...(await createPathValues(server, sampleData, operationPath)),
   };
   return { users: [host, attendees[0], newUser], knownValues };
 }
@@ -87,7 +111,7 @@ function expectDeclaredResponse(operation, response, input) {
 }
 
 test.each(OPERATIONS)('$method $path conforms to openapi.json', async (operation) => {
-  const { users, knownValues } = await createFixture();
+  const { users, knownValues } = await createFixture(operation.path);
   const { inputSchema } = operation;
   const validArbitrary = createValidArbitrary(inputSchema, knownValues);
   const validRequests = users.flatMap((user, index) =>
