@@ -28,10 +28,11 @@ function describeRoute(route: Operation): RouteConfig {
         },
       }
     : { 204: { description: 'Success' } };
-  const errorContent =
-    route.responseType === 'text/html'
-      ? { 'text/html': { schema: z.string() } }
-      : { [JSON_TYPE]: { schema: errorSchema } };
+  // A path that cannot be decoded reaches no page, so its error follows the Accept header.
+  const errorContent = {
+    [JSON_TYPE]: { schema: errorSchema },
+    ...(route.responseType === 'text/html' && { 'text/html': { schema: z.string() } }),
+  };
 
   return {
     method,
