@@ -13,7 +13,7 @@ export class TransactionRunner {
   private commitCallbacks: (() => void)[] | null = null;
 
   constructor(
-    database: Database,
+    private readonly database: Database,
     private readonly logger: Logger,
   ) {
     this.transaction = database.$client.transaction((callback: () => unknown) => callback());
@@ -48,6 +48,8 @@ export class TransactionRunner {
       this.transaction(processRow);
     } catch (error) {
       if (isDiskFullError(error) || isDatabaseUnavailableError(error)) throw error;
+      // Some errors make SQLite roll back the whole transaction, and the earlier rows with it.
+      if (!this.database.$client.inTransaction) throw error;
       commitCallbacks.splice(callbackCount);
       this.logger.error({ err: error }, 'job failed');
     }

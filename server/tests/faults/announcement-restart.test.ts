@@ -50,7 +50,7 @@ test('notifies each recipient once after a restart in the middle of a batch', as
   server.context.database.$client.exec(`
     CREATE TEMP TRIGGER interrupt_batch BEFORE INSERT ON notifications
     WHEN NEW.user_id = '${recipientIds[1234]}'
-    BEGIN SELECT RAISE(ABORT, 'batch interrupted'); END`);
+    BEGIN SELECT RAISE(ROLLBACK, 'batch interrupted'); END`);
   await expect(announceEvents(server.context)).rejects.toThrow('batch interrupted');
 
   await expectCompletionAfterRestart(server, recipientIds);
