@@ -59,8 +59,8 @@ export const accountRoutes = [
     access: 'user',
     response: accountSchema,
     handle: ({ context, session }) => ({
-      ...getAccountView(context, session.userId),
       webGuest: findWebGuest(context, session.userId),
+      ...getAccountView(context, session.userId),
     }),
   }),
   defineRoute({

@@ -25,5 +25,5 @@ export function listMapCells(context: AppContext, viewer: Viewer): MapCell[] {
   // The index order changes with profile edits, so an unsorted result would reveal hidden edits.
   return [...profileCounts]
     .sort(([first], [second]) => (first < second ? -1 : 1))
-    .map(([geohash5, profileCount]) => ({ ...getNeighborhood(context, geohash5), profileCount }));
+    .map(([geohash5, profileCount]) => ({ profileCount, ...getNeighborhood(context, geohash5) }));
 }

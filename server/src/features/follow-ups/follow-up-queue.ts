@@ -1,5 +1,6 @@
-import { and, desc, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
+import { definePreparedQuery } from '../../database/prepared-query';
 import {
   type FollowUpType,
   latestFollowUps,
@@ -35,23 +36,50 @@ const POLICIES: Record<FollowUpType, FollowUpPolicy> = {
   newFollower: { requiredSetting: 'newFollower', minIntervalMs: DAY_MS, isDigest: true },
 };
 
+const IS_CAUSE = and(
+  eq(scheduledFollowUps.userId, sql.placeholder('userId')),
+  eq(scheduledFollowUps.type, sql.placeholder('type')),
+  eq(scheduledFollowUps.refId, sql.placeholder('refId')),
+);
+
+const selectDueCause = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(scheduledFollowUps)
+    .where(lte(scheduledFollowUps.dueAt, sql.placeholder('maxDueAt')))
+    .orderBy(desc(eq(scheduledFollowUps.type, 'recap')), scheduledFollowUps.dueAt)
+    .limit(1),
+);
+
+const updateDueAt = definePreparedQuery((database) =>
+  database
+    .update(scheduledFollowUps)
+    .set({ dueAt: sql`${sql.placeholder('nextDueAt')}` })
+    .where(IS_CAUSE),
+);
+
+const deleteCause = definePreparedQuery((database) =>
+  database.delete(scheduledFollowUps).where(IS_CAUSE),
+);
+
+const selectLatestFollowUp = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(latestFollowUps)
+    .where(
+      and(
+        eq(latestFollowUps.userId, sql.placeholder('userId')),
+        eq(latestFollowUps.type, sql.placeholder('type')),
+      ),
+    ),
+);
+
 /** Returns a recap first, because it replaces other follow-ups that are due with it. */
 export function findDueFollowUp(
   { database }: AppContext,
   maxDueAt: number,
 ): ScheduledFollowUp | undefined {
-  return database
-    .select()
-    .from(scheduledFollowUps)
-    .where(lte(scheduledFollowUps.dueAt, maxDueAt))
-    .orderBy(desc(eq(scheduledFollowUps.type, 'recap')), scheduledFollowUps.dueAt)
-    .limit(1)
-    .get();
-}
-
-function matchCause({ userId, type, refId }: ScheduledFollowUp): SQL | undefined {
-  const table = scheduledFollowUps;
-  return and(eq(table.userId, userId), eq(table.type, type), eq(table.refId, refId));
+  return selectDueCause(database).get({ maxDueAt });
 }
 
 /** Returns the refId of each deleted row. */
@@ -72,12 +100,7 @@ function getEarliestQueueTime(context: AppContext, { userId, type }: ScheduledFo
   const { minIntervalMs } = POLICIES[type];
   if (minIntervalMs === 0) return 0;
 
-  const lastQueuedAt =
-    context.database
-      .select()
-      .from(latestFollowUps)
-      .where(and(eq(latestFollowUps.userId, userId), eq(latestFollowUps.type, type)))
-      .get()?.queuedAt ?? 0;
+  const lastQueuedAt = selectLatestFollowUp(context.database).get({ userId, type })?.queuedAt ?? 0;
   const intervalEnd = lastQueuedAt + minIntervalMs;
   const event = findEventAwaitingRecap(context, userId);
   if (!event) return intervalEnd;
@@ -118,7 +141,7 @@ export function postponeFollowUp(
   cause: ScheduledFollowUp,
   dueAt: number,
 ): void {
-  database.update(scheduledFollowUps).set({ dueAt }).where(matchCause(cause)).run();
+  updateDueAt(database).run({ nextDueAt: dueAt, ...cause });
 }
 
 /** Postpones cause, or removes it and queues its mail if there is still something to say. */
@@ -126,6 +149,6 @@ export function processFollowUp(context: AppContext, cause: ScheduledFollowUp): 
   const { database, clock } = context;
   const dueAt = getEarliestQueueTime(context, cause);
   if (dueAt > clock.now()) return postponeFollowUp(context, cause, dueAt);
-  database.delete(scheduledFollowUps).where(matchCause(cause)).run();
+  deleteCause(database).run(cause);
   if (cause.expiresAt > clock.now()) enqueueCauseMail(context, cause);
 }

@@ -35,7 +35,6 @@ export function createInvitation(context: AppContext, event: EventRecord) {
   const now = context.clock.now();
   const occupancy = getOccupancy(context, event);
   return {
-    ...occupancy,
     eventId: event.id,
     publicCode: event.publicCode,
     url: getInvitationUrl(context, event),
@@ -51,6 +50,8 @@ export function createInvitation(context: AppContext, event: EventRecord) {
     roundMinutes: event.roundMinutes,
     status: getEventStatus(event, now),
     isFull: getStateAfterRsvp('cancelled', occupancy, now) === 'waitlisted',
+    // A leading spread would allocate new hidden classes on every call; see docs/performance.md.
+    ...occupancy,
   };
 }
 

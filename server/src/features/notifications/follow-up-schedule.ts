@@ -30,7 +30,7 @@ export function scheduleFollowUp(
   cause: Pick<ScheduledFollowUp, 'userId' | 'type' | 'refId'>,
   expiresAt = clock.now() + DEFAULT_LIFETIME_MS,
 ): void {
-  insertFollowUp(database).run({ ...cause, dueAt: clock.now(), expiresAt });
+  insertFollowUp(database).run({ dueAt: clock.now(), expiresAt, ...cause });
 }
 
 /** Schedules a newEvent mail for everyone who has checked in to another event of the same host. */

@@ -50,9 +50,10 @@ function createNotification(
     ...fields,
   };
   insertNotification(database).run({
-    ...row,
     changedFieldsJson: changedFields && JSON.stringify(changedFields),
     viewingTimeJson: viewingTime && JSON.stringify(viewingTime),
+    // A leading spread would allocate new hidden classes on every call; see docs/performance.md.
+    ...row,
   });
 
   if (!sockets.isConnected(row.userId)) return;

@@ -26,7 +26,7 @@ const updateMailDueAt = definePreparedQuery((database) =>
 
 /** A job mails the state that the RSVP has by then, so one mail can cover several changes. */
 export function scheduleRsvpMail({ database, clock }: AppContext, rsvpKey: RsvpKey): void {
-  updateMailDueAt(database).run({ ...rsvpKey, now: clock.now() });
+  updateMailDueAt(database).run({ now: clock.now(), ...rsvpKey });
 }
 
 export function listRsvpsWithDueMail({ database, clock }: AppContext, limit: number) {
