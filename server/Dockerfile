@@ -31,4 +31,4 @@ USER node
 EXPOSE 4000
 HEALTHCHECK --start-period=30s --timeout=10s \
     CMD ["node", "-e", "fetch('http://127.0.0.1:4000/health').then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "dist/index.js"]
+CMD ["node", "--no-allocation-site-pretenuring", "dist/index.js"]
