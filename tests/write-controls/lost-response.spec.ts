@@ -14,7 +14,8 @@ function expectUnconfirmedNotice({ page }) {
 
 for (const row of listWriteControls().filter(({ request }) => request)) {
   test(`${row.title} shows the outcome after a lost response`, async ({ server, openApp }) => {
-    const { expectUnconfirmed = expectUnconfirmedNotice } = row;
+    const { expectUnconfirmed = expectUnconfirmedNotice, expectReconnected = row.expectScreen } =
+      row;
     const scenario = { server, ...(await row.arrange({ server, openApp })) };
     const { page } = scenario;
     const { routePromise } = await suspendFirstRequest(page, server, row.request);
@@ -31,7 +32,7 @@ for (const row of listWriteControls().filter(({ request }) => request)) {
     await row.recover?.(scenario);
 
     await expect(getUnconfirmedNotice(page)).toHaveCount(0);
-    await row.expectScreen(scenario);
+    await expectReconnected(scenario);
     await expect(() => row.expectServer(scenario)).toPass({ timeout: 30_000 });
     const attempts = writes.filter((write) => matchesRequest(write, row.request));
     const keys = new Set(attempts.map((attempt) => attempt.headers()['idempotency-key']));

@@ -18,6 +18,7 @@ const loadModule = createRequire(__filename);
  * - expectScreen: asserts what the screen shows at the end.
  * - expectUnconfirmed (optional): asserts what the screen shows between the lost response and the
  *   reconnection. The default expects "Not confirmed yet", which a queued write does not show.
+ * - expectReconnected (optional): replaces expectScreen after a lost response.
  * - recover (optional): what the user does after reconnecting, for a write that is not resent.
  */
 export function listWriteControls() {

@@ -25,6 +25,10 @@ export const WRITE_CONTROLS = [
       expect(page.getByText(/^Not confirmed yet|^We couldn’t confirm the deletion/)).toBeVisible(),
     async expectScreen({ page }) {
       await expectWelcome({ page });
+      await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+    },
+    async expectReconnected({ page }) {
+      await expectWelcome({ page });
       await expect(page.getByText('We couldn’t confirm the deletion')).toBeVisible();
     },
   },
