@@ -40,7 +40,7 @@ export function markRestrictedFields(
   profile: ProfileFields,
   fieldVisibility: FieldVisibility,
 ): OwnProfileFields {
-  return { ...profile, restrictedFields: listRestrictedFields(fieldVisibility) };
+  return { restrictedFields: listRestrictedFields(fieldVisibility), ...profile };
 }
 
 export function redactProfile(

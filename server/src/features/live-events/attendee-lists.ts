@@ -32,6 +32,8 @@ function createAttendeeViews(
     const record = findAttendeeRecord(context, rsvp.userId);
     if (!record) return [];
     return {
+      hasHadTable: listUserTables(tables, rsvp.userId).length > 0,
+      wasWaitlisted: wasAdmittedFromWaitlist(rsvp),
       ...createGuestView(record),
       ...(record.profile && createProfileSummary(host, record.profile)),
       ...createRsvpView(context, event, rsvp),
@@ -40,8 +42,6 @@ function createAttendeeViews(
       }),
       hasProfile: record.profile !== undefined,
       checkedInAt: rsvp.checkedInAt === null ? null : formatTimestamp(rsvp.checkedInAt),
-      hasHadTable: listUserTables(tables, rsvp.userId).length > 0,
-      wasWaitlisted: wasAdmittedFromWaitlist(rsvp),
     };
   });
 }
@@ -98,8 +98,8 @@ export function listMetProfiles(
   const guestRecords = request.cursor ? [] : records.filter((record) => !record.profile);
   return {
     ...mapPage(page, (profile) => ({
-      ...createProfileView(context, viewer, profile),
       roundNumber: roundNumbers.get(profile.userId) ?? null,
+      ...createProfileView(context, viewer, profile),
       note: getNoteText(context, viewer.userId, profile.userId),
     })),
     guests: guestRecords

@@ -47,7 +47,6 @@ export function updateNotificationSettings(
 
 export function isAlertEnabled(settings: NotificationSettings, type: NotificationType): boolean {
   const enabledByType: Record<NotificationType, boolean> = {
-    ...settings,
     mutual: settings.newFollower,
     promoted: true,
     eventChanged: true,
@@ -57,6 +56,7 @@ export function isAlertEnabled(settings: NotificationSettings, type: Notificatio
     rsvpRemoved: true,
     hostMessage: true,
     stillLooking: true,
+    ...settings,
   };
   return enabledByType[type];
 }

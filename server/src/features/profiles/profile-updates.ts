@@ -32,13 +32,15 @@ function findAudienceViews(context: AppContext, userId: string) {
   const record = findProfileRecord(context, userId);
   if (!record) return undefined;
   const { fieldVisibility, contactText } = record.privacy;
-  const commonFields = { mapArea: getMapArea(record), searchStatus: getPublicSearchStatus(record) };
+  const mapArea = getMapArea(record);
+  const searchStatus = getPublicSearchStatus(record);
   return {
-    everyone: { ...getPublicFields(record), ...commonFields },
+    everyone: { mapArea, searchStatus, ...getPublicFields(record) },
     mutual: {
-      ...redactProfile(record.fields, fieldVisibility, 'mutual'),
-      ...commonFields,
+      mapArea,
+      searchStatus,
       contactText,
+      ...redactProfile(record.fields, fieldVisibility, 'mutual'),
     },
   };
 }
